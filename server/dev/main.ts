@@ -1,0 +1,44 @@
+import path from 'node:path';
+import cors from 'cors';
+import express from 'express';
+import { pino } from 'pino';
+import { createApp } from '../src/app.ts';
+import { openDatabase } from '../src/db/connection.ts';
+import { migrateDatabase } from '../src/db/migrate.ts';
+import { createDiskFileStore } from '../src/integrations/file-store.ts';
+import { systemClock } from '../src/lib/clock.ts';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo/demo-accounts.ts';
+import { seedDemoShelter } from './demo/seed-demo-shelter.ts';
+import { createDevRouter } from './dev-routes.ts';
+import { createFakeBilling } from './fakes/fake-billing.ts';
+
+const port = Number(process.env.PORT ?? 3000);
+const dataDirectory = process.env.DATA_DIRECTORY ?? path.resolve(import.meta.dirname, '../.dev-data');
+
+const db = openDatabase(path.join(dataDirectory, 'tailstead.sqlite'));
+migrateDatabase(db);
+
+const dependencies = {
+  db,
+  clock: systemClock,
+  logger: pino({ level: 'warn' }),
+  fileStore: createDiskFileStore(path.join(dataDirectory, 'files')),
+  billing: createFakeBilling(),
+  publicUrl: `http://localhost:${port}`,
+  encryptionKey: Buffer.alloc(32, 'development'),
+};
+
+if (process.env.SKIP_DEMO_DATA !== 'true') await seedDemoShelter(dependencies);
+
+express()
+  // Expo serves the browser build from its own origin during development.
+  .use(cors({ exposedHeaders: ['Content-Disposition'], maxAge: 7200 }))
+  .use('/api/dev', createDevRouter(dependencies))
+  .use(createApp(dependencies, { webDirectory: process.env.WEB_DIRECTORY }))
+  .listen(port, (error) => {
+    if (error) throw error;
+    console.log(`Tailstead API: http://localhost:${port}/api`);
+    console.log(`Demo logins (password: ${DEMO_PASSWORD})`);
+    for (const [role, { email }] of Object.entries(DEMO_ACCOUNTS))
+      console.log(`  ${role.padEnd(12)} ${email}`);
+  });

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq, getTableName, sql } from 'drizzle-orm';
+import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { OrgContext } from '../context.ts';
+import { NotFoundError, StaleUpdateError } from '../http/errors.ts';
+import { getNow } from '../lib/dates.ts';
+import { getRecordLabel, writeAuditEntry } from '../modules/audit/audit.service.ts';
+import { definePreparedQuery } from './connection.ts';
+
+// Single-row access that applies the rules for every record: tenant scope, timestamps and the audit trail.
+
+interface TenantRow {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+type TenantTable = SQLiteTable & { id: AnySQLiteColumn; orgId: AnySQLiteColumn; $inferSelect: TenantRow };
+
+export type RecordValues<Table extends TenantTable> = Omit<Table['$inferInsert'], keyof TenantRow>;
+
+function defineLookupQuery(table: TenantTable) {
+  return definePreparedQuery((db) =>
+    db
+      .select()
+      .from(table)
+      .where(and(eq(table.id, sql.placeholder('id')), eq(table.orgId, sql.placeholder('orgId'))))
+      .prepare(),
+  );
+}
+
+const lookupQueries = new Map<TenantTable, ReturnType<typeof defineLookupQuery>>();
+
+/** Returns the row with `id`. Throws NotFoundError when it is absent or belongs to another organisation. */
+export function getRecord<Table extends TenantTable>(
+  context: OrgContext,
+  table: Table,
+  id: string,
+): Table['$inferSelect'] {
+  const getQuery = lookupQueries.get(table) ?? defineLookupQuery(table);
+  lookupQueries.set(table, getQuery);
+  const row: unknown = getQuery(context.db).get({ id, orgId: context.orgId });
+  if (!row) throw new NotFoundError();
+  return row as Table['$inferSelect'];
+}
+
+export function insertRecord<Table extends TenantTable>(
+  context: OrgContext,
+  table: Table,
+  values: RecordValues<Table>,
+): Table['$inferSelect'] {
+  const id = randomUUID();
+  const now = getNow(context);
+  context.db
+    .insert<SQLiteTable>(table)
+    .values({ ...values, id, orgId: context.orgId, createdAt: now, updatedAt: now })
+    .run();
+  const row = getRecord(context, table, id);
+  writeAuditEntry(context, {
+    action: 'create',
+    entity: getTableName(table),
+    entityId: id,
+    label: getRecordLabel(row),
+    changedFields: Object.keys(pickChangedFields({}, values)),
+  });
+  return row;
+}
+
+/** Writes the entries of `changes` that are defined and differ from the stored row, and returns the new row. */
+export function updateRecord<Table extends TenantTable>(
+  context: OrgContext,
+  table: Table,
+  id: string,
+  changes: Partial<RecordValues<Table>>,
+): Table['$inferSelect'] {
+  const row = getRecord(context, table, id);
+  const changedFields = pickChangedFields(row, changes);
+  if (Object.keys(changedFields).length === 0) return row;
+
+  const values = { ...changedFields, updatedAt: getNextUpdatedAt(context, row) };
+  context.db
+    .update<SQLiteTable>(table)
+    .set(values)
+    .where(and(eq(table.id, id), eq(table.orgId, context.orgId)))
+    .run();
+  const updatedRow = { ...row, ...values };
+  writeAuditEntry(context, {
+    action: 'update',
+    entity: getTableName(table),
+    entityId: id,
+    label: getRecordLabel(updatedRow),
+    changedFields: Object.keys(changedFields),
+  });
+  return updatedRow;
+}
+
+export function deleteRecord(context: OrgContext, table: TenantTable, id: string): void {
+  const row = getRecord(context, table, id);
+  context.db
+    .delete(table)
+    .where(and(eq(table.id, id), eq(table.orgId, context.orgId)))
+    .run();
+  writeAuditEntry(context, {
+    action: 'delete',
+    entity: getTableName(table),
+    entityId: id,
+    label: getRecordLabel(row),
+    changedFields: [],
+  });
+}
+
+/** Throws StaleUpdateError when `row` changed after the client read `expectedUpdatedAt`. */
+export function assertNotStale(row: { updatedAt: string }, expectedUpdatedAt: string): void {
+  if (row.updatedAt !== expectedUpdatedAt) throw new StaleUpdateError();
+}
+
+/** Returns a timestamp later than `row.updatedAt`, also when the clock has not advanced. */
+export function getNextUpdatedAt(context: OrgContext, row: { updatedAt: string }): string {
+  return new Date(Math.max(context.clock.now().getTime(), Date.parse(row.updatedAt) + 1)).toISOString();
+}
+
+export function pickChangedFields(row: object, changes: object): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(changes).filter(
+      ([field, value]) => value !== undefined && !isDeepStrictEqual(value, Reflect.get(row, field)),
+    ),
+  );
+}

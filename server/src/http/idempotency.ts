@@ -1,0 +1,62 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { RequestContext } from '../context.ts';
+import { addMinutes, getNow } from '../lib/dates.ts';
+import { hashSha256 } from '../lib/tokens.ts';
+import { BusinessRuleError } from './errors.ts';
+import { idempotencyKeys } from './idempotency.tables.ts';
+import type { UploadedFile } from './route.ts';
+
+const KEY_LIFETIME_MINUTES = 7 * 24 * 60;
+
+interface IdempotentRequest {
+  key: string;
+  path: string;
+  body: unknown;
+  file: UploadedFile | undefined;
+}
+
+/** Stores the response for later repeats. Must be called inside the request's transaction. */
+export type SaveResponse = (responseBody: unknown) => void;
+
+const requestsInProgress = new Map<string, Promise<unknown>>();
+
+/** Runs `operation` unless a request with the same key has succeeded, in which case it returns that response. */
+export async function runIdempotently(
+  context: RequestContext,
+  request: IdempotentRequest,
+  operation: (saveResponse: SaveResponse) => Promise<unknown>,
+): Promise<unknown> {
+  const scopedKey = hashSha256(JSON.stringify([context.userId, request.path, request.key]));
+  const requestHash = hashSha256(
+    JSON.stringify([request.body, request.file && hashSha256(request.file.content)]),
+  );
+  while (requestsInProgress.has(scopedKey)) await Promise.allSettled([requestsInProgress.get(scopedKey)]);
+
+  const now = getNow(context);
+  const stored = context.db
+    .select()
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.scopedKey, scopedKey), gt(idempotencyKeys.expiresAt, now)))
+    .get();
+  if (stored?.requestHash === requestHash) return stored.responseBody;
+  if (stored) {
+    throw new BusinessRuleError(
+      'idempotency_key_reused',
+      'This was already saved, without your latest changes.',
+      {
+        savedResponse: stored.responseBody,
+      },
+    );
+  }
+
+  const result = operation((responseBody) => {
+    const expiresAt = addMinutes(now, KEY_LIFETIME_MINUTES);
+    context.db.delete(idempotencyKeys).where(lte(idempotencyKeys.expiresAt, now)).run();
+    context.db
+      .insert(idempotencyKeys)
+      .values({ scopedKey, orgId: context.orgId, requestHash, responseBody, expiresAt })
+      .run();
+  }).finally(() => requestsInProgress.delete(scopedKey));
+  requestsInProgress.set(scopedKey, result);
+  return result;
+}

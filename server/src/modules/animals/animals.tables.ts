@@ -1,0 +1,109 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  booleanColumn,
+  tenantColumns,
+  tenantForeignKey,
+  tenantPrimaryKey,
+  voidColumns,
+} from '../../db/columns.ts';
+import { kennels } from '../kennels/kennels.tables.ts';
+import { people } from '../people/people.tables.ts';
+import {
+  ANIMAL_STATUSES,
+  CLOSING_OUTCOME_TYPES,
+  INTAKE_TYPES,
+  SEXES,
+  SIZES,
+  SPECIES,
+  TRI_STATES,
+} from './animal-enums.ts';
+
+function triStateColumn() {
+  return text({ enum: TRI_STATES }).notNull().default('unknown');
+}
+
+export const animals = sqliteTable(
+  'animals',
+  {
+    ...tenantColumns(),
+    sequenceNumber: integer().notNull(),
+    shortId: text().notNull(),
+    /** The animal's ID in the system it was imported from. */
+    externalId: text(),
+    /** Empty for an unnamed animal. */
+    name: text().notNull().default(''),
+    status: text({ enum: ANIMAL_STATUSES }).notNull(),
+    kennelId: text(),
+    species: text({ enum: SPECIES }).notNull(),
+    breed: text().notNull().default(''),
+    colour: text().notNull().default(''),
+    sex: text({ enum: SEXES }).notNull().default('unknown'),
+    size: text({ enum: SIZES }),
+    estimatedBirthDate: text(),
+    microchip: text(),
+    sterilised: triStateColumn(),
+    goodWithDogs: triStateColumn(),
+    goodWithCats: triStateColumn(),
+    goodWithChildren: triStateColumn(),
+    houseTrained: triStateColumn(),
+    hasSpecialNeeds: booleanColumn(),
+    diet: text().notNull().default(''),
+    warnings: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    adoptionFeeCents: integer(),
+    /** Shared by the animals of one litter. */
+    litterId: text(),
+    photoKeys: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** Public: sent to the listing sites. */
+    description: text().notNull().default(''),
+    staffNotes: text().notNull().default(''),
+    archivedAt: text(),
+  },
+  (table) => [
+    tenantPrimaryKey(table),
+    tenantForeignKey(table, table.kennelId, kennels),
+    uniqueIndex('animals_sequence').on(table.orgId, table.sequenceNumber),
+    index('animals_status').on(table.orgId, table.status, table.sequenceNumber),
+    index('animals_kennel')
+      .on(table.kennelId, table.orgId)
+      .where(sql`kennel_id is not null`),
+    index('animals_microchip')
+      .on(table.orgId, table.microchip)
+      .where(sql`microchip is not null`),
+    index('animals_external_id')
+      .on(table.orgId, table.externalId)
+      .where(sql`external_id is not null`),
+  ],
+);
+
+export const stays = sqliteTable(
+  'stays',
+  {
+    ...tenantColumns(),
+    ...voidColumns(),
+    animalId: text().notNull(),
+    intakeType: text({ enum: INTAKE_TYPES }).notNull(),
+    intakeDate: text().notNull(),
+    sourcePersonId: text(),
+    foundLocation: text().notNull().default(''),
+    /** The animal's status before this stay, restored when the intake is voided. Null for a first stay. */
+    previousStatus: text({ enum: ANIMAL_STATUSES }),
+    /** `outcomeType` and `outcomeDate` are null while the stay is open. */
+    outcomeType: text({ enum: CLOSING_OUTCOME_TYPES }),
+    outcomeDate: text(),
+  },
+  (table) => [
+    tenantPrimaryKey(table),
+    tenantForeignKey(table, table.animalId, animals),
+    tenantForeignKey(table, table.sourcePersonId, people),
+    uniqueIndex('stays_one_open')
+      .on(table.animalId)
+      .where(sql`outcome_date is null and voided_at is null`),
+    index('stays_animal').on(table.animalId, table.orgId, table.intakeDate),
+    index('stays_intake_date').on(table.orgId, table.intakeDate),
+    index('stays_outcome_date').on(table.orgId, table.outcomeDate),
+  ],
+);
+
+export type Animal = typeof animals.$inferSelect;
+export type Stay = typeof stays.$inferSelect;

@@ -1,0 +1,45 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { people } from '../people/people.tables.ts';
+import { PERMISSIONS } from '../users/permissions.ts';
+import { users } from '../users/users.tables.ts';
+
+export const FILE_KINDS = ['attachment', 'photo', 'contract'] as const;
+
+export const files = sqliteTable(
+  'files',
+  {
+    ...tenantColumns(),
+    key: text().notNull(),
+    kind: text({ enum: FILE_KINDS }).notNull(),
+    name: text().notNull(),
+    contentType: text().notNull(),
+    size: integer().notNull(),
+    sha256: text().notNull(),
+    /** True for a decoded raster image, which also has a thumbnail. */
+    isImage: booleanColumn(),
+    /** The permission needed to list or download the file. */
+    readPermission: text({ enum: PERMISSIONS }).notNull(),
+    animalId: text(),
+    personId: text(),
+    uploadedById: text(),
+  },
+  (table) => [
+    tenantPrimaryKey(table),
+    tenantForeignKey(table, table.animalId, animals),
+    tenantForeignKey(table, table.personId, people),
+    tenantForeignKey(table, table.uploadedById, users),
+    uniqueIndex('files_key').on(table.key),
+    index('files_created').on(table.orgId, table.createdAt, table.id),
+    index('files_animal')
+      .on(table.orgId, table.animalId, table.createdAt, table.id)
+      .where(sql`animal_id is not null`),
+    index('files_person')
+      .on(table.orgId, table.personId, table.createdAt, table.id)
+      .where(sql`person_id is not null`),
+  ],
+);
+
+export type StoredFile = typeof files.$inferSelect;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { emailSchema, freeText, recordFields, requiredText, versionFields } from '../../http/schemas.ts';
+import { passwordSchema } from './passwords.ts';
+import { PERMISSIONS } from './permissions.ts';
+import { ROLES } from './users.tables.ts';
+
+export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
+export const permissionSchema = z.enum(PERMISSIONS).meta({ id: 'Permission' });
+
+export const userSchema = z
+  .object({
+    ...recordFields,
+    email: z.string(),
+    name: z.string(),
+    role: roleSchema,
+    phone: z.string().nullable(),
+    isActive: z.boolean(),
+    isEmailEnabled: z.boolean(),
+    isSmsEnabled: z.boolean(),
+  })
+  .meta({ id: 'User' });
+
+/** What any colleague may see of a user, for choosing an assignee or a recipient. */
+export const teamMemberSchema = z
+  .object({ id: z.string(), name: z.string(), role: roleSchema, hasPhone: z.boolean() })
+  .meta({ id: 'TeamMember' });
+
+const editableFields = { name: requiredText(), role: roleSchema, phone: freeText(40).nullish() };
+
+export const createUserSchema = z.object({
+  ...editableFields,
+  email: emailSchema,
+  initialPassword: passwordSchema.optional(),
+});
+
+export const updateUserSchema = z
+  .object({ ...editableFields, isActive: z.boolean() })
+  .partial()
+  .extend(versionFields);
+
+export type CreateUserInput = z.output<typeof createUserSchema>;
+export type UpdateUserInput = z.output<typeof updateUserSchema>;
