@@ -1,32 +1,16 @@
 import path from 'node:path';
 import cors from 'cors';
 import express from 'express';
-import { pino } from 'pino';
 import { createApp } from '../src/app.ts';
-import { openDatabase } from '../src/db/connection.ts';
-import { migrateDatabase } from '../src/db/migrate.ts';
-import { createDiskFileStore } from '../src/integrations/file-store.ts';
-import { systemClock } from '../src/lib/clock.ts';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo/demo-accounts.ts';
 import { seedDemoShelter } from './demo/seed-demo-shelter.ts';
+import { createDevDependencies } from './dev-dependencies.ts';
 import { createDevRouter } from './dev-routes.ts';
-import { createFakeBilling } from './fakes/fake-billing.ts';
 
 const port = Number(process.env.PORT ?? 3000);
 const dataDirectory = process.env.DATA_DIRECTORY ?? path.resolve(import.meta.dirname, '../.dev-data');
 
-const db = openDatabase(path.join(dataDirectory, 'tailstead.sqlite'));
-migrateDatabase(db);
-
-const dependencies = {
-  db,
-  clock: systemClock,
-  logger: pino({ level: 'warn' }),
-  fileStore: createDiskFileStore(path.join(dataDirectory, 'files')),
-  billing: createFakeBilling(),
-  publicUrl: `http://localhost:${port}`,
-  encryptionKey: Buffer.alloc(32, 'development'),
-};
+const dependencies = createDevDependencies({ dataDirectory, publicUrl: `http://localhost:${port}` });
 
 if (process.env.SKIP_DEMO_DATA !== 'true') await seedDemoShelter(dependencies);
 

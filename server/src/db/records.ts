@@ -17,7 +17,11 @@ interface TenantRow {
   updatedAt: string;
 }
 
-type TenantTable = SQLiteTable & { id: AnySQLiteColumn; orgId: AnySQLiteColumn; $inferSelect: TenantRow };
+export type TenantTable = SQLiteTable & {
+  id: AnySQLiteColumn;
+  orgId: AnySQLiteColumn;
+  $inferSelect: TenantRow;
+};
 
 export type RecordValues<Table extends TenantTable> = Omit<Table['$inferInsert'], keyof TenantRow>;
 
