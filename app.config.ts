@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#0B7A63';
+const APPLICATION_ID = 'app.tailstead.mobile';
+const CAMERA_PERMISSION =
+  'Tailstead uses the camera to photograph animals and documents, and to scan kennel cards and microchip labels.';
+
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Tailstead',
+  slug: 'tailstead',
+  scheme: 'tailstead',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+  },
+  web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    'expo-video',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: 'Tailstead adds the photos that you choose to your shelter’s records.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tailstead uses your location to record where a call or case took place.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+  ],
+  extra: { serverUrl: process.env.SERVER_URL, hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+};
+
+export default config;

@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogProvider } from '@/context/DialogContext';
+import { SessionProvider } from '@/context/SessionContext';
+import { SnackbarProvider } from '@/context/SnackbarContext';
+import { ThemeProvider } from '@/context/ThemeContext';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { useConnectivityMonitor } from '@/services/api/connectivity';
+import { queryClient } from '@/services/api/query-client';
+import { fontSources } from '@/theme/fonts';
+
+// RootNavigator hides the splash screen once the first screen is ready.
+void SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  useConnectivityMonitor();
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <SnackbarProvider>
+              <DialogProvider>
+                <SessionProvider>
+                  <RootNavigator />
+                </SessionProvider>
+              </DialogProvider>
+            </SnackbarProvider>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

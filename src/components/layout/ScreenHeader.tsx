@@ -1,0 +1,118 @@
+import { useRoute } from '@react-navigation/native';
+import clsx from 'clsx';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { IconButton, type IconAction } from '@/components/shared/IconButton';
+import { ColorScope, useColors } from '@/context/ColorContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
+import { t } from '@/i18n';
+import { DESTINATIONS, isTabRoute } from '@/navigation/destinations';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A line above the title. */
+  overline?: string;
+  subtitle?: string;
+  /** Round buttons at the right. */
+  actions?: IconAction[];
+  /** A floating button on a phone or tablet; a button beside the title on a desktop. */
+  primaryAction?: IconAction;
+  /** Content below the title, such as a SearchBar, a SegmentedControl or a HeaderProgress. */
+  headerContent?: ReactNode;
+  /** Replaces the back button's default action. */
+  onBack?: () => void;
+}
+
+function HeaderRow({ title, overline, subtitle, actions = [], primaryAction, onBack }: ScreenHeaderProps) {
+  const navigation = useAppNavigation();
+  const routeName = useRoute().name;
+  const { isDesktop } = useLayout();
+  const isTopLevel = isDesktop
+    ? DESTINATIONS.some(({ route }) => route === routeName)
+    : isTabRoute(routeName);
+  const hasBackButton = !isTopLevel && (onBack !== undefined || navigation.canGoBack());
+  const isCompact = hasBackButton && !isDesktop;
+  const alignment = isCompact && actions.length < 2 ? 'text-center' : undefined;
+
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      {hasBackButton && (
+        <IconButton
+          icon="arrow-back"
+          label={t('common.back')}
+          variant="header"
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <View className="flex-1">
+        {overline ? <AppText color="onHeaderMuted">{overline}</AppText> : null}
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className={alignment}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant={isCompact ? 'caption' : 'body'}
+            color="onHeaderMuted"
+            numberOfLines={2}
+            className={alignment}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View className={clsx('flex-row items-center justify-end gap-2', isCompact && 'min-w-11')}>
+        {actions.map((action) => (
+          <IconButton key={action.label} {...action} variant="header" />
+        ))}
+        {isDesktop && primaryAction && <Button {...primaryAction} size="small" />}
+      </View>
+    </View>
+  );
+}
+
+/** The brand-coloured header of a phone or tablet screen. The content sheet overlaps its bottom padding. */
+export function BrandHeader(props: ScreenHeaderProps) {
+  const insets = useSafeAreaInsets();
+  const { gutter } = useLayout();
+  return (
+    <View
+      className="gap-3 bg-header pb-10"
+      style={{ paddingTop: insets.top + 16, paddingHorizontal: gutter }}
+    >
+      <HeaderRow {...props} />
+      {props.headerContent}
+    </View>
+  );
+}
+
+/** The desktop header. It sits on the page background, so the header colours are remapped for its content. */
+export function DesktopHeader(props: ScreenHeaderProps) {
+  const colors = useColors();
+  const headerColors = useMemo(
+    () => ({
+      ...colors,
+      onHeader: colors.text,
+      onHeaderMuted: colors.textMuted,
+      headerControl: colors.border,
+      headerInset: colors.border,
+    }),
+    [colors],
+  );
+  return (
+    <ColorScope colors={headerColors} className="gap-4 px-8 pt-7">
+      <HeaderRow {...props} />
+      {props.headerContent ? <View className="max-w-[640px] gap-3">{props.headerContent}</View> : null}
+    </ColorScope>
+  );
+}

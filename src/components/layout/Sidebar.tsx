@@ -1,0 +1,84 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
+import { Fragment } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { Logo } from '@/components/shared/Logo';
+import { t } from '@/i18n';
+import { useDestinations, type Destination } from '@/navigation/destinations';
+
+interface SidebarProps {
+  activeRoute: string | undefined;
+  /** False shows a narrow rail with the five tabs. */
+  isExpanded: boolean;
+}
+
+export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const destinations = useDestinations().filter(({ route, group }) =>
+    isExpanded ? route !== 'More' : group === 'tabs',
+  );
+
+  function openDestination({ route, group }: Destination) {
+    navigation.dispatch(
+      group === 'tabs'
+        ? StackActions.popTo('Tabs', { screen: route })
+        : (state) =>
+            CommonActions.reset({
+              index: 1,
+              routes: [{ name: 'Tabs', key: state.routes[0]?.key }, { name: route }],
+            }),
+    );
+  }
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation.mainMenu')}
+      className={clsx('border-r border-border bg-surface', isExpanded ? 'w-[232px]' : 'w-[88px]')}
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <View className={clsx('h-[68px] flex-row items-center gap-2.5 px-5', !isExpanded && 'justify-center')}>
+        <Logo size={36} />
+        {isExpanded && <AppText variant="heading">{t('common.appName')}</AppText>}
+      </View>
+      <ScrollView contentContainerClassName="gap-0.5 px-2.5 pb-4" showsVerticalScrollIndicator={false}>
+        {destinations.map((destination, index) => {
+          const { route, group, icon } = destination;
+          const isActive = route === activeRoute;
+          const color = isActive ? 'success' : 'text';
+          return (
+            <Fragment key={route}>
+              {group !== 'tabs' && group !== destinations[index - 1]?.group && (
+                <AppText variant="caption" color="textMuted" className="px-3 pb-1 pt-3">
+                  {t(`navigation.groups.${group}`)}
+                </AppText>
+              )}
+              <Pressable
+                role="link"
+                onPress={() => openDestination(destination)}
+                className={clsx(
+                  'items-center rounded-field active:opacity-70',
+                  isExpanded ? 'min-h-11 flex-row gap-3 px-3' : 'gap-1 py-2.5',
+                  isActive ? 'bg-success-tint' : 'bg-surface hover:bg-background',
+                )}
+              >
+                <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
+                <AppText
+                  variant={isExpanded ? 'body' : 'badge'}
+                  weight={isActive ? 'semibold' : 'regular'}
+                  color={color}
+                >
+                  {t(`navigation.destinations.${route}`)}
+                </AppText>
+              </Pressable>
+            </Fragment>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

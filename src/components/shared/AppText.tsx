@@ -1,0 +1,20 @@
+import { Text, type TextProps } from 'react-native';
+import { useColors } from '@/context/ColorContext';
+import type { ColorName } from '@/theme/colors';
+import { fontFamilies, textVariants } from '@/theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof textVariants;
+  color?: ColorName;
+  /** Overrides the weight of `variant`. */
+  weight?: keyof typeof fontFamilies;
+}
+
+/** All text. Size, weight and colour come from props; `className` is for layout and alignment. */
+export function AppText({ variant = 'body', color = 'text', weight, style, ...textProps }: AppTextProps) {
+  const colors = useColors();
+  const weightStyle = weight && { fontFamily: fontFamilies[weight] };
+  return (
+    <Text {...textProps} style={[textVariants[variant], { color: colors[color] }, weightStyle, style]} />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** An IconTile, Avatar or AnimalPhoto. */
+  leading?: ReactNode;
+  /** A Badge or a value. A pressable row without one shows a chevron. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row, outside its pressable area. */
+  control?: ReactNode;
+  onPress?: () => void;
+  /** Further content below the subtitle. */
+  children?: ReactNode;
+}
+
+const CONTENT_CLASS = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
+
+/** One row of a ListGroup. */
+export function ListRow({ title, subtitle, leading, trailing, control, onPress, children }: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing ?? (onPress && !control && <Icon name="chevron-forward" size={18} />)}
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-2">
+      {onPress ? (
+        <Pressable role="button" onPress={() => onPress()} className={`${CONTENT_CLASS} active:opacity-60`}>
+          {content}
+        </Pressable>
+      ) : (
+        <View className={CONTENT_CLASS}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}

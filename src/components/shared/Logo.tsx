@@ -1,0 +1,5 @@
+import { Image } from 'expo-image';
+
+export function Logo({ size }: { size: number }) {
+  return <Image source={require('@assets/logo.png')} alt="" style={{ width: size, height: size }} />;
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/hooks/useLayout';
+
+/** A row of buttons that stays above the bottom inset and moves with the keyboard. */
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const { gutter } = useLayout();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+        <View
+          className="w-full max-w-[720px] flex-row gap-2.5 self-center py-3"
+          style={{ paddingHorizontal: gutter }}
+        >
+          {children}
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}

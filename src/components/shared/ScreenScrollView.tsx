@@ -1,0 +1,57 @@
+import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useLayout } from '@/hooks/useLayout';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+
+/** Keeps a focused field and its message above the footer, which moves up with the keyboard. */
+const FOCUSED_FIELD_CLEARANCE = 130;
+
+/** The height at the bottom of the screen that the safe area and a floating button cover. */
+export const BottomClearanceContext = createContext(0);
+
+/** Scrolls a descendant of the screen's scroll view into view. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+
+interface ScreenScrollViewProps {
+  isRefreshable: boolean;
+  /** Set to false for content that reaches the edges, such as a photo header. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenScrollView({ isRefreshable, isPadded = true, children }: ScreenScrollViewProps) {
+  const { gutter } = useLayout();
+  const refreshProps = useRefreshControl();
+  const paddingBottom = use(BottomClearanceContext) + 24;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - 16) }),
+    );
+  }, []);
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+      refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[
+          { flexGrow: 1, paddingBottom },
+          isPadded && { gap: 16, paddingTop: 16, paddingHorizontal: gutter },
+        ]}
+      >
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

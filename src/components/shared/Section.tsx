@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
+
+interface SectionHeaderProps {
+  title: string;
+  /** A link at the right. `accessibilityLabel` distinguishes several links named "Add". */
+  action?: ButtonAction & { accessibilityLabel?: string };
+  /** Plain text at the right. */
+  note?: string;
+}
+
+export function SectionHeader({ title, action, note }: SectionHeaderProps) {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      <AppText role="heading" variant="heading" className="flex-1">
+        {title}
+      </AppText>
+      {note ? (
+        <AppText variant="label" color="textMuted">
+          {note}
+        </AppText>
+      ) : null}
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.accessibilityLabel ?? action.label}
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 flex-row items-center justify-end gap-1 active:opacity-60"
+        >
+          {action.icon && <Icon name={action.icon} color="primary" size={18} />}
+          <AppText variant="label" color="primary">
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }) {
+  return (
+    <View className="-mt-1.5">
+      <SectionHeader {...headerProps} />
+      <View className="gap-2.5">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import clsx from 'clsx';
+import { Pressable, View } from 'react-native';
+import type { Option } from '@/lib/options';
+import { AppText } from './AppText';
+
+export interface TabsProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Switches between up to four views, as a screen's `headerContent`. */
+export function SegmentedControl<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
+  return (
+    <View role="tablist" className="flex-row rounded-field bg-header-inset p-1">
+      {options.map((option) => (
+        <Pressable
+          key={option.value}
+          role="tab"
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          hitSlop={{ top: 4, bottom: 4 }}
+          className={clsx(
+            'min-h-10 shrink grow items-center justify-center rounded-[11px] px-2 active:opacity-70',
+            option.value === value ? 'bg-surface' : 'bg-header-inset',
+          )}
+        >
+          <AppText
+            weight="semibold"
+            color={option.value === value ? 'success' : 'onHeader'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {option.label}
+          </AppText>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

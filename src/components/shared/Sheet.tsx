@@ -1,0 +1,108 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import clsx from 'clsx';
+import { use, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SessionContext } from '@/context/SessionContext';
+import { useLayout } from '@/hooks/useLayout';
+import { t } from '@/i18n';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** An IconTile or AnimalPhoto beside the title. */
+  leading?: ReactNode;
+  /** Content that stays above the scrolling children, such as a SearchBar. */
+  headerContent?: ReactNode;
+  /** Buttons that stay below the scrolling children, in a row. Give each `isFlexible`. */
+  footer?: ReactNode;
+  /** Keeps the full height, for content whose length changes while the user types. */
+  isTall?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  leading,
+  headerContent,
+  footer,
+  isTall = false,
+  onClose,
+  children,
+}: SheetProps) {
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const maxHeight = Math.min(760, useWindowDimensions().height - keyboardHeight - insets.top - 32);
+
+  return (
+    <Modal
+      visible
+      onDismiss={onClose}
+      overlayAccessibilityLabel={t('common.dismiss')}
+      style={{ justifyContent: isWide ? 'center' : 'flex-end', marginTop: 0, marginBottom: keyboardHeight }}
+      contentContainerStyle={{
+        width: '100%',
+        maxWidth: isWide ? 520 : undefined,
+        alignSelf: 'center',
+        borderRadius: 24,
+      }}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        className={clsx('bg-surface', isWide ? 'rounded-sheet' : 'rounded-t-sheet')}
+        style={{
+          maxHeight,
+          height: isTall ? maxHeight : undefined,
+          paddingBottom: isWide || keyboardHeight > 0 ? 0 : insets.bottom,
+        }}
+      >
+        <View className="flex-row items-center gap-3 py-3 pl-4 pr-2">
+          {leading}
+          <View className="flex-1">
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" color="textMuted">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {headerContent ? <View className="gap-3 px-4 pb-3">{headerContent}</View> : null}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4">
+          {children}
+        </ScrollView>
+        {footer ? <View className="flex-row gap-2.5 border-t border-border px-4 py-3">{footer}</View> : null}
+      </View>
+    </Modal>
+  );
+}
+
+/**
+ * A bottom sheet on a phone and a dialog on a wide window. It is open while it is rendered and its screen is focused.
+ * Its children render in a portal: they receive the session and navigation, but no other context of the screen.
+ */
+export function Sheet(props: SheetProps) {
+  const session = use(SessionContext);
+  const navigation = use(NavigationContext);
+  if (!useIsFocused()) return null;
+  return (
+    <Portal>
+      <SessionContext value={session}>
+        <NavigationContext value={navigation}>
+          <SheetPanel {...props} />
+        </NavigationContext>
+      </SessionContext>
+    </Portal>
+  );
+}

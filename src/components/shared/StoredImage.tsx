@@ -1,0 +1,21 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo } from 'react';
+import type { DownloadFileData } from '@/services/api';
+import { client } from '@/services/api/generated/client.gen';
+import { API_URL, getAuthorizationHeaders } from '@/services/api/http-client';
+
+interface StoredImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+  fileKey: string;
+  variant?: 'thumbnail' | 'original';
+  /** Leave empty when the text beside the image names it. */
+  alt?: string;
+}
+
+/** An uploaded image, fetched with the session token and cached on the device. */
+export function StoredImage({ fileKey, variant = 'thumbnail', alt = '', ...imageProps }: StoredImageProps) {
+  const source = useMemo(() => {
+    const request: DownloadFileData = { url: '/files/{key}', path: { key: fileKey }, query: { variant } };
+    return { uri: client.buildUrl({ ...request, baseURL: API_URL }), headers: getAuthorizationHeaders() };
+  }, [fileKey, variant]);
+  return <Image {...imageProps} source={source} alt={alt} recyclingKey={fileKey} cachePolicy="memory-disk" />;
+}

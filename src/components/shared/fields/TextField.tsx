@@ -1,0 +1,86 @@
+import clsx from 'clsx';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useColors } from '@/context/ColorContext';
+import { AppText } from '../AppText';
+import { FieldFrame, InputBox } from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+const KEYBOARD_PRESETS = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  integer: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, Omit<TextInputProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur'> {
+  /** Selects the keyboard and its capitalisation. */
+  kind?: keyof typeof KEYBOARD_PRESETS;
+  /** A unit shown at the end of the box. */
+  unit?: string;
+  /** A control at the end of the box. */
+  accessory?: ReactNode;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  kind = 'text',
+  unit,
+  accessory,
+  ...inputProps
+}: TextFieldProps<Values>) {
+  const colors = useColors();
+  const { value, setValue, onBlur, inputRef, isInvalid, frameProps } = useField<Values, string>({
+    control,
+    name,
+    label,
+    hint,
+  });
+  const [isFocused, setIsFocused] = useState(false);
+  const singleLineProps: TextInputProps = {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+  };
+
+  return (
+    <FieldFrame {...frameProps}>
+      <InputBox isInvalid={isInvalid} isFocused={isFocused}>
+        <TextInput
+          {...(inputProps.multiline ? { textAlignVertical: 'top' } : singleLineProps)}
+          {...KEYBOARD_PRESETS[kind]}
+          aria-label={label}
+          {...inputProps}
+          ref={inputRef}
+          value={value}
+          onChangeText={setValue}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          placeholderTextColor={colors.textMuted}
+          className={clsx(
+            'min-w-0 flex-1 self-stretch px-3.5 py-3 font-regular text-[16px] text-text web:outline-none',
+            inputProps.multiline && 'min-h-24',
+          )}
+        />
+        {unit ? (
+          <AppText color="textMuted" className="pr-3.5">
+            {unit}
+          </AppText>
+        ) : null}
+        {accessory}
+      </InputBox>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,62 @@
+import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
+/** Keeps the snackbar above the tab bar or a screen's pinned footer. */
+const FOOTER_CLEARANCE = 80;
+
+export interface SnackbarAction {
+  label: string;
+  onPress: () => void;
+}
+
+type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
+
+interface SnackbarMessage {
+  id: number;
+  text: string;
+  action?: SnackbarAction;
+}
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
+    setMessage((previous) => ({ id: (previous?.id ?? 0) + 1, text, action }));
+  }, []);
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {message && (
+        <Snackbar
+          key={message.id}
+          visible
+          action={message.action}
+          duration={message.action ? 6000 : 3500}
+          onDismiss={() => setMessage(null)}
+          wrapperStyle={{
+            bottom: FOOTER_CLEARANCE + keyboardHeight,
+            alignItems: 'center',
+            paddingHorizontal: 16,
+          }}
+          style={{
+            width: '100%',
+            maxWidth: 480,
+            borderRadius: 14,
+            pointerEvents: message.action ? 'auto' : 'none',
+          }}
+        >
+          {message.text}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar(): ShowSnackbar {
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}

@@ -1,0 +1,91 @@
+import { useMutation, useQueryClient, type UseMutationOptions } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useSnackbar } from '@/context/SnackbarContext';
+import { t } from '@/i18n';
+import type { ErrorBody } from '@/services/api';
+import { getErrorBody } from '@/services/api/errors';
+import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
+import type { FormHandle } from './useAppForm';
+import { useSaveErrorReporter } from './useSaveErrorReporter';
+
+interface SaveOptions<Data, Variables> {
+  /** The form being saved. It receives the server's field errors and is marked saved on success. */
+  form?: FormHandle;
+  successMessage?: string | ((data: Data, variables: Variables) => string);
+  /** Adds Undo to the success message. */
+  onUndo?: (data: Data, variables: Variables) => unknown;
+  onSuccess?: (data: Data, variables: Variables) => unknown;
+  /** Handlers by error code, for refusals that have a way forward. Other errors are shown in a dialog. */
+  onRefusal?: Record<string, (error: ErrorBody, variables: Variables) => unknown>;
+}
+
+/**
+ * Runs a generated mutation with the behaviour that every write shares: an idempotency key, protection
+ * against a double tap, haptics, error reporting and a refresh of cached data.
+ * `save` never rejects: it resolves to the response, or to undefined when nothing was saved.
+ */
+export function useSave<Data, MutationError, Variables extends { headers?: unknown }>(
+  mutationOptions: UseMutationOptions<Data, MutationError, Variables>,
+  { form, successMessage, onUndo, onSuccess, onRefusal }: SaveOptions<Data, Variables> = {},
+) {
+  const queryClient = useQueryClient();
+  const showSnackbar = useSnackbar();
+  const reportSaveError = useSaveErrorReporter();
+  const mutation = useMutation(mutationOptions);
+  const submissions = useRef(new Map<string, { idempotencyKey: string; isInProgress: boolean }>());
+
+  function completeSave(data: Data, variables: Variables, message: string | undefined): Data {
+    playSuccessHaptic();
+    form?.markSaved();
+    if (message)
+      showSnackbar(message, onUndo && { label: t('common.undo'), onPress: () => onUndo(data, variables) });
+    void queryClient.invalidateQueries();
+    onSuccess?.(data, variables);
+    return data;
+  }
+
+  async function save(variables: Variables): Promise<Data | undefined> {
+    // A form keeps its key until it is saved, even if it is edited between attempts.
+    const submissionId = form ? 'form' : JSON.stringify(variables);
+    const submission = submissions.current.get(submissionId) ?? {
+      idempotencyKey: randomUUID(),
+      isInProgress: false,
+    };
+    if (submission.isInProgress) return undefined;
+    submissions.current.set(submissionId, { ...submission, isInProgress: true });
+
+    try {
+      const headers = Object.assign({ 'Idempotency-Key': submission.idempotencyKey }, variables.headers);
+      const data = await mutation.mutateAsync({ ...variables, headers });
+      submissions.current.delete(submissionId);
+      return completeSave(
+        data,
+        variables,
+        typeof successMessage === 'function' ? successMessage(data, variables) : successMessage,
+      );
+    } catch (error) {
+      const body = getErrorBody(error);
+      if (body?.code === 'idempotency_key_reused') {
+        // An earlier attempt reached the server, but its response was lost.
+        submissions.current.delete(submissionId);
+        return completeSave(body.details?.savedResponse as Data, variables, body.message);
+      }
+
+      submissions.current.set(submissionId, submission);
+      playErrorHaptic();
+      // A refusal often means that the screen shows outdated data.
+      if (body && !body.fieldErrors) void queryClient.invalidateQueries();
+      const handleRefusal = body && onRefusal?.[body.code];
+      if (handleRefusal) handleRefusal(body, variables);
+      else void reportSaveError(error, form);
+      return undefined;
+    }
+  }
+
+  return {
+    save,
+    isSaving: mutation.isPending,
+    pendingVariables: mutation.isPending ? mutation.variables : undefined,
+  };
+}

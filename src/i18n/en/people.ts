@@ -1,0 +1,18 @@
+export const people = {
+  title: 'People',
+  person: 'Person',
+  searchPlaceholder: 'Name, email or phone',
+  emptyTitle: 'No people yet',
+  emptyMessage: 'Adopters, fosters, owners and donors appear here as you work with them.',
+  addPerson: 'Add person',
+  newPerson: 'New person',
+  editPerson: 'Edit person',
+  savePerson: 'Save person',
+  personAdded: '{{name}} added',
+  name: 'Full name',
+  phone: 'Phone',
+  email: 'Email',
+  address: 'Address',
+  tags: 'Tags',
+  doNotAdopt: 'Do not adopt',
+};

@@ -1,0 +1,32 @@
+import { DECIMAL_SEPARATOR } from './locale';
+
+const NUMBER_PATTERNS = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d*))?$/,
+};
+
+/**
+ * Reads a typed non-negative number, with optional digit grouping and currency sign.
+ * Returns null when `text` is not valid for `decimalSeparator` or has more than `maxDecimals` decimals.
+ */
+export function parseNumber(
+  text: string,
+  maxDecimals: number,
+  decimalSeparator: '.' | ',' = DECIMAL_SEPARATOR,
+): number | null {
+  const match = NUMBER_PATTERNS[decimalSeparator].exec(text.trim().replace(/^[$€£¥₹]\s*|\s*[$€£¥₹]$/g, ''));
+  const integerDigits = match?.[1]?.replace(/\D/g, '') ?? '';
+  const decimalDigits = match?.[2] ?? '';
+  if (integerDigits + decimalDigits === '' || decimalDigits.length > maxDecimals) return null;
+  return Number(`${integerDigits}.${decimalDigits}`);
+}
+
+/** Returns the text that a number field starts with. */
+export function toNumberInput(value: number | null | undefined): string {
+  return String(value ?? '').replace('.', DECIMAL_SEPARATOR);
+}
+
+/** Returns the text that a money field starts with. */
+export function toMoneyInput(cents: number | null | undefined): string {
+  return typeof cents === 'number' ? (cents / 100).toFixed(2).replace('.', DECIMAL_SEPARATOR) : '';
+}

@@ -1,0 +1,77 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
+import { Portal } from 'react-native-paper';
+import { AppFrame } from '@/components/layout/AppFrame';
+import { useColors } from '@/context/ColorContext';
+import { useOptionalSession } from '@/context/SessionContext';
+import { t } from '@/i18n';
+import { BackgroundTasks } from './BackgroundTasks';
+import { isTabRoute } from './destinations';
+import { GuardedScreen } from './GuardedScreen';
+import { linking } from './linking';
+import { screens } from './screens';
+import { TabNavigator } from './TabNavigator';
+import type { RouteName, StackRoutes } from './types';
+
+const Stack = createNativeStackNavigator();
+
+function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  const stackScreens = Object.entries(screens).filter(
+    ([name, { access }]) =>
+      !isTabRoute(name) && (access === 'public' || isSignedIn === (access !== 'signedOut')),
+  );
+  return (
+    <Stack.Navigator
+      initialRouteName={isSignedIn ? 'Tabs' : 'SignIn'}
+      // Opens a deep link that arrived while signed out once the user has signed in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ headerShown: false }}
+    >
+      {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
+      {stackScreens.map(([name, definition]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          // Removes a public screen from the stack when the user signs in or out.
+          navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}
+          options={{ gestureEnabled: !definition.isFullScreen }}
+        >
+          {() => <GuardedScreen definition={definition} />}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const isSignedIn = useOptionalSession() !== null;
+  const { background } = useColors();
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const [activeRoute, setActiveRoute] = useState<RouteName>();
+  const updateActiveRoute = () =>
+    setActiveRoute(navigationRef.getCurrentRoute()?.name as RouteName | undefined);
+  const isFullScreen = activeRoute && screens[activeRoute]?.isFullScreen;
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onStateChange={updateActiveRoute}
+      onReady={() => {
+        updateActiveRoute();
+        SplashScreen.hide();
+      }}
+    >
+      <Portal.Host>
+        <AppFrame hasNavigation={isSignedIn && !isFullScreen} activeRoute={activeRoute}>
+          <StackNavigator isSignedIn={isSignedIn} />
+        </AppFrame>
+        {isSignedIn && activeRoute && <BackgroundTasks />}
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

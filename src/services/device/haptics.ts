@@ -1,0 +1,9 @@
+import * as Haptics from 'expo-haptics';
+
+export function playSuccessHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
+export function playErrorHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+}

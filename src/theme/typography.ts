@@ -1,0 +1,16 @@
+export const fontFamilies = {
+  regular: 'Figtree_400Regular',
+  semibold: 'Figtree_600SemiBold',
+  bold: 'Figtree_700Bold',
+};
+
+export const textVariants = {
+  title: { fontSize: 28, lineHeight: 34, fontFamily: fontFamilies.bold },
+  figure: { fontSize: 22, lineHeight: 28, fontFamily: fontFamilies.bold },
+  heading: { fontSize: 18, lineHeight: 24, fontFamily: fontFamilies.bold },
+  rowTitle: { fontSize: 16, lineHeight: 22, fontFamily: fontFamilies.semibold },
+  body: { fontSize: 15, lineHeight: 20, fontFamily: fontFamilies.regular },
+  label: { fontSize: 14, lineHeight: 20, fontFamily: fontFamilies.semibold },
+  caption: { fontSize: 13, lineHeight: 18, fontFamily: fontFamilies.regular },
+  badge: { fontSize: 12, lineHeight: 16, fontFamily: fontFamilies.semibold },
+};

@@ -1,0 +1,21 @@
+const { lightColors } = require('./src/theme/colors');
+const { fontFamilies } = require('./src/theme/typography');
+
+const toKebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // On a phone each weight is its own font family, so `font-bold` selects a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(lightColors).map((name) => [toKebabCase(name), `var(--${name})`])),
+    },
+    fontFamily: fontFamilies,
+    extend: { borderRadius: { field: '14px', card: '18px', sheet: '24px' }, spacing: { control: '52px' } },
+  },
+};

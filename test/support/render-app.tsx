@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { Dimensions, Linking } from 'react-native';
+import { App } from '@/App';
+import { client } from '@/services/api/generated/client.gen';
+import { queryClient } from '@/services/api/query-client';
+import { clearSession, startSession } from '@/services/session-storage';
+import type { TestAccount } from '../../dev/test-api';
+
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+let isNetworkAvailable = true;
+
+client.instance.interceptors.request.use((config) => {
+  if (!isNetworkAvailable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  return config;
+});
+
+// A garbage-collection timer would keep the test process alive.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  ...defaultOptions,
+  queries: { ...defaultOptions.queries, gcTime: Infinity },
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  await clearSession();
+  await AsyncStorage.clear();
+  setNetworkAvailable(true);
+  onlineManager.setOnline(true);
+});
+
+/** While false, every request from the app fails as it does in airplane mode. */
+export function setNetworkAvailable(isAvailable: boolean) {
+  isNetworkAvailable = isAvailable;
+}
+
+function startApp(path: string) {
+  Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `tailstead://${path}` : null);
+  render(<App />);
+}
+
+/** Starts the app again with only what it stored on the device, at the deep link `path`. */
+export function restartApp(path = '') {
+  screen.unmount();
+  queryClient.clear();
+  startApp(path);
+}
+
+/** Starts the whole app against the test server, signed in as `account` if given, at the deep link `path`. */
+export async function renderApp(account?: TestAccount, path = '') {
+  if (account) await startSession({ ...account.session, token: account.token });
+  startApp(path);
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
