@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import { useColors } from '@/context/ColorContext';
+import { formatDate, formatNumber } from '@/lib/format';
+import type { ColorName } from '@/theme/colors';
+import { AppText } from '../AppText';
+
+const PLOT_PADDING = 8;
+const MAX_MARKER_COUNT = 24;
+
+export interface LinePoint {
+  /** YYYY-MM-DD. */
+  date: string;
+  value: number;
+}
+
+interface LineChartProps {
+  /** In date order. */
+  points: LinePoint[];
+  formatValue?: (value: number) => string;
+  color?: ColorName;
+  height?: number;
+}
+
+/** Returns a linear scale from the extent of `values` to [start, end]. Equal values map to the midpoint. */
+function createScale(values: number[], start: number, end: number): (value: number) => number {
+  const minValue = Math.min(...values);
+  const extent = Math.max(...values) - minValue;
+  return (value) => start + (end - start) * (extent === 0 ? 0.5 : (value - minValue) / extent);
+}
+
+/** A value over time, labelled with its extremes and its first and last dates. */
+export function LineChart({
+  points,
+  formatValue = formatNumber,
+  color = 'primary',
+  height = 120,
+}: LineChartProps) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const firstPoint = points[0];
+  const lastPoint = points[points.length - 1];
+  if (!firstPoint || !lastPoint) return null;
+
+  const values = points.map((point) => point.value);
+  const scaleTime = createScale(
+    points.map((point) => Date.parse(point.date)),
+    PLOT_PADDING,
+    width - PLOT_PADDING,
+  );
+  const getX = (point: LinePoint) => scaleTime(Date.parse(point.date));
+  const getY = createScale(values, height - PLOT_PADDING, PLOT_PADDING);
+  const vertices = points.map((point) => `${getX(point)},${getY(point.value)}`).join(' ');
+  const axisValues = [...new Set([Math.max(...values), Math.min(...values)])];
+  const axisDates = [...new Set([firstPoint.date, lastPoint.date])];
+  const description = [...new Set([firstPoint, lastPoint])]
+    .map((point) => `${formatDate(point.date)}: ${formatValue(point.value)}`)
+    .join(', ');
+
+  return (
+    <View accessible role="img" aria-label={description} className="flex-row gap-2">
+      <View className={axisValues.length > 1 ? 'justify-between' : 'justify-center'} style={{ height }}>
+        {axisValues.map((value) => (
+          <AppText key={value} variant="badge" weight="regular" color="textMuted" className="text-right">
+            {formatValue(value)}
+          </AppText>
+        ))}
+      </View>
+      <View className="flex-1 gap-1">
+        <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          {width > 0 && (
+            <Svg width={width} height={height}>
+              {axisValues.map((value) => (
+                <Line
+                  key={value}
+                  x1={0}
+                  x2={width}
+                  y1={getY(value)}
+                  y2={getY(value)}
+                  stroke={colors.border}
+                  strokeDasharray="3 4"
+                />
+              ))}
+              <Polygon
+                points={`${getX(firstPoint)},${height} ${vertices} ${getX(lastPoint)},${height}`}
+                fill={colors[color]}
+                fillOpacity={0.1}
+              />
+              <Polyline
+                points={vertices}
+                fill="none"
+                stroke={colors[color]}
+                strokeWidth={2.5}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+              {(points.length > MAX_MARKER_COUNT ? [lastPoint] : points).map((point, index) => (
+                <Circle
+                  key={index}
+                  cx={getX(point)}
+                  cy={getY(point.value)}
+                  r={4}
+                  fill={point === lastPoint ? colors[color] : colors.surface}
+                  stroke={colors[color]}
+                  strokeWidth={2}
+                />
+              ))}
+            </Svg>
+          )}
+        </View>
+        <View className={axisDates.length > 1 ? 'flex-row justify-between' : 'flex-row justify-center'}>
+          {axisDates.map((date) => (
+            <AppText key={date} variant="caption" color="textMuted">
+              {formatDate(date)}
+            </AppText>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
