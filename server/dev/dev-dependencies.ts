@@ -5,6 +5,11 @@ import { migrateDatabase } from '../src/db/migrate.ts';
 import { createDiskFileStore } from '../src/integrations/file-store.ts';
 import { systemClock } from '../src/lib/clock.ts';
 import { createFakeBilling } from './fakes/fake-billing.ts';
+import {
+  createRecordingMailer,
+  createRecordingSmsSender,
+  type ReceivedMessage,
+} from './fakes/message-recorder.ts';
 
 /** Opens and migrates the database in `dataDirectory`, and supplies a fake for every external service. */
 export function createDevDependencies({
@@ -16,12 +21,16 @@ export function createDevDependencies({
 }) {
   const db = openDatabase(path.join(dataDirectory, 'tailstead.sqlite'));
   migrateDatabase(db);
+  const receivedMessages: ReceivedMessage[] = [];
   return {
     db,
     clock: systemClock,
     logger: pino({ level: 'warn' }, process.stderr),
     fileStore: createDiskFileStore(path.join(dataDirectory, 'files')),
     billing: createFakeBilling(),
+    mailer: createRecordingMailer(receivedMessages),
+    smsSender: createRecordingSmsSender(receivedMessages),
+    receivedMessages,
     publicUrl,
     encryptionKey: Buffer.alloc(32, 'development'),
   };

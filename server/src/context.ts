@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import type { Database } from './db/connection.ts';
 import type { Billing } from './integrations/billing.ts';
 import type { FileStore } from './integrations/file-store.ts';
+import type { Mailer } from './integrations/mailer.ts';
+import type { SmsSender } from './integrations/sms-sender.ts';
 import type { Clock } from './lib/clock.ts';
 import type { Organisation } from './modules/organisations/organisations.tables.ts';
 import type { User } from './modules/users/users.tables.ts';
@@ -13,6 +15,10 @@ export interface Dependencies {
   logger: Logger;
   fileStore: FileStore;
   billing: Billing;
+  /** Null when email is not configured. */
+  mailer: Mailer | null;
+  /** Null when SMS is not configured. */
+  smsSender: SmsSender | null;
   /** The external origin, without a trailing slash; used in links that leave the server. */
   publicUrl: string;
   /** 32-byte key for credentials stored in the database. */

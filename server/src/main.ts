@@ -20,6 +20,8 @@ const app = createApp(
     clock: systemClock,
     fileStore: createDiskFileStore(path.join(config.DATA_DIRECTORY, 'files')),
     billing: createInvoicedBilling(db),
+    mailer: null,
+    smsSender: null,
     publicUrl: config.PUBLIC_URL,
     encryptionKey: Buffer.from(config.ENCRYPTION_KEY, 'hex'),
   },

@@ -6,6 +6,11 @@ import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { createAdjustableClock } from '../../dev/fakes/adjustable-clock.ts';
 import { createFakeBilling } from '../../dev/fakes/fake-billing.ts';
+import {
+  createRecordingMailer,
+  createRecordingSmsSender,
+  type ReceivedMessage,
+} from '../../dev/fakes/message-recorder.ts';
 import { createApp } from '../../src/app.ts';
 import type { Dependencies } from '../../src/context.ts';
 import { openDatabase } from '../../src/db/connection.ts';
@@ -29,12 +34,16 @@ export async function createTestServer(overrides: Partial<Omit<Dependencies, 'cl
   const databasePath = path.join(dataDirectory, 'tailstead.sqlite');
   writeFileSync(databasePath, migratedDatabaseImage);
 
+  const receivedMessages: ReceivedMessage[] = [];
   const dependencies = {
     db: openDatabase(databasePath),
     clock: createAdjustableClock(TEST_START_INSTANT),
     logger: pino({ level: 'error' }),
     fileStore: createDiskFileStore(path.join(dataDirectory, 'files')),
     billing: createFakeBilling(),
+    mailer: createRecordingMailer(receivedMessages),
+    smsSender: createRecordingSmsSender(receivedMessages),
+    receivedMessages,
     publicUrl: 'https://shelter.example',
     encryptionKey: Buffer.alloc(32, 'test'),
     ...overrides,

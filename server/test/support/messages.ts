@@ -1,0 +1,13 @@
+import type { ReceivedMessage } from '../../dev/fakes/message-recorder.ts';
+import { createOrgContext } from '../../src/context.ts';
+import { deliverDueMessages, listDueQueues } from '../../src/jobs/outbox-delivery.ts';
+import { getOrganisation } from '../../src/modules/organisations/organisations.service.ts';
+import type { TestServer } from './test-server.ts';
+
+/** Sends every due outbox message, and returns all messages that the server's fakes have received so far. */
+export async function deliverMessages(server: TestServer): Promise<ReceivedMessage[]> {
+  for (const { orgId, channel } of listDueQueues(server)) {
+    await deliverDueMessages(createOrgContext(server, getOrganisation(server, orgId)), channel);
+  }
+  return server.receivedMessages;
+}
