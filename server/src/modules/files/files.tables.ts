@@ -7,6 +7,18 @@ import { PERMISSIONS } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 
 export const FILE_KINDS = ['attachment', 'photo', 'contract'] as const;
+export const FOLDER_AUDIENCES = ['staff', 'everyone'] as const;
+
+export const folders = sqliteTable(
+  'folders',
+  {
+    ...tenantColumns(),
+    name: text().notNull(),
+    sortKey: text().notNull(),
+    audience: text({ enum: FOLDER_AUDIENCES }).notNull(),
+  },
+  (table) => [tenantPrimaryKey(table), index('folders_sort').on(table.orgId, table.sortKey, table.id)],
+);
 
 export const files = sqliteTable(
   'files',
@@ -24,12 +36,14 @@ export const files = sqliteTable(
     readPermission: text({ enum: PERMISSIONS }).notNull(),
     animalId: text(),
     personId: text(),
+    folderId: text(),
     uploadedById: text(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
     tenantForeignKey(table, table.personId, people),
+    tenantForeignKey(table, table.folderId, folders),
     tenantForeignKey(table, table.uploadedById, users),
     uniqueIndex('files_key').on(table.key),
     index('files_created').on(table.orgId, table.createdAt, table.id),
@@ -39,7 +53,11 @@ export const files = sqliteTable(
     index('files_person')
       .on(table.orgId, table.personId, table.createdAt, table.id)
       .where(sql`person_id is not null`),
+    index('files_folder')
+      .on(table.orgId, table.folderId, table.createdAt, table.id)
+      .where(sql`folder_id is not null`),
   ],
 );
 
 export type StoredFile = typeof files.$inferSelect;
+export type Folder = typeof folders.$inferSelect;

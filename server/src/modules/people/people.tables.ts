@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { booleanColumn, tenantColumns, tenantPrimaryKey } from '../../db/columns.ts';
 
@@ -20,6 +21,8 @@ export const people = sqliteTable(
     email: text(),
     /** As typed. */
     phone: text(),
+    /** `phone` without its formatting, for duplicate detection. */
+    normalisedPhone: text(),
     address: text().notNull().default(''),
     roles: text({ mode: 'json' }).$type<PersonRole[]>().notNull().default([]),
     notes: text().notNull().default(''),
@@ -27,7 +30,22 @@ export const people = sqliteTable(
     doNotAdoptReason: text().notNull().default(''),
     archivedAt: text(),
   },
-  (table) => [tenantPrimaryKey(table), index('people_sort').on(table.orgId, table.sortKey, table.id)],
+  (table) => [
+    tenantPrimaryKey(table),
+    index('people_sort').on(table.orgId, table.sortKey, table.id),
+    index('people_archived')
+      .on(table.orgId, table.sortKey, table.id)
+      .where(sql`archived_at is not null`),
+    index('people_do_not_adopt')
+      .on(table.orgId, table.isDoNotAdopt, table.sortKey, table.id)
+      .where(sql`is_do_not_adopt = 1`),
+    index('people_email')
+      .on(table.email, table.orgId)
+      .where(sql`email is not null`),
+    index('people_phone')
+      .on(table.normalisedPhone, table.orgId)
+      .where(sql`normalised_phone is not null`),
+  ],
 );
 
 export type PersonRole = (typeof PERSON_ROLES)[number];

@@ -1,0 +1,125 @@
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { LostReport } from './lost-reports.tables.ts';
+
+export const MATCH_REASONS = ['microchip', 'name', 'breed', 'colour', 'area', 'sex', 'date'] as const;
+export const MATCH_STRENGTHS = ['microchip', 'strong', 'possible'] as const;
+
+export type MatchReason = (typeof MATCH_REASONS)[number];
+
+export interface Match {
+  strength: (typeof MATCH_STRENGTHS)[number];
+  reasons: MatchReason[];
+}
+
+type MatchSubject = Pick<
+  LostReport,
+  'species' | 'microchip' | 'name' | 'breed' | 'colour' | 'area' | 'sex' | 'date'
+>;
+
+const REASON_WEIGHTS: Record<MatchReason, number> = {
+  microchip: 200,
+  name: 30,
+  breed: 25,
+  colour: 20,
+  area: 20,
+  sex: 10,
+  date: 10,
+};
+
+/** Finders often misjudge the sex, so a different one lowers the score and does not exclude a candidate. */
+const SEX_MISMATCH_PENALTY = 25;
+const MIN_MATCH_SCORE = 30;
+const MIN_STRONG_SCORE = 65;
+const MAX_MATCH_COUNT = 10;
+const MAX_KEYWORD_COUNT = 8;
+
+/** An owner may notice a loss up to this many days after the animal was picked up. */
+const DATE_TOLERANCE_DAYS = 3;
+const NEARBY_DATE_DAYS = 14;
+
+const STOP_WORDS = new Set(
+  `and the with near from behind outside corner mix mixed cross breed domestic unknown dark light
+   street road avenue ave lane drive way court park north south east west`.split(/\s+/),
+);
+
+const SYNONYM_GROUPS = [
+  ['grey', 'gray', 'blue', 'silver'],
+  ['ginger', 'orange', 'red'],
+  ['brown', 'chocolate', 'liver'],
+  ['gold', 'golden', 'yellow'],
+  ['tan', 'fawn', 'buff'],
+  ['tricolour', 'tricolor', 'tri'],
+  ['tortoiseshell', 'tortie'],
+  ['labrador', 'lab'],
+  ['shorthair', 'dsh'],
+];
+
+function extractKeywords(text: string): string[] {
+  const words = text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+  return words
+    .filter((word) => !STOP_WORDS.has(word))
+    .slice(0, MAX_KEYWORD_COUNT)
+    .flatMap((word) => SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [word]);
+}
+
+/** True when `column` contains a keyword of `text` as a whole word. */
+function sharesKeyword(column: AnySQLiteColumn, text: string): SQL {
+  // The LIKE test is redundant, but rejects most rows before the slower GLOB runs.
+  const conditions = extractKeywords(text).map(
+    (word) =>
+      sql`(${column} like ${`%${word}%`} and ' ' || lower(${column}) || ' ' glob ${`*[^a-z]${word}[^a-z]*`})`,
+  );
+  return or(...conditions) ?? sql`false`;
+}
+
+/**
+ * Returns the clauses of a query that ranks the rows described by `candidate` against `subject`.
+ * `candidateDateOrder` says whether a candidate's date should be later or earlier than the subject's.
+ * Select `selection`, apply `condition`, `orderBy` and `limit`, then pass each row's selection to `toMatch`.
+ */
+export function createMatchRanking(
+  subject: MatchSubject,
+  candidate: Record<keyof MatchSubject, AnySQLiteColumn>,
+  candidateDateOrder: 'later' | 'earlier',
+) {
+  const dateDifference = sql`(julianday(${candidate.date}) - julianday(${subject.date}))`;
+  const elapsedDays = candidateDateOrder === 'later' ? dateDifference : sql`-${dateDifference}`;
+  const isSexKnown = subject.sex !== 'unknown';
+  const reasonConditions: Record<MatchReason, SQL> = {
+    microchip: sql`${candidate.microchip} = ${subject.microchip}`,
+    name: subject.name ? sql`${candidate.name} = ${subject.name} collate nocase` : sql`false`,
+    breed: sharesKeyword(candidate.breed, subject.breed),
+    colour: sharesKeyword(candidate.colour, subject.colour),
+    area: sharesKeyword(candidate.area, subject.area),
+    sex: isSexKnown ? eq(candidate.sex, subject.sex) : sql`false`,
+    date: sql`${elapsedDays} between ${-DATE_TOLERANCE_DAYS} and ${NEARBY_DATE_DAYS}`,
+  };
+  const hasSexMismatch = isSexKnown ? sql`${candidate.sex} not in (${subject.sex}, 'unknown')` : sql`false`;
+  const weights = MATCH_REASONS.map(
+    (reason) => sql`iif(${reasonConditions[reason]}, ${REASON_WEIGHTS[reason]}, 0)`,
+  );
+  const score = sql<number>`(${sql.join(weights, sql` + `)} - iif(${hasSexMismatch}, ${SEX_MISMATCH_PENALTY}, 0))`;
+
+  return {
+    selection: { ...reasonConditions, score: score.as('match_score') },
+    condition: or(
+      reasonConditions.microchip,
+      and(
+        eq(candidate.species, subject.species),
+        // The comparison is null when either microchip is unknown, and false when they differ.
+        sql`(${reasonConditions.microchip}) is null`,
+        sql`${elapsedDays} >= ${-DATE_TOLERANCE_DAYS}`,
+        sql`match_score >= ${MIN_MATCH_SCORE}`,
+      ),
+    ),
+    orderBy: [desc(sql`match_score`), sql`abs(${dateDifference})`],
+    limit: MAX_MATCH_COUNT,
+  };
+}
+
+export function toMatch(selection: Record<MatchReason, unknown> & { score: number }): Match {
+  const reasons = MATCH_REASONS.filter((reason) => selection[reason]);
+  if (reasons.includes('microchip')) return { strength: 'microchip', reasons };
+  return { strength: selection.score >= MIN_STRONG_SCORE ? 'strong' : 'possible', reasons };
+}
