@@ -1,0 +1,37 @@
+import { setImmediate } from 'node:timers/promises';
+import type { OrgContext } from '../context.ts';
+import { writeBlock, type PdfBlock } from './blocks.ts';
+import { readPdfImage, writeLetterhead, writePageFooters } from './letterhead.ts';
+import { createPdf, finishPdf, getContentBounds, PDF_COLORS } from './page.ts';
+import { drawText } from './text.ts';
+
+export interface PdfContent {
+  title: string;
+  subtitle?: string;
+  isLandscape?: boolean;
+  blocks: PdfBlock[];
+}
+
+/** Renders `content` under the organisation's letterhead, with page numbers. */
+export async function renderPdf(context: OrgContext, content: PdfContent): Promise<Buffer> {
+  const { organisation } = context;
+  const logo = await readPdfImage(context, organisation.logoKey);
+  const document = createPdf(context, content.title, {
+    layout: content.isLandscape ? 'landscape' : 'portrait',
+  });
+  const bounds = getContentBounds(document);
+
+  writeLetterhead(document, organisation, logo);
+  document.y += drawText(document, content.title, { ...bounds, y: document.y, size: 20, isBold: true });
+  if (content.subtitle) {
+    document.y += drawText(document, content.subtitle, { ...bounds, y: document.y, color: PDF_COLORS.muted });
+  }
+  document.y += 12;
+  for (const block of content.blocks) {
+    writeBlock(document, block);
+    // Tables are unbounded, so other requests get a turn between them.
+    if (block.type === 'table') await setImmediate();
+  }
+  writePageFooters(document, `${organisation.name} · ${content.title}`);
+  return finishPdf(document);
+}
