@@ -1,0 +1,41 @@
+import type { OrgContext } from '../../context.ts';
+import { addDays, getToday } from '../../lib/dates.ts';
+import type { DoseSchedule } from '../medications/dose-schedule.ts';
+import { createWallTimeConverter } from '../medications/wall-clock.ts';
+
+export const ROUND_PERIODS = ['morning', 'evening'] as const;
+export type RoundPeriod = (typeof ROUND_PERIODS)[number];
+
+const EVENING_START_TIME = '14:00';
+
+/** One of today's two rounds. It covers the timestamps [start, end). */
+export interface Round {
+  key: string;
+  date: string;
+  period: RoundPeriod;
+  start: number;
+  end: number;
+  hasStarted: boolean;
+}
+
+/** Returns today's round for `requestedPeriod`, by default the one in progress. */
+export function getRound(context: OrgContext, requestedPeriod?: RoundPeriod): Round {
+  const toTimestamp = createWallTimeConverter();
+  const getBoundary = (date: string, time: string) =>
+    toTimestamp(Date.parse(`${date}T${time}Z`), context.organisation.timezone);
+  const now = context.clock.now().getTime();
+  const date = getToday(context);
+  const eveningStart = getBoundary(date, EVENING_START_TIME);
+  const period = requestedPeriod ?? (now < eveningStart ? 'morning' : 'evening');
+  const start = period === 'morning' ? getBoundary(date, '00:00') : eveningStart;
+  const end = period === 'morning' ? eveningStart : getBoundary(addDays(date, 1), '00:00');
+  return { key: `${date}/${period}`, date, period, start, end, hasStarted: start <= now };
+}
+
+/**
+ * Returns the timestamp from which `round` shows the unrecorded doses of `schedule`. Only the last dose before the
+ * round is carried over, so that a backlog is never offered as several doses to give at once.
+ */
+export function getCarryOverStart(round: Round, schedule: DoseSchedule): number {
+  return schedule.listBefore(round.start, 1)[0] ?? round.start;
+}
