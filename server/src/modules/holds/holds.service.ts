@@ -1,0 +1,102 @@
+import { and, eq } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
+import { createKeyset, type PageQuery } from '../../http/pagination.ts';
+import { getNow, getToday } from '../../lib/dates.ts';
+import { animals, type Stay } from '../animals/animals.tables.ts';
+import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
+import { listActiveHolds } from './active-holds.ts';
+import { getStandardEndDate } from './hold-periods.ts';
+import type { CreateHoldInput, UpdateHoldInput } from './holds.schemas.ts';
+import { holds, type Hold } from './holds.tables.ts';
+
+function hasPassed(context: OrgContext, endDate: string | null): boolean {
+  return endDate !== null && endDate < getToday(context);
+}
+
+/** Reports a hold whose `endDate` has passed as expired, also before the `expireHolds` job has run. */
+function withCurrentStatus(context: OrgContext, hold: Hold): Hold {
+  return hold.status === 'active' && hasPassed(context, hold.endDate) ? { ...hold, status: 'expired' } : hold;
+}
+
+function getActiveHold(context: OrgContext, id: string): Hold {
+  const hold = withCurrentStatus(context, getRecord(context, holds, id));
+  if (hold.status !== 'active') throw new BusinessRuleError('hold_ended', 'This hold has already ended.');
+  return hold;
+}
+
+export function listHolds(context: OrgContext, animalId: string, query: PageQuery) {
+  getRecord(context, animals, animalId);
+  const keyset = createKeyset(query, 'desc', [holds.createdAt, holds.id]);
+  const rows = context.db
+    .select({ hold: holds, cursor: keyset.cursor })
+    .from(holds)
+    .where(and(eq(holds.animalId, animalId), eq(holds.orgId, context.orgId), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => withCurrentStatus(context, row.hold));
+}
+
+function insertHold(context: OrgContext, animalId: string, input: CreateHoldInput): Hold {
+  const today = getToday(context);
+  const startDate = input.startDate ?? (input.endDate && input.endDate < today ? input.endDate : today);
+  const endDate =
+    input.endDate === undefined
+      ? getStandardEndDate(context.organisation, input.kind, startDate)
+      : input.endDate;
+  if (startDate > today) throw new ValidationError({ startDate: 'Choose today or an earlier date' });
+  if (endDate && endDate < startDate)
+    throw new ValidationError({ endDate: 'The hold cannot end before it starts' });
+
+  return insertRecord(context, holds, {
+    animalId,
+    kind: input.kind,
+    reason: input.reason,
+    startDate,
+    endDate,
+    status: hasPassed(context, endDate) ? 'expired' : 'active',
+  });
+}
+
+export function createHold(context: OrgContext, animalId: string, input: CreateHoldInput): Hold {
+  if (getRecord(context, animals, animalId).status === 'deceased')
+    throw new BusinessRuleError('animal_deceased', 'A hold cannot be placed on an animal that has died.');
+  const hold = insertHold(context, animalId, input);
+  refreshAnimalStep(context, animalId);
+  return hold;
+}
+
+/** Places the organisation's automatic hold on a stray intake. Call it before `startStayWorkflow`. */
+export function applyStrayHold(context: OrgContext, stay: Stay): void {
+  if (stay.intakeType !== 'stray' || !context.organisation.strayHoldDays) return;
+  if (listActiveHolds(context, stay.animalId).some((hold) => hold.kind === 'stray')) return;
+  insertHold(context, stay.animalId, {
+    kind: 'stray',
+    reason: 'Time for an owner to come forward',
+    startDate: stay.intakeDate,
+  });
+}
+
+export function updateHold(
+  context: OrgContext,
+  id: string,
+  { updatedAt, ...changes }: UpdateHoldInput,
+): Hold {
+  assertNotStale(getActiveHold(context, id), updatedAt);
+  if (hasPassed(context, changes.endDate ?? null))
+    throw new ValidationError({ endDate: 'Choose today or a later date, or release the hold' });
+  return updateRecord(context, holds, id, changes);
+}
+
+export function releaseHold(context: OrgContext, id: string, reason: string): Hold {
+  getActiveHold(context, id);
+  const hold = updateRecord(context, holds, id, {
+    status: 'released',
+    endedAt: getNow(context),
+    releaseReason: reason,
+  });
+  refreshAnimalStep(context, hold.animalId);
+  return hold;
+}

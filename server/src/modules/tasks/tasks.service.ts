@@ -1,0 +1,61 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { getRecord } from '../../db/records.ts';
+import { ValidationError } from '../../http/errors.ts';
+import { getToday } from '../../lib/dates.ts';
+import { animals, stays } from '../animals/animals.tables.ts';
+import { kennels } from '../kennels/kennels.tables.ts';
+import { users } from '../users/users.tables.ts';
+import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
+import { workflowSteps } from '../workflow/workflow.tables.ts';
+import { isOpenTask } from './task-conditions.ts';
+import { notifyTaskAssigned } from './task-notifications.ts';
+import { insertTask } from './task-records.ts';
+import { toEndOfDay } from './task-schedule.ts';
+import type { CreateTaskInput } from './tasks.schemas.ts';
+import { tasks, type Task } from './tasks.tables.ts';
+
+/** Throws unless every record that `input` names exists and its assignee is active. */
+export function assertTaskReferences(context: OrgContext, input: Partial<CreateTaskInput>): void {
+  if (input.animalId) getRecord(context, animals, input.animalId);
+  if (input.stepId) getRecord(context, workflowSteps, input.stepId);
+  if (input.assigneeId && !getRecord(context, users, input.assigneeId).isActive)
+    throw new ValidationError({ assigneeId: 'Choose someone whose account is active' });
+}
+
+export function findOpenStayId(context: OrgContext, animalId: string | null | undefined): string | null {
+  if (!animalId) return null;
+  return (
+    context.db
+      .select()
+      .from(stays)
+      .where(and(eq(stays.animalId, animalId), isNull(stays.outcomeDate), isNull(stays.voidedAt)))
+      .get()?.id ?? null
+  );
+}
+
+/** Creates a task and notifies its assignee, or the users of `input.role`. */
+export function createTask(context: OrgContext, input: CreateTaskInput): Task {
+  assertTaskReferences(context, input);
+  const task = insertTask(context, { ...input, stayId: findOpenStayId(context, input.animalId) });
+  if (task.animalId && task.stepId) refreshAnimalStep(context, task.animalId);
+  notifyTaskAssigned(context, task);
+  return task;
+}
+
+/** Adds a task for staff to clean the kennel today, unless the kennel has an open one. */
+export function createKennelCleaningTask(context: OrgContext, kennelId: string): void {
+  const kennel = getRecord(context, kennels, kennelId);
+  const openTask = context.db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(eq(tasks.kennelId, kennel.id), isOpenTask))
+    .get();
+  if (openTask) return;
+  insertTask(context, {
+    title: `Clean kennel ${kennel.code}`,
+    role: 'staff',
+    dueAt: toEndOfDay(context, getToday(context)),
+    kennelId,
+  });
+}

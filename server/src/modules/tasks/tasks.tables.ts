@@ -1,0 +1,75 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import { animals, stays } from '../animals/animals.tables.ts';
+import { kennels } from '../kennels/kennels.tables.ts';
+import { ROLES, users } from '../users/users.tables.ts';
+import { workflowSteps } from '../workflow/workflow.tables.ts';
+
+export const TASK_STATUSES = ['open', 'in_progress', 'done', 'cancelled'] as const;
+export const TASK_RECURRENCES = ['daily', 'weekly'] as const;
+
+export const tasks = sqliteTable(
+  'tasks',
+  {
+    ...tenantColumns(),
+    /** Orders tasks that have the same `dueAt`. */
+    sequenceNumber: integer().notNull(),
+    title: text().notNull(),
+    notes: text().notNull().default(''),
+    status: text({ enum: TASK_STATUSES }).notNull().default('open'),
+    dueAt: text().notNull(),
+    assigneeId: text(),
+    /** The role that the task waits for while `assigneeId` is null. */
+    role: text({ enum: ROLES }),
+    animalId: text(),
+    stayId: text(),
+    stepId: text(),
+    /** Set on a kennel's cleaning task. */
+    kennelId: text(),
+    recurrence: text({ enum: TASK_RECURRENCES }),
+    /** The HH:mm of the series, kept because a daylight-saving gap can shift this occurrence's `dueAt`. */
+    recurrenceTime: text(),
+    /** The occurrence whose completion created this one. */
+    previousTaskId: text(),
+    completedAt: text(),
+    completedById: text(),
+    /** The stay whose start or end cancelled this task. Voiding that event reopens the task. */
+    cancelledByStayId: text(),
+    isOverdueNotified: booleanColumn(),
+  },
+  (table) => [
+    tenantPrimaryKey(table),
+    tenantForeignKey(table, table.assigneeId, users),
+    tenantForeignKey(table, table.completedById, users),
+    tenantForeignKey(table, table.animalId, animals),
+    tenantForeignKey(table, table.stayId, stays),
+    tenantForeignKey(table, table.cancelledByStayId, stays),
+    tenantForeignKey(table, table.stepId, workflowSteps),
+    tenantForeignKey(table, table.kennelId, kennels),
+    tenantForeignKey(table, table.previousTaskId, table),
+    index('tasks_open')
+      .on(table.orgId, table.dueAt, table.sequenceNumber, table.assigneeId, table.role)
+      .where(sql`status in ('open', 'in_progress')`),
+    index('tasks_completed')
+      .on(
+        table.orgId,
+        table.completedAt,
+        table.sequenceNumber,
+        table.dueAt,
+        table.assigneeId,
+        table.completedById,
+      )
+      .where(sql`completed_at is not null`),
+    index('tasks_due').on(table.orgId, table.dueAt, table.sequenceNumber),
+    index('tasks_animal').on(table.animalId, table.orgId, table.dueAt, table.sequenceNumber),
+    index('tasks_kennel')
+      .on(table.kennelId, table.orgId, table.status)
+      .where(sql`kennel_id is not null`),
+    uniqueIndex('tasks_previous')
+      .on(table.previousTaskId, table.orgId)
+      .where(sql`previous_task_id is not null`),
+  ],
+);
+
+export type Task = typeof tasks.$inferSelect;
