@@ -24,8 +24,10 @@ export const INTAKE_TYPES = [
   'other',
 ] as const;
 
+/** The statuses of an animal that can occupy a kennel. */
+export const ON_SITE_STATUSES = ['in_care', 'adoptable'] as const;
 /** The statuses of an animal that has an open stay. */
-export const CURRENT_STATUSES = ['in_care', 'adoptable', 'fostered'] as const;
+export const CURRENT_STATUSES = [...ON_SITE_STATUSES, 'fostered'] as const;
 export const ANIMAL_STATUSES = [
   ...CURRENT_STATUSES,
   'adopted',
@@ -62,3 +64,7 @@ export type TriState = z.output<typeof triStateSchema>;
 export type IntakeType = z.output<typeof intakeTypeSchema>;
 export type AnimalStatus = z.output<typeof animalStatusSchema>;
 export type ClosingOutcomeType = z.output<typeof closingOutcomeTypeSchema>;
+
+export function isOnSite(status: AnimalStatus): boolean {
+  return ON_SITE_STATUSES.some((onSiteStatus) => onSiteStatus === status);
+}

@@ -26,6 +26,11 @@ export const animalReferenceColumns = {
   photoKey: sql<string | null>`${animals.photoKeys} ->> 0`,
 };
 
-export function toAnimalReference({ id, shortId, name, species, photoKeys }: Animal): AnimalReference {
-  return { id, shortId, displayName: name || shortId, species, photoKey: photoKeys[0] ?? null };
+export function getDisplayName({ name, shortId }: Pick<Animal, 'name' | 'shortId'>): string {
+  return name || shortId;
+}
+
+export function toAnimalReference(animal: Animal): AnimalReference {
+  const { id, shortId, species, photoKeys } = animal;
+  return { id, shortId, displayName: getDisplayName(animal), species, photoKey: photoKeys[0] ?? null };
 }

@@ -19,6 +19,9 @@ import {
   TRI_STATES,
 } from './animal-enums.ts';
 
+// SQLite uses a partial index only when the query repeats its condition with literals.
+const currentStatusList = sql.raw(`('${CURRENT_STATUSES.join("', '")}')`);
+
 function triStateColumn() {
   return text({ enum: TRI_STATES }).notNull().default('unknown');
 }
@@ -33,7 +36,11 @@ export const animals = sqliteTable(
     externalId: text(),
     /** Empty for an unnamed animal. */
     name: text().notNull().default(''),
+    /** `toSortKey(name || shortId)`. */
+    sortKey: text().notNull(),
     status: text({ enum: ANIMAL_STATUSES }).notNull(),
+    /** The intake date of the latest stay, copied here so that lists sort by index. Empty without a stay. */
+    latestIntakeDate: text().notNull(),
     kennelId: text(),
     species: text({ enum: SPECIES }).notNull(),
     breed: text().notNull().default(''),
@@ -63,7 +70,18 @@ export const animals = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.kennelId, kennels),
     uniqueIndex('animals_sequence').on(table.orgId, table.sequenceNumber),
-    index('animals_status').on(table.orgId, table.status, table.sequenceNumber),
+    index('animals_status').on(table.orgId, table.status, table.latestIntakeDate, table.sequenceNumber),
+    index('animals_intake').on(table.orgId, table.latestIntakeDate, table.sequenceNumber),
+    index('animals_name').on(table.orgId, table.sortKey, table.sequenceNumber),
+    index('animals_current_intake')
+      .on(table.orgId, table.latestIntakeDate, table.sequenceNumber)
+      .where(sql`status in ${currentStatusList}`),
+    index('animals_current_name')
+      .on(table.orgId, table.sortKey, table.sequenceNumber)
+      .where(sql`status in ${currentStatusList}`),
+    index('animals_litter')
+      .on(table.litterId, table.orgId)
+      .where(sql`litter_id is not null`),
     index('animals_kennel')
       .on(table.kennelId, table.orgId)
       .where(sql`kennel_id is not null`),
@@ -75,6 +93,9 @@ export const animals = sqliteTable(
       .where(sql`external_id is not null`),
   ],
 );
+
+/** Matches the animals that have an open stay. */
+export const hasCurrentStatus = sql`${animals.status} in ${currentStatusList}`;
 
 export const stays = sqliteTable(
   'stays',

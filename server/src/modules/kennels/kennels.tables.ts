@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { tenantColumns, tenantPrimaryKey } from '../../db/columns.ts';
+import { SPECIES } from '../animals/animal-enums.ts';
 
 export const kennels = sqliteTable(
   'kennels',
@@ -11,14 +12,16 @@ export const kennels = sqliteTable(
     sortKey: text().notNull(),
     ward: text().notNull().default(''),
     capacity: integer().notNull().default(1),
+    /** The species that intake proposes this kennel for; null means any. It does not restrict moves. */
+    species: text({ enum: SPECIES }),
     archivedAt: text(),
   },
   (table) => [
     tenantPrimaryKey(table),
     uniqueIndex('kennels_code')
-      .on(table.orgId, table.code)
+      .on(table.orgId, table.sortKey)
       .where(sql`archived_at is null`),
-    index('kennels_board').on(table.orgId, table.ward, table.sortKey),
+    index('kennels_board').on(table.orgId, table.ward, table.sortKey, table.id),
   ],
 );
 

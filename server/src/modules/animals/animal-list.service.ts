@@ -1,0 +1,78 @@
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { RequestContext } from '../../context.ts';
+import { createKeyset, type Page } from '../../http/pagination.ts';
+import { getToday } from '../../lib/dates.ts';
+import { kennels } from '../kennels/kennels.tables.ts';
+import { matchesSearch } from '../search-index/search-index.service.ts';
+import { animalReferenceColumns } from './animal-reference.ts';
+import type { AnimalSummary } from './animal-views.schemas.ts';
+import type { ListAnimalsQuery } from './animals.schemas.ts';
+import { normaliseMicrochip } from './animals.service.ts';
+import { animals, hasCurrentStatus, stays } from './animals.tables.ts';
+import { deriveStayFacts } from './stay-facts.ts';
+import { latestStayOrder } from './stays.service.ts';
+
+const latestStay = alias(stays, 'latest_stay');
+
+const isLatestStay = sql`${latestStay}.rowid = (
+  select ${stays}.rowid from ${stays}
+  where ${stays.animalId} = ${animals.id} and ${stays.voidedAt} is null
+  order by ${sql.join(latestStayOrder, sql`, `)} limit 1)`;
+
+const summaryColumns = {
+  ...animalReferenceColumns,
+  createdAt: animals.createdAt,
+  updatedAt: animals.updatedAt,
+  name: animals.name,
+  externalId: animals.externalId,
+  status: animals.status,
+  breed: animals.breed,
+  colour: animals.colour,
+  sex: animals.sex,
+  microchip: animals.microchip,
+  estimatedBirthDate: animals.estimatedBirthDate,
+  kennelId: animals.kennelId,
+  kennel: { id: kennels.id, code: kennels.code, ward: kennels.ward },
+  stay: {
+    intakeType: latestStay.intakeType,
+    intakeDate: latestStay.intakeDate,
+    outcomeDate: latestStay.outcomeDate,
+  },
+};
+
+function createAnimalKeyset(query: ListAnimalsQuery) {
+  if (query.sort === 'name') return createKeyset(query, 'asc', [animals.sortKey, animals.sequenceNumber]);
+  const direction = query.sort === 'oldest' ? 'asc' : 'desc';
+  return createKeyset(query, direction, [animals.latestIntakeDate, animals.sequenceNumber]);
+}
+
+function matchesFilters(context: RequestContext, query: ListAnimalsQuery) {
+  return and(
+    eq(animals.orgId, context.orgId),
+    isNull(animals.archivedAt),
+    query.scope && hasCurrentStatus,
+    query.scope === 'on_site' ? ne(animals.status, 'fostered') : undefined,
+    query.status && eq(animals.status, query.status),
+    query.species && eq(animals.species, query.species),
+    query.kennelId ? eq(animals.kennelId, query.kennelId) : undefined,
+    query.litterId ? eq(animals.litterId, query.litterId) : undefined,
+    query.microchip ? eq(animals.microchip, normaliseMicrochip(query.microchip) ?? '') : undefined,
+    matchesSearch(context, animals, query.search),
+  );
+}
+
+export function listAnimals(context: RequestContext, query: ListAnimalsQuery): Page<AnimalSummary> {
+  const keyset = createAnimalKeyset(query);
+  const today = getToday(context);
+  const rows = context.db
+    .select({ ...summaryColumns, cursor: keyset.cursor })
+    .from(animals)
+    .leftJoin(kennels, eq(kennels.id, animals.kennelId))
+    .leftJoin(latestStay, isLatestStay)
+    .where(and(matchesFilters(context, query), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => ({ ...row, ...deriveStayFacts(row, row.stay, today) }));
+}

@@ -1,0 +1,47 @@
+import type { OrgContext } from '../../context.ts';
+import { assertNotStale, getRecord, updateRecord } from '../../db/records.ts';
+import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
+import { formatDate } from '../../lib/format.ts';
+import { stays, type Stay } from '../animals/animals.tables.ts';
+import type { UpdateStayInput } from '../animals/stays.schemas.ts';
+import { assertIntakeDate, listValidStays, refreshLatestIntakeDate } from '../animals/stays.service.ts';
+import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { people } from '../people/people.tables.ts';
+import { INTAKE_TITLES } from './intake.service.ts';
+
+function assertCorrectedDate(context: OrgContext, stay: Stay, intakeDate: string): void {
+  const validStays = listValidStays(context, stay.animalId);
+  const stayIndex = validStays.findIndex(({ id }) => id === stay.id);
+  assertIntakeDate(context, intakeDate, validStays[stayIndex + 1]);
+  if (stay.outcomeDate && intakeDate > stay.outcomeDate) {
+    const outcomeDate = formatDate(context.organisation, stay.outcomeDate);
+    throw new ValidationError({
+      intakeDate: `This stay has an outcome on ${outcomeDate}. Choose that date or earlier`,
+    });
+  }
+}
+
+export function correctIntake(
+  context: OrgContext,
+  stayId: string,
+  { updatedAt, ...changes }: UpdateStayInput,
+): Stay {
+  const previous = getRecord(context, stays, stayId);
+  assertNotStale(previous, updatedAt);
+  if (previous.voidedAt) throw new BusinessRuleError('already_voided', 'A voided intake cannot be changed.');
+  if (changes.sourcePersonId) getRecord(context, people, changes.sourcePersonId);
+  if (changes.intakeDate) assertCorrectedDate(context, previous, changes.intakeDate);
+
+  const stay = updateRecord(context, stays, stayId, changes);
+  refreshLatestIntakeDate(context, stay.animalId);
+  if (stay.intakeType !== previous.intakeType || stay.intakeDate !== previous.intakeDate) {
+    addTimelineEntry(context, {
+      animalId: stay.animalId,
+      kind: 'intake',
+      title: 'Intake corrected',
+      detail: `${INTAKE_TITLES[stay.intakeType]} on ${formatDate(context.organisation, stay.intakeDate)}`,
+      readPermission: 'animals:read',
+    });
+  }
+  return stay;
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import type { RequestContext } from '../../context.ts';
+import { getRecord, insertRecord } from '../../db/records.ts';
+import { getToday } from '../../lib/dates.ts';
+import type { AnimalStatus, IntakeType } from '../animals/animal-enums.ts';
+import { changeAnimalStatus } from '../animals/animal-status.ts';
+import { insertAnimal, updateAnimalProfile } from '../animals/animals.service.ts';
+import { animals, stays, type Animal, type Stay } from '../animals/animals.tables.ts';
+import { assertIntakeDate, findLatestStay, refreshLatestIntakeDate } from '../animals/stays.service.ts';
+import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { assignKennel } from '../kennels/kennel-moves.service.ts';
+import { people } from '../people/people.tables.ts';
+import type { ArrivalInput, IntakeInput, LitterIntakeInput, ReintakeInput } from './intake.schemas.ts';
+
+export const INTAKE_TITLES: Record<IntakeType, string> = {
+  stray: 'Arrived as a stray',
+  surrender: 'Surrendered by the owner',
+  transfer_in: 'Transferred in',
+  seized: 'Seized',
+  born: 'Born in care',
+  adoption_return: 'Came back after adoption',
+  other: 'Taken into care',
+};
+
+/** Opens a stay for an animal that is already `in_care`, and starts everything that follows an arrival. */
+function openStay(
+  context: RequestContext,
+  animalId: string,
+  { kennelId, isDeadOnArrival, intakeDate = getToday(context), ...facts }: ArrivalInput,
+  previousStatus: AnimalStatus | null,
+): Stay {
+  assertIntakeDate(context, intakeDate, findLatestStay(context, animalId));
+  if (facts.sourcePersonId) getRecord(context, people, facts.sourcePersonId);
+  const stay = insertRecord(context, stays, { ...facts, animalId, intakeDate, previousStatus });
+  refreshLatestIntakeDate(context, animalId);
+  addTimelineEntry(context, {
+    animalId,
+    kind: 'intake',
+    title: INTAKE_TITLES[stay.intakeType],
+    detail: stay.foundLocation,
+    date: intakeDate,
+    readPermission: 'animals:read',
+  });
+
+  if (isDeadOnArrival) {
+    changeAnimalStatus(context, animalId, 'dead_on_arrival', { date: intakeDate });
+    return getRecord(context, stays, stay.id);
+  }
+  if (kennelId) assignKennel(context, animalId, kennelId);
+  return stay;
+}
+
+export function recordIntake(context: RequestContext, input: IntakeInput, litterId?: string): Animal {
+  const { intakeType, intakeDate, sourcePersonId, foundLocation, kennelId, isDeadOnArrival, ...profile } =
+    input;
+  const arrival = { intakeType, intakeDate, sourcePersonId, foundLocation, kennelId, isDeadOnArrival };
+  const latestIntakeDate = intakeDate ?? getToday(context);
+  const { id } = insertAnimal(context, profile, { status: 'in_care', latestIntakeDate, litterId });
+  openStay(context, id, arrival, null);
+  return getRecord(context, animals, id);
+}
+
+/** Opens a new stay on an existing record and leaves its earlier stays unchanged. */
+export function recordReintake(
+  context: RequestContext,
+  animalId: string,
+  { profile, ...arrival }: ReintakeInput,
+): Stay {
+  const { status: previousStatus } = getRecord(context, animals, animalId);
+  const animal = changeAnimalStatus(context, animalId, 'intake');
+  if (profile) updateAnimalProfile(context, animal, profile);
+  return openStay(context, animalId, arrival, previousStatus);
+}
+
+export function recordLitterIntake(context: RequestContext, { members, ...shared }: LitterIntakeInput) {
+  const id = randomUUID();
+  return { id, animals: members.map((member) => recordIntake(context, { ...shared, ...member }, id)) };
+}
