@@ -12,6 +12,7 @@ import { people } from '../people/people.tables.ts';
 import {
   ANIMAL_STATUSES,
   CLOSING_OUTCOME_TYPES,
+  CURRENT_STATUSES,
   INTAKE_TYPES,
   SEXES,
   SIZES,
@@ -121,6 +122,9 @@ export const stays = sqliteTable(
       .on(table.animalId)
       .where(sql`outcome_date is null and voided_at is null`),
     index('stays_animal').on(table.animalId, table.orgId, table.intakeDate),
+    index('stays_source_person')
+      .on(table.orgId, table.sourcePersonId, table.intakeDate)
+      .where(sql`source_person_id is not null`),
     index('stays_intake_date').on(table.orgId, table.intakeDate),
     index('stays_outcome_date').on(table.orgId, table.outcomeDate),
   ],
