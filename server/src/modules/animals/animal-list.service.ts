@@ -1,8 +1,9 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { RequestContext } from '../../context.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
 import { getToday } from '../../lib/dates.ts';
+import { hasActiveHold, selectActiveHoldKind } from '../holds/hold-conditions.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { matchesSearch } from '../search-index/search-index.service.ts';
 import { animalReferenceColumns } from './animal-reference.ts';
@@ -10,7 +11,7 @@ import type { AnimalSummary } from './animal-views.schemas.ts';
 import type { ListAnimalsQuery } from './animals.schemas.ts';
 import { normaliseMicrochip } from './animals.service.ts';
 import { animals, hasCurrentStatus, stays } from './animals.tables.ts';
-import { deriveStayFacts } from './stay-facts.ts';
+import { deriveHoldFields, deriveStayFields } from './derived-fields.ts';
 import { latestStayOrder } from './stays.service.ts';
 
 const latestStay = alias(stays, 'latest_stay');
@@ -47,6 +48,11 @@ function createAnimalKeyset(query: ListAnimalsQuery) {
   return createKeyset(query, direction, [animals.latestIntakeDate, animals.sequenceNumber]);
 }
 
+function matchesFlag(flag: boolean | undefined, condition: SQL): SQL | undefined {
+  if (flag === undefined) return undefined;
+  return flag ? condition : not(condition);
+}
+
 function matchesFilters(context: RequestContext, query: ListAnimalsQuery) {
   return and(
     eq(animals.orgId, context.orgId),
@@ -58,6 +64,8 @@ function matchesFilters(context: RequestContext, query: ListAnimalsQuery) {
     query.kennelId ? eq(animals.kennelId, query.kennelId) : undefined,
     query.litterId ? eq(animals.litterId, query.litterId) : undefined,
     query.microchip ? eq(animals.microchip, normaliseMicrochip(query.microchip) ?? '') : undefined,
+    matchesFlag(query.hasKennel, isNotNull(animals.kennelId)),
+    matchesFlag(query.hasHold, hasActiveHold(getToday(context))),
     matchesSearch(context, animals, query.search),
   );
 }
@@ -66,7 +74,7 @@ export function listAnimals(context: RequestContext, query: ListAnimalsQuery): P
   const keyset = createAnimalKeyset(query);
   const today = getToday(context);
   const rows = context.db
-    .select({ ...summaryColumns, cursor: keyset.cursor })
+    .select({ ...summaryColumns, holdKind: selectActiveHoldKind(today), cursor: keyset.cursor })
     .from(animals)
     .leftJoin(kennels, eq(kennels.id, animals.kennelId))
     .leftJoin(latestStay, isLatestStay)
@@ -74,5 +82,9 @@ export function listAnimals(context: RequestContext, query: ListAnimalsQuery): P
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => ({ ...row, ...deriveStayFacts(row, row.stay, today) }));
+  return keyset.toPage(rows, (row) => ({
+    ...row,
+    ...deriveStayFields(row, row.stay, today),
+    ...deriveHoldFields(context, row.holdKind),
+  }));
 }

@@ -31,7 +31,7 @@ interface Transition {
   to: AnimalStatus | 'previous';
 }
 
-const TRANSITIONS: Record<StatusEvent, Transition> = {
+const TRANSITIONS = {
   intake: { from: ['adopted', 'transferred', 'returned', 'missing', 'owned'], to: 'in_care' },
   mark_adoptable: { from: ['in_care'], to: 'adoptable' },
   unmark_adoptable: { from: ['adoptable'], to: 'in_care' },
@@ -50,7 +50,7 @@ const TRANSITIONS: Record<StatusEvent, Transition> = {
     to: 'in_care',
   },
   void_intake: { from: ON_SITE_STATUSES, to: 'previous' },
-};
+} satisfies Record<StatusEvent, Transition>;
 
 const STATUS_PHRASES: Record<AnimalStatus, string> = {
   in_care: 'is in your care',
@@ -64,8 +64,13 @@ const STATUS_PHRASES: Record<AnimalStatus, string> = {
   owned: 'is not in your care',
 };
 
+export function getOutcomeStatus(outcomeType: ClosingOutcomeType): AnimalStatus {
+  return TRANSITIONS[outcomeType].to;
+}
+
 export function isTransitionAllowed(animal: Animal, event: StatusEvent): boolean {
-  return animal.archivedAt === null && TRANSITIONS[event].from.includes(animal.status);
+  const transition: Transition = TRANSITIONS[event];
+  return animal.archivedAt === null && transition.from.includes(animal.status);
 }
 
 function describeRefusal(animal: Animal, event: StatusEvent): string {

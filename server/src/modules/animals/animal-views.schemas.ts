@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { recordFields } from '../../http/schemas.ts';
+import { holdKindSchema } from '../holds/holds.schemas.ts';
 import { kennelReferenceSchema } from '../kennels/kennels.schemas.ts';
 import { animalActionSchema } from './animal-actions.ts';
 import {
@@ -31,6 +32,9 @@ const summaryFields = {
   intakeType: intakeTypeSchema.nullable(),
   intakeDate: z.string().nullable(),
   daysInCare: z.int().nullable(),
+  isOnHold: z.boolean(),
+  /** Absent without an active hold, and without `holds:read`. */
+  holdKind: holdKindSchema.optional(),
 };
 
 export const animalSummarySchema = z.object(summaryFields).meta({ id: 'AnimalSummary' });
@@ -55,6 +59,11 @@ export const animalDetailSchema = z
     staffNotes: z.string().optional(),
     archivedAt: z.string().nullable(),
     latestStay: staySchema.optional(),
+    /** Absent without `care:read`. */
+    isOnMedication: z.boolean().optional(),
+    weightGrams: z.number().nullable(),
+    /** The open workflow tasks of the open stay. Absent without `tasks:read`. */
+    openTaskTitles: z.array(z.string()).optional(),
     actions: z.array(animalActionSchema),
   })
   .meta({ id: 'Animal' });

@@ -53,6 +53,7 @@ export const listAnimalsQuerySchema = pageQuerySchema.extend({
   litterId: idSchema.optional(),
   /** Matches the whole normalised number. */
   microchip: requiredText(40).optional(),
+  hasKennel: queryBooleanSchema.optional(),
   hasHold: queryBooleanSchema.optional(),
   sort: z.enum(['newest', 'oldest', 'name']).meta({ id: 'AnimalSort' }).optional(),
 });

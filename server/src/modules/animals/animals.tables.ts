@@ -80,6 +80,7 @@ export const animals = sqliteTable(
     index('animals_current_name')
       .on(table.orgId, table.sortKey, table.sequenceNumber)
       .where(sql`status in ${currentStatusList}`),
+    index('animals_species_birth').on(table.id, table.species, table.estimatedBirthDate),
     index('animals_litter')
       .on(table.litterId, table.orgId)
       .where(sql`litter_id is not null`),
@@ -125,8 +126,25 @@ export const stays = sqliteTable(
     index('stays_source_person')
       .on(table.orgId, table.sourcePersonId, table.intakeDate)
       .where(sql`source_person_id is not null`),
-    index('stays_intake_date').on(table.orgId, table.intakeDate),
-    index('stays_outcome_date').on(table.orgId, table.outcomeDate),
+    // The trailing columns let reports read these indexes without the table.
+    index('stays_intake_date').on(
+      table.orgId,
+      table.intakeDate,
+      table.id,
+      table.intakeType,
+      table.outcomeType,
+      table.voidedAt,
+      table.animalId,
+    ),
+    index('stays_outcome_date').on(
+      table.orgId,
+      table.outcomeDate,
+      table.id,
+      table.outcomeType,
+      table.intakeDate,
+      table.voidedAt,
+      table.animalId,
+    ),
   ],
 );
 

@@ -8,8 +8,11 @@ import { insertAnimal, updateAnimalProfile } from '../animals/animals.service.ts
 import { animals, stays, type Animal, type Stay } from '../animals/animals.tables.ts';
 import { assertIntakeDate, findLatestStay, refreshLatestIntakeDate } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { applyStrayHold } from '../holds/holds.service.ts';
 import { assignKennel } from '../kennels/kennel-moves.service.ts';
+import { alertLostReportMatches } from '../lost-reports/lost-report-alerts.ts';
 import { people } from '../people/people.tables.ts';
+import { startStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import type { ArrivalInput, IntakeInput, LitterIntakeInput, ReintakeInput } from './intake.schemas.ts';
 
 export const INTAKE_TITLES: Record<IntakeType, string> = {
@@ -32,7 +35,7 @@ function openStay(
   assertIntakeDate(context, intakeDate, findLatestStay(context, animalId));
   if (facts.sourcePersonId) getRecord(context, people, facts.sourcePersonId);
   const stay = insertRecord(context, stays, { ...facts, animalId, intakeDate, previousStatus });
-  refreshLatestIntakeDate(context, animalId);
+  const animal = refreshLatestIntakeDate(context, animalId);
   addTimelineEntry(context, {
     animalId,
     kind: 'intake',
@@ -41,12 +44,15 @@ function openStay(
     date: intakeDate,
     readPermission: 'animals:read',
   });
+  alertLostReportMatches(context, animal);
 
   if (isDeadOnArrival) {
     changeAnimalStatus(context, animalId, 'dead_on_arrival', { date: intakeDate });
     return getRecord(context, stays, stay.id);
   }
   if (kennelId) assignKennel(context, animalId, kennelId);
+  applyStrayHold(context, stay);
+  startStayWorkflow(context, stay);
   return stay;
 }
 

@@ -5,6 +5,7 @@ import { isOnSite } from '../animals/animal-enums.ts';
 import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { createKennelCleaningTask } from '../tasks/tasks.service.ts';
 import type { KennelWithOccupants } from './kennels.schemas.ts';
 import { getKennel } from './kennels.service.ts';
 import { kennels } from './kennels.tables.ts';
@@ -14,6 +15,7 @@ export function vacateKennel(context: OrgContext, animalId: string): void {
   const { kennelId } = getRecord(context, animals, animalId);
   if (!kennelId) return;
   updateRecord(context, animals, animalId, { kennelId: null });
+  if (getKennel(context, kennelId).occupants.length === 0) createKennelCleaningTask(context, kennelId);
 }
 
 /** Puts the animal in kennel `kennelId`. Throws `kennel_full` when the kennel is at capacity. */

@@ -1,0 +1,66 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { getToday } from '../../lib/dates.ts';
+import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
+import { animalReferenceColumns } from '../animals/animal-reference.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { hasActiveHold } from '../holds/hold-conditions.ts';
+import { isOnMedication } from '../medications/medication-state.ts';
+import type { BoardOccupant, BoardWard, KennelBoard } from './kennel-board.schemas.ts';
+import { isActiveKennel } from './kennels.service.ts';
+import { kennels } from './kennels.tables.ts';
+
+const naturalOrder = new Intl.Collator('en', { numeric: true });
+
+/** Groups the animals on site by kennel id. Those without a kennel are under null. */
+function groupOccupants(context: OrgContext): Map<string | null, BoardOccupant[]> {
+  const rows = context.db
+    .select({
+      ...animalReferenceColumns,
+      kennelId: animals.kennelId,
+      marker: sql<BoardOccupant['marker']>`case
+        when ${hasActiveHold(getToday(context))} then 'hold'
+        when ${isOnMedication} then 'medication'
+        when ${animals.status} = 'adoptable' then 'adoptable' end`,
+    })
+    .from(animals)
+    .where(and(eq(animals.orgId, context.orgId), inArray(animals.status, ON_SITE_STATUSES)))
+    .all();
+
+  const groups = new Map<string | null, BoardOccupant[]>();
+  for (const row of rows) {
+    const occupants = groups.get(row.kennelId) ?? [];
+    occupants.push(row);
+    groups.set(row.kennelId, occupants);
+  }
+  return groups;
+}
+
+export function getKennelBoard(context: OrgContext): KennelBoard {
+  const occupantGroups = groupOccupants(context);
+  const rows = context.db
+    .select({ id: kennels.id, code: kennels.code, capacity: kennels.capacity, wardName: kennels.ward })
+    .from(kennels)
+    .where(isActiveKennel(context))
+    .orderBy(kennels.ward, kennels.sortKey)
+    .all();
+
+  const wardsByName = new Map<string, BoardWard>();
+  for (const { id, code, capacity, wardName } of rows) {
+    const ward = wardsByName.get(wardName) ?? { name: wardName, freeCount: 0, kennels: [] };
+    const occupants = occupantGroups.get(id) ?? [];
+    ward.kennels.push({ id, code, capacity, occupants });
+    if (occupants.length === 0) ward.freeCount++;
+    wardsByName.set(wardName, ward);
+  }
+
+  const wards = [...wardsByName.values()].sort((first, second) =>
+    naturalOrder.compare(first.name, second.name),
+  );
+  return {
+    kennelCount: rows.length,
+    occupiedCount: rows.length - wards.reduce((total, ward) => total + ward.freeCount, 0),
+    unassignedCount: occupantGroups.get(null)?.length ?? 0,
+    wards,
+  };
+}
