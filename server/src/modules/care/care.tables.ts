@@ -25,7 +25,7 @@ export const careEntries = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
     tenantForeignKey(table, table.userId, users),
-    index('care_entries_animal').on(table.animalId, table.orgId, table.createdAt, table.id),
+    index('care_entries_animal').on(table.animalId, table.createdAt),
     uniqueIndex('care_entries_round')
       .on(table.orgId, table.roundKey, table.animalId, table.kind)
       .where(sql`round_key is not null`),

@@ -106,7 +106,7 @@ export const vetVisits = sqliteTable(
     tenantForeignKey(table, table.cancelledByStayId, stays),
     index('vet_visits_animal').on(table.animalId, table.orgId, table.startsAt, table.id),
     index('vet_visits_start').on(table.orgId, table.startsAt, table.id),
-    index('vet_visits_status').on(table.orgId, table.status, table.date, table.startsAt, table.id),
+    index('vet_visits_status').on(table.orgId, table.status, table.startsAt, table.id),
   ],
 );
 

@@ -1,6 +1,5 @@
 import type { OrgContext } from '../../context.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
-import type { DoseSchedule } from '../medications/dose-schedule.ts';
 import { createWallTimeConverter } from '../medications/wall-clock.ts';
 
 export const ROUND_PERIODS = ['morning', 'evening'] as const;
@@ -30,12 +29,4 @@ export function getRound(context: OrgContext, requestedPeriod?: RoundPeriod): Ro
   const start = period === 'morning' ? getBoundary(date, '00:00') : eveningStart;
   const end = period === 'morning' ? eveningStart : getBoundary(addDays(date, 1), '00:00');
   return { key: `${date}/${period}`, date, period, start, end, hasStarted: start <= now };
-}
-
-/**
- * Returns the timestamp from which `round` shows the unrecorded doses of `schedule`. Only the last dose before the
- * round is carried over, so that a backlog is never offered as several doses to give at once.
- */
-export function getCarryOverStart(round: Round, schedule: DoseSchedule): number {
-  return schedule.listBefore(round.start, 1)[0] ?? round.start;
 }

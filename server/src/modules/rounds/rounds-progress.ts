@@ -1,10 +1,10 @@
 import { and, count, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { OrgContext } from '../../context.ts';
+import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { formatInstant } from '../medications/dose-schedule.ts';
-import { listPendingCourses, listPendingTimes } from '../medications/pending-doses.ts';
-import { getCarryOverStart, getRound, ROUND_PERIODS, type Round } from './round.ts';
+import { listPendingRoundDoses } from './round-doses.ts';
+import { getRound, ROUND_PERIODS, type Round } from './round.ts';
 
 export const roundPeriodSchema = z.enum(ROUND_PERIODS).meta({ id: 'RoundPeriod' });
 
@@ -18,10 +18,10 @@ export const roundsProgressSchema = z
   })
   .meta({ id: 'RoundsProgress' });
 
-export function isOnSite(context: OrgContext): SQL | undefined {
+export function isInRounds(context: OrgContext): SQL | undefined {
   return and(
     eq(animals.orgId, context.orgId),
-    inArray(animals.status, ['in_care', 'adoptable']),
+    inArray(animals.status, ON_SITE_STATUSES),
     isNull(animals.archivedAt),
   );
 }
@@ -39,25 +39,17 @@ export function countDoneAnimals(context: OrgContext, round: Round): SQL<number>
   return countAnimalsWithCare(context, round, ['fed', 'cleaned']);
 }
 
-/** Returns one animal id for each unrecorded dose of `round`. Fostered animals are included. */
-export function listDueDoseAnimalIds(context: OrgContext, round: Round): string[] {
-  return listPendingCourses(context, formatInstant(round.end)).flatMap((course) => {
-    const start = course.nextDueTime < round.start ? getCarryOverStart(round, course.schedule) : round.start;
-    return listPendingTimes(course, start, round.end).map(() => course.animalId);
-  });
-}
-
 export function getRoundsProgress(context: OrgContext): z.output<typeof roundsProgressSchema> {
   const round = getRound(context);
   const counts = context.db
     .select({ animalCount: count(), doneCount: countDoneAnimals(context, round) })
     .from(animals)
-    .where(isOnSite(context))
+    .where(isInRounds(context))
     .get();
   return {
     period: round.period,
     animalCount: counts?.animalCount ?? 0,
     doneCount: counts?.doneCount ?? 0,
-    dueDoseCount: listDueDoseAnimalIds(context, round).length,
+    dueDoseCount: listPendingRoundDoses(context, round).length,
   };
 }

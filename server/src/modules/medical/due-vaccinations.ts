@@ -1,0 +1,32 @@
+import { and, eq, inArray, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { vaccinations } from './medical.tables.ts';
+
+export const DUE_SOON_DAYS = 7;
+
+/** True for a row of `vaccinations` whose animal has had the same product since. */
+export const isSuperseded = sql`exists (
+  select 1 from vaccinations as later
+  where later.animal_id = vaccinations.animal_id
+    and later.product = vaccinations.product collate nocase
+    and (later.date, later.rowid) > (vaccinations.date, vaccinations.rowid)
+    and later.archived_at is null
+)`.mapWith(Boolean);
+
+/**
+ * The condition for `from(animals).crossJoin(vaccinations)` that selects the repeats due by `date` for animals in
+ * care. The cross join makes SQLite start from those animals, not from the whole vaccination history.
+ */
+export function isVaccinationDueBy(context: OrgContext, date: string): SQL | undefined {
+  return and(
+    eq(animals.orgId, context.orgId),
+    inArray(animals.status, CURRENT_STATUSES),
+    isNull(animals.archivedAt),
+    eq(vaccinations.animalId, animals.id),
+    lte(vaccinations.nextDueDate, date),
+    isNull(vaccinations.archivedAt),
+    not(isSuperseded),
+  );
+}

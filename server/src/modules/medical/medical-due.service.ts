@@ -1,0 +1,145 @@
+import { and, eq, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/sqlite-core';
+import type { OrgContext } from '../../context.ts';
+import { createKeyset, type Page } from '../../http/pagination.ts';
+import { addDays, getToday, toInstant, toInstantRange, toLocalDate } from '../../lib/dates.ts';
+import { animalReferenceColumns } from '../animals/animal-reference.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { isDoseOverdue } from '../medications/dose-views.ts';
+import { medications } from '../medications/medications.tables.ts';
+import { DUE_SOON_DAYS, isVaccinationDueBy } from './due-vaccinations.ts';
+import type { ListMedicalDueQuery, MedicalDueItem } from './medical-due.schemas.ts';
+import { vaccinations, vetOffices, vetVisits } from './medical.tables.ts';
+
+const GROUPS = ['overdue', 'today', 'upcoming'] as const;
+
+/** `due` is a date or an instant; `todayRange` holds the start of today and of tomorrow in the same form. */
+function createDueColumns(
+  kind: MedicalDueItem['kind'],
+  source: Record<'id' | 'animalId' | 'title' | 'detail' | 'due', SQLWrapper>,
+  todayRange: { startsAt: string; endsAt: string },
+) {
+  return {
+    kind: sql<MedicalDueItem['kind']>`${kind}`.as('item_kind'),
+    id: sql<string>`${source.id}`.as('item_id'),
+    animalId: sql<string>`${source.animalId}`.as('item_animal_id'),
+    title: sql<string>`${source.title}`.as('item_title'),
+    detail: sql<string>`coalesce(${source.detail}, '')`.as('item_detail'),
+    due: sql<string>`${source.due}`.as('item_due'),
+    groupIndex: sql<0 | 1 | 2>`case
+      when ${source.due} < ${todayRange.startsAt} then 0
+      when ${source.due} < ${todayRange.endsAt} then 1
+      else 2
+    end`.as('item_group_index'),
+  };
+}
+
+/** A subquery of the vaccinations and visits due within DUE_SOON_DAYS, and of each course's next dose up to today. */
+function selectDueItems(context: OrgContext) {
+  const { db, orgId, organisation } = context;
+  const today = getToday(context);
+  const lastDate = addDays(today, DUE_SOON_DAYS);
+  const todayInstants = toInstantRange(today, today, organisation.timezone);
+
+  const vaccinationColumns = createDueColumns(
+    'vaccination',
+    {
+      id: vaccinations.id,
+      animalId: vaccinations.animalId,
+      title: vaccinations.product,
+      detail: sql`null`,
+      due: vaccinations.nextDueDate,
+    },
+    { startsAt: today, endsAt: addDays(today, 1) },
+  );
+  const doseColumns = createDueColumns(
+    'dose',
+    {
+      id: medications.id,
+      animalId: medications.animalId,
+      title: medications.drug,
+      detail: medications.dose,
+      due: medications.nextDueAt,
+    },
+    todayInstants,
+  );
+  const visitColumns = createDueColumns(
+    'vet_visit',
+    {
+      id: vetVisits.id,
+      animalId: vetVisits.animalId,
+      title: vetVisits.reason,
+      detail: vetOffices.name,
+      due: vetVisits.startsAt,
+    },
+    todayInstants,
+  );
+  return unionAll(
+    db
+      .select(vaccinationColumns)
+      .from(animals)
+      .crossJoin(vaccinations)
+      .where(isVaccinationDueBy(context, lastDate)),
+    db
+      .select(doseColumns)
+      .from(medications)
+      .where(and(eq(medications.orgId, orgId), lt(medications.nextDueAt, todayInstants.endsAt))),
+    db
+      .select(visitColumns)
+      .from(vetVisits)
+      .leftJoin(vetOffices, eq(vetOffices.id, vetVisits.vetOfficeId))
+      .where(
+        and(
+          eq(vetVisits.orgId, orgId),
+          eq(vetVisits.status, 'planned'),
+          lt(vetVisits.startsAt, toInstant(addDays(lastDate, 1), '00:00', organisation.timezone)),
+        ),
+      ),
+  ).as('due_items');
+}
+
+export function listMedicalDue(context: OrgContext, query: ListMedicalDueQuery): Page<MedicalDueItem> {
+  const items = selectDueItems(context);
+  const { id, kind, title, detail, due, groupIndex } = items;
+  const keyset = createKeyset(query, 'asc', [groupIndex, due, animals.sequenceNumber, id]);
+  const rows = context.db
+    .select({
+      id,
+      kind,
+      title,
+      detail,
+      due,
+      groupIndex,
+      animal: animalReferenceColumns,
+      cursor: keyset.cursor,
+    })
+    .from(items)
+    .crossJoin(animals)
+    .where(and(eq(animals.id, items.animalId), query.kind && eq(kind, query.kind), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => {
+    const dueAt = row.kind === 'vaccination' ? null : row.due;
+    const group = GROUPS[row.groupIndex];
+    return {
+      ...row,
+      dueAt,
+      dueDate: dueAt ? toLocalDate(dueAt, context.organisation.timezone) : row.due,
+      group,
+      isOverdue: row.kind === 'dose' ? isDoseOverdue(context, row.due) : group === 'overdue',
+    };
+  });
+}
+
+export function countMedicalDue(context: OrgContext): Record<MedicalDueItem['group'], number> {
+  const items = selectDueItems(context);
+  const counts = { overdue: 0, today: 0, upcoming: 0 };
+  const rows = context.db
+    .select({ groupIndex: items.groupIndex, itemCount: sql<number>`count(*)` })
+    .from(items)
+    .groupBy((row) => row.groupIndex)
+    .all();
+  for (const { groupIndex, itemCount } of rows) counts[GROUPS[groupIndex]] = itemCount;
+  return counts;
+}

@@ -1,0 +1,66 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { and, eq, gte, inArray, isNull, lt, or } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { formatInstant } from '../medications/dose-schedule.ts';
+import {
+  loadDoses,
+  MAX_EARLY_HOURS,
+  selectRecordedDoses,
+  sortOccurrences,
+} from '../medications/dose-views.ts';
+import type { Dose } from '../medications/medications.schemas.ts';
+import { doses, medications } from '../medications/medications.tables.ts';
+import { listPendingCourses, listPendingTimes } from '../medications/pending-doses.ts';
+import type { Round } from './round.ts';
+
+/**
+ * Returns the unrecorded doses of `round`, including those of fostered animals. Of a course's earlier doses only the
+ * last is carried over, so that a backlog is never offered as several doses to give at once.
+ */
+export function listPendingRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
+  return listPendingCourses(context, formatInstant(round.end), animalIds).flatMap((course) => {
+    const { medicationId, animalId, nextDueTime, schedule } = course;
+    const [start = round.start] = nextDueTime < round.start ? schedule.listBefore(round.start, 1) : [];
+    return listPendingTimes(course, start, round.end).map((dueTime) => ({ medicationId, animalId, dueTime }));
+  });
+}
+
+/** Returns the recorded doses that were due in `round`, and per course the last earlier dose recorded since it began. */
+function listRecordedRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
+  const startsAt = formatInstant(round.start);
+  const rows = selectRecordedDoses(context)
+    .where(
+      and(
+        animalIds ? inArray(medications.animalId, animalIds) : eq(doses.orgId, context.orgId),
+        gte(doses.recordedAt, formatInstant(round.start - MAX_EARLY_HOURS * millisecondsInHour)),
+        or(
+          and(gte(doses.dueAt, startsAt), lt(doses.dueAt, formatInstant(round.end))),
+          and(lt(doses.dueAt, startsAt), gte(doses.recordedAt, startsAt)),
+        ),
+        isNull(doses.voidedAt),
+      ),
+    )
+    .all();
+  const earlierRows = sortOccurrences(rows.filter((row) => row.dueAt < startsAt));
+  const carriedOverRows = new Map(earlierRows.map((row) => [row.medicationId, row])).values();
+  return [...carriedOverRows, ...rows.filter((row) => row.dueAt >= startsAt)];
+}
+
+export function listAnimalIdsWithDoses(context: OrgContext, round: Round): string[] {
+  const roundDoses = [...listPendingRoundDoses(context, round), ...listRecordedRoundDoses(context, round)];
+  return [...new Set(roundDoses.map((dose) => dose.animalId))];
+}
+
+export function listRoundDoses(context: OrgContext, round: Round, animalIds: string[]): Dose[] {
+  const pendingOccurrences = listPendingRoundDoses(context, round, animalIds).map(
+    ({ medicationId, dueTime }) => ({
+      medicationId,
+      dueAt: formatInstant(dueTime),
+      record: null,
+    }),
+  );
+  return loadDoses(
+    context,
+    sortOccurrences([...pendingOccurrences, ...listRecordedRoundDoses(context, round, animalIds)]),
+  );
+}
