@@ -1,4 +1,4 @@
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   booleanColumn,
   tenantColumns,
@@ -32,13 +32,16 @@ export const contracts = sqliteTable(
     taxRatePercent: real().notNull().default(0),
     taxCents: integer().notNull().default(0),
     invoiceId: text(),
+    /** The admin's reason for placing an animal with a flagged person. */
+    overrideReason: text(),
+    /** True when signing added the person's tag, which voiding then removes. */
+    isPersonRoleAdded: booleanColumn(),
     signerName: text(),
     hasConsented: booleanColumn(),
     /** The time at which the server received the signature. */
     signedAt: text(),
     /** The signing device's time, which is earlier for a signature made offline. */
     deviceSignedAt: text(),
-    deviceName: text(),
     collectedById: text(),
     pdfKey: text(),
     pdfSha256: text(),
@@ -55,7 +58,6 @@ export const contracts = sqliteTable(
     tenantForeignKey(table, table.personId, people),
     tenantForeignKey(table, table.invoiceId, invoices),
     tenantForeignKey(table, table.collectedById, users),
-    index('contracts_created').on(table.orgId, table.createdAt),
   ],
 );
 

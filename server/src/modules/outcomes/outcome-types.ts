@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CLOSING_OUTCOME_TYPES } from '../animals/animal-enums.ts';
+import type { PersonRole } from '../people/people.tables.ts';
 import type { Permission } from '../users/permissions.ts';
 
 export const OUTCOME_TYPES = ['foster', ...CLOSING_OUTCOME_TYPES] as const;
@@ -39,6 +40,14 @@ export const OUTCOME_PERMISSIONS: Record<OutcomeType, Permission> = {
   died_in_care: 'outcomes:write',
   euthanasia: 'euthanasia:write',
   dead_on_arrival: 'animals:write',
+};
+
+/** The tag that a person gets by signing. */
+export const SIGNER_ROLES: Record<SignedOutcomeType, PersonRole> = {
+  adoption: 'adopter',
+  foster: 'foster',
+  rescue: 'rescue_partner',
+  return_to_owner: 'owner',
 };
 
 export function isSignedOutcomeType(type: OutcomeType): type is SignedOutcomeType {

@@ -9,6 +9,7 @@ import {
 } from '../../db/columns.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
 import { contracts } from '../contracts/contracts.tables.ts';
+import { kennels } from '../kennels/kennels.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { users } from '../users/users.tables.ts';
 import { OUTCOME_STATUSES, OUTCOME_TYPES } from './outcome-types.ts';
@@ -31,10 +32,9 @@ export const outcomes = sqliteTable(
     notes: text().notNull().default(''),
     /** Puts a fostered animal in the listing feeds. */
     isKeptListed: booleanColumn(),
-    /** The date on which a foster ended or an adopted animal came back. */
+    /** The date on which a foster ended. */
     endDate: text(),
-    /** The code of the kennel that the animal left. */
-    vacatedKennelCode: text(),
+    vacatedKennelId: text(),
     recordedById: text(),
   },
   (table) => [
@@ -43,6 +43,7 @@ export const outcomes = sqliteTable(
     tenantForeignKey(table, table.stayId, stays),
     tenantForeignKey(table, table.personId, people),
     tenantForeignKey(table, table.contractId, contracts),
+    tenantForeignKey(table, table.vacatedKennelId, kennels),
     tenantForeignKey(table, table.recordedById, users),
     uniqueIndex('outcomes_one_pending')
       .on(table.animalId)

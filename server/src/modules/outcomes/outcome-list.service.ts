@@ -1,0 +1,88 @@
+import { and, count, countDistinct, eq, not, type SQL } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { getRecord } from '../../db/records.ts';
+import { createKeyset } from '../../http/pagination.ts';
+import { countDaysBetween, getToday } from '../../lib/dates.ts';
+import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { people } from '../people/people.tables.ts';
+import { isActiveFoster, isPending } from './outcome-conditions.ts';
+import { isFosterInProgress } from './outcome-records.ts';
+import type { OutcomeSummary } from './outcome-views.schemas.ts';
+import type { ListOutcomesQuery } from './outcomes.schemas.ts';
+import { outcomes, type Outcome } from './outcomes.tables.ts';
+
+const VIEW_CONDITIONS: Record<ListOutcomesQuery['view'], SQL | undefined> = {
+  pending: isPending,
+  fostering: isActiveFoster,
+  completed: and(eq(outcomes.status, 'completed'), not(isActiveFoster)),
+  voided: eq(outcomes.status, 'voided'),
+};
+
+function getFosterFields(outcome: Outcome, today: string) {
+  const hasStarted = outcome.type === 'foster' && outcome.status === 'completed';
+  return {
+    isActiveFoster: isFosterInProgress(outcome),
+    fosterDayCount: hasStarted ? countDaysBetween(outcome.date, outcome.endDate ?? today) : null,
+  };
+}
+
+export function getOutcomeSummary(context: OrgContext, outcome: Outcome): OutcomeSummary {
+  return {
+    ...outcome,
+    ...getFosterFields(outcome, getToday(context)),
+    animal: toAnimalReference(getRecord(context, animals, outcome.animalId)),
+    person: outcome.personId ? getRecord(context, people, outcome.personId) : undefined,
+  };
+}
+
+/** Active fosters are ordered by carer, so that each home's animals are together; other views are latest first. */
+export function listOutcomes(context: OrgContext, query: ListOutcomesQuery) {
+  const today = getToday(context);
+  const keyset =
+    query.view === 'fostering'
+      ? createKeyset(query, 'asc', [people.sortKey, people.id, outcomes.date, outcomes.id])
+      : createKeyset(query, 'desc', [outcomes.date, outcomes.createdAt, outcomes.id]);
+  const rows = context.db
+    .select({
+      outcome: outcomes,
+      animal: animalReferenceColumns,
+      person: { id: people.id, name: people.name },
+      cursor: keyset.cursor,
+    })
+    .from(outcomes)
+    .innerJoin(animals, eq(animals.id, outcomes.animalId))
+    .leftJoin(people, eq(people.id, outcomes.personId))
+    .where(
+      and(
+        eq(outcomes.orgId, context.orgId),
+        VIEW_CONDITIONS[query.view],
+        query.type && eq(outcomes.type, query.type),
+        keyset.condition,
+      ),
+    )
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, ({ outcome, animal, person }) => ({
+    ...outcome,
+    ...getFosterFields(outcome, today),
+    animal,
+    person: person ?? undefined,
+  }));
+}
+
+export function countOutcomes({ db, orgId }: OrgContext) {
+  const countMatches = (condition: SQL) =>
+    db
+      .select({ outcomeCount: count(), personCount: countDistinct(outcomes.personId) })
+      .from(outcomes)
+      .where(and(eq(outcomes.orgId, orgId), condition))
+      .get() ?? { outcomeCount: 0, personCount: 0 };
+  const fosters = countMatches(isActiveFoster);
+  return {
+    pendingCount: countMatches(isPending).outcomeCount,
+    fosteredCount: fosters.outcomeCount,
+    fosterHomeCount: fosters.personCount,
+  };
+}

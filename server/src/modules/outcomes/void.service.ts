@@ -1,0 +1,106 @@
+import { and, eq } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { getRecord, updateRecord } from '../../db/records.ts';
+import { BusinessRuleError } from '../../http/errors.ts';
+import { getNow } from '../../lib/dates.ts';
+import { changeAnimalStatus } from '../animals/animal-status.ts';
+import { stays, type Stay } from '../animals/animals.tables.ts';
+import { findLatestStay } from '../animals/stays.service.ts';
+import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { resumeAnimalCare } from '../care/stay-care.ts';
+import { contracts, type Contract } from '../contracts/contracts.tables.ts';
+import { voidOutcomeInvoice } from '../invoices/outcome-invoices.ts';
+import { people } from '../people/people.tables.ts';
+import { resumeStayWorkflow } from '../workflow/stay-workflow.service.ts';
+import { stopStayActivity } from './outcome-completion.ts';
+import { addOutcomeTimelineEntry, listContractOutcomes, listStayOutcomes } from './outcome-records.ts';
+import { OUTCOME_LABELS, SIGNER_ROLES } from './outcome-types.ts';
+import { outcomes, type Outcome } from './outcomes.tables.ts';
+
+function findLatestCompletedOutcome(context: OrgContext, stayId: string): Outcome | undefined {
+  return listStayOutcomes(context, stayId).findLast((outcome) => outcome.status === 'completed');
+}
+
+/** Returns the last completed outcome of the animal's latest stay: the only one that can be voided. */
+export function findLatestOutcome(context: OrgContext, animalId: string): Outcome | undefined {
+  const stay = findLatestStay(context, animalId);
+  return stay && findLatestCompletedOutcome(context, stay.id);
+}
+
+function removeSignerRole(context: OrgContext, { personId, type }: Contract): void {
+  const otherOutcome = context.db
+    .select({ id: outcomes.id })
+    .from(outcomes)
+    .where(
+      and(
+        eq(outcomes.personId, personId),
+        eq(outcomes.orgId, context.orgId),
+        eq(outcomes.status, 'completed'),
+        eq(outcomes.type, type),
+      ),
+    )
+    .get();
+  if (otherOutcome) return;
+  const { roles } = getRecord(context, people, personId);
+  updateRecord(context, people, personId, { roles: roles.filter((role) => role !== SIGNER_ROLES[type]) });
+}
+
+/** Voids the contract and its invoice once none of its outcomes remains. */
+function voidUnusedContract(context: OrgContext, contractId: string, reason: string): void {
+  if (listContractOutcomes(context, contractId).some((outcome) => outcome.status !== 'voided')) return;
+  const contract = updateRecord(context, contracts, contractId, {
+    voidedAt: getNow(context),
+    voidReason: reason,
+  });
+  if (contract.invoiceId) voidOutcomeInvoice(context, contract.invoiceId, reason);
+  if (contract.isPersonRoleAdded) removeSignerRole(context, contract);
+}
+
+export function voidOutcome(context: OrgContext, id: string, reason: string): Outcome {
+  const { animalId, stayId, type, endDate, contractId } = getRecord(context, outcomes, id);
+  if (findLatestOutcome(context, animalId)?.id !== id) {
+    throw new BusinessRuleError(
+      'invalid_transition',
+      'Only an animal’s latest completed outcome can be voided.',
+    );
+  }
+  const outcome = updateRecord(context, outcomes, id, {
+    status: 'voided',
+    voidedAt: getNow(context),
+    voidReason: reason,
+  });
+  // An ended foster has already returned the animal to care.
+  if (endDate === null) changeAnimalStatus(context, animalId, 'void_outcome');
+  if (type !== 'foster') {
+    resumeStayWorkflow(context, { id: stayId });
+    resumeAnimalCare(context, { id: stayId, animalId });
+  }
+  if (contractId) voidUnusedContract(context, contractId, reason);
+  addOutcomeTimelineEntry(context, outcome, { title: `${OUTCOME_LABELS[type]} voided`, detail: reason });
+  return outcome;
+}
+
+/** Returns why the intake of `stay` cannot be voided, or null when it can. */
+export function findIntakeVoidRefusal(context: OrgContext, stay: Stay): string | null {
+  if (stay.voidedAt) return 'This intake is already voided.';
+  if (stay.outcomeDate) return 'This stay has ended. Void its outcome first.';
+  if (findLatestCompletedOutcome(context, stay.id))
+    return 'This stay has a signed contract, so its intake cannot be voided.';
+  return null;
+}
+
+export function voidIntake(context: OrgContext, stayId: string, reason: string): Stay {
+  const stay = getRecord(context, stays, stayId);
+  const refusal = findIntakeVoidRefusal(context, stay);
+  if (refusal) throw new BusinessRuleError('invalid_transition', refusal);
+  changeAnimalStatus(context, stay.animalId, 'void_intake', { reason });
+  stopStayActivity(context, stay);
+  addTimelineEntry(context, {
+    animalId: stay.animalId,
+    kind: 'intake',
+    title: 'Intake voided',
+    detail: reason,
+    readPermission: 'outcomes:read',
+  });
+  return getRecord(context, stays, stayId);
+}
