@@ -1,0 +1,106 @@
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { RequestContext } from '../../context.ts';
+import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import { createKeyset } from '../../http/pagination.ts';
+import { getNow } from '../../lib/dates.ts';
+import { addDecimals } from '../../lib/decimals.ts';
+import { toSortKey } from '../../lib/text.ts';
+import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
+import { assertCanManageItem, canManageItem } from './inventory-access.ts';
+import type {
+  CreateInventoryItemInput,
+  ListInventoryItemsQuery,
+  UpdateInventoryItemInput,
+} from './inventory.schemas.ts';
+import { inventoryItems, type InventoryItem } from './inventory.tables.ts';
+import { isLowStock, lowStockCondition } from './low-stock.ts';
+import { recordStockMovement } from './stock-ledger.ts';
+
+const FILTER_CONDITIONS = {
+  active: isNull(inventoryItems.archivedAt),
+  low_stock: lowStockCondition,
+  officer_kit: and(isNull(inventoryItems.archivedAt), eq(inventoryItems.isOfficerKit, true)),
+  archived: isNotNull(inventoryItems.archivedAt),
+};
+
+function toItemResponse(context: RequestContext, item: InventoryItem) {
+  return {
+    ...item,
+    isArchived: item.archivedAt !== null,
+    isLowStock: isLowStock(item),
+    restockQuantity:
+      item.targetQuantity === null ? 1 : Math.max(0, addDecimals(item.targetQuantity, -item.quantity)),
+    canManage: canManageItem(context, item),
+  };
+}
+
+function countItemsByFilter(context: RequestContext) {
+  const countMatches = (condition: SQL | undefined) => sql<number>`count(*) filter (where ${condition})`;
+  const counts = context.db
+    .select({
+      active: countMatches(FILTER_CONDITIONS.active),
+      low_stock: countMatches(FILTER_CONDITIONS.low_stock),
+      officer_kit: countMatches(FILTER_CONDITIONS.officer_kit),
+      archived: countMatches(FILTER_CONDITIONS.archived),
+    })
+    .from(inventoryItems)
+    .where(eq(inventoryItems.orgId, context.orgId))
+    .get();
+  return counts ?? { active: 0, low_stock: 0, officer_kit: 0, archived: 0 };
+}
+
+export function listInventoryItems(context: RequestContext, query: ListInventoryItemsQuery) {
+  const keyset = createKeyset(query, 'asc', [inventoryItems.sortKey, inventoryItems.id]);
+  const rows = context.db
+    .select({ item: inventoryItems, cursor: keyset.cursor })
+    .from(inventoryItems)
+    .where(
+      and(
+        eq(inventoryItems.orgId, context.orgId),
+        FILTER_CONDITIONS[query.filter ?? 'active'],
+        query.category && eq(inventoryItems.category, query.category),
+        matchesSearch(context, inventoryItems, query.search),
+        keyset.condition,
+      ),
+    )
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return {
+    ...keyset.toPage(rows, (row) => toItemResponse(context, row.item)),
+    counts: countItemsByFilter(context),
+  };
+}
+
+export function getInventoryItem(context: RequestContext, id: string) {
+  return toItemResponse(context, getRecord(context, inventoryItems, id));
+}
+
+export function createInventoryItem(
+  context: RequestContext,
+  { quantity, ...input }: CreateInventoryItemInput,
+) {
+  assertCanManageItem(context, input);
+  const { id, name } = insertRecord(context, inventoryItems, { ...input, sortKey: toSortKey(input.name) });
+  indexRecord(context, inventoryItems, id, [name]);
+  if (quantity > 0) recordStockMovement(context, { itemId: id, kind: 'opening', quantityChange: quantity });
+  return getInventoryItem(context, id);
+}
+
+export function updateInventoryItem(
+  context: RequestContext,
+  id: string,
+  { updatedAt, isArchived, ...changes }: UpdateInventoryItemInput,
+) {
+  const previous = getRecord(context, inventoryItems, id);
+  assertCanManageItem(context, previous);
+  assertCanManageItem(context, { isOfficerKit: changes.isOfficerKit ?? previous.isOfficerKit });
+  assertNotStale(previous, updatedAt);
+  const item = updateRecord(context, inventoryItems, id, {
+    ...changes,
+    sortKey: toSortKey(changes.name ?? previous.name),
+    ...(isArchived !== undefined && { archivedAt: isArchived ? getNow(context) : null }),
+  });
+  indexRecord(context, inventoryItems, id, [item.name]);
+  return toItemResponse(context, item);
+}
