@@ -5,8 +5,9 @@ import {
   updateOrganisation,
 } from '../../src/modules/organisations/organisations.service.ts';
 import { createOrganisation } from '../../src/modules/signup/signup.service.ts';
+import { updateUser } from '../../src/modules/team/team.service.ts';
 import { hashPassword } from '../../src/modules/users/passwords.ts';
-import { createUser, findUserByEmail, updateUser } from '../../src/modules/users/users.service.ts';
+import { createUser, findUserByEmail } from '../../src/modules/users/users.service.ts';
 import { ROLES, type Role } from '../../src/modules/users/users.tables.ts';
 import { createAdjustableClock } from '../fakes/adjustable-clock.ts';
 import { createRandom, type Random } from '../random.ts';

@@ -27,8 +27,9 @@ export async function runIdempotently(
   operation: (saveResponse: SaveResponse) => Promise<unknown>,
 ): Promise<unknown> {
   const scopedKey = hashSha256(JSON.stringify([context.userId, request.path, request.key]));
+  // The key, which is not stored, salts the hash: a body can hold a password.
   const requestHash = hashSha256(
-    JSON.stringify([request.body, request.file && hashSha256(request.file.content)]),
+    JSON.stringify([request.key, request.body, request.file && hashSha256(request.file.content)]),
   );
   while (requestsInProgress.has(scopedKey)) await Promise.allSettled([requestsInProgress.get(scopedKey)]);
 

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import {
   organisations,
@@ -14,7 +14,21 @@ export interface Billing {
   cancel(organisation: Organisation): BillingStatus;
 }
 
-export function saveBillingStatus(db: Database, orgId: string, status: BillingStatus): BillingStatus {
+/** Sets the status as the operator. Returns false when no organisation has `orgId`. */
+export function setPlanStatus(
+  db: Database,
+  orgId: string,
+  planStatus: BillingStatus['planStatus'],
+  now: string,
+): boolean {
+  // Repeating 'past_due' does not restart the grace period.
+  const pastDueSince =
+    planStatus === 'past_due' ? sql`coalesce(${organisations.pastDueSince}, ${now})` : null;
+  const changes = planStatus === 'cancelled' ? { planStatus } : { planStatus, pastDueSince };
+  return db.update(organisations).set(changes).where(eq(organisations.id, orgId)).run().changes > 0;
+}
+
+function saveBillingStatus(db: Database, orgId: string, status: BillingStatus): BillingStatus {
   db.update(organisations).set(status).where(eq(organisations.id, orgId)).run();
   return status;
 }

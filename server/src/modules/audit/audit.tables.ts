@@ -17,9 +17,14 @@ export const auditEntries = sqliteTable(
     entity: text().notNull(),
     entityId: text().notNull(),
     label: text().notNull(),
+    /** The normalised label and kind of record. */
+    searchTerms: text().notNull().default(''),
     changedFields: text({ mode: 'json' }).$type<string[]>().notNull(),
   },
-  (table) => [tenantForeignKey(table, table.userId, users), index('audit_entries_org').on(table.orgId)],
+  (table) => [
+    tenantForeignKey(table, table.userId, users),
+    index('audit_entries_org').on(table.orgId, table.id, table.userId, table.searchTerms),
+  ],
 );
 
 export type AuditEntry = typeof auditEntries.$inferSelect;

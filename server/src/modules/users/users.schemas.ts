@@ -20,6 +20,10 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export const managedUserSchema = z
+  .object({ ...userSchema.shape, isInvited: z.boolean() })
+  .meta({ id: 'ManagedUser' });
+
 /** What any colleague may see of a user, for choosing an assignee or a recipient. */
 export const teamMemberSchema = z
   .object({ id: z.string(), name: z.string(), role: roleSchema, hasPhone: z.boolean() })

@@ -1,0 +1,66 @@
+import { and, eq } from 'drizzle-orm';
+import type { OrgContext, RequestContext } from '../../context.ts';
+import { assertNotStale, getRecord, pickChangedFields, updateRecord } from '../../db/records.ts';
+import { BusinessRuleError } from '../../http/errors.ts';
+import { createKeyset, type PageQuery } from '../../http/pagination.ts';
+import { replacePassword, revokeAccess, sendInvitation } from '../account-links/account-links.service.ts';
+import { assertSubscriptionIsWritable } from '../subscription/subscription-status.ts';
+import { unassignOpenTasks } from '../tasks/task-assignment.ts';
+import type { CreateUserInput, UpdateUserInput } from '../users/users.schemas.ts';
+import { createUser, listActiveUsers, parseUserPhone } from '../users/users.service.ts';
+import { users, type User } from '../users/users.tables.ts';
+
+export function toManagedUser(user: User) {
+  return { ...user, isInvited: user.passwordHash === null };
+}
+
+export function listUsers(context: OrgContext, query: PageQuery) {
+  const keyset = createKeyset(query, 'asc', [users.name, users.id]);
+  const rows = context.db
+    .select({ user: users, cursor: keyset.cursor })
+    .from(users)
+    .where(and(eq(users.orgId, context.orgId), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => toManagedUser(row.user));
+}
+
+/** Without `passwordHash` the user is invited by email. */
+export function addUser(context: RequestContext, input: CreateUserInput, passwordHash: string | null) {
+  const user = createUser(context, input, passwordHash);
+  if (!passwordHash) sendInvitation(context, user);
+  return toManagedUser(user);
+}
+
+export function resendInvitation(context: RequestContext, id: string): void {
+  const user = getRecord(context, users, id);
+  if (user.passwordHash || !user.isActive)
+    throw new BusinessRuleError('not_invited', `${user.name} has no open invitation.`);
+  sendInvitation(context, user);
+}
+
+export function updateUser(context: OrgContext, id: string, { updatedAt, ...input }: UpdateUserInput) {
+  const previous = getRecord(context, users, id);
+  const changes = { ...input, phone: parseUserPhone(context, input.phone) };
+  const isDeactivation = previous.isActive && changes.isActive === false;
+  const isOnlyDeactivation = isDeactivation && Object.keys(pickChangedFields(previous, changes)).length === 1;
+  if (!isOnlyDeactivation) assertSubscriptionIsWritable(context);
+  assertNotStale(previous, updatedAt);
+
+  const user = updateRecord(context, users, id, changes);
+  if (!listActiveUsers(context, ['admin']).some((admin) => admin.passwordHash)) {
+    throw new BusinessRuleError('last_admin', 'Your organisation needs at least one active admin.');
+  }
+  if (isDeactivation) {
+    revokeAccess(context, id);
+    unassignOpenTasks(context, id);
+  }
+  return toManagedUser(user);
+}
+
+export function setUserPassword(context: RequestContext, id: string, passwordHash: string): void {
+  if (id === context.userId)
+    throw new BusinessRuleError('own_password', 'Change your own password in your profile.');
+  replacePassword(context, id, passwordHash);
+}

@@ -1,0 +1,47 @@
+import { expect, it } from 'vitest';
+import { insertRecord } from '../src/db/records.ts';
+import { stays } from '../src/modules/animals/animals.tables.ts';
+import { createAnimal } from './support/animals.ts';
+import { createTestClient } from './support/test-client.ts';
+import { createTestServer } from './support/test-server.ts';
+
+async function selectValues(query) {
+  return (await createTestServer()).db.$client.prepare(query).pluck().all();
+}
+
+it("refuses a link to another organisation's row", async () => {
+  const client = await createTestClient();
+  const animal = await createAnimal(await createTestClient({ server: client.server }));
+  const stay = {
+    animalId: animal.id,
+    intakeType: 'stray',
+    intakeDate: '2020-01-01',
+    outcomeDate: '2020-01-02',
+  };
+
+  expect(() => insertRecord(client.getContext(), stays, stay)).toThrow(/FOREIGN KEY/);
+});
+
+it('includes org_id in every foreign key', async () => {
+  const tablesWithoutOrgKey = await selectValues(`
+    select name from sqlite_schema, pragma_foreign_key_list(name) foreign_key
+    where type = 'table' group by name, foreign_key.id having sum(foreign_key."from" = 'org_id') = 0`);
+
+  expect(tablesWithoutOrgKey).toEqual([]);
+});
+
+it('has the search index triggers after all migrations', async () => {
+  const triggerNames = await selectValues(
+    `select name from sqlite_schema where type = 'trigger' and tbl_name = 'search_entries' order by name`,
+  );
+
+  expect(triggerNames).toEqual(['search_entries_delete', 'search_entries_insert', 'search_entries_update']);
+});
+
+it.each([
+  ['journal_mode', 'wal'],
+  ['synchronous', 2],
+  ['foreign_keys', 1],
+])('sets PRAGMA %s to %s', async (pragma, expected) => {
+  expect(await selectValues(`PRAGMA ${pragma}`)).toEqual([expected]);
+});
