@@ -7,7 +7,7 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import type { ClosingOutcomeType } from '../animals/animal-enums.ts';
 import type { Stay } from '../animals/animals.tables.ts';
-import { isActiveHold } from './hold-conditions.ts';
+import { isActiveHold, latestEndFirst } from './hold-conditions.ts';
 import { HOLD_KINDS, holds, type Hold, type HoldKind } from './holds.tables.ts';
 
 type OutcomeType = ClosingOutcomeType | 'foster';
@@ -38,13 +38,17 @@ const getActiveHoldsQuery = definePreparedQuery((db) =>
         isActiveHold(sql.placeholder('today')),
       ),
     )
-    .orderBy(sql`${holds.endDate} desc nulls first`)
+    .orderBy(latestEndFirst)
     .prepare(),
 );
 
 /** Returns the animal's active holds, starting with the one that ends last. */
 export function listActiveHolds(context: OrgContext, animalId: string): Hold[] {
   return getActiveHoldsQuery(context.db).all({ animalId, orgId: context.orgId, today: getToday(context) });
+}
+
+export function describeHoldDuration(context: OrgContext, { endDate }: Hold): string {
+  return endDate ? `through ${formatDate(context.organisation, endDate)}` : 'until it is released';
 }
 
 /** Throws `active_hold`, with the hold in `details`, when an active hold refuses `outcomeType`. */
@@ -55,10 +59,9 @@ export function assertNoBlockingHold(context: OrgContext, animalId: string, outc
   if (!hold) return;
 
   const { id: holdId, kind, reason, endDate } = hold;
-  const duration = endDate ? `through ${formatDate(context.organisation, endDate)}` : 'until it is released';
   throw new BusinessRuleError(
     'active_hold',
-    `This animal is under a ${HOLD_LABELS[kind].toLowerCase()} ${duration}.`,
+    `This animal is under a ${HOLD_LABELS[kind].toLowerCase()} ${describeHoldDuration(context, hold)}.`,
     { holdId, animalId, kind, reason, endDate },
   );
 }

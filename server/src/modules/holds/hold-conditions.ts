@@ -4,6 +4,8 @@ import { holds, type HoldKind } from './holds.tables.ts';
 
 // Columns are qualified by hand, because Drizzle omits table names in the select list of a single-table query.
 
+export const latestEndFirst = sql`${holds}.end_date desc nulls first`;
+
 /** A condition on `holds`. `today` is the organisation's date. */
 export function isActiveHold(today: string | Placeholder): SQL {
   return sql`${holds}.status = 'active' and (${holds}.end_date is null or ${holds}.end_date >= ${today})`;
@@ -20,5 +22,5 @@ export function hasActiveHold(today: string | Placeholder): SQL {
 
 /** Selects, in a query on `animals`, the kind of the active hold that ends last, or null without one. */
 export function selectActiveHoldKind(today: string | Placeholder): SQL<HoldKind | null> {
-  return sql`(${selectActiveHoldKinds(today)} order by ${holds}.end_date desc nulls first limit 1)`;
+  return sql`(${selectActiveHoldKinds(today)} order by ${latestEndFirst} limit 1)`;
 }

@@ -5,8 +5,9 @@ import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
 import { animals, type Stay } from '../animals/animals.tables.ts';
+import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
-import { listActiveHolds } from './active-holds.ts';
+import { describeHoldDuration, HOLD_LABELS, listActiveHolds } from './active-holds.ts';
 import { getStandardEndDate } from './hold-periods.ts';
 import type { CreateHoldInput, UpdateHoldInput } from './holds.schemas.ts';
 import { holds, type Hold } from './holds.tables.ts';
@@ -39,6 +40,21 @@ export function listHolds(context: OrgContext, animalId: string, query: PageQuer
   return keyset.toPage(rows, (row) => withCurrentStatus(context, row.hold));
 }
 
+export function addHoldTimelineEntry(
+  context: OrgContext,
+  hold: Hold,
+  { event, detail, date }: { event: string; detail?: string; date?: string },
+): void {
+  addTimelineEntry(context, {
+    animalId: hold.animalId,
+    kind: 'hold',
+    title: `${HOLD_LABELS[hold.kind]} ${event}`,
+    detail,
+    date,
+    readPermission: 'holds:read',
+  });
+}
+
 function insertHold(context: OrgContext, animalId: string, input: CreateHoldInput): Hold {
   const today = getToday(context);
   const startDate = input.startDate ?? (input.endDate && input.endDate < today ? input.endDate : today);
@@ -50,7 +66,7 @@ function insertHold(context: OrgContext, animalId: string, input: CreateHoldInpu
   if (endDate && endDate < startDate)
     throw new ValidationError({ endDate: 'The hold cannot end before it starts' });
 
-  return insertRecord(context, holds, {
+  const hold = insertRecord(context, holds, {
     animalId,
     kind: input.kind,
     reason: input.reason,
@@ -58,6 +74,12 @@ function insertHold(context: OrgContext, animalId: string, input: CreateHoldInpu
     endDate,
     status: hasPassed(context, endDate) ? 'expired' : 'active',
   });
+  addHoldTimelineEntry(context, hold, {
+    event: describeHoldDuration(context, hold),
+    detail: hold.reason,
+    date: startDate,
+  });
+  return hold;
 }
 
 export function createHold(context: OrgContext, animalId: string, input: CreateHoldInput): Hold {
@@ -84,10 +106,14 @@ export function updateHold(
   id: string,
   { updatedAt, ...changes }: UpdateHoldInput,
 ): Hold {
-  assertNotStale(getActiveHold(context, id), updatedAt);
+  const previous = getActiveHold(context, id);
+  assertNotStale(previous, updatedAt);
   if (hasPassed(context, changes.endDate ?? null))
     throw new ValidationError({ endDate: 'Choose today or a later date, or release the hold' });
-  return updateRecord(context, holds, id, changes);
+  const hold = updateRecord(context, holds, id, changes);
+  if (hold.endDate !== previous.endDate)
+    addHoldTimelineEntry(context, hold, { event: `now runs ${describeHoldDuration(context, hold)}` });
+  return hold;
 }
 
 export function releaseHold(context: OrgContext, id: string, reason: string): Hold {
@@ -97,6 +123,7 @@ export function releaseHold(context: OrgContext, id: string, reason: string): Ho
     endedAt: getNow(context),
     releaseReason: reason,
   });
+  addHoldTimelineEntry(context, hold, { event: 'released', detail: reason });
   refreshAnimalStep(context, hold.animalId);
   return hold;
 }

@@ -2,7 +2,7 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { toLocalDate, toLocalTime } from '../../lib/dates.ts';
 import { formatDate, formatDateTime } from '../../lib/format.ts';
-import { toAnimalReference } from '../animals/animal-reference.ts';
+import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
 import { listActiveUsers } from '../users/users.service.ts';
@@ -27,7 +27,7 @@ function describeTask(context: OrgContext, { animalId, dueAt }: Task): string {
       ? formatDate(organisation, toLocalDate(dueAt, organisation.timezone))
       : formatDateTime(organisation, dueAt);
   if (!animalId) return `Due ${dueText}`;
-  return `${toAnimalReference(getRecord(context, animals, animalId)).displayName} · due ${dueText}`;
+  return `${getDisplayName(getRecord(context, animals, animalId))} · due ${dueText}`;
 }
 
 function notifyTaskOwners(

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
-import { insertRecord, type RecordValues } from '../../db/records.ts';
+import { getRecord, insertRecord, type RecordValues } from '../../db/records.ts';
 import { getNow } from '../../lib/dates.ts';
 import { writeAuditEntry } from '../audit/audit.service.ts';
 import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
+import { users } from '../users/users.tables.ts';
 import { tasks, type Task } from './tasks.tables.ts';
 
 const TASK_SEQUENCE = 'task';
@@ -64,6 +65,17 @@ export function insertWorkflowTasks(context: OrgContext, rows: WorkflowTaskValue
       changedFields: Object.keys(values),
     });
   });
+}
+
+/** Returns the values that clear a completion or cancellation, and an assignee who has been deactivated since. */
+export function getReopenedValues(context: OrgContext, { assigneeId }: Task): Partial<Task> {
+  const isAssigneeActive = assigneeId !== null && getRecord(context, users, assigneeId).isActive;
+  return {
+    completedAt: null,
+    completedById: null,
+    cancelledByStayId: null,
+    assigneeId: isAssigneeActive ? assigneeId : null,
+  };
 }
 
 /** Returns the animal's tasks of every stay and status, earliest due first. */

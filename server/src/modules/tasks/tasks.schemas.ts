@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import {
-  freeText,
   idSchema,
   instantSchema,
   notesSchema,
@@ -64,13 +63,14 @@ export const taskFilterSchema = z.object({
   /** A user without `tasks:read` always gets 'mine'. */
   scope: z.enum(['mine', 'everyone']).optional(),
   animalId: idSchema.optional(),
-  search: freeText().optional(),
+  /** For done tasks, the user who completed them. */
+  assigneeId: idSchema.optional(),
 });
 
 export const listTasksQuerySchema = pageQuerySchema.extend({
   ...taskFilterSchema.shape,
   /** 'open' includes tasks in progress. Without `status`, the list has every task that is not cancelled. */
-  status: taskStatusSchema.optional(),
+  status: z.enum(['open', 'done']).optional(),
 });
 
 export const taskCountsSchema = z

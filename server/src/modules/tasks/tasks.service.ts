@@ -1,9 +1,10 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { getToday } from '../../lib/dates.ts';
-import { animals, stays } from '../animals/animals.tables.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { findOpenStay } from '../animals/stays.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { users } from '../users/users.tables.ts';
 import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
@@ -24,14 +25,7 @@ export function assertTaskReferences(context: OrgContext, input: Partial<CreateT
 }
 
 export function findOpenStayId(context: OrgContext, animalId: string | null | undefined): string | null {
-  if (!animalId) return null;
-  return (
-    context.db
-      .select()
-      .from(stays)
-      .where(and(eq(stays.animalId, animalId), isNull(stays.outcomeDate), isNull(stays.voidedAt)))
-      .get()?.id ?? null
-  );
+  return animalId ? (findOpenStay(context, animalId)?.id ?? null) : null;
 }
 
 /** Creates a task and notifies its assignee, or the users of `input.role`. */

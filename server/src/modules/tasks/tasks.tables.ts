@@ -52,16 +52,12 @@ export const tasks = sqliteTable(
       .on(table.orgId, table.dueAt, table.sequenceNumber, table.assigneeId, table.role)
       .where(sql`status in ('open', 'in_progress')`),
     index('tasks_completed')
-      .on(
-        table.orgId,
-        table.completedAt,
-        table.sequenceNumber,
-        table.dueAt,
-        table.assigneeId,
-        table.completedById,
-      )
+      .on(table.orgId, table.completedAt, table.sequenceNumber, table.dueAt)
       .where(sql`completed_at is not null`),
-    index('tasks_due').on(table.orgId, table.dueAt, table.sequenceNumber),
+    index('tasks_completed_by')
+      .on(table.orgId, table.completedById, table.completedAt, table.sequenceNumber)
+      .where(sql`completed_at is not null`),
+    uniqueIndex('tasks_sequence').on(table.orgId, table.sequenceNumber),
     index('tasks_animal').on(table.animalId, table.orgId, table.dueAt, table.sequenceNumber),
     index('tasks_kennel')
       .on(table.kennelId, table.orgId, table.status)

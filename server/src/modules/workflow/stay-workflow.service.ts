@@ -4,7 +4,12 @@ import { addDays, getNow, getToday, toInstant } from '../../lib/dates.ts';
 import { animals, stays, type Stay } from '../animals/animals.tables.ts';
 import { endStayHolds, restoreStayHolds } from '../holds/active-holds.ts';
 import { hasOpenStatus } from '../tasks/task-conditions.ts';
-import { insertWorkflowTasks, listAnimalTasks, type WorkflowTaskValues } from '../tasks/task-records.ts';
+import {
+  getReopenedValues,
+  insertWorkflowTasks,
+  listAnimalTasks,
+  type WorkflowTaskValues,
+} from '../tasks/task-records.ts';
 import { toEndOfDay } from '../tasks/task-schedule.ts';
 import { tasks, type Task } from '../tasks/tasks.tables.ts';
 import { closeStepPeriod, refreshStayStep, reopenStepPeriod } from './step-periods.service.ts';
@@ -54,7 +59,7 @@ function cancelOpenTasks(context: OrgContext, candidates: Task[], cancelledBySta
 
 function reopenTasks(context: OrgContext, candidates: Task[], cancelledByStayId: string): void {
   for (const task of candidates.filter((candidate) => candidate.cancelledByStayId === cancelledByStayId))
-    updateRecord(context, tasks, task.id, { status: 'open', cancelledByStayId: null });
+    updateRecord(context, tasks, task.id, { ...getReopenedValues(context, task), status: 'open' });
 }
 
 function listStayTasks(context: OrgContext, stay: Stay): Task[] {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { addMinutes, getNow } from '../../lib/dates.ts';
-import { stays, type Stay } from '../animals/animals.tables.ts';
+import type { Stay } from '../animals/animals.tables.ts';
+import { findOpenStay } from '../animals/stays.service.ts';
 import { listActiveHolds } from '../holds/active-holds.ts';
 import { hasOpenStatus } from '../tasks/task-conditions.ts';
 import { listAnimalTasks } from '../tasks/task-records.ts';
@@ -20,6 +21,7 @@ const getPeriodsQuery = definePreparedQuery((db) =>
     .select()
     .from(stepPeriods)
     .where(eq(stepPeriods.stayId, sql.placeholder('stayId')))
+    .orderBy(sql`rowid`)
     .prepare(),
 );
 
@@ -96,11 +98,7 @@ export function refreshStayStep(context: OrgContext, stay: Stay, movedAt = getNo
 
 /** Calls `refreshStayStep` for the animal's open stay, if it has one. */
 export function refreshAnimalStep(context: OrgContext, animalId: string, movedAt?: string): void {
-  const stay = context.db
-    .select()
-    .from(stays)
-    .where(and(eq(stays.animalId, animalId), isNull(stays.outcomeDate), isNull(stays.voidedAt)))
-    .get();
+  const stay = findOpenStay(context, animalId);
   if (stay) refreshStayStep(context, stay, movedAt);
 }
 

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import type { IntakeType, Species } from '../animals/animal-enums.ts';

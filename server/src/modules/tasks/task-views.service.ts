@@ -1,0 +1,133 @@
+import { and, count, eq, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { RequestContext } from '../../context.ts';
+import { getRecord } from '../../db/records.ts';
+import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
+import { createKeyset, type Page } from '../../http/pagination.ts';
+import { getNow, getToday, toInstantRange, toLocalDate, toLocalTime } from '../../lib/dates.ts';
+import { animalReferenceColumns } from '../animals/animal-reference.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { hasPermission } from '../users/permissions.ts';
+import { users } from '../users/users.tables.ts';
+import { workflowSteps } from '../workflow/workflow.tables.ts';
+import { canClaimTask, canReadTask, canUpdateTask, isOwnTask } from './task-access.ts';
+import { hasOpenStatus, isOpenTask } from './task-conditions.ts';
+import { END_OF_DAY_TIME } from './task-schedule.ts';
+import type { ListTasksQuery, TaskFilter, TaskView } from './tasks.schemas.ts';
+import { tasks } from './tasks.tables.ts';
+
+const completers = alias(users, 'completers');
+
+function selectTaskRows(context: RequestContext, cursor = sql<string>`''`) {
+  return context.db
+    .select({
+      task: tasks,
+      animal: animalReferenceColumns,
+      assigneeName: users.name,
+      completedByName: completers.name,
+      workflowStep: workflowSteps.name,
+      cursor,
+    })
+    .from(tasks)
+    .leftJoin(animals, eq(animals.id, tasks.animalId))
+    .leftJoin(users, eq(users.id, tasks.assigneeId))
+    .leftJoin(completers, eq(completers.id, tasks.completedById))
+    .leftJoin(workflowSteps, eq(workflowSteps.id, tasks.stepId));
+}
+
+type TaskRow = ReturnType<ReturnType<typeof selectTaskRows>['all']>[number];
+
+function getDueGroup(context: RequestContext, dueAt: string, dueDate: string): TaskView['dueGroup'] {
+  if (dueAt < getNow(context)) return 'overdue';
+  return dueDate === getToday(context) ? 'today' : 'later';
+}
+
+function toTaskView(context: RequestContext, { task, animal, ...names }: TaskRow): TaskView {
+  const dueDate = toLocalDate(task.dueAt, context.organisation.timezone);
+  const dueTime = toLocalTime(task.dueAt, context.organisation.timezone);
+  return {
+    ...task,
+    ...names,
+    animal,
+    dueDate,
+    dueTime: dueTime === END_OF_DAY_TIME ? null : dueTime,
+    dueGroup: hasOpenStatus(task) ? getDueGroup(context, task.dueAt, dueDate) : null,
+    canUpdate: canUpdateTask(context, task),
+    canClaim: canClaimTask(context, task),
+  };
+}
+
+function getStartOfTomorrow(context: RequestContext): string {
+  const today = getToday(context);
+  return toInstantRange(today, today, context.organisation.timezone).endsAt;
+}
+
+function matchesFilter(
+  context: RequestContext,
+  { scope, animalId, assigneeId, status }: TaskFilter & Pick<ListTasksQuery, 'status'>,
+): SQL | undefined {
+  const isOwnScope = scope === 'mine' || !hasPermission(context, 'tasks:read');
+  // With a condition on `orgId` too, SQLite would scan an index of the organisation's tasks to avoid a sort.
+  const isInScope = animalId
+    ? eq(tasks.animalId, getRecord(context, animals, animalId).id)
+    : eq(tasks.orgId, context.orgId);
+
+  if (status === 'done') {
+    return and(
+      isInScope,
+      isNotNull(tasks.completedAt),
+      isOwnScope ? eq(tasks.completedById, context.userId) : undefined,
+      assigneeId ? eq(tasks.completedById, assigneeId) : undefined,
+    );
+  }
+  return and(
+    isInScope,
+    status === 'open' ? isOpenTask : ne(tasks.status, 'cancelled'),
+    isOwnScope ? isOwnTask(context) : undefined,
+    assigneeId ? eq(tasks.assigneeId, assigneeId) : undefined,
+  );
+}
+
+function createTaskKeyset(query: ListTasksQuery) {
+  if (query.status === 'open') return createKeyset(query, 'asc', [tasks.dueAt, tasks.sequenceNumber]);
+  if (query.status === 'done') return createKeyset(query, 'desc', [tasks.completedAt, tasks.sequenceNumber]);
+  return createKeyset(query, 'desc', [tasks.sequenceNumber]);
+}
+
+export function listTasks(context: RequestContext, query: ListTasksQuery): Page<TaskView> {
+  const keyset = createTaskKeyset(query);
+  const rows = selectTaskRows(context, keyset.cursor)
+    .where(and(matchesFilter(context, query), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => toTaskView(context, row));
+}
+
+export function getTask(context: RequestContext, id: string): TaskView {
+  const row = selectTaskRows(context)
+    .where(and(eq(tasks.id, id), eq(tasks.orgId, context.orgId)))
+    .get();
+  if (!row) throw new NotFoundError();
+  if (!canReadTask(context, row.task)) throw new ForbiddenError();
+  return toTaskView(context, row);
+}
+
+export function countOpenTasks(context: RequestContext, filter: TaskFilter) {
+  const countDueBefore = (instant: string) =>
+    sql<number>`count(*) filter (where ${lt(tasks.dueAt, instant)})`;
+  const {
+    overdueCount = 0,
+    dueCount = 0,
+    openCount = 0,
+  } = context.db
+    .select({
+      overdueCount: countDueBefore(getNow(context)),
+      dueCount: countDueBefore(getStartOfTomorrow(context)),
+      openCount: count(),
+    })
+    .from(tasks)
+    .where(matchesFilter(context, { ...filter, status: 'open' }))
+    .get() ?? {};
+  return { overdue: overdueCount, today: dueCount - overdueCount, later: openCount - dueCount };
+}
