@@ -1,0 +1,67 @@
+import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
+import { canScanBarcodes, openCameraSettings } from '@/services/device/camera-support';
+import { playSuccessHaptic } from '@/services/device/haptics';
+import { EmptyState } from './EmptyState';
+import { IconButton } from './IconButton';
+
+const BARCODE_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['qr', 'code128', 'code39', 'code93', 'datamatrix'],
+};
+
+/** Reads QR codes and microchip labels. `onScan` is called once for a code that stays in view. */
+export function BarcodeViewfinder({ onScan }: { onScan: (text: string) => void }) {
+  const [permission] = useCameraPermissions({ get: false, request: canScanBarcodes });
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const lastText = useRef('');
+
+  function reportScan(text: string) {
+    if (text === lastText.current) return;
+    lastText.current = text;
+    playSuccessHaptic();
+    onScan(text.trim());
+  }
+
+  const isDenied = permission?.granted === false;
+  if (!canScanBarcodes || hasFailed || isDenied) {
+    return (
+      <EmptyState
+        isCompact
+        icon="scan-outline"
+        tone="warning"
+        title={t(isDenied ? 'camera.deniedTitle' : 'camera.scanUnavailableTitle')}
+        message={t('camera.typeInstead')}
+        action={
+          isDenied && openCameraSettings
+            ? { label: t('camera.openSettings'), onPress: openCameraSettings }
+            : undefined
+        }
+      />
+    );
+  }
+  return (
+    <View className="h-80 items-center justify-center overflow-hidden rounded-card bg-scrim">
+      {permission && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={BARCODE_SETTINGS}
+          onBarcodeScanned={({ data }) => reportScan(data)}
+          onMountError={() => setHasFailed(true)}
+        />
+      )}
+      <View className="h-48 w-60 rounded-sheet border-4 border-accent" />
+      <View className="absolute bottom-3 right-3">
+        <IconButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          label={t(isTorchOn ? 'camera.lightOff' : 'camera.lightOn')}
+          variant="surface"
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+export const camera = {
+  camera: 'Camera',
+  gallery: 'Gallery',
+  takePhoto: 'Take photo',
+  photo: 'Photo {{number}}',
+  mainPhoto: 'Main',
+  makeMainPhoto: 'Use as the main photo',
+  removePhoto: 'Remove photo',
+  deniedTitle: 'Camera access is off',
+  failedTitle: 'We could not add that photo',
+  saveWithoutPhoto: 'You can still save without a photo.',
+  openSettings: 'Settings',
+  scanUnavailableTitle: 'This device cannot scan',
+  typeInstead: 'You can type the number instead, or use a handheld scanner.',
+  scanMicrochip: 'Scan a microchip label',
+  lightOn: 'Turn the light on',
+  lightOff: 'Turn the light off',
+};
