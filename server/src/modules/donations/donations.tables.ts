@@ -42,6 +42,7 @@ export const donations = sqliteTable(
       table.voidedAt,
       table.amountCents,
     ),
+    index('donations_kind').on(table.orgId, table.kind, table.date, table.sequenceNumber),
     index('donations_person').on(table.personId, table.orgId, table.date, table.sequenceNumber),
   ],
 );
