@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { idSchema, recordFields } from '../../http/schemas.ts';
+import { freeText, idSchema, recordFields, requiredText, versionFields } from '../../http/schemas.ts';
 import { FILE_KINDS } from './files.tables.ts';
 
 export const fileSchema = z
@@ -14,15 +14,43 @@ export const fileSchema = z
     isImage: z.boolean(),
     animalId: z.string().nullable(),
     personId: z.string().nullable(),
+    folderId: z.string().nullable(),
   })
   .meta({ id: 'StoredFile' });
 
-export const fileOwnerSchema = z.object({ animalId: idSchema.optional(), personId: idSchema.optional() });
-export const listFilesQuerySchema = pageQuerySchema.extend(fileOwnerSchema.shape);
+export const fileListItemSchema = z
+  .object({
+    ...fileSchema.shape,
+    /** The name of the folder, animal or person that holds the file. */
+    ownerName: z.string().nullable(),
+    uploadedByName: z.string().nullable(),
+    isEditable: z.boolean(),
+    isMovable: z.boolean(),
+  })
+  .meta({ id: 'FileListItem' });
+
+export const fileOwnerSchema = z.object({
+  animalId: idSchema.optional(),
+  personId: idSchema.optional(),
+  folderId: idSchema.optional(),
+});
+
+export const updateFileSchema = z.object({
+  ...versionFields,
+  name: requiredText(255).optional(),
+  folderId: idSchema.optional(),
+});
+
+export const listFilesQuerySchema = pageQuerySchema.extend({
+  ...fileOwnerSchema.shape,
+  search: freeText().optional(),
+});
+
 export const downloadFileQuerySchema = z.object({
   variant: z.enum(['original', 'thumbnail']).default('original'),
 });
 
 export type FileOwner = z.output<typeof fileOwnerSchema>;
+export type UpdateFileInput = z.output<typeof updateFileSchema>;
 export type ListFilesQuery = z.output<typeof listFilesQuerySchema>;
 export type FileVariant = z.output<typeof downloadFileQuerySchema>['variant'];

@@ -1,15 +1,19 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord, insertRecord, updateRecord, type RecordValues } from '../../db/records.ts';
-import { BusinessRuleError, ForbiddenError, NotFoundError } from '../../http/errors.ts';
+import { BusinessRuleError, ForbiddenError, NotFoundError, ValidationError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import type { Download } from '../../http/route.ts';
+import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
+import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
 import { hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
+import { users } from '../users/users.tables.ts';
 import { getThumbnailKey, type FileContent } from './file-content.ts';
 import type { FileOwner, FileVariant, ListFilesQuery } from './files.schemas.ts';
-import { files, type StoredFile } from './files.tables.ts';
+import { files, folders, type StoredFile } from './files.tables.ts';
+import { AUDIENCE_PERMISSIONS } from './folders.service.ts';
 
 type FileAttributes = Omit<RecordValues<typeof files>, keyof FileContent | 'uploadedById'>;
 
@@ -21,19 +25,43 @@ export function insertFile(
 ): StoredFile {
   if (attributes.animalId) getRecord(context, animals, attributes.animalId);
   if (attributes.personId) getRecord(context, people, attributes.personId);
-  return insertRecord(context, files, { ...content, ...attributes, uploadedById: context.userId });
+  const file = insertRecord(context, files, { ...content, ...attributes, uploadedById: context.userId });
+  if (file.kind !== 'photo') indexRecord(context, files, file.id, [file.name]);
+  return file;
+}
+
+export function getFolderPermission(context: OrgContext, folderId: string): Permission {
+  return AUDIENCE_PERMISSIONS[getRecord(context, folders, folderId).audience];
+}
+
+/** A file that belongs to a record keeps that record's audience, so it cannot take a folder's. */
+export function isFileMovable(file: StoredFile): boolean {
+  return (
+    file.kind === 'attachment' &&
+    file.animalId === null &&
+    file.personId === null &&
+    Object.values(AUDIENCE_PERMISSIONS).includes(file.readPermission)
+  );
 }
 
 export function createAttachment(context: OrgContext, content: FileContent, owner: FileOwner): StoredFile {
-  return insertFile(context, content, { ...owner, kind: 'attachment', readPermission: 'files:readStaff' });
+  if (owner.folderId && (owner.animalId || owner.personId)) {
+    throw new ValidationError({ folderId: 'Choose a folder or a record, not both' });
+  }
+  const readPermission = owner.folderId ? getFolderPermission(context, owner.folderId) : 'files:readStaff';
+  return insertFile(context, content, { ...owner, kind: 'attachment', readPermission });
 }
 
-export function getReadableFile(context: RequestContext, key: string): StoredFile {
-  const file = context.db
+export function findFile(context: OrgContext, key: string): StoredFile | undefined {
+  return context.db
     .select()
     .from(files)
     .where(and(eq(files.key, key), eq(files.orgId, context.orgId)))
     .get();
+}
+
+export function getReadableFile(context: RequestContext, key: string): StoredFile {
+  const file = findFile(context, key);
   if (!file) throw new NotFoundError();
   if (!hasPermission(context, file.readPermission)) throw new ForbiddenError();
   return file;
@@ -47,7 +75,10 @@ export function claimPhoto(
 ): void {
   const file = getReadableFile(context, key);
   if (!file.isImage) throw new BusinessRuleError('not_an_image', `${file.name} is not a photo.`);
-  const hasOtherOwner = file.personId !== null || (file.animalId !== null && file.animalId !== animalId);
+  const hasOtherOwner =
+    file.personId !== null ||
+    file.folderId !== null ||
+    (file.animalId !== null && file.animalId !== animalId);
   const hasOtherAudience =
     file.readPermission !== 'files:readStaff' && file.readPermission !== readPermission;
   if (hasOtherOwner || hasOtherAudience) {
@@ -59,8 +90,19 @@ export function claimPhoto(
 export function listFiles(context: RequestContext, query: ListFilesQuery) {
   const keyset = createKeyset(query, 'desc', [files.createdAt, files.id]);
   const rows = context.db
-    .select({ file: files, cursor: keyset.cursor })
+    .select({
+      file: files,
+      ownerName: sql<
+        string | null
+      >`coalesce(${folders.name}, ${animalReferenceColumns.displayName}, ${people.name})`,
+      uploadedByName: users.name,
+      cursor: keyset.cursor,
+    })
     .from(files)
+    .leftJoin(folders, eq(folders.id, files.folderId))
+    .leftJoin(animals, eq(animals.id, files.animalId))
+    .leftJoin(people, eq(people.id, files.personId))
+    .leftJoin(users, eq(users.id, files.uploadedById))
     .where(
       and(
         eq(files.orgId, context.orgId),
@@ -68,13 +110,21 @@ export function listFiles(context: RequestContext, query: ListFilesQuery) {
         inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]),
         query.animalId ? eq(files.animalId, query.animalId) : undefined,
         query.personId ? eq(files.personId, query.personId) : undefined,
+        query.folderId ? eq(files.folderId, query.folderId) : undefined,
+        matchesSearch(context, files, query.search),
         keyset.condition,
       ),
     )
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => row.file);
+  return keyset.toPage(rows, ({ file, ownerName, uploadedByName }) => ({
+    ...file,
+    ownerName,
+    uploadedByName,
+    isEditable: file.kind === 'attachment',
+    isMovable: isFileMovable(file),
+  }));
 }
 
 export function downloadFile(context: RequestContext, key: string, variant: FileVariant): Download {

@@ -1,5 +1,9 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { BusinessRuleError } from '../../http/errors.ts';
+import { decodeHeic } from './heic.ts';
+
+const HEIC_TYPES = ['image/heic', 'image/heif', 'image/heic-sequence', 'image/heif-sequence'];
+export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/avif', ...HEIC_TYPES];
 
 const MAX_IMAGE_EDGE = 4096;
 const MAX_INPUT_PIXELS = 120_000_000;
@@ -8,21 +12,34 @@ const THUMBNAIL_EDGE = 480;
 // The libvips operation cache retains decoded images, and no image is processed twice.
 sharp.cache(false);
 
+async function openImage(content: Buffer, contentType: string): Promise<Sharp> {
+  if (!HEIC_TYPES.includes(contentType)) {
+    return sharp(content, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXELS });
+  }
+  const { data, width, height } = await decodeHeic(content);
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+function resizeImage(source: Sharp, maxEdge: number): Sharp {
+  return source.clone().resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true });
+}
+
+function encodeJpeg(image: Sharp): Promise<Buffer> {
+  return image.flatten({ background: 'white' }).jpeg({ quality: 85 }).toBuffer();
+}
+
 /**
  * Re-encodes `content` upright and without metadata, which removes its location, and renders a JPEG thumbnail.
  * A PNG stays a PNG, to keep transparency and sharp text; any other type becomes a JPEG.
  */
 export async function processImage(content: Buffer, contentType: string) {
-  const source = sharp(content, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXELS });
-  const resizeTo = (edge: number) =>
-    source.clone().resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
-  const encodeJpeg = (edge: number) =>
-    resizeTo(edge).flatten({ background: 'white' }).jpeg({ quality: 85 }).toBuffer();
   const isPng = contentType === 'image/png';
   try {
+    const source = await openImage(content, contentType);
+    const fullImage = resizeImage(source, MAX_IMAGE_EDGE);
     const [image, thumbnail] = await Promise.all([
-      isPng ? resizeTo(MAX_IMAGE_EDGE).png().toBuffer() : encodeJpeg(MAX_IMAGE_EDGE),
-      encodeJpeg(THUMBNAIL_EDGE),
+      isPng ? fullImage.png().toBuffer() : encodeJpeg(fullImage),
+      encodeJpeg(resizeImage(source, THUMBNAIL_EDGE)),
     ]);
     return { content: image, thumbnail, contentType: isPng ? 'image/png' : 'image/jpeg' };
   } catch {

@@ -36,7 +36,9 @@ export const licences = sqliteTable(
     index('licences_current')
       .on(table.orgId, table.isRenewed, table.expiryDate, table.id)
       .where(sql`voided_at is null`),
-    index('licences_number').on(table.orgId, table.number, table.isRenewed),
+    index('licences_number')
+      .on(table.orgId, table.number, table.isRenewed, table.expiryDate)
+      .where(sql`voided_at is null`),
     index('licences_animal').on(table.orgId, table.animalId, table.expiryDate, table.id),
     index('licences_owner')
       .on(table.orgId, table.ownerId, table.issueDate, table.id)

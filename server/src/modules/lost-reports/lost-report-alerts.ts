@@ -1,6 +1,6 @@
 import type { OrgContext } from '../../context.ts';
 import { formatCount } from '../../lib/format.ts';
-import { toAnimalReference } from '../animals/animal-reference.ts';
+import { getDisplayName } from '../animals/animal-reference.ts';
 import type { Animal } from '../animals/animals.tables.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
 import { listRolesWithPermission } from '../users/permissions.ts';
@@ -15,7 +15,7 @@ export function alertLostReportMatches(context: OrgContext, animal: Animal): voi
   if (!bestMatch) return;
 
   const { report, reasons, strength } = bestMatch;
-  const { displayName } = toAnimalReference(animal);
+  const displayName = getDisplayName(animal);
   const summary =
     strength === 'microchip'
       ? `Microchip matches a ${report.kind} report`

@@ -1,8 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { lostReports, type LostReport } from './lost-reports.tables.ts';
 
 function assertReportStatus(report: LostReport, allowedStatuses: LostReport['status'][]): void {
@@ -11,10 +12,26 @@ function assertReportStatus(report: LostReport, allowedStatuses: LostReport['sta
   }
 }
 
+function addMatchTimelineEntry(
+  context: OrgContext,
+  report: LostReport,
+  animalId: string,
+  title: string,
+): void {
+  addTimelineEntry(context, {
+    animalId,
+    kind: 'lost_report',
+    title,
+    link: { type: 'lost_report', id: report.id },
+    readPermission: 'lostReports:read',
+  });
+}
+
 export function matchLostReport(context: OrgContext, id: string, animalId: string): LostReport {
   const report = getRecord(context, lostReports, id);
   getRecord(context, animals, animalId);
   assertReportStatus(report, ['open']);
+  addMatchTimelineEntry(context, report, animalId, `Matched to a ${report.kind} report`);
   return updateRecord(context, lostReports, id, { status: 'matched', matchedAnimalId: animalId });
 }
 
@@ -29,25 +46,43 @@ export function closeLostReport(
 
 /** Reverts a match or a closure. */
 export function reopenLostReport(context: OrgContext, id: string): LostReport {
-  assertReportStatus(getRecord(context, lostReports, id), ['matched', 'closed']);
+  const report = getRecord(context, lostReports, id);
+  assertReportStatus(report, ['matched', 'closed']);
+  if (report.matchedAnimalId) {
+    addMatchTimelineEntry(
+      context,
+      report,
+      report.matchedAnimalId,
+      `Match to a ${report.kind} report removed`,
+    );
+  }
   return updateRecord(context, lostReports, id, { status: 'open', matchedAnimalId: null, resolution: null });
 }
 
-export function listMatchedReports(context: OrgContext, animalId: string): LostReport[] {
+function listAnimalReports(context: OrgContext, animalId: string, condition: SQL | undefined): LostReport[] {
   return context.db
     .select()
     .from(lostReports)
-    .where(
-      and(
-        eq(lostReports.orgId, context.orgId),
-        eq(lostReports.matchedAnimalId, animalId),
-        eq(lostReports.status, 'matched'),
-      ),
-    )
+    .where(and(eq(lostReports.orgId, context.orgId), eq(lostReports.matchedAnimalId, animalId), condition))
     .all();
+}
+
+export function listMatchedReports(context: OrgContext, animalId: string): LostReport[] {
+  return listAnimalReports(context, animalId, eq(lostReports.status, 'matched'));
 }
 
 /** Closes the reports that are matched to the animal. Call it when a return to owner completes. */
 export function closeMatchedLostReports(context: OrgContext, animalId: string): void {
   for (const report of listMatchedReports(context, animalId)) closeLostReport(context, report.id, 'reunited');
+}
+
+/** Reverts `closeMatchedLostReports` for the reports closed at or after the instant `closedSince`. */
+export function restoreMatchedLostReports(context: OrgContext, animalId: string, closedSince: string): void {
+  const wasClosedByReturn = and(
+    eq(lostReports.resolution, 'reunited'),
+    gte(lostReports.updatedAt, closedSince),
+  );
+  for (const report of listAnimalReports(context, animalId, wasClosedByReturn)) {
+    updateRecord(context, lostReports, report.id, { status: 'matched', resolution: null });
+  }
 }

@@ -3,6 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals, stays, type Animal } from '../animals/animals.tables.ts';
+import { findOpenStay } from '../animals/stays.service.ts';
 import { lostReports, type LostReport } from './lost-reports.tables.ts';
 import { createMatchRanking, toMatch, type Match } from './match-ranking.ts';
 
@@ -42,11 +43,7 @@ function rankOpenReports(
 
 /** Returns the open reports that fit `animal`, best first. Empty unless the animal has an open stay. */
 export function rankReportsForAnimal(context: OrgContext, animal: Animal) {
-  const stay = context.db
-    .select()
-    .from(stays)
-    .where(and(eq(stays.animalId, animal.id), isOpenStay))
-    .get();
+  const stay = findOpenStay(context, animal.id);
   if (!stay || stay.intakeType === 'born') return [];
   const subject = { ...animal, area: stay.foundLocation, date: stay.intakeDate };
   return rankOpenReports(context, createMatchRanking(subject, lostReports, 'earlier'));

@@ -4,6 +4,7 @@ import {
   emailSchema,
   freeText,
   notesSchema,
+  queryBooleanSchema,
   recordFields,
   requiredText,
   versionFields,
@@ -22,8 +23,15 @@ export const personSchema = z
     roles: z.array(personRoleSchema),
     notes: z.string(),
     isDoNotAdopt: z.boolean(),
+    doNotAdoptReason: z.string(),
+    archivedAt: z.string().nullable(),
   })
   .meta({ id: 'Person' });
+
+/** What another record embeds to name a person and contact them. */
+export const personContactSchema = z
+  .object({ id: z.string(), name: z.string(), email: z.string().nullable(), phone: z.string().nullable() })
+  .meta({ id: 'PersonContact' });
 
 export const createPersonSchema = z.object({
   name: requiredText(),
@@ -34,13 +42,23 @@ export const createPersonSchema = z.object({
   notes: notesSchema.optional(),
 });
 
-export const updatePersonSchema = createPersonSchema.partial().extend(versionFields);
+export const updatePersonSchema = createPersonSchema
+  .partial()
+  .extend({ ...versionFields, isArchived: z.boolean().optional() });
 
 export const listPeopleQuerySchema = pageQuerySchema.extend({
   search: freeText().optional(),
   role: personRoleSchema.optional(),
+  isDoNotAdopt: queryBooleanSchema.optional(),
+  isArchived: queryBooleanSchema.optional(),
+});
+
+export const duplicatePeopleQuerySchema = z.object({
+  email: freeText(254).toLowerCase().optional(),
+  phone: freeText(40).optional(),
 });
 
 export type CreatePersonInput = z.output<typeof createPersonSchema>;
 export type UpdatePersonInput = z.output<typeof updatePersonSchema>;
+export type DuplicatePeopleQuery = z.output<typeof duplicatePeopleQuerySchema>;
 export type ListPeopleQuery = z.output<typeof listPeopleQuerySchema>;

@@ -1,25 +1,53 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
+import { getNow } from '../../lib/dates.ts';
+import { toE164 } from '../../lib/phone.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
 import { assertPermission, hasPermission } from '../users/permissions.ts';
-import type { CreatePersonInput, ListPeopleQuery, UpdatePersonInput } from './people.schemas.ts';
+import type {
+  CreatePersonInput,
+  DuplicatePeopleQuery,
+  ListPeopleQuery,
+  UpdatePersonInput,
+} from './people.schemas.ts';
 import { people, type Person, type PersonRole } from './people.tables.ts';
 
+const MAX_DUPLICATE_COUNT = 5;
+
 function hasRole(role: PersonRole): SQL {
-  return sql`exists (select 1 from json_each(${people.roles}) where value = ${role})`;
+  return sql`instr(${people.roles}, ${JSON.stringify(role)}) > 0`;
 }
 
-function indexPerson(context: OrgContext, person: Person): void {
-  indexRecord(context, people, person.id, [person.name, person.email, person.phone]);
+/** Returns `phone` in E.164, or only its digits when it is not a complete number. */
+function normalisePhone(context: OrgContext, phone: string | null | undefined): string | null {
+  if (!phone) return null;
+  return toE164(phone, context.organisation.countryCode) ?? (phone.replace(/\D/g, '') || null);
 }
 
-/** Removes the offender tag for a user who may not read cases. */
+export function getDerivedPersonColumns(
+  context: OrgContext,
+  { name, phone }: { name: string; phone?: string | null },
+) {
+  return { sortKey: toSortKey(name), normalisedPhone: normalisePhone(context, phone) };
+}
+
+export function indexPerson(
+  context: OrgContext,
+  person: Pick<Person, 'id' | 'name' | 'email' | 'phone' | 'normalisedPhone'>,
+): void {
+  indexRecord(context, people, person.id, [person.name, person.email, person.phone, person.normalisedPhone]);
+}
+
+/** Removes the offender tag without `cases:read`, and the do-not-adopt reason without `people:flag`. */
 function redactPerson(context: RequestContext, person: Person): Person {
-  if (hasPermission(context, 'cases:read')) return person;
-  return { ...person, roles: person.roles.filter((role) => role !== 'offender') };
+  return {
+    ...person,
+    roles: person.roles.filter((role) => role !== 'offender' || hasPermission(context, 'cases:read')),
+    doNotAdoptReason: hasPermission(context, 'people:flag') ? person.doNotAdoptReason : '',
+  };
 }
 
 /** Returns `requestedRoles` without duplicates. Only `cases:write` can add or remove the offender tag. */
@@ -43,7 +71,8 @@ export function listPeople(context: RequestContext, query: ListPeopleQuery) {
     .where(
       and(
         eq(people.orgId, context.orgId),
-        isNull(people.archivedAt),
+        query.isArchived ? isNotNull(people.archivedAt) : isNull(people.archivedAt),
+        query.isDoNotAdopt ? sql`${people.isDoNotAdopt} = 1` : undefined,
         query.role && hasRole(query.role),
         matchesSearch(context, people, query.search),
         keyset.condition,
@@ -55,13 +84,31 @@ export function listPeople(context: RequestContext, query: ListPeopleQuery) {
   return keyset.toPage(rows, (row) => redactPerson(context, row.person));
 }
 
+/** Returns the people, archived ones included, who have `query.email` or `query.phone` in any format. */
+export function listDuplicatePeople(context: RequestContext, query: DuplicatePeopleQuery): Person[] {
+  const normalisedPhone = normalisePhone(context, query.phone);
+  const isInOrganisation = eq(people.orgId, context.orgId);
+  // Each branch repeats the tenant condition so that each uses its own index.
+  const hasSameContact = or(
+    query.email ? and(isInOrganisation, eq(people.email, query.email)) : undefined,
+    normalisedPhone ? and(isInOrganisation, eq(people.normalisedPhone, normalisedPhone)) : undefined,
+  );
+  if (!hasSameContact) return [];
+  const rows = context.db.select().from(people).where(hasSameContact).limit(MAX_DUPLICATE_COUNT).all();
+  return rows.map((person) => redactPerson(context, person));
+}
+
 export function getPerson(context: RequestContext, id: string): Person {
   return redactPerson(context, getRecord(context, people, id));
 }
 
 export function createPerson(context: RequestContext, input: CreatePersonInput): Person {
   const roles = resolveRoles(context, [], input.roles ?? []);
-  const person = insertRecord(context, people, { ...input, roles, sortKey: toSortKey(input.name) });
+  const person = insertRecord(context, people, {
+    ...input,
+    ...getDerivedPersonColumns(context, input),
+    roles,
+  });
   indexPerson(context, person);
   return person;
 }
@@ -69,21 +116,28 @@ export function createPerson(context: RequestContext, input: CreatePersonInput):
 export function updatePerson(
   context: RequestContext,
   id: string,
-  { updatedAt, ...changes }: UpdatePersonInput,
+  { updatedAt, isArchived, ...changes }: UpdatePersonInput,
 ): Person {
   const previous = getRecord(context, people, id);
   assertNotStale(previous, updatedAt);
   const person = updateRecord(context, people, id, {
     ...changes,
-    sortKey: toSortKey(changes.name ?? previous.name),
+    ...getDerivedPersonColumns(context, { ...previous, ...changes }),
+    ...(isArchived !== undefined && { archivedAt: isArchived ? getNow(context) : null }),
     roles: changes.roles && resolveRoles(context, previous.roles, changes.roles),
   });
   indexPerson(context, person);
   return redactPerson(context, person);
 }
 
-/** Tags the person with `role` as a consequence of another record, such as an adoption or a donation. */
+/** Sets the do-not-adopt flag with `reason`, or clears it when `reason` is null. */
+export function setDoNotAdoptFlag(context: RequestContext, id: string, reason: string | null): Person {
+  const changes = { isDoNotAdopt: reason !== null, doNotAdoptReason: reason ?? '' };
+  return redactPerson(context, updateRecord(context, people, id, changes));
+}
+
+/** Tags the person with `role` as a consequence of a new record, such as an adoption, and restores an archived person. */
 export function addPersonRole(context: OrgContext, id: string, role: PersonRole): void {
   const { roles } = getRecord(context, people, id);
-  if (!roles.includes(role)) updateRecord(context, people, id, { roles: [...roles, role] });
+  updateRecord(context, people, id, { roles: [...new Set([...roles, role])], archivedAt: null });
 }

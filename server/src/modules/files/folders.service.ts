@@ -1,0 +1,80 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { OrgContext, RequestContext } from '../../context.ts';
+import { assertNotStale, deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
+import { createKeyset, type PageQuery } from '../../http/pagination.ts';
+import { toSortKey } from '../../lib/text.ts';
+import { assertPermission, hasPermission, type Permission } from '../users/permissions.ts';
+import { files, FOLDER_AUDIENCES, folders, type Folder } from './files.tables.ts';
+import type { CreateFolderInput, UpdateFolderInput } from './folders.schemas.ts';
+
+export const AUDIENCE_PERMISSIONS: Record<Folder['audience'], Permission> = {
+  staff: 'files:readStaff',
+  everyone: 'files:read',
+};
+
+const fileCount = sql<number>`(select count(*) from files where files.org_id = folders.org_id and files.folder_id = folders.id)`;
+
+function assertNameIsAvailable(context: OrgContext, sortKey: string): void {
+  const existingFolder = context.db
+    .select({ id: folders.id })
+    .from(folders)
+    .where(and(eq(folders.orgId, context.orgId), eq(folders.sortKey, sortKey)))
+    .get();
+  if (existingFolder) throw new ValidationError({ name: 'There is already a folder with this name' });
+}
+
+export function listFolders(context: RequestContext, query: PageQuery) {
+  const audiences = FOLDER_AUDIENCES.filter((audience) =>
+    hasPermission(context, AUDIENCE_PERMISSIONS[audience]),
+  );
+  const keyset = createKeyset(query, 'asc', [folders.sortKey, folders.id]);
+  const rows = context.db
+    .select({ folder: folders, fileCount, cursor: keyset.cursor })
+    .from(folders)
+    .where(and(eq(folders.orgId, context.orgId), inArray(folders.audience, audiences), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => ({ ...row.folder, fileCount: row.fileCount }));
+}
+
+export function getFolder(context: RequestContext, id: string) {
+  const folder = getRecord(context, folders, id);
+  assertPermission(context, AUDIENCE_PERMISSIONS[folder.audience]);
+  const row = context.db.select({ fileCount }).from(folders).where(eq(folders.id, id)).get();
+  return { ...folder, fileCount: row?.fileCount ?? 0 };
+}
+
+export function createFolder(context: OrgContext, input: CreateFolderInput) {
+  const sortKey = toSortKey(input.name);
+  assertNameIsAvailable(context, sortKey);
+  return { ...insertRecord(context, folders, { ...input, sortKey }), fileCount: 0 };
+}
+
+export function updateFolder(
+  context: RequestContext,
+  id: string,
+  { updatedAt, ...changes }: UpdateFolderInput,
+) {
+  const previous = getRecord(context, folders, id);
+  assertNotStale(previous, updatedAt);
+  const sortKey = toSortKey(changes.name ?? previous.name);
+  if (sortKey !== previous.sortKey) assertNameIsAvailable(context, sortKey);
+  const { audience } = updateRecord(context, folders, id, { ...changes, sortKey });
+  if (audience !== previous.audience) {
+    context.db
+      .update(files)
+      .set({ readPermission: AUDIENCE_PERMISSIONS[audience] })
+      .where(and(eq(files.orgId, context.orgId), eq(files.folderId, id)))
+      .run();
+  }
+  return getFolder(context, id);
+}
+
+export function deleteFolder(context: RequestContext, id: string): void {
+  if (getFolder(context, id).fileCount > 0) {
+    throw new BusinessRuleError('folder_not_empty', 'Move or delete the files in this folder first.');
+  }
+  deleteRecord(context, folders, id);
+}
