@@ -1,10 +1,11 @@
-import path from 'node:path';
 import { pino } from 'pino';
 import { openDatabase } from '../src/db/connection.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { createDiskFileStore } from '../src/integrations/file-store.ts';
 import { systemClock } from '../src/lib/clock.ts';
+import { getDataPaths } from '../src/lib/data-paths.ts';
 import { createFakeBilling } from './fakes/fake-billing.ts';
+import { createFakeListingFeeds } from './fakes/fake-listing-feeds.ts';
 import {
   createRecordingMailer,
   createRecordingSmsSender,
@@ -19,18 +20,20 @@ export function createDevDependencies({
   dataDirectory: string;
   publicUrl: string;
 }) {
-  const db = openDatabase(path.join(dataDirectory, 'tailstead.sqlite'));
+  const { databasePath, filesDirectory } = getDataPaths(dataDirectory);
+  const db = openDatabase(databasePath);
   migrateDatabase(db);
   const receivedMessages: ReceivedMessage[] = [];
   return {
     db,
     clock: systemClock,
     logger: pino({ level: 'warn' }, process.stderr),
-    fileStore: createDiskFileStore(path.join(dataDirectory, 'files')),
+    fileStore: createDiskFileStore(filesDirectory),
     billing: createFakeBilling(),
     mailer: createRecordingMailer(receivedMessages),
     smsSender: createRecordingSmsSender(receivedMessages),
     receivedMessages,
+    listingFeeds: createFakeListingFeeds(),
     publicUrl,
     encryptionKey: Buffer.alloc(32, 'development'),
   };

@@ -5,6 +5,7 @@ import { idSchema, instantSchema } from '../src/http/schemas.ts';
 import { parseInput } from '../src/http/validation.ts';
 import { PLAN_STATUSES } from '../src/modules/organisations/organisations.tables.ts';
 import type { FakeBilling } from './fakes/fake-billing.ts';
+import type { ReceivedMessage } from './fakes/message-recorder.ts';
 
 const billingSchema = z.object({
   orgId: idSchema,
@@ -12,8 +13,21 @@ const billingSchema = z.object({
   pastDueSince: instantSchema.optional(),
 });
 
-export function createDevRouter({ billing }: { billing: FakeBilling }): Router {
+interface DevFakes {
+  billing: FakeBilling;
+  receivedMessages: ReceivedMessage[];
+}
+
+export function createDevRouter({ billing, receivedMessages }: DevFakes): Router {
   const router = Router();
+
+  router.get('/messages', (_request, response) => {
+    const items = receivedMessages.map(({ html, attachments, ...message }) => ({
+      ...message,
+      attachmentNames: attachments?.map(({ fileName }) => fileName),
+    }));
+    response.json({ items });
+  });
 
   router.put('/billing', express.json(), (request, response) => {
     const {

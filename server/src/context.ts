@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Database } from './db/connection.ts';
 import type { Billing } from './integrations/billing.ts';
 import type { FileStore } from './integrations/file-store.ts';
+import type { FeedTarget, ListingFeed } from './integrations/listing-feeds/listing-feed.ts';
 import type { Mailer } from './integrations/mailer.ts';
 import type { SmsSender } from './integrations/sms-sender.ts';
 import type { Clock } from './lib/clock.ts';
@@ -19,6 +20,7 @@ export interface Dependencies {
   mailer: Mailer | null;
   /** Null when SMS is not configured. */
   smsSender: SmsSender | null;
+  listingFeeds: Record<FeedTarget, ListingFeed>;
   /** The external origin, without a trailing slash; used in links that leave the server. */
   publicUrl: string;
   /** 32-byte key for credentials stored in the database. */

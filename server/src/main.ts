@@ -1,38 +1,90 @@
-import path from 'node:path';
+import { once } from 'node:events';
+import { accessSync, constants, mkdirSync } from 'node:fs';
+import { setTimeout as delay } from 'node:timers/promises';
 import { pino } from 'pino';
 import { createApp } from './app.ts';
-import { parseConfig } from './config.ts';
+import { runCommand } from './commands/run-command.ts';
+import { getBackupOptions, parseConfig, type Config } from './config.ts';
+import type { Dependencies } from './context.ts';
 import { openDatabase } from './db/connection.ts';
 import { migrateDatabase } from './db/migrate.ts';
-import { createDiskFileStore } from './integrations/file-store.ts';
 import { createInvoicedBilling } from './integrations/billing.ts';
+import { createDiskFileStore } from './integrations/file-store.ts';
+import { adoptAPetSite } from './integrations/listing-feeds/adopt-a-pet.ts';
+import { createFtpListingFeed } from './integrations/listing-feeds/ftp-listing-feed.ts';
+import { petfinderSite } from './integrations/listing-feeds/petfinder.ts';
+import { createSmtpMailer } from './integrations/mailer.ts';
+import { createGatewaySmsSender } from './integrations/sms-sender.ts';
+import { backUpBeforeMigration } from './jobs/backup/create-backup.ts';
+import { createScheduler } from './jobs/scheduler.ts';
 import { systemClock } from './lib/clock.ts';
+import { getDataPaths } from './lib/data-paths.ts';
 
-const config = parseConfig(process.env);
-const logger = pino({ level: config.LOG_LEVEL });
-const db = openDatabase(path.join(config.DATA_DIRECTORY, 'tailstead.sqlite'));
-migrateDatabase(db);
+/** Shorter than the 10 seconds after which Docker sends SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 8000;
 
-const app = createApp(
-  {
+function ensureWritableDirectory(settingName: keyof Config, directory: string): void {
+  try {
+    mkdirSync(directory, { recursive: true });
+    accessSync(directory, constants.W_OK);
+  } catch (cause) {
+    throw new Error(`Invalid configuration:\n  ${settingName}: Expected a writable directory`, { cause });
+  }
+}
+
+function createDependencies(config: Config): Dependencies {
+  const { SMTP_URL, MAIL_FROM, SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN } = config;
+  const { databasePath, filesDirectory } = getDataPaths(config.DATA_DIRECTORY);
+  const db = openDatabase(databasePath);
+  return {
     db,
-    logger,
+    logger: pino({ level: config.LOG_LEVEL }),
     clock: systemClock,
-    fileStore: createDiskFileStore(path.join(config.DATA_DIRECTORY, 'files')),
+    fileStore: createDiskFileStore(filesDirectory),
     billing: createInvoicedBilling(db),
-    mailer: null,
-    smsSender: null,
+    mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer({ url: SMTP_URL, fromAddress: MAIL_FROM }) : null,
+    smsSender: SMS_GATEWAY_URL
+      ? createGatewaySmsSender({ url: SMS_GATEWAY_URL, token: SMS_GATEWAY_TOKEN })
+      : null,
+    listingFeeds: {
+      a: createFtpListingFeed(petfinderSite, { url: config.PETFINDER_FTP_URL }),
+      b: createFtpListingFeed(adoptAPetSite, { url: config.ADOPT_A_PET_FTP_URL }),
+    },
     publicUrl: config.PUBLIC_URL,
     encryptionKey: Buffer.from(config.ENCRYPTION_KEY, 'hex'),
-  },
-  { trustedProxyCount: config.TRUSTED_PROXY_COUNT, webDirectory: config.WEB_DIRECTORY },
-);
-
-const server = app.listen(config.PORT, (error) => {
-  if (error) throw error;
-  logger.info({ port: config.PORT }, 'Server listening');
-});
-
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => server.close(() => db.$client.close()));
+  };
 }
+
+await runCommand(async () => {
+  const config = parseConfig(process.env);
+  const backupOptions = getBackupOptions(config);
+  ensureWritableDirectory('DATA_DIRECTORY', backupOptions.dataDirectory);
+  ensureWritableDirectory('BACKUP_DIRECTORY', backupOptions.backupDirectory);
+  const dependencies = createDependencies(config);
+  const { db, logger } = dependencies;
+  await backUpBeforeMigration(dependencies, backupOptions);
+  migrateDatabase(db);
+
+  const appOptions = { trustedProxyCount: config.TRUSTED_PROXY_COUNT, webDirectory: config.WEB_DIRECTORY };
+  const server = createApp(dependencies, appOptions).listen(config.PORT);
+  await once(server, 'listening').catch((cause: unknown) => {
+    throw new Error(`Cannot listen on PORT ${config.PORT}`, { cause });
+  });
+  const scheduler = createScheduler(dependencies, {
+    backup: { ...backupOptions, timeUtc: config.BACKUP_TIME_UTC },
+  });
+  scheduler.start();
+  const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  if (!dependencies.mailer) logger.warn('SMTP_URL is not set, so no email is sent');
+  if (!dependencies.smsSender) logger.warn('SMS_GATEWAY_URL is not set, so no SMS is sent');
+  logger.info({ port: config.PORT }, 'Server listening');
+
+  await shutdownSignal;
+  logger.info('Shutting down');
+  await Promise.race([
+    Promise.all([once(server.close(), 'close'), scheduler.stop()]),
+    delay(SHUTDOWN_TIMEOUT_MS),
+  ]);
+  db.$client.close();
+  process.exit(0);
+});

@@ -1,7 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../context.ts';
 import type { EmailAttachment } from '../integrations/mailer.ts';
+import { renderDonationReceiptPdf, renderDonorStatementPdf } from '../modules/donations/donation-pdf.ts';
 import { files } from '../modules/files/files.tables.ts';
+import { renderInvoicePdf } from '../modules/invoices/invoice-pdf.ts';
+import { renderMedicalHistoryPdf } from '../modules/medical/medical-history-pdf.ts';
 import type { AttachmentDescriptor } from '../modules/messages/messages.tables.ts';
 
 async function readStoredFile(context: OrgContext, key: string): Promise<EmailAttachment> {
@@ -14,10 +17,24 @@ async function readStoredFile(context: OrgContext, key: string): Promise<EmailAt
   return { fileName: file.name, contentType: file.contentType, content: await context.fileStore.read(key) };
 }
 
-export function renderAttachment(
+function renderDocument(context: OrgContext, descriptor: Exclude<AttachmentDescriptor, { type: 'file' }>) {
+  switch (descriptor.type) {
+    case 'medical_history':
+      return renderMedicalHistoryPdf(context, descriptor.animalId);
+    case 'invoice':
+      return renderInvoicePdf(context, descriptor.invoiceId);
+    case 'donation_receipt':
+      return renderDonationReceiptPdf(context, descriptor.donationId);
+    case 'donor_statement':
+      return renderDonorStatementPdf(context, descriptor.personId, descriptor.year);
+  }
+}
+
+export async function renderAttachment(
   context: OrgContext,
   descriptor: AttachmentDescriptor,
 ): Promise<EmailAttachment> {
   if (descriptor.type === 'file') return readStoredFile(context, descriptor.key);
-  throw new Error(`Unsupported attachment type ${descriptor.type}`);
+  const { fileName, content } = await renderDocument(context, descriptor);
+  return { fileName, content, contentType: 'application/pdf' };
 }

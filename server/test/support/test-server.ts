@@ -6,6 +6,7 @@ import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { createAdjustableClock } from '../../dev/fakes/adjustable-clock.ts';
 import { createFakeBilling } from '../../dev/fakes/fake-billing.ts';
+import { createFakeListingFeeds } from '../../dev/fakes/fake-listing-feeds.ts';
 import {
   createRecordingMailer,
   createRecordingSmsSender,
@@ -16,6 +17,7 @@ import type { Dependencies } from '../../src/context.ts';
 import { openDatabase } from '../../src/db/connection.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { createDiskFileStore } from '../../src/integrations/file-store.ts';
+import { getDataPaths } from '../../src/lib/data-paths.ts';
 
 /** The initial time of every test clock: Wednesday 2026-06-10, 11:00 in America/New_York. */
 export const TEST_START_INSTANT = '2026-06-10T15:00:00.000Z';
@@ -31,7 +33,7 @@ const migratedDatabaseImage = createMigratedDatabaseImage();
 /** Starts the application on a temporary data directory, and removes both when the test finishes. */
 export async function createTestServer(overrides: Partial<Omit<Dependencies, 'clock' | 'billing'>> = {}) {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'tailstead-test-'));
-  const databasePath = path.join(dataDirectory, 'tailstead.sqlite');
+  const { databasePath, filesDirectory } = getDataPaths(dataDirectory);
   writeFileSync(databasePath, migratedDatabaseImage);
 
   const receivedMessages: ReceivedMessage[] = [];
@@ -39,11 +41,12 @@ export async function createTestServer(overrides: Partial<Omit<Dependencies, 'cl
     db: openDatabase(databasePath),
     clock: createAdjustableClock(TEST_START_INSTANT),
     logger: pino({ level: 'error' }),
-    fileStore: createDiskFileStore(path.join(dataDirectory, 'files')),
+    fileStore: createDiskFileStore(filesDirectory),
     billing: createFakeBilling(),
     mailer: createRecordingMailer(receivedMessages),
     smsSender: createRecordingSmsSender(receivedMessages),
     receivedMessages,
+    listingFeeds: createFakeListingFeeds(),
     publicUrl: 'https://shelter.example',
     encryptionKey: Buffer.alloc(32, 'test'),
     ...overrides,

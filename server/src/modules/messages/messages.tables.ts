@@ -10,7 +10,8 @@ export type AttachmentDescriptor =
   | { type: 'file'; key: string }
   | { type: 'medical_history'; animalId: string }
   | { type: 'invoice'; invoiceId: string }
-  | { type: 'donation_receipt'; donationId: string };
+  | { type: 'donation_receipt'; donationId: string }
+  | { type: 'donor_statement'; personId: string; year: number };
 
 export interface MessageContent {
   /** Plain text; it is escaped for the HTML part. */

@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+import { pino } from 'pino';
+import { getBackupOptions, parseStorageConfig } from '../config.ts';
+import { openDatabase } from '../db/connection.ts';
+import { createBackup } from '../jobs/backup/create-backup.ts';
+import { systemClock } from '../lib/clock.ts';
+import { getDataPaths } from '../lib/data-paths.ts';
+import { runCommand } from './run-command.ts';
+
+await runCommand(async () => {
+  const options = getBackupOptions(parseStorageConfig(process.env));
+  const { databasePath } = getDataPaths(options.dataDirectory);
+  if (!existsSync(databasePath)) throw new Error(`DATA_DIRECTORY contains no database: ${databasePath}`);
+
+  const db = openDatabase(databasePath);
+  const dependencies = { db, clock: systemClock, logger: pino({ enabled: false }) };
+  const { backupPath, damagedKeys } = await createBackup(dependencies, options, 'manual');
+  db.$client.close();
+  console.log(`Backup written to ${backupPath}`);
+  if (damagedKeys.length > 0)
+    throw new Error(`Stored files are missing or damaged: ${damagedKeys.join(', ')}`);
+});

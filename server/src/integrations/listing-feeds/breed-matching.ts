@@ -1,0 +1,76 @@
+import { normaliseText } from '../../lib/text.ts';
+import type { BreedMatch, ListingTraits, Vocabulary } from './listing-feed.ts';
+
+const MIX_WORDS = /\b(mixed breed|crossbreed|mixed|mix|cross|mutt|unknown)\b|\bx$/gi;
+const BREED_SEPARATOR = /[/,&+]|\s(?:x|and)\s/i;
+
+/** Maps the key of a common short name to the key of the full name. */
+const ABBREVIATIONS = new Map([
+  ['lab', 'labradorretriever'],
+  ['labrador', 'labradorretriever'],
+  ['golden', 'goldenretriever'],
+  ['gsd', 'germanshepherddog'],
+  ['pitbull', 'pitbullterrier'],
+  ['staffy', 'staffordshirebullterrier'],
+  ['jackrussell', 'jackrussellterrier'],
+  ['dsh', 'domesticshorthair'],
+  ['dmh', 'domesticmediumhair'],
+  ['dlh', 'domesticlonghair'],
+]);
+
+/** Returns a key that ignores case, accents, punctuation and spaces. */
+export function toBreedKey(breed: string): string {
+  return normaliseText(breed).replaceAll(' ', '');
+}
+
+/** "Lop, Holland" yields "Holland Lop"; "Sphynx / Hairless Cat" yields each half; "German Shepherd Dog" loses "Dog". */
+function listAliases(siteBreed: string): string[] {
+  return [
+    ...siteBreed.split(/[/,]/),
+    siteBreed.split(',').reverse().join(' '),
+    siteBreed.replace(/ \(.*\)| Dog$| - Other$/, ''),
+  ];
+}
+
+/** Indexes `siteBreeds` by their keys, and by each alias that identifies exactly one of them. */
+function createBreedIndex(siteBreeds: string[]): Map<string, string | null> {
+  const index = new Map<string, string | null>();
+  for (const siteBreed of siteBreeds) {
+    for (const key of new Set(listAliases(siteBreed).map(toBreedKey))) {
+      index.set(key, index.has(key) ? null : siteBreed);
+    }
+  }
+  for (const siteBreed of siteBreeds) index.set(toBreedKey(siteBreed), siteBreed);
+  return index;
+}
+
+/** Returns a function that translates a free-text breed. `getGenericBreed` applies when the text names no breed. */
+export function createBreedMatcher(
+  vocabulary: Vocabulary,
+  getGenericBreed: (traits: ListingTraits) => string | undefined,
+): (traits: ListingTraits) => BreedMatch | null {
+  const indexes = new Map(
+    Object.entries(vocabulary).map(([species, breeds]) => [species, createBreedIndex(breeds)]),
+  );
+
+  return function matchBreed(traits) {
+    function findSiteBreed(text = ''): string | null {
+      const key = toBreedKey(text);
+      return indexes.get(traits.species)?.get(ABBREVIATIONS.get(key) ?? key) ?? null;
+    }
+
+    const breedText = traits.breed.replace(MIX_WORDS, '');
+    const isUnspecified = toBreedKey(breedText) === '';
+    const wholeMatch = isUnspecified ? getGenericBreed(traits) : findSiteBreed(breedText);
+    const parts = wholeMatch ? [] : breedText.split(BREED_SEPARATOR);
+    const primary = traits.mappedBreed ?? wholeMatch ?? findSiteBreed(parts[0]);
+    if (!primary) return null;
+
+    const secondary = parts[1] ? findSiteBreed(parts[1]) : null;
+    return {
+      primary,
+      secondary: secondary === primary ? null : secondary,
+      isMix: isUnspecified || breedText !== traits.breed || parts.length > 1,
+    };
+  };
+}

@@ -1,0 +1,117 @@
+import { daysInYear } from 'date-fns/constants';
+import { and, eq } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { runInTransaction } from '../../db/connection.ts';
+import { insertRecord } from '../../db/records.ts';
+import { createKeyset } from '../../http/pagination.ts';
+import {
+  FeedLoginRejectedError,
+  MissingFeedAccountError,
+  type FeedTarget,
+  type Listing,
+} from '../../integrations/listing-feeds/listing-feed.ts';
+import { countDaysBetween, getToday } from '../../lib/dates.ts';
+import { getErrorMessage } from '../../lib/error-message.ts';
+import { loadFeedAccount, markLoginRejected } from './feed-accounts.service.ts';
+import { assessCandidates, listFeedCandidates, type AssessedCandidate } from './feed-candidates.ts';
+import type { ListFeedRunsQuery } from './feeds.schemas.ts';
+import { feedRuns, type FeedRun } from './feeds.tables.ts';
+import { createPhotoUrlIssuer, revokeUnlistedPhotoTokens } from './listing-photos.ts';
+
+export interface UploadResult extends Pick<
+  FeedRun,
+  'target' | 'status' | 'animalCount' | 'excludedCount' | 'error'
+> {
+  /** True for a failure that another attempt may not repeat. */
+  isRetryable: boolean;
+}
+
+const uploadsInProgress = new Map<string, Promise<UploadResult>>();
+
+function buildListings(context: OrgContext, target: FeedTarget, eligible: AssessedCandidate[]): Listing[] {
+  const today = getToday(context);
+  const issuePhotoUrls = createPhotoUrlIssuer(context, target);
+  return eligible.map(({ candidate, traits }) => ({
+    ...candidate,
+    mappedBreed: traits.mappedBreed,
+    listingId: `A${candidate.sequenceNumber}`,
+    ageYears: candidate.estimatedBirthDate
+      ? countDaysBetween(candidate.estimatedBirthDate, today) / daysInYear
+      : null,
+    photoUrls: issuePhotoUrls(candidate),
+  }));
+}
+
+function describeFailure(siteName: string, error: unknown): Pick<UploadResult, 'error' | 'isRetryable'> {
+  if (error instanceof MissingFeedAccountError) {
+    return { error: `Add your ${siteName} FTP login first.`, isRetryable: false };
+  }
+  if (error instanceof FeedLoginRejectedError) {
+    return { error: `The ${siteName} FTP login did not work. Enter it again to resume.`, isRetryable: false };
+  }
+  return { error: `The file did not reach ${siteName}: ${getErrorMessage(error)}`, isRetryable: true };
+}
+
+async function buildAndUpload(context: OrgContext, target: FeedTarget): Promise<UploadResult> {
+  const feed = context.listingFeeds[target];
+  const assessed = assessCandidates(context, target, listFeedCandidates(context));
+  const eligible = assessed.filter(({ reasons }) => reasons.length === 0);
+  const excludedCount = assessed.length - eligible.length;
+  const listings = runInTransaction(context.db, () => buildListings(context, target, eligible));
+  try {
+    await feed.upload(listings, loadFeedAccount(context, target));
+  } catch (error) {
+    if (error instanceof FeedLoginRejectedError)
+      runInTransaction(context.db, () => markLoginRejected(context, target));
+    return { target, status: 'failed', animalCount: 0, excludedCount, ...describeFailure(feed.name, error) };
+  }
+  revokeUnlistedPhotoTokens(
+    context,
+    target,
+    eligible.map(({ candidate }) => candidate.id),
+  );
+  return {
+    target,
+    status: 'ok',
+    animalCount: listings.length,
+    excludedCount,
+    error: null,
+    isRetryable: false,
+  };
+}
+
+/** Uploads the organisation's current listings. Uploads to one account run one at a time: they write the same file. */
+export async function uploadFeed(context: OrgContext, target: FeedTarget): Promise<UploadResult> {
+  const key = `${context.orgId}:${target}`;
+  while (uploadsInProgress.has(key)) await Promise.allSettled([uploadsInProgress.get(key)]);
+  const upload = buildAndUpload(context, target).finally(() => uploadsInProgress.delete(key));
+  uploadsInProgress.set(key, upload);
+  return upload;
+}
+
+export function recordFeedRun(
+  context: OrgContext,
+  { isRetryable, ...result }: UploadResult,
+  trigger: FeedRun['trigger'],
+): FeedRun {
+  return insertRecord(context, feedRuns, { ...result, trigger });
+}
+
+export function listFeedRuns(context: OrgContext, query: ListFeedRunsQuery & { status?: FeedRun['status'] }) {
+  const keyset = createKeyset(query, 'desc', [feedRuns.createdAt, feedRuns.id]);
+  const rows = context.db
+    .select({ run: feedRuns, cursor: keyset.cursor })
+    .from(feedRuns)
+    .where(
+      and(
+        eq(feedRuns.orgId, context.orgId),
+        query.target && eq(feedRuns.target, query.target),
+        query.status && eq(feedRuns.status, query.status),
+        keyset.condition,
+      ),
+    )
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+  return keyset.toPage(rows, (row) => row.run);
+}

@@ -1,0 +1,56 @@
+import { pino } from 'pino';
+import { adoptAPetSite } from '../../src/integrations/listing-feeds/adopt-a-pet.ts';
+import { createFtpListingFeed } from '../../src/integrations/listing-feeds/ftp-listing-feed.ts';
+import type { FeedTarget } from '../../src/integrations/listing-feeds/listing-feed.ts';
+import { petfinderSite } from '../../src/integrations/listing-feeds/petfinder.ts';
+import { createAdoptableAnimal } from './animals.ts';
+import { uploadPhoto } from './files.ts';
+import { FTP_LOGIN } from './loopback-servers.ts';
+import { createTestClient, getSuccessBody, type TestClient } from './test-client.ts';
+import { createTestServer } from './test-server.ts';
+
+/** Creates an adoptable animal that both sites accept. */
+export async function createListableAnimal(client: TestClient, fields: object = {}) {
+  const photo = await uploadPhoto(client);
+  return createAdoptableAnimal(client, {
+    name: 'Maple',
+    species: 'dog',
+    breed: 'Beagle',
+    sex: 'female',
+    size: 'medium',
+    estimatedBirthDate: '2025-03-01',
+    description: 'Enjoys walks.',
+    photoKeys: [photo.key],
+    ...fields,
+  });
+}
+
+export function runFeed(client: TestClient, target: FeedTarget = 'a') {
+  return getSuccessBody(client.post('/feed-runs', { target }));
+}
+
+export function saveFeedAccount(client: TestClient, target: FeedTarget, fields: object = {}) {
+  return getSuccessBody(client.put('/feed-account', { ...FTP_LOGIN, target, shelterId: 'tx123', ...fields }));
+}
+
+export async function enableFeeds(
+  client: TestClient,
+  switches: { feedAEnabled?: boolean; feedBEnabled?: boolean },
+) {
+  const { updatedAt } = await getSuccessBody(client.get('/orgs/current'));
+  await getSuccessBody(client.patch('/orgs/current', { ...switches, updatedAt }));
+}
+
+/** Returns an admin on a server with the real adapters, which upload to `urls`. Both accounts are saved. */
+export async function createFtpTestClient(urls: Record<FeedTarget, string>, timeoutMs?: number) {
+  const listingFeeds = {
+    a: createFtpListingFeed(petfinderSite, { url: urls.a, timeoutMs }),
+    b: createFtpListingFeed(adoptAPetSite, { url: urls.b, timeoutMs }),
+  };
+  const client = await createTestClient({
+    server: await createTestServer({ listingFeeds, logger: pino({ enabled: false }) }),
+  });
+  await saveFeedAccount(client, 'a');
+  await saveFeedAccount(client, 'b');
+  return client;
+}

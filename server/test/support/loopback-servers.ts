@@ -1,0 +1,62 @@
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { FtpSrv } from 'ftp-srv';
+import { pino } from 'pino';
+import { onTestFinished } from 'vitest';
+
+export const FTP_LOGIN = { username: 'shelter-login', password: 'ftp-secret' };
+
+/** Starts `server` on a free loopback port until the test finishes, and returns the port. */
+export async function listenOnLoopback(server: Server): Promise<number> {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  return (server.address() as AddressInfo).port;
+}
+
+/** Starts a server that accepts connections and never answers. */
+export async function startUnresponsiveServer() {
+  const sockets: Socket[] = [];
+  const server = createServer((socket) => sockets.push(socket));
+  function close() {
+    server.close();
+    for (const socket of sockets) socket.destroy();
+  }
+  onTestFinished(close);
+  return { port: await listenOnLoopback(server), firstConnection: once(server, 'connection'), close };
+}
+
+/** Starts an FTP server that accepts FTP_LOGIN and stores uploads in a temporary directory. */
+export async function startFtpServer() {
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'tailstead-ftp-'));
+  mkdirSync(path.join(rootDirectory, 'import'));
+  // ftp-srv does not report the port that it was assigned, so a free one is found first.
+  const portFinder = createServer();
+  const url = `ftp://127.0.0.1:${await listenOnLoopback(portFinder)}`;
+  await once(portFinder.close(), 'close');
+
+  const ftpServer = new FtpSrv({
+    url,
+    pasv_url: '127.0.0.1',
+    pasv_min: 20_000,
+    log: pino({ enabled: false }),
+  });
+  const loginAttempts: string[] = [];
+  ftpServer.on('login', ({ username, password }, resolve, reject) => {
+    loginAttempts.push(username);
+    if (username === FTP_LOGIN.username && password === FTP_LOGIN.password) resolve({ root: rootDirectory });
+    else reject(new Error('Login incorrect'));
+  });
+  await ftpServer.listen();
+  onTestFinished(async () => {
+    await ftpServer.close();
+    rmSync(rootDirectory, { recursive: true, force: true });
+  });
+  return {
+    url,
+    loginAttempts,
+    readUpload: (filePath: string) => readFileSync(path.join(rootDirectory, filePath), 'utf8'),
+  };
+}
