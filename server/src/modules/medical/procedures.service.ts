@@ -3,7 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
-import { assertNotInFuture } from '../../lib/date-rules.ts';
+import { assertNotInFuture } from '../../http/date-validation.ts';
 import { getNow } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { addMedicalTimelineEntry } from './medical-timeline.ts';
@@ -66,7 +66,7 @@ export function createProcedure(
 ): Procedure {
   getRecord(context, animals, animalId);
   if (input.vetVisitId) assertVisitAcceptsProcedure(context, input.vetVisitId, animalId);
-  assertNotInFuture(context, input.date);
+  assertNotInFuture(context, 'date', input.date);
   const procedure = insertRecord(context, procedures, { ...input, animalId });
   if (procedure.kind === 'sterilisation') applySterilisation(context, procedure);
   addMedicalTimelineEntry(context, {
@@ -85,7 +85,7 @@ export function updateProcedure(
 ): Procedure {
   const previous = getRecord(context, procedures, id);
   assertNotStale(previous, updatedAt);
-  assertNotInFuture(context, changes.date);
+  if (changes.date) assertNotInFuture(context, 'date', changes.date);
   const procedure = updateRecord(context, procedures, id, changes);
   if (procedure.kind !== previous.kind) {
     if (procedure.kind === 'sterilisation') applySterilisation(context, procedure);

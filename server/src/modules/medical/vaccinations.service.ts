@@ -3,7 +3,7 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
-import { assertNotInFuture } from '../../lib/date-rules.ts';
+import { assertNotInFuture } from '../../http/date-validation.ts';
 import { addDays, getNow, getToday } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { DUE_SOON_DAYS, isSuperseded } from './due-vaccinations.ts';
@@ -61,7 +61,7 @@ export function listVaccinations(context: OrgContext, animalId: string, query: P
 
 export function createVaccination(context: RequestContext, animalId: string, input: CreateVaccinationInput) {
   getRecord(context, animals, animalId);
-  assertNotInFuture(context, input.date);
+  assertNotInFuture(context, 'date', input.date);
   const vaccination = insertRecord(context, vaccinations, {
     ...input,
     animalId,
@@ -78,7 +78,7 @@ export function updateVaccination(
   { updatedAt, ...changes }: UpdateVaccinationInput,
 ) {
   assertNotStale(getRecord(context, vaccinations, id), updatedAt);
-  assertNotInFuture(context, changes.date);
+  if (changes.date) assertNotInFuture(context, 'date', changes.date);
   const vaccination = updateRecord(context, vaccinations, id, changes);
   assertDateOrder(vaccination);
   return loadVaccinationResponse(context, vaccination);

@@ -2,7 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
-import { assertNotInFuture } from '../../lib/date-rules.ts';
+import { assertNotInFuture } from '../../http/date-validation.ts';
 import { getNow } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { weights, type Weight } from './medical.tables.ts';
@@ -30,7 +30,7 @@ export function listWeights(context: OrgContext, animalId: string, query: PageQu
 
 export function createWeight(context: OrgContext, animalId: string, input: CreateWeightInput): Weight {
   getRecord(context, animals, animalId);
-  assertNotInFuture(context, input.date);
+  assertNotInFuture(context, 'date', input.date);
   return insertRecord(context, weights, { ...input, animalId });
 }
 
@@ -40,7 +40,7 @@ export function updateWeight(
   { updatedAt, ...changes }: UpdateWeightInput,
 ): Weight {
   assertNotStale(getRecord(context, weights, id), updatedAt);
-  assertNotInFuture(context, changes.date);
+  if (changes.date) assertNotInFuture(context, 'date', changes.date);
   return updateRecord(context, weights, id, changes);
 }
 

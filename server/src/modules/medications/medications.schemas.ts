@@ -39,6 +39,8 @@ export const medicationSchema = z
     stockUse: z
       .object({ itemId: z.string(), name: z.string(), unit: z.string(), quantityPerDose: z.number() })
       .nullable(),
+    /** The dose at which a change to the course takes effect by default. */
+    proposedChangeAt: z.string().nullable(),
     canReplace: z.boolean(),
     canStop: z.boolean(),
   })

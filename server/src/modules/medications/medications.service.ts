@@ -3,7 +3,7 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
-import { getNow, getToday } from '../../lib/dates.ts';
+import { getNow, getToday, toLocalDate } from '../../lib/dates.ts';
 import { formatDateTime } from '../../lib/format.ts';
 import { toAnimalReference } from '../animals/animal-reference.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
@@ -23,6 +23,13 @@ function getMedicationStatus(medication: Medication, today: string): MedicationR
   return medication.startDate > today ? 'scheduled' : 'active';
 }
 
+function getProposedChangeAt(context: OrgContext, medication: Medication): string | null {
+  const { nextDueAt, timezone } = medication;
+  if (!nextDueAt || toLocalDate(nextDueAt, timezone) >= getToday(context)) return nextDueAt;
+  const [doseTime] = new DoseSchedule(medication).listBetween(context.clock.now().getTime(), Infinity, 1);
+  return doseTime === undefined ? null : formatInstant(doseTime);
+}
+
 function toMedicationResponse(
   context: RequestContext,
   { medication, animal, item }: { medication: Medication; animal: Animal; item: InventoryItem | null },
@@ -37,6 +44,7 @@ function toMedicationResponse(
       item && quantityPerDose && hasPermission(context, 'inventory:read')
         ? { itemId: item.id, name: item.name, unit: item.unit, quantityPerDose }
         : null,
+    proposedChangeAt: getProposedChangeAt(context, medication),
     canReplace: nextDueAt !== null && !replacedAt,
     canStop: nextDueAt !== null,
   };

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useFormat } from '@/hooks/useFormat';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { voidDoseMutation, type Dose } from '@/services/api';
+import { Button } from '../Button';
+import { DetailRow } from '../DetailRow';
+import { ListGroup } from '../ListGroup';
+import { ReasonSheet } from '../ReasonSheet';
+import { Sheet, type SheetProps } from '../Sheet';
+
+export function DoseDetailSheet({ dose, children, ...sheetProps }: SheetProps & { dose: Dose }) {
+  const format = useFormat();
+  const { canWrite } = usePermissions();
+  const [isVoiding, setIsVoiding] = useState(false);
+  const { save, isSaving } = useSave(voidDoseMutation(), {
+    successMessage: t('medications.dose.voided'),
+    onSuccess: sheetProps.onClose,
+  });
+  const { record } = dose;
+
+  if (record && isVoiding) {
+    return (
+      <ReasonSheet
+        title={t('medications.dose.voidTitle')}
+        message={t('medications.dose.voidMessage')}
+        submitLabel={t('medications.dose.void')}
+        isSaving={isSaving}
+        onSubmit={(reason) => save({ path: { id: record.id }, body: { reason } })}
+        onClose={sheetProps.onClose}
+      />
+    );
+  }
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        record &&
+        canWrite('care:write') && (
+          <Button
+            label={t('medications.dose.void')}
+            variant="danger"
+            isFlexible
+            onPress={() => setIsVoiding(true)}
+          />
+        )
+      }
+    >
+      <ListGroup>
+        <DetailRow label={t('medications.dose.status.due')} value={format.formatDateTime(dose.dueAt)} />
+        {dose.instructions ? (
+          <DetailRow label={t('medications.form.instructions')} value={dose.instructions} />
+        ) : null}
+        {record && (
+          <DetailRow
+            label={t(`medications.dose.status.${record.status}`)}
+            value={format.formatDateTime(record.recordedAt)}
+          />
+        )}
+        {record && <DetailRow label={t('medications.dose.recordedBy')} value={record.recordedByName} />}
+        {record?.notes ? <DetailRow label={t('common.notes')} value={record.notes} /> : null}
+      </ListGroup>
+      {children}
+    </Sheet>
+  );
+}

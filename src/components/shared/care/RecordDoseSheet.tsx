@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { requiredTextSchema, textSchema } from '@/lib/form-schemas';
+import { joinDetails } from '@/lib/format';
+import type { Dose } from '@/services/api';
+import { Banner } from '../Banner';
+import { ChipsField } from '../fields/ChipsField';
+import { DateField } from '../fields/DateField';
+import { TextField } from '../fields/TextField';
+import { FormSheet } from '../FormSheet';
+import { Grid } from '../Grid';
+import type { SheetProps } from '../Sheet';
+import { getDoseAppearance } from './dose-appearance';
+import { useDoseRecorder } from './useDoseRecorder';
+
+const doseFormSchema = z.object({
+  status: z.enum(['given', 'skipped', 'refused']),
+  date: requiredTextSchema,
+  // The time of day. It has the API field's name, so that it receives that field's errors.
+  recordedAt: requiredTextSchema,
+  notes: textSchema,
+});
+
+export function RecordDoseSheet({ dose, children, ...sheetProps }: SheetProps & { dose: Dose }) {
+  const format = useFormat();
+  const [initialTime] = useState(() => ({ date: format.getToday(), recordedAt: format.getCurrentTime() }));
+  const form = useAppForm(doseFormSchema, { ...initialTime, status: 'given', notes: '' });
+  const { saveDose, isSaving } = useDoseRecorder(dose, { form, onRecorded: sheetProps.onClose });
+
+  const submitForm = form.handleSubmit(({ date, recordedAt, ...fields }) => {
+    // An unedited time is left to the server, because the device's clock can be ahead.
+    const isTimeEdited = date !== initialTime.date || recordedAt !== initialTime.recordedAt;
+    return saveDose({ ...fields, recordedAt: isTimeEdited ? format.toInstant(date, recordedAt) : undefined });
+  });
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      submitLabel={t('medications.dose.submit')}
+      isSaving={isSaving}
+      onSubmit={submitForm}
+    >
+      <Banner
+        {...getDoseAppearance(dose)}
+        title={joinDetails(
+          t(dose.isOverdue ? 'medications.dose.overdue' : 'medications.dose.status.due'),
+          format.formatDateTime(dose.dueAt),
+        )}
+        message={dose.instructions}
+      />
+      <ChipsField
+        control={form.control}
+        name="status"
+        label={t('medications.dose.outcome')}
+        options={doseFormSchema.shape.status.options.map((value) => ({
+          value,
+          label: t(`medications.dose.status.${value}`),
+        }))}
+      />
+      <Grid columnCount={2}>
+        <DateField control={form.control} name="date" label={t('common.date')} maxDate={format.getToday()} />
+        <DateField control={form.control} name="recordedAt" label={t('common.time')} mode="time" />
+      </Grid>
+      <TextField control={form.control} name="notes" label={t('common.notes')} />
+      {children}
+    </FormSheet>
+  );
+}

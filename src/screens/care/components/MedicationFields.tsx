@@ -1,0 +1,70 @@
+import { useWatch } from 'react-hook-form';
+import { DateField } from '@/components/shared/fields/DateField';
+import { InventoryItemField } from '@/components/shared/fields/InventoryItemField';
+import { TextField } from '@/components/shared/fields/TextField';
+import { Grid } from '@/components/shared/Grid';
+import type { FormOf } from '@/hooks/useAppForm';
+import { t } from '@/i18n';
+import { medicationFormSchema } from '../medication-form';
+import { FrequencyField } from './FrequencyField';
+
+export function MedicationFields({ form: { control } }: { form: FormOf<typeof medicationFormSchema> }) {
+  const [inventoryItem, quantityPerDose] = useWatch({ control, name: ['inventoryItem', 'quantityPerDose'] });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="drug"
+        kind="name"
+        label={t('medications.form.drug')}
+        placeholder={t('medications.form.drugPlaceholder')}
+      />
+      <TextField
+        control={control}
+        name="dose"
+        autoCorrect={false}
+        label={t('medications.form.dose')}
+        hint={t('medications.form.doseHint')}
+      />
+      <FrequencyField control={control} />
+      <Grid columnCount={2}>
+        <DateField control={control} name="startDate" label={t('medications.form.startDate')} />
+        <DateField
+          control={control}
+          name="firstDoseTime"
+          mode="time"
+          label={t('medications.form.firstDoseTime')}
+        />
+      </Grid>
+      <DateField
+        control={control}
+        name="endDate"
+        isOptional
+        label={t('medications.form.endDate')}
+        hint={t('medications.form.endDateHint')}
+      />
+      <TextField
+        control={control}
+        name="instructions"
+        label={t('medications.form.instructions')}
+        placeholder={t('medications.form.instructionsPlaceholder')}
+      />
+      <InventoryItemField
+        control={control}
+        name="inventoryItem"
+        isOptional
+        label={t('medications.form.inventoryItem')}
+        hint={t('medications.form.inventoryItemHint')}
+      />
+      {(inventoryItem !== null || quantityPerDose !== '') && (
+        <TextField
+          control={control}
+          name="quantityPerDose"
+          kind="decimal"
+          unit={inventoryItem?.unit}
+          label={t('medications.form.quantityPerDose')}
+        />
+      )}
+    </>
+  );
+}

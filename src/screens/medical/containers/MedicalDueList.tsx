@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { EmptyState, NoResults } from '@/components/shared/EmptyState';
+import { FilterChips } from '@/components/shared/FilterChips';
+import { Grid } from '@/components/shared/Grid';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { PaginatedList } from '@/components/shared/PaginatedList';
+import { StatTile } from '@/components/shared/StatTile';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePermissions } from '@/hooks/usePermissions';
+import { t } from '@/i18n';
+import { formatNumber } from '@/lib/format';
+import { toOptions } from '@/lib/options';
+import {
+  countMedicalDueOptions,
+  listMedicalDueInfiniteOptions,
+  type MedicalDueItem,
+  type MedicalDueKind,
+} from '@/services/api';
+import { MedicalDueRow } from '../components/MedicalDueRow';
+import { VaccinationSheet } from './VaccinationSheet';
+
+export function MedicalDueList() {
+  const navigation = useAppNavigation();
+  const { canWrite } = usePermissions();
+  const [kind, setKind] = useState<MedicalDueKind>();
+  const [dueVaccination, setDueVaccination] = useState<MedicalDueItem>();
+  const { data: counts } = useApiQuery(countMedicalDueOptions());
+  const query = usePagedQuery(listMedicalDueInfiniteOptions({ query: { kind } }));
+  const isNothingDue = kind === undefined && query.data?.length === 0;
+
+  function openItem(item: MedicalDueItem) {
+    if (item.kind === 'dose') navigation.push('Medication', { medicationId: item.id });
+    else if (item.kind === 'vet_visit') navigation.push('VetVisit', { vetVisitId: item.id });
+    else if (canWrite('medical:write')) setDueVaccination(item);
+    else navigation.push('Animal', { animalId: item.animal.id, tab: 'medical' });
+  }
+
+  return (
+    <>
+      <PaginatedList
+        query={query}
+        header={
+          !isNothingDue && (
+            <>
+              <Grid columnCount={3}>
+                {toOptions(t('medical.due.group', { returnObjects: true })).map(({ value: group, label }) => (
+                  <StatTile
+                    key={group}
+                    label={label}
+                    value={counts ? formatNumber(counts[group]) : '—'}
+                    valueColor={group === 'overdue' && counts?.overdue ? 'danger' : 'text'}
+                  />
+                ))}
+              </Grid>
+              <FilterChips
+                options={[
+                  { value: undefined, label: t('common.all') },
+                  ...toOptions(t('medical.due.kind', { returnObjects: true })),
+                ]}
+                value={kind}
+                onChange={setKind}
+              />
+            </>
+          )
+        }
+        getGroupTitle={({ group }) => t(`medical.due.group.${group}`)}
+        renderItem={(item) => (
+          <ListGroup>
+            <MedicalDueRow item={item} onPress={() => openItem(item)} />
+          </ListGroup>
+        )}
+        emptyState={
+          kind ? (
+            <NoResults onClear={() => setKind(undefined)} />
+          ) : (
+            <EmptyState
+              icon="medkit"
+              animals={['husky', 'calicoCat']}
+              title={t('medical.due.emptyTitle')}
+              message={t('medical.due.emptyMessage')}
+            />
+          )
+        }
+      />
+      {dueVaccination && (
+        <VaccinationSheet
+          animal={dueVaccination.animal}
+          initialProduct={dueVaccination.title}
+          onClose={() => setDueVaccination(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import type { IconAction } from '@/components/shared/IconButton';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePermissions } from '@/hooks/usePermissions';
+import { t } from '@/i18n';
+import { toOptions } from '@/lib/options';
+import { MedicalDueList } from './MedicalDueList';
+import { VetOfficeList } from './VetOfficeList';
+import { VetOfficeSheet } from './VetOfficeSheet';
+import { VetVisitList } from './VetVisitList';
+
+export function MedicalScreen() {
+  const navigation = useAppNavigation();
+  const { canWrite } = usePermissions();
+  const [view, setView] = useState<'due' | 'visits' | 'offices'>('due');
+  const [isAddingOffice, setIsAddingOffice] = useState(false);
+  const addAction: IconAction =
+    view === 'offices'
+      ? { icon: 'add', label: t('medical.offices.add'), onPress: () => setIsAddingOffice(true) }
+      : { icon: 'add', label: t('medical.visits.add'), onPress: () => navigation.navigate('NewVetVisit') };
+
+  return (
+    <ScreenScaffold
+      title={t('medical.title')}
+      isScrollable={false}
+      actions={[
+        {
+          icon: 'repeat',
+          label: t('medical.protocols.title'),
+          onPress: () => navigation.navigate('MedicalProtocols'),
+        },
+      ]}
+      primaryAction={canWrite('veterinary:write') ? addAction : undefined}
+      headerContent={
+        <SegmentedControl
+          options={toOptions(t('medical.views', { returnObjects: true }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      {view === 'due' && <MedicalDueList />}
+      {view === 'visits' && <VetVisitList />}
+      {view === 'offices' && <VetOfficeList />}
+      {isAddingOffice && <VetOfficeSheet onClose={() => setIsAddingOffice(false)} />}
+    </ScreenScaffold>
+  );
+}
