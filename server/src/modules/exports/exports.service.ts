@@ -1,0 +1,43 @@
+import { count, eq, sql } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import type { TenantTable } from '../../db/records.ts';
+import type { Download } from '../../http/route.ts';
+import { getToday } from '../../lib/dates.ts';
+import { animals, stays } from '../animals/animals.tables.ts';
+import { files } from '../files/files.tables.ts';
+import { people } from '../people/people.tables.ts';
+import { generateExportEntries } from './export-entries.ts';
+import { createZipStream } from './zip-stream.ts';
+
+function countRecords(context: OrgContext, table: TenantTable): number {
+  return (
+    context.db.select({ count: count() }).from(table).where(eq(table.orgId, context.orgId)).get()?.count ?? 0
+  );
+}
+
+function getArchiveName(context: OrgContext): string {
+  return `tailstead-export-${getToday(context)}.zip`;
+}
+
+export function getExportSummary(context: OrgContext) {
+  const fileTotals = context.db
+    .select({ fileCount: count(), fileBytes: sql<number>`coalesce(sum(${files.size}), 0)` })
+    .from(files)
+    .where(eq(files.orgId, context.orgId))
+    .get();
+  return {
+    archiveName: getArchiveName(context),
+    animalCount: countRecords(context, animals),
+    stayCount: countRecords(context, stays),
+    personCount: countRecords(context, people),
+    ...(fileTotals ?? { fileCount: 0, fileBytes: 0 }),
+  };
+}
+
+export function downloadExportArchive(context: OrgContext): Download {
+  return {
+    fileName: getArchiveName(context),
+    contentType: 'application/zip',
+    content: createZipStream(generateExportEntries(context)),
+  };
+}

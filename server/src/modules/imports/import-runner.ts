@@ -1,0 +1,57 @@
+import { and, eq } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { runInTransaction } from '../../db/connection.ts';
+import { updateRecord } from '../../db/records.ts';
+import { getNow } from '../../lib/dates.ts';
+import { importSheet } from './import-sheet.ts';
+import { createImportTally } from './import-tally.ts';
+import type { ImportStatus } from './imports.schemas.ts';
+import { imports, type Import } from './imports.tables.ts';
+import { writeRejectedRows } from './rejected-rows.ts';
+import { readSheet } from './sheets/read-sheet.ts';
+
+/** Held in memory only, so an import that a restart interrupted reports 'failed'. */
+const runningImportIdsByOrgId = new Map<string, string>();
+
+export function getImportStatus(
+  record: Pick<Import, 'id' | 'orgId' | 'startedAt' | 'completedAt'>,
+): ImportStatus {
+  if (record.completedAt) return 'completed';
+  if (runningImportIdsByOrgId.get(record.orgId) === record.id) return 'running';
+  return record.startedAt ? 'failed' : 'preview';
+}
+
+export function hasRunningImport(context: OrgContext): boolean {
+  return runningImportIdsByOrgId.has(context.orgId);
+}
+
+async function writeRecords(context: OrgContext, record: Import): Promise<void> {
+  const sheet = await readSheet(await context.fileStore.read(record.sourceKey));
+  const tally = createImportTally();
+
+  function runSlice(processSlice: () => void): void {
+    runInTransaction(context.db, () => {
+      processSlice();
+      context.db
+        .update(imports)
+        .set(tally.rowCounts)
+        .where(and(eq(imports.id, record.id), eq(imports.orgId, context.orgId)))
+        .run();
+    });
+  }
+
+  await importSheet({ context, tally, isDryRun: false, runSlice }, sheet, record.mapping);
+  await writeRejectedRows(context, record, sheet.headers, tally.rejectedRows);
+  runInTransaction(context.db, () =>
+    updateRecord(context, imports, record.id, { ...tally.rowCounts, completedAt: getNow(context) }),
+  );
+}
+
+/** Imports the file of `record` in the background, in one short transaction per slice. */
+export function startImport(context: OrgContext, record: Import): void {
+  runningImportIdsByOrgId.set(context.orgId, record.id);
+  writeRecords(context, record)
+    .finally(() => runningImportIdsByOrgId.delete(context.orgId))
+    .then(() => context.fileStore.remove(record.sourceKey))
+    .catch((error: unknown) => context.logger.error({ err: error, importId: record.id }, 'Import failed'));
+}

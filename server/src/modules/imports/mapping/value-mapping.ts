@@ -1,0 +1,79 @@
+import type { ValueMapping } from '../imports.schemas.ts';
+import type { SheetRow } from '../sheets/read-sheet.ts';
+import type { FieldReader } from './field-reader.ts';
+import {
+  listChoiceFields,
+  toValueKey,
+  type ChoiceField,
+  type ChoiceTarget,
+  type RecordType,
+} from './import-fields.ts';
+import { splitSynonyms, VALUE_SYNONYMS } from './synonyms.ts';
+
+/** Bounds the response when a free-text column is mapped to a choice field by mistake. */
+const MAX_LISTED_VALUE_COUNT = 100;
+
+function toLookupKey(field: string, text: string): string {
+  return `${field}:${toValueKey(text)}`;
+}
+
+const TARGETS_BY_SYNONYM = new Map(
+  Object.entries(VALUE_SYNONYMS).flatMap(([field, synonymsByTarget]) =>
+    Object.entries(synonymsByTarget).flatMap(([target, synonyms]) =>
+      [target, ...splitSynonyms(synonyms)].map((synonym) => [
+        toLookupKey(field, synonym),
+        target as ChoiceTarget,
+      ]),
+    ),
+  ),
+);
+
+/** Returns a function that finds the target of a source value in `overrides`, then in the synonym table. */
+export function createTargetResolver(overrides: ValueMapping[]) {
+  const overriddenTargets = new Map(
+    overrides.map(({ field, source, target }) => [toLookupKey(field, source), target]),
+  );
+
+  return function resolveTarget<Field extends ChoiceField>(
+    field: Field,
+    { header, text }: { header: string; text: string },
+  ) {
+    const key = toLookupKey(field, text);
+    const target = overriddenTargets.has(key)
+      ? overriddenTargets.get(key)
+      : (TARGETS_BY_SYNONYM.get(toLookupKey(field, header + toValueKey(text))) ??
+        TARGETS_BY_SYNONYM.get(key));
+    return (target ?? null) as ChoiceTarget<Field> | null;
+  };
+}
+
+/** Collects the distinct source values of every choice field, with their targets and row counts. */
+export function createValueCollector(recordType: RecordType, reader: FieldReader, overrides: ValueMapping[]) {
+  const resolveTarget = createTargetResolver(overrides);
+  const fields = listChoiceFields(recordType);
+  const valuesByKey = new Map<string, ValueMapping & { rowCount: number }>();
+
+  return {
+    addRow(row: SheetRow): void {
+      for (const field of fields) {
+        for (const cell of reader.listSourceValues(row, field)) {
+          const key = toLookupKey(field, cell.text);
+          const value = valuesByKey.get(key) ?? {
+            field,
+            source: cell.text,
+            target: resolveTarget(field, cell),
+            rowCount: 0,
+          };
+          value.rowCount++;
+          valuesByKey.set(key, value);
+        }
+      }
+    },
+    listValues() {
+      const values = [...valuesByKey.values()].sort((first, second) => second.rowCount - first.rowCount);
+      return fields.flatMap((field) =>
+        values.filter((value) => value.field === field).slice(0, MAX_LISTED_VALUE_COUNT),
+      );
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { count, sql } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { stays } from '../animals/animals.tables.ts';
+import type { ReportQuery, ReportSummary, StayMeasure } from './reports.schemas.ts';
+import {
+  calculateMean,
+  calculateMedian,
+  calculateRatio,
+  countWhere,
+  sumBy,
+  sumCounts,
+} from './statistics.ts';
+import { hasLiveOutcome, matchesMeasure } from './stay-conditions.ts';
+
+const stayDays = sql<number>`julianday(${stays.outcomeDate}) - julianday(${stays.intakeDate})`;
+
+function countStays(context: OrgContext, measure: StayMeasure, query: ReportQuery): number {
+  return sumCounts(
+    context.db
+      .select({ count: count() })
+      .from(stays)
+      .where(matchesMeasure(context, measure, query))
+      .all(),
+  );
+}
+
+export function getReportSummary(context: OrgContext, query: ReportQuery): ReportSummary {
+  const stayLengths = context.db
+    .select({ value: stayDays, count: count(), liveCount: countWhere(hasLiveOutcome) })
+    .from(stays)
+    .where(matchesMeasure(context, 'outcomes', query))
+    .groupBy(stayDays)
+    .all();
+  const intakeCount = countStays(context, 'intakes', query);
+  const outcomeCount = sumCounts(stayLengths);
+  const liveOutcomeCount = sumBy(stayLengths, (row) => row.liveCount);
+  const savedCount = Math.max(0, intakeCount - (outcomeCount - liveOutcomeCount));
+
+  return {
+    openingCount: countStays(context, 'opening', query),
+    intakeCount,
+    outcomeCount,
+    liveOutcomeCount,
+    closingCount: countStays(context, 'closing', query),
+    liveReleaseRate: calculateRatio(liveOutcomeCount, outcomeCount),
+    savedCount,
+    saveRate: calculateRatio(savedCount, intakeCount),
+    averageStayDays: calculateMean(stayLengths),
+    medianStayDays: calculateMedian(stayLengths),
+  };
+}

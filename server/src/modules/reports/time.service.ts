@@ -1,0 +1,84 @@
+import { and, count, countDistinct, eq, gte, isNotNull, lt, lte, sql } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { getToday, toInstantRange } from '../../lib/dates.ts';
+import { stays } from '../animals/animals.tables.ts';
+import { tasks } from '../tasks/tasks.tables.ts';
+import { stepPeriods, workflowSteps } from '../workflow/workflow.tables.ts';
+import { listReportStays } from './report-stays.service.ts';
+import type { ReportQuery, TimeReport } from './reports.schemas.ts';
+import { calculateRatio, countWhere } from './statistics.ts';
+import { hasSpecies, wasInCareDuring } from './stay-conditions.ts';
+
+const LONGEST_STAY_COUNT = 10;
+
+/** Averages, per stay, the time in each step over the periods that ended within `query`. */
+function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport['steps'] {
+  const { startsAt, endsAt } = toInstantRange(query.startDate, query.endDate, context.organisation.timezone);
+  const stayIds = context.db.select({ id: stays.id }).from(stays).where(wasInCareDuring(context, query));
+  const durations = context.db
+    .select({
+      stepId: stepPeriods.stepId,
+      stayCount: countDistinct(stepPeriods.stayId).as('stay_count'),
+      totalDays: sql<number>`sum(julianday(${stepPeriods.leftAt}) - julianday(${stepPeriods.enteredAt}))`.as(
+        'total_days',
+      ),
+    })
+    .from(stepPeriods)
+    .where(
+      and(
+        eq(stepPeriods.orgId, context.orgId),
+        gte(stepPeriods.leftAt, startsAt),
+        lt(stepPeriods.leftAt, endsAt),
+        // The unary plus keeps SQLite on the covering index of `leftAt`.
+        sql`+${stepPeriods.stayId} in ${stayIds}`,
+      ),
+    )
+    .groupBy(stepPeriods.stepId)
+    .as('durations');
+  return context.db
+    .select({
+      id: workflowSteps.id,
+      name: workflowSteps.name,
+      stayCount: durations.stayCount,
+      averageDays: sql<number>`${durations.totalDays} / ${durations.stayCount}`,
+    })
+    .from(durations)
+    .innerJoin(workflowSteps, eq(workflowSteps.id, durations.stepId))
+    .orderBy(workflowSteps.position)
+    .all();
+}
+
+function countCompletedTasks(context: OrgContext, query: ReportQuery) {
+  const { startsAt, endsAt } = toInstantRange(query.startDate, query.endDate, context.organisation.timezone);
+  const counts = context.db
+    .select({ completedTaskCount: count(), onTimeTaskCount: countWhere(lte(tasks.completedAt, tasks.dueAt)) })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, context.orgId),
+        isNotNull(tasks.completedAt),
+        gte(tasks.completedAt, startsAt),
+        lt(tasks.completedAt, endsAt),
+        hasSpecies(tasks.animalId, query.species),
+      ),
+    )
+    .get();
+  return counts ?? { completedTaskCount: 0, onTimeTaskCount: 0 };
+}
+
+export function getTimeReport(context: OrgContext, query: ReportQuery): TimeReport {
+  const today = getToday(context);
+  const taskCounts = countCompletedTasks(context, query);
+  return {
+    steps: listStepDurations(context, query),
+    longestStays: listReportStays(context, {
+      measure: 'closing',
+      startDate: today,
+      endDate: today,
+      species: query.species,
+      limit: LONGEST_STAY_COUNT,
+    }).items,
+    ...taskCounts,
+    onTimeRate: calculateRatio(taskCounts.onTimeTaskCount, taskCounts.completedTaskCount),
+  };
+}
