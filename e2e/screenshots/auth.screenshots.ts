@@ -7,4 +7,8 @@ test('signed-out screens', async ({ page }) => {
   await getControl(page, 'Create an organisation').click();
   await getControl(page, 'Create organisation').click();
   await saveScreenshot(page, 'auth/create-organisation-invalid');
+  await page.goto('/forgot-password');
+  await saveScreenshot(page, 'auth/forgot-password');
+  await page.goto('/choose-password/token');
+  await saveScreenshot(page, 'auth/choose-password');
 });

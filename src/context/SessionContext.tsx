@@ -14,17 +14,20 @@ interface SessionActions {
 
 export const SessionContext = createContext<Session | null>(null);
 const SessionActionsContext = createContext<SessionActions | null>(null);
+const SignInCountContext = createContext(0);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const showSnackbar = useSnackbar();
   // Undefined until the device's storage has been read; null when signed out.
   const [storedSession, setStoredSession] = useState<Session | null>();
+  const [signInCount, setSignInCount] = useState(0);
   const { data: fetchedSession } = useQuery({ ...getSessionOptions(), enabled: Boolean(storedSession) });
 
   const actions = useMemo<SessionActions>(
     () => ({
       async signIn(newSession) {
         setStoredSession(await startSession(newSession));
+        setSignInCount((count) => count + 1);
       },
       async signOut() {
         // Signing out on the device does not wait for the server, which may be unreachable.
@@ -55,7 +58,9 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   if (session === undefined) return null;
   return (
     <SessionActionsContext value={actions}>
-      <SessionContext value={session}>{children}</SessionContext>
+      <SignInCountContext value={signInCount}>
+        <SessionContext value={session}>{children}</SessionContext>
+      </SignInCountContext>
     </SessionActionsContext>
   );
 }
@@ -67,6 +72,11 @@ export function useSession(): Session {
 
 export function useOptionalSession(): Session | null {
   return use(SessionContext);
+}
+
+/** Changes with every sign-in, also when the same user signs in again through a reset link. */
+export function useSignInCount(): number {
+  return use(SignInCountContext);
 }
 
 export function useSessionActions(): SessionActions {

@@ -10,7 +10,8 @@ export function useOpenRecord(): (link: RecordLink) => void {
     const openers: Record<RecordLink['type'], () => void> = {
       animal: () => navigation.navigate('Animal', { animalId: id }),
       person: () => navigation.navigate('Person', { personId: id }),
-      task: () => navigation.navigate('Task', { taskId: id }),
+      task: () =>
+        id ? navigation.navigate('Task', { taskId: id }) : navigation.popTo('Tabs', { screen: 'Tasks' }),
       outcome: () => navigation.navigate('Outcome', { outcomeId: id }),
       event: () => navigation.navigate('Event', { eventId: id }),
       vet_visit: () => navigation.navigate('VetVisit', { vetVisitId: id }),

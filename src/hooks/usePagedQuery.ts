@@ -13,9 +13,9 @@ interface Page {
   nextCursor: string | null;
 }
 
-interface PagedQueryOptions<Data, Key extends QueryKey> {
+interface PagedQueryOptions<Data, Key extends QueryKey, PageParam> {
   queryKey: Key;
-  queryFn?: QueryFunction<Data, NoInfer<Key>, string | object> | SkipToken;
+  queryFn?: QueryFunction<Data, NoInfer<Key>, PageParam> | SkipToken;
 }
 
 export interface PagedQuery<Item> {
@@ -29,8 +29,8 @@ export interface PagedQuery<Item> {
 }
 
 /** Loads a cursor-paginated list from generated options: `usePagedQuery(listPeopleInfiniteOptions({ query }))`. */
-export function usePagedQuery<Data extends Page, Key extends QueryKey>(
-  { queryKey, queryFn }: PagedQueryOptions<Data, Key>,
+export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>(
+  { queryKey, queryFn }: PagedQueryOptions<Data, Key, PageParam>,
   options: { enabled?: boolean; refetchInterval?: number } = {},
 ): PagedQuery<Data['items'][number]> & { firstPage: Data | undefined } {
   const query = useInfiniteQuery({
@@ -38,8 +38,8 @@ export function usePagedQuery<Data extends Page, Key extends QueryKey>(
     queryKey,
     queryFn,
     // The generated query function takes a cursor string, or an object of extra request parameters.
-    initialPageParam: {} as string | object,
-    getNextPageParam: (lastPage: Data) => lastPage.nextCursor,
+    initialPageParam: {} as PageParam,
+    getNextPageParam: (lastPage: Data) => lastPage.nextCursor as PageParam | null,
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });

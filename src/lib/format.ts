@@ -11,6 +11,8 @@ const DATE_STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Friday, January 8 */
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Fri */
+  shortWeekday: { weekday: 'short' },
   /** Jan */
   month: { month: 'short' },
   /** January 2027 */

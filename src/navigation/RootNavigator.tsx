@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { useColors } from '@/context/ColorContext';
-import { useOptionalSession } from '@/context/SessionContext';
+import { useOptionalSession, useSignInCount } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import { BackgroundTasks } from './BackgroundTasks';
 import { isTabRoute } from './destinations';
@@ -18,6 +18,7 @@ import type { RouteName, StackRoutes } from './types';
 const Stack = createNativeStackNavigator();
 
 function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  const signInCount = useSignInCount();
   const stackScreens = Object.entries(screens).filter(
     ([name, { access }]) =>
       !isTabRoute(name) && (access === 'public' || isSignedIn === (access !== 'signedOut')),
@@ -34,8 +35,8 @@ function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
         <Stack.Screen
           key={name}
           name={name}
-          // Removes a public screen from the stack when the user signs in or out.
-          navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}
+          // Removes a public screen from the stack when the user signs in.
+          navigationKey={`session-${signInCount}`}
           options={{ gestureEnabled: !definition.isFullScreen }}
         >
           {() => <GuardedScreen definition={definition} />}

@@ -1,8 +1,8 @@
-import path from 'node:path';
 import { z } from 'zod';
 import { parseStorageConfig } from '../config.ts';
 import { openDatabase } from '../db/connection.ts';
 import { setPlanStatus } from '../integrations/billing.ts';
+import { getDataPaths } from '../lib/data-paths.ts';
 import { organisations, PLAN_STATUSES } from '../modules/organisations/organisations.tables.ts';
 
 // Lists the organisations' subscriptions and, given an organisation id and a status, first sets that status.
@@ -15,7 +15,7 @@ if (!commandArguments) {
   process.exit(1);
 }
 
-const db = openDatabase(path.join(parseStorageConfig(process.env).DATA_DIRECTORY, 'tailstead.sqlite'));
+const db = openDatabase(getDataPaths(parseStorageConfig(process.env).DATA_DIRECTORY).databasePath);
 const [orgId, newStatus] = commandArguments;
 if (orgId && newStatus && !setPlanStatus(db, orgId, newStatus, new Date().toISOString())) {
   console.error(`No organisation has id ${orgId}`);

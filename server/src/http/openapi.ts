@@ -33,6 +33,25 @@ function describeSuccess(route: Route): RouteConfig['responses'] {
   return { [getSuccessStatus(route)]: { description: 'Success', content } };
 }
 
+/** Returns the schemas with an `id` that the routes' requests and responses contain at any depth. */
+function listNamedSchemas(routes: Route[]): z.ZodType[] {
+  const namedSchemas = new Set<z.ZodType>();
+  const rootSchemas = routes.flatMap((route) => [
+    route.query,
+    route.body,
+    route.kind === 'json' ? route.response : undefined,
+  ]);
+  for (const rootSchema of rootSchemas.filter((schema) => schema !== undefined)) {
+    z.toJSONSchema(rootSchema, {
+      unrepresentable: 'any',
+      override({ zodSchema }) {
+        if (zodSchema instanceof z.ZodType && zodSchema.meta()?.id) namedSchemas.add(zodSchema);
+      },
+    });
+  }
+  return [...namedSchemas];
+}
+
 export function buildOpenApiDocument(routes: Route[]) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
@@ -50,7 +69,8 @@ export function buildOpenApiDocument(routes: Route[]) {
       },
     });
   }
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  // A component takes the form of its first use, so one that is first used with .nullable() would include null.
+  return new OpenApiGeneratorV31([...listNamedSchemas(routes), ...registry.definitions]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Tailstead API', version: '1.0.0' },
     servers: [{ url: '/api' }],

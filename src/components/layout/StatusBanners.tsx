@@ -3,17 +3,21 @@ import { useOptionalSession } from '@/context/SessionContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useIsOnline } from '@/services/api/connectivity';
 import { OfflineBanner } from './OfflineBanner';
+import { SubscriptionBanner } from './SubscriptionBanner';
 
 /** The banners that every screen shows above its content. */
 export function StatusBanners() {
   const session = useOptionalSession();
   const isOnline = useIsOnline();
   const { gutter } = useLayout();
-  if (!session || isOnline) return null;
+  if (!session) return null;
 
+  const isSubscriptionLapsed = ['past_due', 'cancelled'].includes(session.subscription.planStatus);
+  if (isOnline && !isSubscriptionLapsed) return null;
   return (
     <View className="gap-2 pt-4" style={{ paddingHorizontal: gutter }}>
-      <OfflineBanner />
+      {!isOnline && <OfflineBanner />}
+      {isSubscriptionLapsed && <SubscriptionBanner />}
     </View>
   );
 }

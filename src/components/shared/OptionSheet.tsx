@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '@/i18n';
 import type { Option } from '@/lib/options';
 import { AppText } from './AppText';
 import { NoResults } from './EmptyState';
-import { Icon } from './Icon';
-import { IconTile } from './IconTile';
+import { RadioRow } from './RadioRow';
 import { SearchBar } from './SearchBar';
 import { Sheet } from './Sheet';
 
@@ -38,31 +37,15 @@ export function OptionSheet<Value>({ title, options, value, onSelect, onClose }:
       {search && matches.length === 0 ? <NoResults onClear={() => setSearch('')} /> : null}
       <View>
         {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option) => (
-          <Pressable
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            option={option}
+            isSelected={option.value === value}
             onPress={() => {
               onClose();
               onSelect(option.value);
             }}
-            className="min-h-control flex-row items-center gap-3 py-2 active:opacity-60"
-          >
-            {option.icon && <IconTile icon={option.icon} />}
-            <View className="flex-1">
-              <AppText variant="rowTitle">{option.label}</AppText>
-              {option.description ? (
-                <AppText variant="caption" color="textMuted">
-                  {option.description}
-                </AppText>
-              ) : null}
-            </View>
-            {option.value === value ? (
-              <Icon name="checkmark-circle" color="primary" size={24} />
-            ) : (
-              <Icon name="ellipse-outline" color="inputBorder" size={24} />
-            )}
-          </Pressable>
+          />
         ))}
       </View>
       {matches.length > MAX_VISIBLE_OPTION_COUNT && (

@@ -11,4 +11,16 @@ export const auth = {
   createOrganisation: 'Create organisation',
   organisationName: 'Shelter or rescue name',
   yourName: 'Your name',
+  forgotPassword: 'Forgot password?',
+  resetTitle: 'Reset your password',
+  resetIntro:
+    'Enter the email address that you sign in with, and we will send you a link to choose a new password.',
+  sendResetLink: 'Send link',
+  checkEmail: 'Check your email',
+  checkEmailMessage: 'If {{email}} has an account, a link is on its way. It works once, for one hour.',
+  backToSignIn: 'Back to sign in',
+  choosePassword: 'Choose your password',
+  saveAndSignIn: 'Save and sign in',
+  requestNewLink: 'Request a new link',
+  goHome: 'Go to Home',
 };

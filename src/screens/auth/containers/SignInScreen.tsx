@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/shared/Button';
 import { PasswordField } from '@/components/shared/fields/PasswordField';
@@ -45,6 +46,14 @@ export function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
+      <View className="-my-2 -mr-4 items-end">
+        <Button
+          label={t('auth.forgotPassword')}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      </View>
       <Button label={t('auth.signIn')} isBusy={isSaving} onPress={submitForm} />
       <Button
         label={t('auth.createOrganisationLink')}

@@ -1,0 +1,39 @@
+import { IconTile } from '@/components/shared/IconTile';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { ListRow } from '@/components/shared/ListRow';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
+import type { ActivityEntry, RecordLink } from '@/services/api';
+
+const ACTION_TILES = {
+  create: { icon: 'add', tone: 'success' },
+  update: { icon: 'create-outline', tone: 'info' },
+  delete: { icon: 'trash-outline', tone: 'danger' },
+} as const;
+
+export function ActivityCard({
+  entry,
+  onOpen,
+}: {
+  entry: ActivityEntry;
+  onOpen: (link: RecordLink) => void;
+}) {
+  const { formatTime } = useFormat();
+  const { action, recordType, label, link } = entry;
+  const record = label ? t('admin.activity.namedRecord', { type: recordType, label }) : recordType;
+  return (
+    <ListGroup>
+      <ListRow
+        title={t(`admin.activity.${action}`, { record })}
+        subtitle={joinDetails(
+          entry.userName ?? t('admin.activity.automatic'),
+          formatTime(entry.createdAt),
+          entry.changedFields.join(', '),
+        )}
+        leading={<IconTile {...ACTION_TILES[action]} />}
+        onPress={link ? () => onOpen(link) : undefined}
+      />
+    </ListGroup>
+  );
+}
