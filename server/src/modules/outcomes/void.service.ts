@@ -9,7 +9,9 @@ import { findLatestStay } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { resumeAnimalCare } from '../care/stay-care.ts';
 import { contracts, type Contract } from '../contracts/contracts.tables.ts';
+import { assertNotCremated } from '../euthanasia/cremations.service.ts';
 import { voidOutcomeInvoice } from '../invoices/outcome-invoices.ts';
+import { restoreMatchedLostReports } from '../lost-reports/lost-report-status.ts';
 import { people } from '../people/people.tables.ts';
 import { resumeStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import { stopStayActivity } from './outcome-completion.ts';
@@ -57,13 +59,14 @@ function voidUnusedContract(context: OrgContext, contractId: string, reason: str
 }
 
 export function voidOutcome(context: OrgContext, id: string, reason: string): Outcome {
-  const { animalId, stayId, type, endDate, contractId } = getRecord(context, outcomes, id);
+  const { animalId, stayId, type, endDate, contractId, createdAt } = getRecord(context, outcomes, id);
   if (findLatestOutcome(context, animalId)?.id !== id) {
     throw new BusinessRuleError(
       'invalid_transition',
       'Only an animal’s latest completed outcome can be voided.',
     );
   }
+  assertNotCremated(context, animalId);
   const outcome = updateRecord(context, outcomes, id, {
     status: 'voided',
     voidedAt: getNow(context),
@@ -75,6 +78,7 @@ export function voidOutcome(context: OrgContext, id: string, reason: string): Ou
     resumeStayWorkflow(context, { id: stayId });
     resumeAnimalCare(context, { id: stayId, animalId });
   }
+  if (type === 'return_to_owner') restoreMatchedLostReports(context, animalId, createdAt);
   if (contractId) voidUnusedContract(context, contractId, reason);
   addOutcomeTimelineEntry(context, outcome, { title: `${OUTCOME_LABELS[type]} voided`, detail: reason });
   return outcome;
