@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { t } from '@/i18n';
+import { getInvoiceOptions, type Invoice, type PaymentKind } from '@/services/api';
+import { Button } from '../Button';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { QueryBoundary } from '../QueryBoundary';
+import { ListSkeleton } from '../Skeleton';
+import { InvoiceBalance } from './InvoiceBalance';
+import { PaymentSheet } from './PaymentSheet';
+import { useInvoiceDocument } from './useInvoiceDocument';
+import { useInvoicePermissions } from './useInvoicePermissions';
+
+function PaymentCard({ invoice }: { invoice: Invoice }) {
+  const navigation = useAppNavigation();
+  const { isPermitted } = useInvoicePermissions(invoice);
+  const { sharePdf, isDownloading } = useInvoiceDocument(invoice);
+  const [sheetKind, setSheetKind] = useState<PaymentKind | null>(null);
+
+  return (
+    <>
+      <ListGroup>
+        <View className="gap-3 py-3.5">
+          <InvoiceBalance invoice={invoice} />
+          {isPermitted('payment') && (
+            <Button
+              label={t('invoices.payment.record')}
+              size="small"
+              onPress={() => setSheetKind('payment')}
+            />
+          )}
+          {invoice.paidCents > 0 && (
+            <View className="flex-row gap-2.5">
+              <Button
+                label={t('invoices.receipt')}
+                icon="share-outline"
+                variant="secondary"
+                size="small"
+                isFlexible
+                isBusy={isDownloading}
+                onPress={sharePdf}
+              />
+              {isPermitted('refund') && (
+                <Button
+                  label={t('invoices.refund.record')}
+                  variant="neutral"
+                  size="small"
+                  isFlexible
+                  onPress={() => setSheetKind('refund')}
+                />
+              )}
+            </View>
+          )}
+        </View>
+        <ListRow
+          title={`${t('invoices.invoice')} ${invoice.number}`}
+          subtitle={invoice.description}
+          leading={<IconTile icon="receipt-outline" tone="info" />}
+          onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+        />
+      </ListGroup>
+      {sheetKind && <PaymentSheet invoice={invoice} kind={sheetKind} onClose={() => setSheetKind(null)} />}
+    </>
+  );
+}
+
+/** The fee of a completed outcome, for a user who may read its invoice. */
+export function OutcomePaymentCard({ invoiceId }: { invoiceId: string }) {
+  const query = useApiQuery(getInvoiceOptions({ path: { id: invoiceId } }));
+  return (
+    <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      {(invoice) => <PaymentCard invoice={invoice} />}
+    </QueryBoundary>
+  );
+}

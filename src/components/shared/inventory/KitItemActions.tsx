@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { adjustStockMutation, voidStockMovementMutation, type InventoryItem } from '@/services/api';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { describeStock } from './stock-display';
+
+/** Uses or restocks a kit item in one tap, with Undo. */
+export function KitItemActions({ item }: { item: InventoryItem }) {
+  const { canWrite } = usePermissions();
+  const undo = useSave(voidStockMovementMutation(), { successMessage: t('inventory.kit.undone') });
+  const { save, pendingVariables } = useSave(adjustStockMutation(), {
+    successMessage: ({ quantityAfter }) => describeStock(item, quantityAfter),
+    onUndo: ({ id }) => undo.save({ path: { id }, body: { reason: t('inventory.kit.undoReason') } }),
+  });
+
+  const canDeduct = canWrite('inventory:use') && item.quantity >= 1;
+  const canRestock = canWrite('inventory:use') && item.canManage && item.restockQuantity > 0;
+  if (!canDeduct && !canRestock) return null;
+
+  const getAdjustmentProps = (quantityChange: number) => ({
+    isBusy: pendingVariables?.body.quantityChange === quantityChange,
+    onPress: () => save({ path: { id: item.id }, body: { quantityChange } }),
+  });
+
+  return (
+    <View className="flex-row gap-2.5 px-3.5 pb-3.5">
+      {/* Each button keeps its half, so a repeated tap cannot land on the other one. */}
+      <View className="flex-1">
+        {canDeduct && (
+          <Button
+            {...getAdjustmentProps(-1)}
+            label={t('inventory.kit.useOne')}
+            accessibilityLabel={t('inventory.kit.useOneLabel', { name: item.name })}
+            variant="neutral"
+            size="small"
+          />
+        )}
+      </View>
+      <View className="flex-1 justify-center">
+        {canRestock && (
+          <Button
+            {...getAdjustmentProps(item.restockQuantity)}
+            label={t('inventory.kit.restock', { quantity: item.restockQuantity })}
+            accessibilityLabel={t('inventory.kit.restockLabel', { name: item.name })}
+            variant="secondary"
+            size="small"
+          />
+        )}
+        {item.restockQuantity === 0 && (
+          <AppText variant="label" color="textMuted" className="text-center">
+            {t('inventory.kit.full')}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}

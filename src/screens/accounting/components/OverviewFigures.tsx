@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { Grid } from '@/components/shared/Grid';
+import type { IconName } from '@/components/shared/Icon';
+import { IconTile } from '@/components/shared/IconTile';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+import { t } from '@/i18n';
+import type { AccountingOverview } from '@/services/api';
+import type { Tone } from '@/theme/colors';
+import type { AccountingView } from '../accounting-view';
+
+interface FigureCardProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  cents: number;
+  note: string;
+  onPress: () => void;
+}
+
+function FigureCard({ icon, tone, label, cents, note, onPress }: FigureCardProps) {
+  const { formatMoney } = useFormat();
+  return (
+    <Card onPress={onPress} className="grow">
+      <View className="mb-2 flex-row items-center gap-2">
+        <IconTile icon={icon} tone={tone} size={32} />
+        <AppText variant="label" color="textMuted" className="flex-1">
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        {formatMoney(cents)}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {note}
+      </AppText>
+    </Card>
+  );
+}
+
+interface OverviewFiguresProps {
+  overview: AccountingOverview;
+  onChangeView: (view: AccountingView) => void;
+}
+
+export function OverviewFigures({ overview, onChangeView }: OverviewFiguresProps) {
+  const { isDesktop } = useLayout();
+  const { formatMoney } = useFormat();
+  const { refundedCents } = overview;
+  return (
+    <Grid columnCount={isDesktop ? 4 : 2}>
+      <FigureCard
+        icon="wallet-outline"
+        tone="success"
+        label={t('accounting.overview.received')}
+        cents={overview.receivedCents}
+        note={
+          refundedCents > 0
+            ? t('accounting.overview.afterRefunds', { amount: formatMoney(refundedCents) })
+            : t('accounting.overview.receivedNote')
+        }
+        onPress={() => onChangeView({ tab: 'invoices', status: 'paid' })}
+      />
+      <FigureCard
+        icon="time-outline"
+        tone="info"
+        label={t('accounting.overview.outstanding')}
+        cents={overview.outstandingCents}
+        note={t('accounting.overview.unpaidCount', { count: overview.unpaidInvoiceCount })}
+        onPress={() => onChangeView({ tab: 'invoices', status: 'sent' })}
+      />
+      <FigureCard
+        icon="heart-outline"
+        tone="tertiary"
+        label={t('accounting.tabs.donations')}
+        cents={overview.donationCents}
+        note={t('donations.giftCount', { count: overview.donationCount })}
+        onPress={() => onChangeView({ tab: 'donations' })}
+      />
+      <FigureCard
+        icon="cart-outline"
+        tone="warning"
+        label={t('accounting.tabs.expenses')}
+        cents={overview.expenseCents}
+        note={t('accounting.overview.expensesNote')}
+        onPress={() => onChangeView({ tab: 'expenses' })}
+      />
+    </Grid>
+  );
+}

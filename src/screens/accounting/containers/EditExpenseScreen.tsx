@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Button } from '@/components/shared/Button';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { getExpenseOptions, updateExpenseMutation, voidExpenseMutation, type Expense } from '@/services/api';
+import { ExpenseFields } from '../components/ExpenseFields';
+import { expenseFormSchema, toExpenseFormValues } from '../expense-form';
+
+function EditExpenseForm({ expense }: { expense: Expense }) {
+  const path = { id: expense.id };
+  const navigation = useAppNavigation();
+  const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
+  const form = useRecordForm(expenseFormSchema, expense, toExpenseFormValues);
+  const { save, isSaving } = useSave(updateExpenseMutation(), {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+  const voiding = useSave(voidExpenseMutation(), {
+    form,
+    successMessage: t('expenses.expenseVoided'),
+    onSuccess: () => navigation.goBack(),
+  });
+  const submitChanges = form.handleSubmit((values) => {
+    const { animal, ...changes } = form.getChanges(values);
+    return save({ path, body: { ...changes, animalId: animal && animal.id } });
+  });
+
+  return (
+    <FormScreen title={t('expenses.editExpense')} form={form} isSaving={isSaving} onSubmit={submitChanges}>
+      <ExpenseFields form={form} />
+      <Button
+        label={t('expenses.voidExpense')}
+        variant="danger"
+        size="small"
+        onPress={() => setIsVoidSheetOpen(true)}
+      />
+      {isVoidSheetOpen && (
+        <ReasonSheet
+          title={t('expenses.voidExpense')}
+          message={t('expenses.voidMessage')}
+          submitLabel={t('expenses.voidExpense')}
+          isSaving={voiding.isSaving}
+          onSubmit={(reason) => voiding.save({ path, body: { reason } })}
+          onClose={() => setIsVoidSheetOpen(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function EditExpenseScreen() {
+  const { expenseId } = useRouteParams<'EditExpense'>();
+  const query = useApiQuery(getExpenseOptions({ path: { id: expenseId } }));
+  return (
+    <QueryScreen title={t('expenses.editExpense')} query={query}>
+      {(expense) => <EditExpenseForm expense={expense} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { AppText } from '@/components/shared/AppText';
+import { Banner } from '@/components/shared/Banner';
+import { ChartCard } from '@/components/shared/charts/ChartCard';
+import { DateRangeChips } from '@/components/shared/DateRangeChips';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Grid } from '@/components/shared/Grid';
+import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { Section } from '@/components/shared/Section';
+import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
+import { SplitColumns } from '@/components/shared/SplitColumns';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useDateRange } from '@/hooks/useDateRange';
+import { useDownload } from '@/hooks/useDownload';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { formatDateRange } from '@/lib/date-ranges';
+import {
+  downloadTransactionsCsv,
+  getAccountingOverviewOptions,
+  type AccountingOverview,
+} from '@/services/api';
+import type { AccountingTabProps } from '../accounting-view';
+import { CashFlowCard } from '../components/CashFlowCard';
+import { ExpenseBreakdown } from '../components/ExpenseBreakdown';
+import { OverviewFigures } from '../components/OverviewFigures';
+
+function OverviewSkeleton() {
+  return (
+    <Skeleton>
+      <Grid columnCount={2}>
+        {[0, 1, 2, 3].map((index) => (
+          <SkeletonBlock key={index} className="h-28" />
+        ))}
+      </Grid>
+      <SkeletonBlock className="h-56" />
+    </Skeleton>
+  );
+}
+
+function OverviewContent({
+  overview,
+  onChangeView,
+}: { overview: AccountingOverview } & Pick<AccountingTabProps, 'onChangeView'>) {
+  const { formatMoney } = useFormat();
+  const { receivedCents, refundedCents, outstandingCents, donationCount, expenseCents, overdueInvoiceCount } =
+    overview;
+  if (
+    [receivedCents, refundedCents, outstandingCents, donationCount, expenseCents].every(
+      (figure) => figure === 0,
+    )
+  ) {
+    return (
+      <EmptyState
+        icon="wallet"
+        title={t('accounting.overview.emptyTitle')}
+        message={t('accounting.overview.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <OverviewFigures overview={overview} onChangeView={onChangeView} />
+      {overdueInvoiceCount > 0 && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('accounting.overview.overdueCount', { count: overdueInvoiceCount })}
+          message={t('accounting.overview.overdueAmount', { amount: formatMoney(overview.overdueCents) })}
+          action={{
+            label: t('accounting.overview.review'),
+            onPress: () => onChangeView({ tab: 'invoices', status: 'overdue' }),
+          }}
+        />
+      )}
+      <SplitColumns
+        first={<CashFlowCard overview={overview} />}
+        second={
+          <ChartCard title={t('accounting.overview.breakdownTitle')}>
+            {expenseCents === 0 && <AppText color="textMuted">{t('accounting.overview.noExpenses')}</AppText>}
+            <ExpenseBreakdown
+              categories={overview.expenseCategories}
+              onPressCategory={(category) => onChangeView({ tab: 'expenses', category })}
+            />
+          </ChartCard>
+        }
+      />
+    </>
+  );
+}
+
+export function OverviewTab({ onChangeView }: AccountingTabProps) {
+  const [range, setRange] = useDateRange('sixMonths');
+  const query = useApiQuery({
+    ...getAccountingOverviewOptions({ query: range }),
+    placeholderData: keepPreviousData,
+  });
+  const { startDownload } = useDownload();
+  const exportTransactions = () =>
+    startDownload({
+      fileName: t('accounting.transactionsFileName', { ...range }),
+      request: (options) => downloadTransactionsCsv({ ...options, query: range }),
+    });
+
+  return (
+    <>
+      <DateRangeChips value={range} onChange={setRange} />
+      <Section
+        title={formatDateRange(range)}
+        action={{
+          label: t('accounting.export'),
+          accessibilityLabel: t('accounting.exportTransactions'),
+          icon: 'download-outline',
+          onPress: exportTransactions,
+        }}
+      >
+        <QueryBoundary query={query} skeleton={<OverviewSkeleton />}>
+          {(overview) => <OverviewContent overview={overview} onChangeView={onChangeView} />}
+        </QueryBoundary>
+      </Section>
+    </>
+  );
+}

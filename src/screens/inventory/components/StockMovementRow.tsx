@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
+import { AppText } from '@/components/shared/AppText';
+import type { IconName } from '@/components/shared/Icon';
+import { IconTile } from '@/components/shared/IconTile';
+import { ListRow } from '@/components/shared/ListRow';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { formatNumber, joinDetails } from '@/lib/format';
+import type { StockHistoryEntry } from '@/services/api';
+import type { Tone } from '@/theme/colors';
+
+const KIND_TILES: Record<StockHistoryEntry['kind'], { icon: IconName; tone: Tone }> = {
+  opening: { icon: 'flag-outline', tone: 'neutral' },
+  receive: { icon: 'add', tone: 'success' },
+  use: { icon: 'remove', tone: 'warning' },
+  recount: { icon: 'clipboard-outline', tone: 'info' },
+  dose: { icon: 'medical-outline', tone: 'tertiary' },
+};
+
+export function formatQuantityChange(quantityChange: number): string {
+  return `${quantityChange < 0 ? '−' : '+'}${formatNumber(Math.abs(quantityChange))}`;
+}
+
+export function StockMovementRow({
+  movement,
+  onPress,
+}: {
+  movement: StockHistoryEntry;
+  onPress?: () => void;
+}) {
+  const { formatDateTime } = useFormat();
+  const { kind, animal, quantityChange, voidReason } = movement;
+  const note = voidReason ? t('accounting.voidedBecause', { reason: voidReason }) : movement.reason;
+  const changeColor = quantityChange > 0 ? 'success' : 'text';
+
+  return (
+    <ListRow
+      title={
+        animal ? t('inventory.doseFor', { name: animal.displayName }) : t(`inventory.movementKinds.${kind}`)
+      }
+      subtitle={joinDetails(formatDateTime(movement.createdAt), movement.recordedByName)}
+      leading={animal ? <AnimalPhoto animal={animal} size={40} /> : <IconTile {...KIND_TILES[kind]} />}
+      trailing={
+        <View className="items-end">
+          <AppText
+            variant="rowTitle"
+            color={voidReason ? 'textMuted' : changeColor}
+            className={voidReason ? 'line-through' : 'no-underline'}
+          >
+            {formatQuantityChange(quantityChange)}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {voidReason
+              ? t('accounting.voided')
+              : t('inventory.quantityAfter', { quantity: movement.quantityAfter })}
+          </AppText>
+        </View>
+      }
+      onPress={onPress}
+    >
+      {note ? <AppText variant="caption">{note}</AppText> : null}
+    </ListRow>
+  );
+}

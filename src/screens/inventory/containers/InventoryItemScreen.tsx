@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { ActionSheet } from '@/components/shared/ActionSheet';
+import { Button } from '@/components/shared/Button';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { SplitColumns } from '@/components/shared/SplitColumns';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
+import { getInventoryItemOptions, updateInventoryItemMutation, type InventoryItem } from '@/services/api';
+import { StockSummaryCard } from '../components/StockSummaryCard';
+import { LinkedMedicationsSection } from './LinkedMedicationsSection';
+import { StockActionSheet, type StockAction } from './StockActionSheet';
+import { StockHistorySection } from './StockHistorySection';
+
+function ItemDetail({ item }: { item: InventoryItem }) {
+  const navigation = useAppNavigation();
+  const { canWrite, hasPermission } = usePermissions();
+  const [stockAction, setStockAction] = useState<StockAction | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { save } = useSave(updateInventoryItemMutation(), {
+    successMessage: ({ isArchived, name }) =>
+      t(isArchived ? 'inventory.archived' : 'inventory.restored', { name }),
+  });
+
+  const canEdit = canWrite('inventory:use') && item.canManage;
+  const canUse = canWrite('inventory:use') && !item.isArchived;
+  const toggleArchived = () =>
+    save({ path: { id: item.id }, body: { isArchived: !item.isArchived, updatedAt: item.updatedAt } });
+
+  return (
+    <ScreenScaffold
+      title={item.name}
+      subtitle={joinDetails(
+        t(`inventory.categories.${item.category}`),
+        item.isOfficerKit && t('inventory.filters.officer_kit'),
+      )}
+      actions={
+        canEdit
+          ? [
+              {
+                icon: 'ellipsis-horizontal',
+                label: t('common.moreActions'),
+                onPress: () => setIsMenuOpen(true),
+              },
+            ]
+          : []
+      }
+      footer={
+        canUse && (
+          <>
+            <Button
+              label={t('inventory.actions.use.label')}
+              icon="remove"
+              variant={canEdit ? 'secondary' : 'primary'}
+              isFlexible
+              onPress={() => setStockAction('use')}
+            />
+            {canEdit && (
+              <Button
+                label={t('inventory.actions.receive.label')}
+                icon="add"
+                isFlexible
+                onPress={() => setStockAction('receive')}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <SplitColumns
+        first={
+          <>
+            <StockSummaryCard
+              item={item}
+              onRecount={canUse && canEdit ? () => setStockAction('recount') : undefined}
+            />
+            {hasPermission('medical:read') && <LinkedMedicationsSection item={item} />}
+          </>
+        }
+        second={<StockHistorySection itemId={item.id} />}
+      />
+      {stockAction && (
+        <StockActionSheet item={item} action={stockAction} onClose={() => setStockAction(null)} />
+      )}
+      {isMenuOpen && (
+        <ActionSheet
+          title={item.name}
+          onClose={() => setIsMenuOpen(false)}
+          actions={[
+            {
+              label: t('inventory.editItem'),
+              icon: 'create-outline',
+              onPress: () => navigation.navigate('EditInventoryItem', { itemId: item.id }),
+            },
+            item.isArchived
+              ? { label: t('inventory.restore'), icon: 'arrow-undo-outline', onPress: toggleArchived }
+              : {
+                  label: t('inventory.archive'),
+                  description: t('inventory.archiveDescription'),
+                  icon: 'archive-outline',
+                  tone: 'neutral',
+                  onPress: toggleArchived,
+                },
+          ]}
+        />
+      )}
+    </ScreenScaffold>
+  );
+}
+
+export function InventoryItemScreen() {
+  const { itemId } = useRouteParams<'InventoryItem'>();
+  const query = useApiQuery(getInventoryItemOptions({ path: { id: itemId } }));
+  return (
+    <QueryScreen title={t('inventory.item')} query={query}>
+      {(item) => <ItemDetail item={item} />}
+    </QueryScreen>
+  );
+}

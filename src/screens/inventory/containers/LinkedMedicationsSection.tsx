@@ -1,0 +1,38 @@
+import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
+import { formatQuantity } from '@/components/shared/inventory/stock-display';
+import { PagedGroup } from '@/components/shared/PagedGroup';
+import { Section } from '@/components/shared/Section';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
+import { listLinkedMedicationsInfiniteOptions, type InventoryItem } from '@/services/api';
+
+export function LinkedMedicationsSection({ item }: { item: InventoryItem }) {
+  const navigation = useAppNavigation();
+  const query = usePagedQuery(listLinkedMedicationsInfiniteOptions({ path: { id: item.id } }));
+  if (!query.data?.length) return null;
+
+  return (
+    <Section title={t('inventory.linkedMedications')}>
+      <PagedGroup
+        query={query}
+        emptyState={null}
+        renderItem={({ animal, drug, quantityPerDose, everyHours }) => (
+          <AnimalLinkRow
+            animal={animal}
+            subtitle={joinDetails(
+              drug !== item.name && drug,
+              quantityPerDose !== null &&
+                t('inventory.doseUse', {
+                  quantity: formatQuantity(quantityPerDose, item.unit),
+                  count: everyHours,
+                }),
+            )}
+            onPress={() => navigation.push('Animal', { animalId: animal.id, tab: 'care' })}
+          />
+        )}
+      />
+    </Section>
+  );
+}

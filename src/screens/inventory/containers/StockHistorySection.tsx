@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { PagedGroup } from '@/components/shared/PagedGroup';
+import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { Section } from '@/components/shared/Section';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import {
+  listStockMovementsInfiniteOptions,
+  voidStockMovementMutation,
+  type StockHistoryEntry,
+} from '@/services/api';
+import { formatQuantityChange, StockMovementRow } from '../components/StockMovementRow';
+
+const PAGE_SIZE = 15;
+
+export function StockHistorySection({ itemId }: { itemId: string }) {
+  const navigation = useAppNavigation();
+  const { canWrite } = usePermissions();
+  const [movementToVoid, setMovementToVoid] = useState<StockHistoryEntry | null>(null);
+  const query = usePagedQuery(
+    listStockMovementsInfiniteOptions({ path: { id: itemId }, query: { limit: PAGE_SIZE } }),
+  );
+  const { save, isSaving } = useSave(voidStockMovementMutation(), {
+    successMessage: t('inventory.movementVoided'),
+    onSuccess: () => setMovementToVoid(null),
+  });
+  const canVoid = (movement: StockHistoryEntry) => movement.canVoid && canWrite('inventory:use');
+
+  function getPressHandler(movement: StockHistoryEntry) {
+    const { animal } = movement;
+    if (animal) return () => navigation.push('Animal', { animalId: animal.id, tab: 'care' });
+    return canVoid(movement) ? () => setMovementToVoid(movement) : undefined;
+  }
+
+  return (
+    <Section
+      title={t('inventory.history')}
+      note={query.data?.some(canVoid) ? t('inventory.voidHint') : undefined}
+    >
+      <PagedGroup
+        query={query}
+        renderItem={(movement) => (
+          <StockMovementRow movement={movement} onPress={getPressHandler(movement)} />
+        )}
+        emptyState={
+          <EmptyState
+            isCompact
+            icon="time-outline"
+            title={t('inventory.noHistoryTitle')}
+            message={t('inventory.noHistoryMessage')}
+          />
+        }
+      />
+      {movementToVoid && (
+        <ReasonSheet
+          title={t('inventory.voidMovement')}
+          message={t('inventory.voidMessage', {
+            change: formatQuantityChange(movementToVoid.quantityChange),
+          })}
+          submitLabel={t('inventory.voidMovement')}
+          isSaving={isSaving}
+          onSubmit={(reason) => save({ path: { id: movementToVoid.id }, body: { reason } })}
+          onClose={() => setMovementToVoid(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import { lazy } from 'react';
+import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import type { InventoryFilter } from '@/services/api';
+
+export type InventoryRoutes = {
+  Inventory: undefined;
+  /** `filter` is the list from which the form was opened; the officer kit's presets the kit switch. */
+  NewInventoryItem: { filter?: InventoryFilter } | undefined;
+  InventoryItem: { itemId: string };
+  EditInventoryItem: { itemId: string };
+};
+
+export const inventoryScreens: ScreenDefinitions<InventoryRoutes> = {
+  Inventory: {
+    path: 'inventory',
+    component: lazy(async () => ({
+      default: (await import('./containers/InventoryScreen')).InventoryScreen,
+    })),
+    access: 'inventory:read',
+  },
+  NewInventoryItem: {
+    path: 'inventory/new',
+    component: lazy(async () => ({
+      default: (await import('./containers/NewInventoryItemScreen')).NewInventoryItemScreen,
+    })),
+    access: ['inventory:write', 'officerKit:write'],
+    isEditor: true,
+  },
+  InventoryItem: {
+    path: 'inventory/:itemId',
+    component: lazy(async () => ({
+      default: (await import('./containers/InventoryItemScreen')).InventoryItemScreen,
+    })),
+    access: 'inventory:read',
+  },
+  EditInventoryItem: {
+    path: 'inventory/:itemId/edit',
+    component: lazy(async () => ({
+      default: (await import('./containers/EditInventoryItemScreen')).EditInventoryItemScreen,
+    })),
+    access: ['inventory:write', 'officerKit:write'],
+    isEditor: true,
+  },
+};
