@@ -1,12 +1,10 @@
 import type { RequestContext } from '../../src/context.ts';
 import { signContract, writeSignedPdf } from '../../src/modules/contracts/signing.service.ts';
-import { recordPayment } from '../../src/modules/invoices/payments.service.ts';
 import { getOutcomePersonName } from '../../src/modules/outcomes/outcome-records.ts';
 import type { CreateOutcomeInput } from '../../src/modules/outcomes/outcomes.schemas.ts';
 import { createOutcome } from '../../src/modules/outcomes/outcomes.service.ts';
 import type { Outcome } from '../../src/modules/outcomes/outcomes.tables.ts';
 import { listPeople } from '../../src/modules/people/people.service.ts';
-import type { Random } from '../random.ts';
 import { createSampleSignature } from '../sample-signature.ts';
 
 export function listDemoContacts(context: RequestContext) {
@@ -18,10 +16,9 @@ export function listDemoContacts(context: RequestContext) {
   };
 }
 
-/** Records an outcome, signs its contract and pays its fee. It queues no email, because it is in the past. */
+/** Records an outcome and signs its contract. It queues no email, because it is in the past. */
 export async function completeDemoOutcome(
   userContext: RequestContext,
-  random: Random,
   input: CreateOutcomeInput,
 ): Promise<Outcome> {
   const context = { ...userContext, mailer: null };
@@ -30,12 +27,6 @@ export async function completeDemoOutcome(
 
   const signature = createSampleSignature(getOutcomePersonName(context, outcome));
   const pdf = await writeSignedPdf(context, outcome.contractId, signature);
-  const { invoiceId, feeCents, taxCents } = signContract(context, outcome.contractId, signature, pdf);
-  if (invoiceId) {
-    recordPayment(context, invoiceId, {
-      amountCents: feeCents + taxCents,
-      method: random.pickItem(['card', 'card', 'cash']),
-    });
-  }
+  signContract(context, outcome.contractId, signature, pdf);
   return outcome;
 }

@@ -8,6 +8,7 @@ import { CAT_COATS, DOG_COATS, RABBIT_COATS } from './demo-coats.ts';
 import { completeDemoOutcome, listDemoContacts } from './demo-outcomes.ts';
 import { uploadPortrait } from './demo-photos.ts';
 import type { DemoShelter } from './demo-shelter.ts';
+import { completeDemoTasks } from './demo-workflow.ts';
 
 interface StayPattern {
   type: Exclude<CreateOutcomeInput['type'], 'foster'> | 'dead_on_arrival';
@@ -117,12 +118,14 @@ export async function seedHistory(shelter: DemoShelter): Promise<void> {
       daysAgo: number,
       input: Omit<CreateOutcomeInput, 'animalId'>,
       people = residents,
-    ) =>
-      completeDemoOutcome(getContext(daysAgo), random, {
+    ) => {
+      completeDemoTasks(shelter, animalId, daysAgo);
+      return completeDemoOutcome(getContext(daysAgo), {
         ...input,
         animalId,
         personId: random.pickItem(people).id,
       });
+    };
 
     if (type !== 'adoption') {
       const feeCents = type === 'return_to_owner' ? (intakeDaysAgo - outcomeDaysAgo) * 1500 : 0;

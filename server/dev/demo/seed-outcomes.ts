@@ -26,7 +26,7 @@ export async function seedOutcomes({ random, getContext, getDate }: DemoShelter)
     );
     if (!animal) continue;
     const daysAgo = Math.max(0, countDaysBetween(animal.latestIntakeDate, getDate(0)) - 2);
-    await completeDemoOutcome(getContext('coordinator', { daysAgo, time: '15:00' }), random, {
+    await completeDemoOutcome(getContext('coordinator', { daysAgo, time: '15:00' }), {
       type: 'foster',
       animalId: animal.id,
       additionalAnimalIds: littermates.map(({ id }) => id),

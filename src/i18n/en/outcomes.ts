@@ -1,0 +1,167 @@
+export const outcomes = {
+  title: 'Outcomes',
+  outcome: 'Outcome',
+  startOutcome: 'Start an outcome',
+  chooseAnimal: 'Choose an animal',
+  views: { pending: 'To sign', fostering: 'In foster', completed: 'Completed' },
+  status: { pending: 'To sign', completed: 'Completed', cancelled: 'Cancelled', voided: 'Voided' },
+  typeDescriptions: {
+    adoption: 'A permanent home',
+    foster: 'A temporary home, for one animal or a litter',
+    rescue: 'Hand over to a partner organisation',
+    return_to_owner: 'Back with their own family',
+    return_to_field: 'Released where they were found',
+  },
+  empty: {
+    pending: {
+      title: 'Nothing to sign',
+      message: 'Contracts that have been started wait here until they are signed.',
+    },
+    fostering: {
+      title: 'No one is in foster',
+      message: 'See who has which animals, and for how long, once a foster begins.',
+    },
+    completed: {
+      title: 'No outcomes yet',
+      message: 'Every adoption, transfer and reunion will be kept here.',
+    },
+  },
+  animalsInFoster: 'Animals in foster',
+  fosterHomes: 'Foster homes',
+  since: 'Since {{date}}',
+  dateRange: '{{start}} to {{end}}',
+  listed: 'Listed for adoption',
+  summaryTitle: {
+    adoption: 'Adoption of {{name}}',
+    foster: 'Foster of {{name}}',
+    rescue: 'Transfer of {{name}}',
+    return_to_owner: 'Return of {{name}}',
+  },
+  animalCount_one: '{{count}} animal',
+  animalCount_other: '{{count}} animals',
+  personLabel: {
+    adoption: 'Adopter',
+    foster: 'Foster carer',
+    rescue: 'Rescue partner',
+    return_to_owner: 'Owner',
+  },
+
+  form: {
+    choosePerson: 'Find or add a person',
+    fee: 'Fee',
+    addTax: 'Add tax to the fee',
+    taxHint: '{{rate}}%, shown in the contract',
+    template: 'Contract',
+    keepListed: 'Keep listed for adoption',
+    keepListedHint: 'Stays on the adoption sites while in foster',
+    otherAnimals: 'Also on this contract',
+    otherAnimalsHint: 'One signature covers them all.',
+    addAnimal: 'Add an animal',
+    addLittermates_one: 'Add littermate',
+    addLittermates_other: 'Add {{count}} littermates',
+    removeAnimal: 'Remove {{name}}',
+    notes: 'Staff notes',
+    notesHint: 'Not shown in the contract.',
+    submit: 'Continue to contract',
+    pendingTitle: 'Already waiting for a signature',
+    pendingMessage: 'Finish or cancel this one before starting another for {{name}}.',
+    overrideTitle: 'Go ahead anyway?',
+    overrideMessage: '{{refusal}} Your reason is kept with the contract.',
+    override: 'Override and continue',
+  },
+
+  unsigned: {
+    return_to_field: {
+      notes: 'Where were they released?',
+      submit: 'Record the release',
+      confirmTitle: 'Record that {{name}} was released?',
+    },
+    lost_in_care: {
+      notes: 'Where were they last seen?',
+      submit: 'Record as missing',
+      confirmTitle: 'Record that {{name}} is missing?',
+    },
+    died_in_care: {
+      notes: 'What happened?',
+      submit: 'Record the death',
+      confirmTitle: 'Record that {{name}} has died?',
+    },
+    consequence: 'This ends the stay, frees the kennel, and stops open tasks and medication.',
+    confirmMessage: 'Only an admin can undo this.',
+    confirm: 'Record',
+    recorded: 'Recorded',
+  },
+
+  detail: {
+    started: 'Started',
+    ended: 'Ended',
+    timeInFoster: 'Time in foster',
+    lengthOfStay: 'Length of stay',
+    returnDeadline: 'Return period until',
+    recordedBy: 'Recorded by',
+    overrideReason: 'Reason for override',
+    editNotes: 'Edit notes',
+    contract: 'Contract',
+    signedBy: 'Signed by {{name}}',
+    openContract: 'Open the signed contract',
+    emailedTo: 'Emailed to',
+    waitingTitle: 'Waiting for a signature',
+    waitingMessage: 'Nothing changes until the contract is signed.',
+    collectSignature: 'Collect signature',
+    adoptFromFoster: 'Start adoption',
+  },
+
+  cancellation: {
+    title: 'Cancel before signing?',
+    message: 'The unsigned contract is cancelled for every animal on it. You can start again afterwards.',
+    confirm: 'Cancel the contract',
+    keep: 'Keep it',
+    done: 'Contract cancelled',
+  },
+
+  foster: {
+    with: 'In foster with {{name}}',
+    end: 'End foster',
+  },
+
+  returnToCare: {
+    date: 'Came back on',
+    kennel: 'Kennel',
+    submit: 'Bring back into care',
+    done: '{{name}} is back in your care',
+  },
+
+  adoptionReturn: {
+    title: 'Adoption return',
+    action: 'Record a return',
+    adoptedOn: 'Adopted on {{date}}',
+    withinTitle: 'Within the return period',
+    withinMessage: 'It runs until {{date}}. You can refund any fee next.',
+    afterTitle: 'Outside the return period',
+    afterMessage: 'This will be recorded as a new surrender.',
+    reason: 'Why are they coming back?',
+    refundTitle: 'Refund the fee?',
+    refundMessage: 'The return is within the contract period. You can also do this later, from the adoption.',
+  },
+
+  history: {
+    emptyTitle: 'No stays',
+    emptyMessage: 'This animal has never been in your care.',
+    currentStay: 'This stay',
+    pastStay: 'Stay from {{month}}',
+    intake: 'Intake: {{type}}',
+  },
+
+  void: {
+    outcome: 'Void outcome',
+    latestOutcome: 'Void the latest outcome',
+    outcomeMessage:
+      'For an outcome recorded by mistake. The animal goes back into care without a kennel and any invoice is voided. The record and its contract stay visible.',
+    outcomeDone: 'Outcome voided',
+    intake: 'Void intake',
+    mistakenIntake: 'Void a mistaken intake',
+    intakeMessage:
+      'The stay is left out of every figure and the kennel is freed. An animal that has not been here before is archived.',
+    intakeDone: 'Intake voided',
+  },
+};

@@ -1,0 +1,75 @@
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useConfirmation } from '@/context/DialogContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import {
+  archiveContractTemplateMutation,
+  getContractTemplateOptions,
+  updateContractTemplateMutation,
+  type ContractTemplate,
+} from '@/services/api';
+import { templateFormSchema, toTemplateFormValues } from '../template-form';
+import { TemplateEditor } from './TemplateEditor';
+
+function EditTemplateForm({ template }: { template: ContractTemplate }) {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const form = useRecordForm(templateFormSchema, template, toTemplateFormValues);
+  const saveOptions = { form, onSuccess: () => navigation.goBack() };
+  const update = useSave(updateContractTemplateMutation(), {
+    ...saveOptions,
+    successMessage: t('contractTemplates.saved'),
+  });
+  const removal = useSave(archiveContractTemplateMutation(), {
+    ...saveOptions,
+    successMessage: t('contractTemplates.removed'),
+  });
+  const path = { id: template.id };
+
+  async function removeTemplate() {
+    const isConfirmed = await requestConfirmation({
+      title: t('contractTemplates.removeTitle'),
+      message: t('contractTemplates.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removal.save({ path });
+  }
+
+  return (
+    <TemplateEditor
+      title={t('contractTemplates.editTemplate')}
+      actions={
+        template.isDefault
+          ? []
+          : [
+              {
+                icon: 'trash-outline',
+                label: t('contractTemplates.remove'),
+                isBusy: removal.isSaving,
+                onPress: removeTemplate,
+              },
+            ]
+      }
+      type={template.type}
+      form={form}
+      canBecomeDefault={!template.isDefault}
+      isSaving={update.isSaving}
+      onSubmit={form.handleSubmit((values) => update.save({ path, body: form.getChanges(values) }))}
+    />
+  );
+}
+
+export function EditContractTemplateScreen() {
+  const { templateId } = useRouteParams<'EditContractTemplate'>();
+  const query = useApiQuery(getContractTemplateOptions({ path: { id: templateId } }));
+  return (
+    <QueryScreen title={t('contractTemplates.editTemplate')} query={query}>
+      {(template) => <EditTemplateForm template={template} />}
+    </QueryScreen>
+  );
+}

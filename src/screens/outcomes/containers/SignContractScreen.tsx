@@ -1,0 +1,107 @@
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { Button } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { useSession } from '@/context/SessionContext';
+import { useSnackbar } from '@/context/SnackbarContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useHeldSignatures } from '@/hooks/useHeldSignatures';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { t } from '@/i18n';
+import { getOutcomeOptions, type Signature } from '@/services/api';
+import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
+import { sendHeldSignature, storeHeldSignature, type HeldSignature } from '@/services/held-signatures';
+import type { ContractProps } from '../components/ContractCard';
+import { formatContractSubject } from '../outcome-text';
+import { OutcomeCompletion } from './OutcomeCompletion';
+import { SigningSteps } from './SigningSteps';
+
+/** The signer reads this, so the reason for a refusal is left to the staff's screen. */
+function HeldSignatureNotice({ held }: { held: HeldSignature }) {
+  const navigation = useAppNavigation();
+  const action = held.refusal
+    ? { label: t('signing.held.seeWhy'), onPress: () => navigation.replace('HeldSignatures') }
+    : { label: t('common.done'), onPress: () => navigation.goBack() };
+  return (
+    <ScreenScaffold
+      title={held.title}
+      isNarrow
+      isRefreshable={false}
+      footer={<Button {...action} isFlexible />}
+    >
+      {held.refusal ? (
+        <EmptyState
+          icon="hand-left"
+          title={t('signing.leaveTitle')}
+          message={t('signing.held.handBackMessage')}
+        />
+      ) : (
+        <EmptyState
+          icon="cloud-upload"
+          title={t('signing.held.waiting')}
+          message={t('signing.held.waitingMessage')}
+        />
+      )}
+    </ScreenScaffold>
+  );
+}
+
+function PendingContract({ outcome, contract }: ContractProps) {
+  const orgId = useSession().organisation.id;
+  const showSnackbar = useSnackbar();
+  const storedSignature = useHeldSignatures().find((held) => held.contractId === contract.id);
+  const submission = useMutation({
+    async mutationFn(signature: Signature) {
+      const held: HeldSignature = {
+        orgId,
+        outcomeId: outcome.id,
+        contractId: contract.id,
+        type: contract.type,
+        title: formatContractSubject(outcome, contract.type),
+        animal: outcome.animal,
+        signature: { ...signature, deviceSignedAt: new Date().toISOString() },
+      };
+      await storeHeldSignature(held);
+      return onlineManager.isOnline() ? sendHeldSignature(held) : 'deferred';
+    },
+    onSuccess: (result) => (result === 'refused' ? playErrorHaptic() : playSuccessHaptic()),
+    onError: () => showSnackbar(t('signing.storageFailed')),
+  });
+
+  if (storedSignature && !submission.isPending) return <HeldSignatureNotice held={storedSignature} />;
+  return (
+    <SigningSteps
+      outcome={outcome}
+      contract={contract}
+      isSaving={submission.isPending}
+      onSign={submission.mutate}
+    />
+  );
+}
+
+export function SignContractScreen() {
+  const { outcomeId } = useRouteParams<'SignContract'>();
+  const query = useApiQuery(getOutcomeOptions({ path: { id: outcomeId } }));
+  return (
+    <QueryScreen title={t('signing.reviewTitle')} query={query}>
+      {(outcome) => {
+        const { contract, status } = outcome;
+        if (contract && status === 'pending')
+          return <PendingContract outcome={outcome} contract={contract} />;
+        if (contract && status === 'completed')
+          return <OutcomeCompletion outcome={outcome} contract={contract} />;
+        return (
+          <ScreenScaffold title={t('signing.signatureTitle')} isNarrow>
+            <EmptyState
+              icon="document-text"
+              title={t('signing.unavailableTitle')}
+              message={t('signing.unavailableMessage')}
+            />
+          </ScreenScaffold>
+        );
+      }}
+    </QueryScreen>
+  );
+}
