@@ -48,7 +48,7 @@ export const medications = {
   },
   firstDose: 'First dose',
   noEndDate: 'Until stopped',
-  stockUse: 'Each dose uses {{quantity, number}} ({{unit}})',
+  stockUse: 'Each dose takes {{quantity}} from stock',
   replacedNotice: 'A new course takes over: {{time}}',
   stoppedNotice: 'Stopped: {{time}}',
   stoppedWithStay: 'The animal left your care.',

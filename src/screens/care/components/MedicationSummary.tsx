@@ -2,6 +2,7 @@ import { Banner } from '@/components/shared/Banner';
 import { HealthRecordCard } from '@/components/shared/care/HealthRecordCard';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { IconTile } from '@/components/shared/IconTile';
+import { formatQuantity } from '@/components/shared/inventory/stock-display';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { useFormat } from '@/hooks/useFormat';
@@ -58,7 +59,9 @@ export function MedicationSummary({ medication, onOpenItem }: MedicationSummaryP
         {stockUse && (
           <ListRow
             title={stockUse.name}
-            subtitle={t('medications.stockUse', { quantity: stockUse.quantityPerDose, unit: stockUse.unit })}
+            subtitle={t('medications.stockUse', {
+              quantity: formatQuantity(stockUse.quantityPerDose, stockUse.unit),
+            })}
             leading={<IconTile icon="cube-outline" tone="warning" />}
             onPress={() => onOpenItem(stockUse.itemId)}
           />

@@ -3,6 +3,7 @@ import { Button } from '@/components/shared/Button';
 import { HealthRecordCard } from '@/components/shared/care/HealthRecordCard';
 import type { IconAction } from '@/components/shared/IconButton';
 import { QueryScreen } from '@/components/shared/QueryScreen';
+import { VetVisitReminderSection } from '@/components/shared/reminders/VetVisitReminderSection';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useConfirmation } from '@/context/DialogContext';
@@ -102,6 +103,7 @@ function VetVisitContent({ visit }: { visit: VetVisitDetail }) {
         }
         second={
           <>
+            {visit.status === 'planned' && <VetVisitReminderSection vetVisitId={visit.id} />}
             {visit.status === 'completed' && <VetVisitFindings findings={visit.findings} />}
             {(visit.canRecordResults || visit.procedures.length > 0) && (
               <VisitProceduresSection visit={visit} />
