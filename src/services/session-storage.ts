@@ -4,6 +4,7 @@ import { setSessionToken } from './api/http-client';
 import { queryClient } from './api/query-client';
 import { clearQueryStorage } from './api/query-storage';
 import { clearCachedFiles } from './device/files';
+import { cancelLocalReminders } from './device/notifications';
 import { deleteToken, loadToken, saveToken } from './device/token-storage';
 
 const SESSION_KEY = 'session';
@@ -31,6 +32,7 @@ export async function startSession({ token, ...session }: NewSession): Promise<S
 export async function clearSession(): Promise<void> {
   setSessionToken(null);
   queryClient.removeQueries();
+  void cancelLocalReminders();
   await Promise.all([
     deleteToken(),
     AsyncStorage.removeItem(SESSION_KEY),

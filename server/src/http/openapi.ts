@@ -52,7 +52,7 @@ function listNamedSchemas(routes: Route[]): z.ZodType[] {
   return [...namedSchemas];
 }
 
-export function buildOpenApiDocument(routes: Route[]) {
+function buildOpenApiDocument(routes: Route[]) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
   for (const route of routes) {
@@ -75,4 +75,21 @@ export function buildOpenApiDocument(routes: Route[]) {
     info: { title: 'Tailstead API', version: '1.0.0' },
     servers: [{ url: '/api' }],
   });
+}
+
+const nullableReferenceSchema = z.object({
+  allOf: z.tuple([
+    z.object({ $ref: z.string() }),
+    z.object({ type: z.tuple([z.string(), z.literal('null')]) }),
+  ]),
+});
+
+/** The generator writes a nullable reference as an `allOf`, which null can never satisfy. */
+function correctNullableReference(_key: string, value: unknown): unknown {
+  const { data } = nullableReferenceSchema.safeParse(value);
+  return data ? { anyOf: [data.allOf[0], { type: 'null' }] } : value;
+}
+
+export function renderOpenApiJson(routes: Route[]): string {
+  return `${JSON.stringify(buildOpenApiDocument(routes), correctNullableReference, 2)}\n`;
 }

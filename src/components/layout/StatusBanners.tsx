@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { Banner } from '@/components/shared/Banner';
 import { useOptionalSession } from '@/context/SessionContext';
+import { useHeldSignatureBanner } from '@/hooks/useHeldSignatureBanner';
 import { useLayout } from '@/hooks/useLayout';
 import { useIsOnline } from '@/services/api/connectivity';
 import { OfflineBanner } from './OfflineBanner';
@@ -10,14 +12,16 @@ export function StatusBanners() {
   const session = useOptionalSession();
   const isOnline = useIsOnline();
   const { gutter } = useLayout();
+  const heldSignatureBanner = useHeldSignatureBanner();
   if (!session) return null;
 
   const isSubscriptionLapsed = ['past_due', 'cancelled'].includes(session.subscription.planStatus);
-  if (isOnline && !isSubscriptionLapsed) return null;
+  if (isOnline && !isSubscriptionLapsed && !heldSignatureBanner) return null;
   return (
     <View className="gap-2 pt-4" style={{ paddingHorizontal: gutter }}>
       {!isOnline && <OfflineBanner />}
       {isSubscriptionLapsed && <SubscriptionBanner />}
+      {heldSignatureBanner && <Banner {...heldSignatureBanner} />}
     </View>
   );
 }

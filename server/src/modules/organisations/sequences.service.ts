@@ -1,17 +1,25 @@
 import { sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { sequences } from './organisations.tables.ts';
 
-/** Reserves `count` consecutive numbers of the organisation's sequence `name` and returns the first. Starts at 1. */
-export function reserveSequenceNumbers(context: OrgContext, name: string, count = 1): number {
-  const { lastValue } = context.db
+const getIncrementQuery = definePreparedQuery((db) =>
+  db
     .insert(sequences)
-    .values({ orgId: context.orgId, name, lastValue: count })
+    .values({
+      orgId: sql.placeholder('orgId'),
+      name: sql.placeholder('name'),
+      lastValue: sql.placeholder('count'),
+    })
     .onConflictDoUpdate({
       target: [sequences.orgId, sequences.name],
-      set: { lastValue: sql`${sequences.lastValue} + ${count}` },
+      set: { lastValue: sql`${sequences.lastValue} + excluded.last_value` },
     })
     .returning({ lastValue: sequences.lastValue })
-    .get();
-  return lastValue - count + 1;
+    .prepare(),
+);
+
+/** Reserves `count` consecutive numbers of the organisation's sequence `name` and returns the first. Starts at 1. */
+export function reserveSequenceNumbers({ db, orgId }: OrgContext, name: string, count = 1): number {
+  return getIncrementQuery(db).get({ orgId, name, count }).lastValue - count + 1;
 }
