@@ -9,7 +9,7 @@ import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { users } from '../users/users.tables.ts';
 import { tasks, type Task } from './tasks.tables.ts';
 
-const TASK_SEQUENCE = 'task';
+export const TASK_SEQUENCE = 'task';
 
 export type WorkflowTaskValues = Pick<Task, 'title' | 'dueAt' | 'role' | 'animalId' | 'stayId' | 'stepId'>;
 

@@ -13,6 +13,7 @@ import { roleSchema } from '../users/users.schemas.ts';
 import { TASK_RECURRENCES, TASK_STATUSES } from './tasks.tables.ts';
 
 const taskStatusSchema = z.enum(TASK_STATUSES).meta({ id: 'TaskStatus' });
+export const taskScopeSchema = z.enum(['mine', 'everyone']);
 const taskRecurrenceSchema = z.enum(TASK_RECURRENCES);
 
 export const taskSchema = z
@@ -61,7 +62,7 @@ export const updateTaskSchema = createTaskSchema
 
 export const taskFilterSchema = z.object({
   /** A user without `tasks:read` always gets 'mine'. */
-  scope: z.enum(['mine', 'everyone']).optional(),
+  scope: taskScopeSchema.optional(),
   animalId: idSchema.optional(),
   /** For done tasks, the user who completed them. */
   assigneeId: idSchema.optional(),

@@ -1,5 +1,6 @@
 import { and, count, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { getRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
@@ -13,7 +14,7 @@ import { users } from '../users/users.tables.ts';
 import { listStaySteps } from './workflow-definition.ts';
 import { countPeriodDays, getTaskProgress } from './workflow-progress.ts';
 import type { WorkflowBoard, WorkflowBoardQuery } from './workflow.schemas.ts';
-import { stepPeriods } from './workflow.tables.ts';
+import { stepPeriods, workflowSteps } from './workflow.tables.ts';
 
 function isCurrentPeriod(context: OrgContext): SQL | undefined {
   return and(eq(stepPeriods.orgId, context.orgId), isNull(stepPeriods.leftAt));
@@ -76,9 +77,11 @@ function listAnimalHolds(context: OrgContext, animalIds: string[]) {
 /** Returns every step's animal count and one page of one step's animals, longest wait first. */
 export function getWorkflowBoard(context: OrgContext, query: WorkflowBoardQuery): WorkflowBoard {
   const steps = listStepsWithCounts(context);
-  const step = query.stepId
-    ? steps.find(({ id }) => id === query.stepId)
-    : (steps.find(({ animalCount }) => animalCount > 0) ?? steps[0]);
+  const requestedStepId = query.stepId && getRecord(context, workflowSteps, query.stepId).id;
+  const step =
+    steps.find(({ id }) => id === requestedStepId) ??
+    steps.find(({ animalCount }) => animalCount > 0) ??
+    steps[0];
   if (!step) throw new NotFoundError();
 
   const page = listStaysInStep(context, step.id, query);

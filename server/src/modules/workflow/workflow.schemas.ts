@@ -92,7 +92,7 @@ const boardEntrySchema = z
   })
   .meta({ id: 'WorkflowBoardEntry' });
 
-/** `stepId` defaults to the first step that has animals. */
+/** An omitted or archived `stepId` selects the first step that has animals. */
 export const workflowBoardQuerySchema = pageQuerySchema.extend({ stepId: idSchema.optional() });
 
 export const workflowBoardSchema = createPageSchema(boardEntrySchema)

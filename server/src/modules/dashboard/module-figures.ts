@@ -1,0 +1,135 @@
+import { and, count, countDistinct, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import type { OrgContext, RequestContext } from '../../context.ts';
+import type { TenantTable } from '../../db/records.ts';
+import { addDays, getToday } from '../../lib/dates.ts';
+import { listCalendarDays } from '../calendar/calendar.service.ts';
+import { feedListings } from '../feeds/feeds.tables.ts';
+import { files, folders } from '../files/files.tables.ts';
+import { inventoryItems } from '../inventory/inventory.tables.ts';
+import { lowStockCondition } from '../inventory/low-stock.ts';
+import { invoices } from '../invoices/invoices.tables.ts';
+import { listCurrentLicences } from '../licences/licence-views.ts';
+import { lostReports } from '../lost-reports/lost-reports.tables.ts';
+import { isPending } from '../outcomes/outcome-conditions.ts';
+import { outcomes } from '../outcomes/outcomes.tables.ts';
+import { people } from '../people/people.tables.ts';
+import { getReportSummary } from '../reports/summary.service.ts';
+import { getRoundsProgress } from '../rounds/rounds-progress.ts';
+import { hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
+import { users } from '../users/users.tables.ts';
+import { moduleFiguresSchema, type ModuleFigures } from './dashboard.schemas.ts';
+
+const LIVE_RELEASE_DAYS = 30;
+
+interface FigureSource {
+  permission: Permission;
+  getValue(context: RequestContext): number | undefined;
+}
+
+function countRows(context: OrgContext, table: TenantTable, condition?: SQL): number {
+  const row = context.db
+    .select({ rowCount: count() })
+    .from(table)
+    .where(and(eq(table.orgId, context.orgId), condition))
+    .get();
+  return row?.rowCount ?? 0;
+}
+
+/** Both counts are read from indexes; a condition on `archivedAt` being null would read every row. */
+function countPeople(context: OrgContext): number {
+  return countRows(context, people) - countRows(context, people, isNotNull(people.archivedAt));
+}
+
+function countListedAnimals(context: OrgContext): number | undefined {
+  return context.db
+    .select({ animalCount: countDistinct(feedListings.animalId) })
+    .from(feedListings)
+    .where(eq(feedListings.orgId, context.orgId))
+    .get()?.animalCount;
+}
+
+function countRemainingRounds(context: OrgContext): number {
+  const { animalCount, doneCount } = getRoundsProgress(context);
+  return animalCount - doneCount;
+}
+
+function getTodayEntryCounts(context: OrgContext) {
+  const today = getToday(context);
+  return (
+    listCalendarDays(context, { startDate: today, endDate: today })[0] ?? { eventCount: 0, vetVisitCount: 0 }
+  );
+}
+
+function getLiveReleasePercent(context: OrgContext): number | undefined {
+  const endDate = getToday(context);
+  const { liveReleaseRate } = getReportSummary(context, {
+    startDate: addDays(endDate, 1 - LIVE_RELEASE_DAYS),
+    endDate,
+  });
+  return liveReleaseRate === null ? undefined : Math.round(liveReleaseRate * 100);
+}
+
+function countSharedFiles(context: RequestContext): number {
+  const folderIds = context.db
+    .select({ id: folders.id })
+    .from(folders)
+    .where(eq(folders.orgId, context.orgId));
+  const isReadable = inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]);
+  return countRows(
+    context,
+    files,
+    and(inArray(files.folderId, folderIds), isNotNull(files.folderId), isReadable),
+  );
+}
+
+const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
+  pendingOutcomeCount: {
+    permission: 'outcomes:read',
+    getValue: (context) => countRows(context, outcomes, isPending),
+  },
+  personCount: { permission: 'people:read', getValue: countPeople },
+  openLostReportCount: {
+    permission: 'lostReports:read',
+    getValue: (context) => countRows(context, lostReports, eq(lostReports.status, 'open')),
+  },
+  listedAnimalCount: { permission: 'feeds:run', getValue: countListedAnimals },
+  remainingRoundsCount: { permission: 'care:read', getValue: countRemainingRounds },
+  todayVetVisitCount: {
+    permission: 'medical:read',
+    getValue: (context) => getTodayEntryCounts(context).vetVisitCount,
+  },
+  todayEventCount: {
+    permission: 'calendar:read',
+    getValue: (context) => getTodayEntryCounts(context).eventCount,
+  },
+  expiringLicenceCount: {
+    permission: 'licences:read',
+    getValue: (context) => listCurrentLicences(context, { limit: 1 }).expiringCount,
+  },
+  unpaidInvoiceCount: {
+    permission: 'accounting:read',
+    getValue: (context) => countRows(context, invoices, eq(invoices.status, 'sent')),
+  },
+  lowStockCount: {
+    permission: 'inventory:read',
+    getValue: (context) => countRows(context, inventoryItems, lowStockCondition),
+  },
+  liveReleasePercent: { permission: 'reports:animals', getValue: getLiveReleasePercent },
+  sharedFileCount: { permission: 'files:read', getValue: countSharedFiles },
+  activeUserCount: {
+    permission: 'users:manage',
+    getValue: (context) => countRows(context, users, eq(users.isActive, true)),
+  },
+};
+
+/** Returns those of the figures in `names` that the user may see. */
+export function getModuleFigures(
+  context: RequestContext,
+  names = moduleFiguresSchema.keyof().options,
+): ModuleFigures {
+  return Object.fromEntries(
+    names
+      .filter((name) => hasPermission(context, FIGURE_SOURCES[name].permission))
+      .map((name) => [name, FIGURE_SOURCES[name].getValue(context)]),
+  );
+}
