@@ -1,0 +1,8 @@
+import { t } from '@/i18n';
+import { usePermissions } from './usePermissions';
+
+/** Names the kinds of record that the global search covers for the signed-in user. */
+export function useSearchPlaceholder(): string {
+  const { hasPermission } = usePermissions();
+  return t(hasPermission('people:read') ? 'search.placeholders.people' : 'search.placeholders.animals');
+}

@@ -1,0 +1,27 @@
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Button, type ButtonAction } from '@/components/shared/Button';
+import { Icon } from '@/components/shared/Icon';
+import { t } from '@/i18n';
+
+interface QuickActionsProps {
+  onSearch: () => void;
+  intakeAction: ButtonAction | undefined;
+}
+
+export function QuickActions({ onSearch, intakeAction }: QuickActionsProps) {
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Pressable
+        role="button"
+        aria-label={t('common.search')}
+        onPress={() => onSearch()}
+        className="min-h-11 grow flex-row items-center gap-2 rounded-field border border-border bg-surface px-3.5 active:opacity-70"
+      >
+        <Icon name="search-outline" size={20} />
+        <AppText color="textMuted">{t('common.search')}</AppText>
+      </Pressable>
+      {intakeAction && <Button {...intakeAction} size="small" />}
+    </View>
+  );
+}

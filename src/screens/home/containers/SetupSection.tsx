@@ -1,0 +1,35 @@
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSave } from '@/hooks/useSave';
+import { useSession } from '@/context/SessionContext';
+import { t } from '@/i18n';
+import { updateOrganisationMutation, type SetupItem } from '@/services/api';
+import { SetupChecklist } from '../components/SetupChecklist';
+
+const ITEM_ROUTES = {
+  details: 'OrganisationSettings',
+  kennels: 'KennelSetup',
+  strayHold: 'OrganisationSettings',
+  team: 'Users',
+  firstIntake: 'Intake',
+} as const;
+
+export function SetupSection({ items }: { items: SetupItem[] }) {
+  const navigation = useAppNavigation();
+  const { organisation } = useSession();
+  const restoration = useSave(updateOrganisationMutation());
+  const dismissal = useSave(updateOrganisationMutation(), {
+    successMessage: t('home.setup.dismissed'),
+    onUndo: ({ updatedAt }) => restoration.save({ body: { isSetupDismissed: false, updatedAt } }),
+  });
+
+  return (
+    <SetupChecklist
+      items={items}
+      onOpenItem={(name) => navigation.navigate(ITEM_ROUTES[name])}
+      onImport={() => navigation.navigate('Import')}
+      onDismiss={() =>
+        dismissal.save({ body: { isSetupDismissed: true, updatedAt: organisation.updatedAt } })
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { getTaskOptions, updateTaskMutation, type Task } from '@/services/api';
+import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
+import { TaskFields } from './TaskFields';
+
+function EditTaskForm({ task }: { task: Task }) {
+  const navigation = useAppNavigation();
+  const formatters = useFormat();
+  const form = useRecordForm(taskFormSchema, task, toTaskFormValues);
+  const { save, isSaving } = useSave(updateTaskMutation(), {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const submitChanges = form.handleSubmit((values) => {
+    const changes = form.getChanges(values);
+    const dueAt = 'dueDate' in changes || 'dueTime' in changes ? toDueAt(values, formatters) : undefined;
+    return save({
+      path: { id: task.id },
+      body: { ...toTaskBody(changes), dueAt, updatedAt: changes.updatedAt },
+    });
+  });
+
+  return (
+    <FormScreen title={t('tasks.editTask')} form={form} isSaving={isSaving} onSubmit={submitChanges}>
+      <TaskFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function EditTaskScreen() {
+  const { taskId } = useRouteParams<'EditTask'>();
+  const query = useApiQuery(getTaskOptions({ path: { id: taskId } }));
+  return (
+    <QueryScreen title={t('tasks.editTask')} query={query}>
+      {(task) => <EditTaskForm task={task} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useConfirmation } from '@/context/DialogContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import {
+  deleteTaskTemplateMutation,
+  getTaskTemplateOptions,
+  getWorkflowOptions,
+  updateTaskTemplateMutation,
+  type TaskTemplate,
+  type WorkflowStep,
+} from '@/services/api';
+import { TemplateFields } from '../components/TemplateFields';
+import { templateFormSchema, toTemplateFormValues } from '../template-form';
+
+function EditTemplateForm({ template, steps }: { template: TaskTemplate; steps: WorkflowStep[] }) {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const form = useRecordForm(templateFormSchema, template, toTemplateFormValues);
+  const saveOptions = { form, onSuccess: () => navigation.goBack() };
+  const update = useSave(updateTaskTemplateMutation(), { ...saveOptions, successMessage: t('common.saved') });
+  const removal = useSave(deleteTaskTemplateMutation(), {
+    ...saveOptions,
+    successMessage: t('workflow.setup.templateRemoved'),
+  });
+  const path = { id: template.id };
+
+  async function removeTemplate() {
+    const isConfirmed = await requestConfirmation({
+      title: t('workflow.setup.removeTemplateTitle', { title: template.title }),
+      message: t('workflow.setup.removeTemplateMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removal.save({ path });
+  }
+
+  return (
+    <FormScreen
+      title={t('workflow.setup.editTemplate')}
+      actions={[
+        {
+          icon: 'trash-outline',
+          label: t('tasks.removeTask'),
+          isBusy: removal.isSaving,
+          onPress: removeTemplate,
+        },
+      ]}
+      form={form}
+      isSaving={update.isSaving}
+      onSubmit={form.handleSubmit((values) => update.save({ path, body: form.getChanges(values) }))}
+    >
+      <TemplateFields form={form} steps={steps} />
+    </FormScreen>
+  );
+}
+
+export function EditTaskTemplateScreen() {
+  const { templateId } = useRouteParams<'EditTaskTemplate'>();
+  const query = useApiQuery(getTaskTemplateOptions({ path: { id: templateId } }));
+  const steps = useApiQuery(getWorkflowOptions()).data?.steps ?? [];
+  return (
+    <QueryScreen title={t('workflow.setup.editTemplate')} query={query}>
+      {(template) => <EditTemplateForm template={template} steps={steps} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useSession } from '@/context/SessionContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormat } from '@/hooks/useFormat';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { createTaskMutation, getAnimalOptions, type AnimalReference } from '@/services/api';
+import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
+import { TaskFields } from './TaskFields';
+
+function NewTaskForm({ animal }: { animal?: AnimalReference }) {
+  const navigation = useAppNavigation();
+  const formatters = useFormat();
+  const assigneeId = useSession().user.id;
+  const form = useAppForm(
+    taskFormSchema,
+    toTaskFormValues({ animal, assigneeId, dueDate: formatters.getToday() }),
+  );
+  const { save, isSaving } = useSave(createTaskMutation(), {
+    form,
+    successMessage: t('tasks.taskAdded'),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const submitTask = form.handleSubmit((values) =>
+    save({ body: { ...toTaskBody(values), title: values.title, dueAt: toDueAt(values, formatters) } }),
+  );
+
+  return (
+    <FormScreen
+      title={t('tasks.newTask')}
+      form={form}
+      submitLabel={t('tasks.saveTask')}
+      isSaving={isSaving}
+      onSubmit={submitTask}
+    >
+      <TaskFields form={form} />
+    </FormScreen>
+  );
+}
+
+function NewAnimalTaskForm({ animalId }: { animalId: string }) {
+  const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
+  return (
+    <QueryScreen title={t('tasks.newTask')} query={query}>
+      {(animal) => <NewTaskForm animal={animal} />}
+    </QueryScreen>
+  );
+}
+
+export function NewTaskScreen() {
+  const animalId = useRouteParams<'NewTask'>()?.animalId;
+  return animalId ? <NewAnimalTaskForm animalId={animalId} /> : <NewTaskForm />;
+}
