@@ -46,7 +46,10 @@ describe('event reminders', () => {
     await runJobsAt(client, DUE_AT);
 
     const body = expect.stringMatching(/Adoption day.*2:00\sPM/);
-    expect(client.server.receivedMessages).toMatchObject([
+    const messages = client.server.receivedMessages.toSorted((first, second) =>
+      first.channel.localeCompare(second.channel),
+    );
+    expect(messages).toMatchObject([
       { channel: 'email', recipient: client.user.email, body },
       { channel: 'sms', recipient: '+17075550142', body },
     ]);

@@ -23,8 +23,8 @@ function wrapInTransaction(operation: (context: OrgContext) => void): Organisati
 
 export const ORGANISATION_JOBS: OrganisationJob[] = [
   { name: 'dose-reminders', schedule: { everyMinutes: 1 }, run: wrapInTransaction(sendDueDoseReminders) },
-  { name: 'overdue-tasks', schedule: { everyMinutes: 5 }, run: wrapInTransaction(notifyOverdueTasks) },
-  { name: 'hold-expiry', schedule: { everyMinutes: 15 }, run: wrapInTransaction(expireHolds) },
+  { name: 'overdue-tasks', schedule: { everyMinutes: 1 }, run: wrapInTransaction(notifyOverdueTasks) },
+  { name: 'hold-expiry', schedule: { everyMinutes: 1 }, run: wrapInTransaction(expireHolds) },
   { name: 'due-vaccinations', schedule: { everyMinutes: 60 }, run: wrapInTransaction(notifyDueVaccinations) },
   { name: 'listing-feed-a', schedule: { dailyAt: '02:00' }, run: (context) => runNightlyFeed(context, 'a') },
   { name: 'listing-feed-b', schedule: { dailyAt: '02:00' }, run: (context) => runNightlyFeed(context, 'b') },

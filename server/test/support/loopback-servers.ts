@@ -7,6 +7,8 @@ import { FtpSrv } from 'ftp-srv';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 
+const FTP_SERVER_SIGNALS = ['SIGTERM', 'SIGINT', 'SIGQUIT'] as const;
+
 export const FTP_LOGIN = { username: 'shelter-login', password: 'ftp-secret' };
 
 /** Starts `server` on a free loopback port until the test finishes, and returns the port. */
@@ -28,6 +30,23 @@ export async function startUnresponsiveServer() {
   return { port: await listenOnLoopback(server), firstConnection: once(server, 'connection'), close };
 }
 
+/** The constructor of FtpSrv adds signal handlers that exit the process; this removes them again. */
+function createFtpServer(url: string): FtpSrv {
+  const existingListeners = FTP_SERVER_SIGNALS.flatMap((signal) => process.listeners(signal));
+  const ftpServer = new FtpSrv({
+    url,
+    pasv_url: '127.0.0.1',
+    pasv_min: 20_000,
+    log: pino({ enabled: false }),
+  });
+  for (const signal of FTP_SERVER_SIGNALS) {
+    for (const listener of process.listeners(signal)) {
+      if (!existingListeners.includes(listener)) process.off(signal, listener);
+    }
+  }
+  return ftpServer;
+}
+
 /** Starts an FTP server that accepts FTP_LOGIN and stores uploads in a temporary directory. */
 export async function startFtpServer() {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'tailstead-ftp-'));
@@ -37,12 +56,7 @@ export async function startFtpServer() {
   const url = `ftp://127.0.0.1:${await listenOnLoopback(portFinder)}`;
   await once(portFinder.close(), 'close');
 
-  const ftpServer = new FtpSrv({
-    url,
-    pasv_url: '127.0.0.1',
-    pasv_min: 20_000,
-    log: pino({ enabled: false }),
-  });
+  const ftpServer = createFtpServer(url);
   const loginAttempts: string[] = [];
   ftpServer.on('login', ({ username, password }, resolve, reject) => {
     loginAttempts.push(username);

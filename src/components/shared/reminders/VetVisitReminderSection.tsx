@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import { useSession } from '@/context/SessionContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppForm } from '@/hooks/useAppForm';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { getVetVisitReminderOptions, saveVetVisitReminderMutation, type Reminder } from '@/services/api';
+import { FormSheet } from '../FormSheet';
+import { QueryBoundary } from '../QueryBoundary';
+import { ListSkeleton } from '../Skeleton';
+import { reminderValueSchema, toReminderValue } from './reminder-form';
+import { ReminderField } from './ReminderField';
+import { ReminderSection } from './ReminderSection';
+
+const reminderFormSchema = z.object({ reminder: reminderValueSchema });
+
+interface ReminderSheetProps {
+  vetVisitId: string;
+  reminder: Reminder;
+  onClose: () => void;
+}
+
+function ReminderSheet({ vetVisitId, reminder, onClose }: ReminderSheetProps) {
+  const { user } = useSession();
+  const form = useAppForm(reminderFormSchema, { reminder: toReminderValue(user.id, reminder) });
+  const { save, isSaving } = useSave(saveVetVisitReminderMutation(), {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: onClose,
+  });
+
+  return (
+    <FormSheet
+      title={t('reminders.title')}
+      form={form}
+      isSaving={isSaving}
+      onSubmit={form.handleSubmit((values) => save({ path: { id: vetVisitId }, body: values.reminder }))}
+      onClose={onClose}
+    >
+      <ReminderField control={form.control} name="reminder" />
+    </FormSheet>
+  );
+}
+
+export function VetVisitReminderSection({ vetVisitId }: { vetVisitId: string }) {
+  const { canWrite } = usePermissions();
+  const [isEditing, setIsEditing] = useState(false);
+  const query = useApiQuery(getVetVisitReminderOptions({ path: { id: vetVisitId } }));
+
+  return (
+    <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      {(reminder) => (
+        <>
+          <ReminderSection
+            reminder={reminder}
+            onEdit={canWrite('calendar:write') ? () => setIsEditing(true) : undefined}
+          />
+          {isEditing && (
+            <ReminderSheet vetVisitId={vetVisitId} reminder={reminder} onClose={() => setIsEditing(false)} />
+          )}
+        </>
+      )}
+    </QueryBoundary>
+  );
+}

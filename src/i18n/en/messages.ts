@@ -1,0 +1,16 @@
+export const messages = {
+  title: 'Email and SMS',
+  channel: { email: 'Email', sms: 'SMS' },
+  notConfiguredTitle: '{{channel}} is not set up',
+  notConfiguredMessage: 'Nothing is sent this way until whoever runs your Tailstead server turns it on.',
+  status: { failed: 'Failed', pending: 'Waiting', sent: 'Sent' },
+  attemptCount_one: 'Tried once',
+  attemptCount_other: 'Tried {{count, number}} times',
+  nextAttempt: 'Next try at {{time}}',
+  retry: 'Send again',
+  retryTo: 'Send again to {{recipient}}',
+  retried: 'On its way again',
+  cannotRetry: 'This held a private link, which was erased. Send a new link.',
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'Reminders, contracts and receipts appear here as they are sent.',
+};

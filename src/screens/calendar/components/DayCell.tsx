@@ -1,0 +1,102 @@
+import clsx from 'clsx';
+import { createContext } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { ENTRY_TONES } from '@/components/shared/calendar/entry-text';
+import { useColors } from '@/context/ColorContext';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { t } from '@/i18n';
+import { formatDate } from '@/lib/format';
+import type { CalendarDay } from '@/services/api';
+import type { ColorName } from '@/theme/colors';
+
+export interface DaySelection {
+  today: string;
+  selectedDate: string;
+  days: CalendarDay[];
+  onSelect: (date: string) => void;
+}
+
+/** react-native-calendars memoises its cells and passes them no custom props, so their data comes from a context. */
+export const DayCellContext = createContext<(DaySelection & { hasCountLabels: boolean }) | null>(null);
+
+function listMarkers(day: CalendarDay | undefined) {
+  const { eventCount = 0, vetVisitCount = 0 } = day ?? {};
+  return [
+    {
+      count: eventCount,
+      tone: ENTRY_TONES.event,
+      shapeClass: 'w-1.5',
+      label: t('calendar.eventCount', { count: eventCount }),
+    },
+    {
+      count: vetVisitCount,
+      tone: ENTRY_TONES.vet_visit,
+      shapeClass: 'w-3.5',
+      label: t('calendar.visitCount', { count: vetVisitCount }),
+    },
+  ].filter(({ count }) => count > 0);
+}
+
+function getNumberColor(isSelected: boolean, isToday: boolean, isMuted: boolean): ColorName {
+  if (isSelected) return 'onPrimary';
+  if (isToday) return 'success';
+  return isMuted ? 'textMuted' : 'text';
+}
+
+export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boolean }) {
+  const colors = useColors();
+  const { today, selectedDate, days, onSelect, hasCountLabels } = useRequiredContext(
+    DayCellContext,
+    'DayCellContext',
+  );
+  const markers = listMarkers(days.find((day) => day.date === date));
+  const isSelected = date === selectedDate;
+  const isToday = date === today;
+  const unselectedClass = isToday ? 'border-primary bg-success-tint' : 'border-surface bg-surface';
+
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[formatDate(date, 'weekday'), ...markers.map(({ label }) => label)].join(', ')}
+      onPress={() => onSelect(date)}
+      className={clsx(
+        'w-full items-center gap-0.5 active:opacity-60',
+        hasCountLabels ? 'min-h-[88px] border-t border-border px-0.5 pt-1' : 'min-h-12',
+      )}
+    >
+      <View
+        className={clsx(
+          'h-9 w-9 items-center justify-center rounded-full border',
+          isSelected ? 'border-primary bg-primary' : unselectedClass,
+        )}
+      >
+        <AppText
+          weight={isMuted ? 'regular' : 'semibold'}
+          color={getNumberColor(isSelected, isToday, isMuted)}
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(date.slice(8))}
+        </AppText>
+      </View>
+      <View className={hasCountLabels ? 'gap-0.5 self-stretch' : 'flex-row gap-0.5'}>
+        {markers.map(({ tone, shapeClass, label }) =>
+          hasCountLabels ? (
+            <View key={tone} className="rounded-md py-px" style={{ backgroundColor: colors[`${tone}Tint`] }}>
+              <AppText variant="badge" color={tone} numberOfLines={1} className="text-center">
+                {label}
+              </AppText>
+            </View>
+          ) : (
+            <View
+              key={tone}
+              className={clsx('h-1.5 rounded-full', shapeClass)}
+              style={{ backgroundColor: colors[tone] }}
+            />
+          ),
+        )}
+      </View>
+    </Pressable>
+  );
+}

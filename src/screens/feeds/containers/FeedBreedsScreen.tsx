@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { AppText } from '@/components/shared/AppText';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { t } from '@/i18n';
+import { toOptions } from '@/lib/options';
+import { listFeedBreedsOptions, type FeedBreed, type FeedTarget } from '@/services/api';
+import { BreedSection } from '../components/BreedSection';
+import { BreedMappingSheet } from './BreedMappingSheet';
+
+export function FeedBreedsScreen() {
+  const params = useRouteParams<'FeedBreeds'>();
+  const [target, setTarget] = useState<FeedTarget>(params?.target === 'b' ? 'b' : 'a');
+  const [selectedBreed, setSelectedBreed] = useState<FeedBreed | null>(null);
+  const query = useApiQuery(listFeedBreedsOptions({ query: { target } }));
+
+  return (
+    <ScreenScaffold
+      title={t('feeds.breeds')}
+      isNarrow
+      headerContent={
+        <SegmentedControl
+          options={toOptions(t('feeds.site', { returnObjects: true }))}
+          value={target}
+          onChange={setTarget}
+        />
+      }
+    >
+      <QueryBoundary query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="pricetag"
+              animals={['redDog', 'greyCat']}
+              title={t('feeds.noBreedsTitle')}
+              message={t('feeds.noBreedsMessage')}
+            />
+          ) : (
+            <>
+              <AppText color="textMuted">
+                {t('feeds.breedsIntroduction', { site: t(`feeds.site.${target}`) })}
+              </AppText>
+              <BreedSection
+                title={t('feeds.unmatchedBreeds')}
+                breeds={items.filter(({ siteBreed }) => !siteBreed)}
+                onSelect={setSelectedBreed}
+              />
+              <BreedSection
+                title={t('feeds.matchedBreeds')}
+                breeds={items.filter(({ siteBreed }) => siteBreed)}
+                onSelect={setSelectedBreed}
+              />
+            </>
+          )
+        }
+      </QueryBoundary>
+      {selectedBreed && (
+        <BreedMappingSheet target={target} feedBreed={selectedBreed} onClose={() => setSelectedBreed(null)} />
+      )}
+    </ScreenScaffold>
+  );
+}
