@@ -1,4 +1,4 @@
-import { createKennel, setKennelCount } from '../../src/modules/kennels/kennel-setup.service.ts';
+import { createKennel, createKennelBatch } from '../../src/modules/kennels/kennel-setup.service.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
 export function seedKennels({ getContext }: DemoShelter): void {
@@ -9,14 +9,14 @@ export function seedKennels({ getContext }: DemoShelter): void {
   createKennel(context, { ...dogWard, code: 'D18', capacity: 4 });
   createKennel(context, { ...catRoom, code: 'C1', capacity: 2 });
   createKennel(context, { ...catRoom, code: 'C14', capacity: 5 });
-  setKennelCount(context, { ...dogWard, codePrefix: 'D', capacity: 1, kennelCount: 18 });
-  setKennelCount(context, { ...catRoom, codePrefix: 'C', capacity: 1, kennelCount: 14 });
-  setKennelCount(context, {
+  createKennelBatch(context, { ...dogWard, codePrefix: 'D', capacity: 1, kennelCount: 17 });
+  createKennelBatch(context, { ...catRoom, codePrefix: 'C', capacity: 1, kennelCount: 12 });
+  createKennelBatch(context, {
     ward: 'Small animals',
     species: 'rabbit',
     codePrefix: 'S',
     capacity: 2,
     kennelCount: 4,
   });
-  setKennelCount(context, { ward: 'Isolation', codePrefix: 'ISO', kennelCount: 4 });
+  createKennelBatch(context, { ward: 'Isolation', codePrefix: 'ISO', kennelCount: 4 });
 }

@@ -14,3 +14,10 @@ export async function createAdoptableAnimal(client: TestClient, fields: object =
 export function getAnimal(client: TestClient, id: string) {
   return getSuccessBody(client.get(`/animals/${id}`));
 }
+
+/** Creates an animal whose only stay closed on its intake date. */
+export async function createReturnedAnimal(client: TestClient, fields: object = {}) {
+  const { id, intakeDate } = await createAnimal(client, fields);
+  await getSuccessBody(client.post('/outcomes', { animalId: id, type: 'return_to_field', date: intakeDate }));
+  return getAnimal(client, id);
+}

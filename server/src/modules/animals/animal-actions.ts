@@ -1,5 +1,7 @@
+import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { RequestContext } from '../../context.ts';
+import { cremations } from '../euthanasia/euthanasia.tables.ts';
 import { hasPermission, type Permission } from '../users/permissions.ts';
 import { isOnSite } from './animal-enums.ts';
 import { isTransitionAllowed, type StatusEvent } from './animal-status.ts';
@@ -30,11 +32,17 @@ type AnimalAction = z.output<typeof animalActionSchema>;
 
 interface ActionRule {
   permission: Permission;
-  isAvailable(animal: Animal): boolean;
+  isAvailable(animal: Animal, context: RequestContext): boolean;
 }
 
 function createTransitionRule(permission: Permission, event: StatusEvent): ActionRule {
   return { permission, isAvailable: (animal) => isTransitionAllowed(animal, event) };
+}
+
+function isAwaitingCremation(animal: Animal, context: RequestContext): boolean {
+  if (animal.status !== 'deceased') return false;
+  const condition = and(eq(cremations.animalId, animal.id), isNull(cremations.voidedAt));
+  return context.db.select({ id: cremations.id }).from(cremations).where(condition).get() === undefined;
 }
 
 const ACTION_RULES: Record<AnimalAction, ActionRule> = {
@@ -53,7 +61,7 @@ const ACTION_RULES: Record<AnimalAction, ActionRule> = {
   lost_in_care: createTransitionRule('outcomes:write', 'lost_in_care'),
   died_in_care: createTransitionRule('outcomes:write', 'died_in_care'),
   euthanasia: createTransitionRule('euthanasia:write', 'euthanasia'),
-  cremation: { permission: 'euthanasia:write', isAvailable: (animal) => animal.status === 'deceased' },
+  cremation: { permission: 'euthanasia:write', isAvailable: isAwaitingCremation },
 };
 
 /** Returns the actions that the user's role and the animal's status allow, in menu order. */
@@ -61,6 +69,6 @@ export function listPermittedActions(context: RequestContext, animal: Animal): A
   if (animal.archivedAt) return [];
   return animalActionSchema.options.filter((action) => {
     const rule = ACTION_RULES[action];
-    return hasPermission(context, rule.permission) && rule.isAvailable(animal);
+    return hasPermission(context, rule.permission) && rule.isAvailable(animal, context);
   });
 }

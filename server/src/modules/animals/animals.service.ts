@@ -1,7 +1,6 @@
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
-import { ValidationError } from '../../http/errors.ts';
-import { getToday } from '../../lib/dates.ts';
+import { assertNotInFuture } from '../../http/date-validation.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { claimPhoto } from '../files/files.service.ts';
 import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
@@ -43,9 +42,8 @@ export function indexAnimal(
 
 /** Validates and normalises the profile fields that `profile` defines. */
 function parseProfile<Profile extends Partial<AnimalProfileInput>>(context: OrgContext, profile: Profile) {
-  if (profile.estimatedBirthDate && profile.estimatedBirthDate > getToday(context)) {
-    throw new ValidationError({ estimatedBirthDate: 'Choose today or an earlier date' });
-  }
+  if (profile.estimatedBirthDate)
+    assertNotInFuture(context, 'estimatedBirthDate', profile.estimatedBirthDate);
   return {
     ...profile,
     microchip: profile.microchip === undefined ? undefined : normaliseMicrochip(profile.microchip),

@@ -2,8 +2,9 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord, updateRecord } from '../../db/records.ts';
+import { assertNotInFuture } from '../../http/date-validation.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
-import { countDaysBetween, getToday } from '../../lib/dates.ts';
+import { countDaysBetween } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import { getDisplayName } from './animal-reference.ts';
 import { animals, stays, type Animal, type Stay } from './animals.tables.ts';
@@ -56,7 +57,7 @@ export function countStayDays(stay: Pick<Stay, 'intakeDate' | 'outcomeDate'>, to
 
 /** Throws a field error for `date` when it is in the future or precedes the intake of `stay`. */
 export function assertOutcomeDate(context: OrgContext, stay: Stay, date: string): void {
-  if (date > getToday(context)) throw new ValidationError({ date: 'Choose today or an earlier date' });
+  assertNotInFuture(context, 'date', date);
   if (date < stay.intakeDate) {
     const intakeDate = formatDate(context.organisation, stay.intakeDate);
     throw new ValidationError({ date: `Choose a date on or after the intake, ${intakeDate}` });
@@ -65,9 +66,7 @@ export function assertOutcomeDate(context: OrgContext, stay: Stay, date: string)
 
 /** Throws a field error for `intakeDate` when it is in the future or precedes the end of `previousStay`. */
 export function assertIntakeDate(context: OrgContext, intakeDate: string, previousStay?: Stay): void {
-  if (intakeDate > getToday(context)) {
-    throw new ValidationError({ intakeDate: 'Choose today or an earlier date' });
-  }
+  assertNotInFuture(context, 'intakeDate', intakeDate);
   if (previousStay?.outcomeDate && intakeDate < previousStay.outcomeDate) {
     const outcomeDate = formatDate(context.organisation, previousStay.outcomeDate);
     throw new ValidationError({

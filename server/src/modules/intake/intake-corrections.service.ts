@@ -1,3 +1,4 @@
+import { and, eq, min } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { assertNotStale, getRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
@@ -6,15 +7,27 @@ import { stays, type Stay } from '../animals/animals.tables.ts';
 import type { UpdateStayInput } from '../animals/stays.schemas.ts';
 import { assertIntakeDate, listValidStays, refreshLatestIntakeDate } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { INTAKE_TITLES } from './intake.service.ts';
+
+/** Includes fosters, which do not close the stay. */
+function findFirstOutcomeDate(context: OrgContext, stay: Stay): string | null {
+  const row = context.db
+    .select({ date: min(outcomes.date) })
+    .from(outcomes)
+    .where(and(eq(outcomes.stayId, stay.id), eq(outcomes.status, 'completed')))
+    .get();
+  return row?.date ?? stay.outcomeDate;
+}
 
 function assertCorrectedDate(context: OrgContext, stay: Stay, intakeDate: string): void {
   const validStays = listValidStays(context, stay.animalId);
   const stayIndex = validStays.findIndex(({ id }) => id === stay.id);
   assertIntakeDate(context, intakeDate, validStays[stayIndex + 1]);
-  if (stay.outcomeDate && intakeDate > stay.outcomeDate) {
-    const outcomeDate = formatDate(context.organisation, stay.outcomeDate);
+  const firstOutcomeDate = findFirstOutcomeDate(context, stay);
+  if (firstOutcomeDate && intakeDate > firstOutcomeDate) {
+    const outcomeDate = formatDate(context.organisation, firstOutcomeDate);
     throw new ValidationError({
       intakeDate: `This stay has an outcome on ${outcomeDate}. Choose that date or earlier`,
     });

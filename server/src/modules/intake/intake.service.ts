@@ -11,6 +11,7 @@ import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { applyStrayHold } from '../holds/holds.service.ts';
 import { assignKennel } from '../kennels/kennel-moves.service.ts';
 import { alertLostReportMatches } from '../lost-reports/lost-report-alerts.ts';
+import { recordUnsignedOutcome } from '../outcomes/unsigned-outcomes.service.ts';
 import { people } from '../people/people.tables.ts';
 import { startStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import type { ArrivalInput, IntakeInput, LitterIntakeInput, ReintakeInput } from './intake.schemas.ts';
@@ -47,7 +48,7 @@ function openStay(
   alertLostReportMatches(context, animal);
 
   if (isDeadOnArrival) {
-    changeAnimalStatus(context, animalId, 'dead_on_arrival', { date: intakeDate });
+    recordUnsignedOutcome(context, { animalId, type: 'dead_on_arrival', date: intakeDate });
     return getRecord(context, stays, stay.id);
   }
   if (kennelId) assignKennel(context, animalId, kennelId);

@@ -1,26 +1,41 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { assertNotStale, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { getNow } from '../../lib/dates.ts';
 import { formatCount } from '../../lib/format.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { indexRecord } from '../search-index/search-index.service.ts';
-import type { CreateKennelInput, KennelCountInput, UpdateKennelInput } from './kennels.schemas.ts';
+import {
+  MAX_KENNEL_BATCH_SIZE,
+  type CreateKennelInput,
+  type KennelBatchInput,
+  type KennelCountInput,
+  type UpdateKennelInput,
+} from './kennels.schemas.ts';
 import { getKennel, isActiveKennel, isEmptyKennel } from './kennels.service.ts';
 import { kennels, type Kennel } from './kennels.tables.ts';
 
 const DEFAULT_CODE_PREFIX = 'K';
-/** Bounds the duration of one transaction, during which no other request is served. */
-const MAX_COUNT_CHANGE = 500;
+
+const getCodeQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(kennels)
+    .where(
+      and(
+        eq(kennels.orgId, sql.placeholder('orgId')),
+        eq(kennels.sortKey, sql.placeholder('sortKey')),
+        isNull(kennels.archivedAt),
+      ),
+    )
+    .prepare(),
+);
 
 /** Codes are compared by sort key, so "d1", "D-1" and "D01" are the same code. */
 function findKennelByCode(context: OrgContext, code: string): Kennel | undefined {
-  return context.db
-    .select()
-    .from(kennels)
-    .where(and(isActiveKennel(context), eq(kennels.sortKey, toSortKey(code))))
-    .get();
+  return getCodeQuery(context.db).get({ orgId: context.orgId, sortKey: toSortKey(code) });
 }
 
 function assertCodeIsAvailable(context: OrgContext, code: string, kennelId?: string): void {
@@ -67,41 +82,39 @@ export function archiveKennel(context: OrgContext, id: string): void {
   updateRecord(context, kennels, id, { archivedAt: getNow(context) });
 }
 
-function addKennels(
-  context: OrgContext,
-  addedCount: number,
-  codePrefix: string,
-  fields: Omit<CreateKennelInput, 'code'>,
-) {
-  const rows = context.db
-    .select({ sortKey: kennels.sortKey })
-    .from(kennels)
-    .where(isActiveKennel(context))
-    .all();
-  const usedSortKeys = new Set(rows.map((row) => row.sortKey));
-  let remainingCount = addedCount;
-  for (let number = 1; remainingCount > 0; number++) {
-    const code = `${codePrefix}${number}`;
-    if (usedSortKeys.has(toSortKey(code))) continue;
-    createKennel(context, { ...fields, code });
-    remainingCount--;
-  }
-}
-
-/**
- * Adds or archives kennels until `ward` has `kennelCount`. The empty kennels with the highest codes are archived
- * first. A new kennel takes the omitted fields from the ward's last kennel.
- */
-export function setKennelCount(
-  context: OrgContext,
-  { kennelCount, ward = '', ...input }: KennelCountInput,
-): void {
-  const rows = context.db
+function listWardKennels(context: OrgContext, ward: string) {
+  return context.db
     .select({ kennel: kennels, isEmpty: sql`${isEmptyKennel}`.mapWith(Boolean) })
     .from(kennels)
     .where(and(isActiveKennel(context), eq(kennels.ward, ward)))
-    .orderBy(desc(kennels.sortKey))
+    .orderBy(kennels.sortKey)
     .all();
+}
+
+/** Creates `kennelCount` kennels with the lowest unused codes. Omitted fields are those of the ward's first kennel. */
+export function createKennelBatch(
+  context: OrgContext,
+  { kennelCount, ward = '', ...input }: KennelBatchInput,
+): Kennel[] {
+  const template = listWardKennels(context, ward)[0]?.kennel;
+  const {
+    codePrefix = template?.code.replace(/\d+$/, '') ?? DEFAULT_CODE_PREFIX,
+    capacity = template?.capacity,
+    species = template?.species,
+  } = input;
+
+  const createdKennels: Kennel[] = [];
+  for (let number = 1; createdKennels.length < kennelCount; number++) {
+    const code = `${codePrefix}${number}`;
+    if (!findKennelByCode(context, code))
+      createdKennels.push(createKennel(context, { code, ward, capacity, species }));
+  }
+  return createdKennels;
+}
+
+/** Adds or archives kennels until `ward` has `kennelCount`. The empty kennels with the highest codes go first. */
+export function setKennelCount(context: OrgContext, { kennelCount, ward = '' }: KennelCountInput): void {
+  const rows = listWardKennels(context, ward);
   const emptyRows = rows.filter((row) => row.isEmpty);
   const occupiedCount = rows.length - emptyRows.length;
   const countChange = kennelCount - rows.length;
@@ -110,23 +123,12 @@ export function setKennelCount(
     const inUse = formatCount(occupiedCount, 'kennel is', 'kennels are');
     throw new ValidationError({ kennelCount: `${inUse} in use, so you need at least ${occupiedCount}` });
   }
-  if (Math.abs(countChange) > MAX_COUNT_CHANGE) {
-    throw new ValidationError({ kennelCount: `Add or remove up to ${MAX_COUNT_CHANGE} kennels at a time` });
+  if (Math.abs(countChange) > MAX_KENNEL_BATCH_SIZE) {
+    throw new ValidationError({
+      kennelCount: `Add or remove up to ${MAX_KENNEL_BATCH_SIZE} kennels at a time`,
+    });
   }
 
-  if (countChange < 0) {
-    for (const { kennel } of emptyRows.slice(0, -countChange)) archiveKennel(context, kennel.id);
-    return;
-  }
-  const last = rows[0]?.kennel;
-  addKennels(
-    context,
-    countChange,
-    input.codePrefix ?? last?.code.replace(/\d+$/, '') ?? DEFAULT_CODE_PREFIX,
-    {
-      ward,
-      capacity: input.capacity ?? last?.capacity,
-      species: input.species === undefined ? last?.species : input.species,
-    },
-  );
+  if (countChange >= 0) createKennelBatch(context, { ward, kennelCount: countChange });
+  else for (const { kennel } of emptyRows.slice(countChange)) archiveKennel(context, kennel.id);
 }

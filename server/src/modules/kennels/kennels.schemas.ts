@@ -13,6 +13,8 @@ import { animalReferenceSchema } from '../animals/animal-reference.ts';
 
 const MAX_CAPACITY = 500;
 const MAX_KENNEL_COUNT = 5000;
+/** Bounds the duration of one transaction, during which no other request is served. */
+export const MAX_KENNEL_BATCH_SIZE = 500;
 
 const kennelReferenceFields = { id: z.string(), code: z.string(), ward: z.string() };
 
@@ -40,10 +42,14 @@ export const createKennelSchema = z.object({
 
 export const updateKennelSchema = createKennelSchema.partial().extend(versionFields);
 
-export const kennelCountSchema = createKennelSchema.omit({ code: true }).extend({
-  kennelCount: z.int().min(0).max(MAX_KENNEL_COUNT),
+export const kennelBatchSchema = createKennelSchema.omit({ code: true }).extend({
+  kennelCount: z.int().min(1).max(MAX_KENNEL_BATCH_SIZE),
   codePrefix: freeText(20).optional(),
 });
+
+export const kennelCountSchema = createKennelSchema
+  .pick({ ward: true })
+  .extend({ kennelCount: z.int().min(0).max(MAX_KENNEL_COUNT) });
 
 export const listKennelsQuerySchema = pageQuerySchema.extend({
   search: freeText().optional(),
@@ -61,6 +67,7 @@ export const kennelMoveSchema = z.object({ kennelId: idSchema.nullable() });
 export type KennelWithOccupants = z.output<typeof kennelSchema>;
 export type CreateKennelInput = z.output<typeof createKennelSchema>;
 export type UpdateKennelInput = z.output<typeof updateKennelSchema>;
+export type KennelBatchInput = z.output<typeof kennelBatchSchema>;
 export type KennelCountInput = z.output<typeof kennelCountSchema>;
 export type ListKennelsQuery = z.output<typeof listKennelsQuerySchema>;
 export type KennelProposalQuery = z.output<typeof kennelProposalQuerySchema>;

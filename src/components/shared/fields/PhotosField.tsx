@@ -11,13 +11,13 @@ import { CameraCapture } from '../CameraCapture';
 import { AddPhotoTile, PhotoTile } from './PhotoTiles';
 import { useField, type FieldProps } from './useField';
 
-const DEFAULT_MAX_COUNT = 12;
+export const MAX_PHOTO_COUNT = 12;
 
 type Phase = 'idle' | 'capturing' | 'picking' | 'denied' | 'failed';
 
 /** Holds a FormPhoto array, main photo first. Upload it with `uploadPhotos` when the form is saved. */
 export function PhotosField<Values extends FieldValues>({
-  maxCount = DEFAULT_MAX_COUNT,
+  maxCount = MAX_PHOTO_COUNT,
   ...fieldProps
 }: FieldProps<Values> & { maxCount?: number }) {
   const { value: photos, setValue } = useField<Values, FormPhoto[]>(fieldProps);

@@ -1,0 +1,46 @@
+import type { IconName } from '@/components/shared/Icon';
+import type { AnimalAction } from '@/services/api';
+import type { Tone } from '@/theme/colors';
+
+export const ACTION_SYMBOLS: Record<AnimalAction, { icon: IconName; tone: Tone }> = {
+  edit: { icon: 'create-outline', tone: 'info' },
+  move_kennel: { icon: 'grid-outline', tone: 'info' },
+  add_task: { icon: 'checkbox-outline', tone: 'info' },
+  mark_adoptable: { icon: 'heart-outline', tone: 'success' },
+  unmark_adoptable: { icon: 'heart-dislike-outline', tone: 'warning' },
+  adoption: { icon: 'heart-outline', tone: 'success' },
+  foster: { icon: 'home-outline', tone: 'tertiary' },
+  rescue: { icon: 'swap-horizontal-outline', tone: 'success' },
+  return_to_owner: { icon: 'person-outline', tone: 'success' },
+  return_to_field: { icon: 'trail-sign-outline', tone: 'success' },
+  adoption_return: { icon: 'arrow-undo-outline', tone: 'warning' },
+  reintake: { icon: 'enter-outline', tone: 'info' },
+  lost_in_care: { icon: 'help-circle-outline', tone: 'warning' },
+  died_in_care: { icon: 'leaf-outline', tone: 'neutral' },
+  euthanasia: { icon: 'moon-outline', tone: 'neutral' },
+  cremation: { icon: 'flower-outline', tone: 'neutral' },
+};
+
+/** The next steps of the journey, from least to most prominent. A status permits at most two of them. */
+const PINNED_ACTIONS: AnimalAction[] = [
+  'move_kennel',
+  'reintake',
+  'cremation',
+  'adoption_return',
+  'mark_adoptable',
+  'adoption',
+];
+
+const PRIMARY_ACTIONS: AnimalAction[] = ['mark_adoptable', 'adoption'];
+
+export function isPrimaryAction(action: AnimalAction): boolean {
+  return PRIMARY_ACTIONS.includes(action);
+}
+
+/** Splits `actions` between the footer and the menu. Editing has its own button in the header. */
+export function groupActions(actions: AnimalAction[]) {
+  return {
+    pinnedActions: PINNED_ACTIONS.filter((action) => actions.includes(action)),
+    menuActions: actions.filter((action) => action !== 'edit' && !PINNED_ACTIONS.includes(action)),
+  };
+}

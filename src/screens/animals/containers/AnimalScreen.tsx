@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { ActionSheet } from '@/components/shared/ActionSheet';
+import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
+import { Button } from '@/components/shared/Button';
+import type { IconAction } from '@/components/shared/IconButton';
+import { KennelFullSheet } from '@/components/shared/kennels/KennelFullSheet';
+import { MoveAnimalSheet } from '@/components/shared/kennels/MoveAnimalSheet';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useSession } from '@/context/SessionContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useKennelMove } from '@/hooks/useKennelMove';
+import { useLayout } from '@/hooks/useLayout';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { t } from '@/i18n';
+import { getAnimalOptions, type Animal, type AnimalAction } from '@/services/api';
+import { ACTION_SYMBOLS, groupActions, isPrimaryAction } from '../animal-actions';
+import { PhoneAnimalLayout, WideAnimalLayout } from '../components/AnimalLayouts';
+import { useAdoptability } from '../useAdoptability';
+import { useKennelCardAction } from '../useKennelCardAction';
+import { AnimalTabs } from './AnimalTabs';
+
+function AnimalDetail({ animal }: { animal: Animal }) {
+  const navigation = useAppNavigation();
+  const { isReadOnly } = useSession().subscription;
+  const AnimalLayout = useLayout().isWide ? WideAnimalLayout : PhoneAnimalLayout;
+  const [openSheet, setOpenSheet] = useState<'menu' | 'move' | null>(null);
+  const { moveToKennel, isMoving, refusalProps } = useKennelMove();
+  const { setAdoptability, isSaving } = useAdoptability(animal);
+  const printControl = useKennelCardAction(animal);
+  const animalId = animal.id;
+
+  function runAction(action: AnimalAction) {
+    switch (action) {
+      case 'edit':
+        return navigation.navigate('EditAnimal', { animalId });
+      case 'move_kennel':
+        return setOpenSheet('move');
+      case 'add_task':
+        return navigation.navigate('NewTask', { animalId });
+      case 'mark_adoptable':
+      case 'unmark_adoptable':
+        return setAdoptability(action === 'mark_adoptable');
+      case 'adoption_return':
+        return navigation.navigate('AdoptionReturn', { animalId });
+      case 'reintake':
+        return navigation.navigate('Intake', { animalId });
+      case 'euthanasia':
+        return navigation.navigate('NewEuthanasia', { animalId });
+      case 'cremation':
+        return navigation.navigate('NewCremation', { animalId });
+      default:
+        return navigation.navigate('NewOutcome', { animalId, type: action });
+    }
+  }
+
+  const actions = isReadOnly ? [] : animal.actions;
+  const { pinnedActions, menuActions } = groupActions(actions);
+  const toControl = (action: AnimalAction) => ({
+    ...ACTION_SYMBOLS[action],
+    label: t(`animals.actions.${action}`),
+    onPress: () => runAction(action),
+  });
+  const editControl = actions.includes('edit') ? toControl('edit') : undefined;
+  const menuControl: IconAction = {
+    icon: 'ellipsis-horizontal',
+    label: t('common.moreActions'),
+    isBusy: printControl?.isBusy,
+    onPress: () => setOpenSheet('menu'),
+  };
+  const footerButtons = pinnedActions.map((action) => (
+    <Button
+      key={action}
+      label={t(`animals.actions.${action}`)}
+      variant={isPrimaryAction(action) ? 'primary' : 'secondary'}
+      isBusy={action === 'move_kennel' ? isMoving : isSaving}
+      isFlexible
+      onPress={() => runAction(action)}
+    />
+  ));
+
+  return (
+    <AnimalLayout
+      animal={animal}
+      headerActions={[editControl, menuActions.length > 0 ? menuControl : printControl].filter(
+        (control) => control !== undefined,
+      )}
+      footer={footerButtons.length > 0 && footerButtons}
+      onAddPhoto={editControl?.onPress}
+      onBack={navigation.goBack}
+    >
+      <AnimalTabs animal={animal} onEdit={editControl?.onPress} />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={animal.displayName}
+          leading={<AnimalPhoto animal={animal} size={40} />}
+          actions={[printControl ?? false, ...menuActions.map(toControl)]}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'move' && (
+        <MoveAnimalSheet animal={animal} onMove={moveToKennel} onClose={() => setOpenSheet(null)} />
+      )}
+      {refusalProps && <KennelFullSheet {...refusalProps} />}
+    </AnimalLayout>
+  );
+}
+
+export function AnimalScreen() {
+  const { animalId } = useRouteParams<'Animal'>();
+  const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
+  return (
+    <QueryScreen title={t('animals.animal')} query={query}>
+      {(animal) => <AnimalDetail key={animal.id} animal={animal} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useFormContext } from 'react-hook-form';
+import { z } from 'zod';
+import { arrivalFormSchema } from '@/components/shared/animals/ArrivalFields';
+import { profileFormSchema, toProfileFormValues } from '@/components/shared/animals/profile-form';
+import { createOptionalChoiceSchema } from '@/lib/form-schemas';
+import type { KennelReference } from '@/services/api';
+
+export const MIN_LITTER_SIZE = 2;
+export const MAX_LITTER_SIZE = 20;
+
+const litterMemberSchema = profileFormSchema
+  .pick({ photos: true, name: true, sex: true, colour: true })
+  .extend({ kennel: createOptionalChoiceSchema<KennelReference>() });
+
+export const intakeFormSchema = profileFormSchema.extend({
+  ...arrivalFormSchema.shape,
+  /** 'proposed' follows the first free kennel until the user chooses or clears one. */
+  kennel: createOptionalChoiceSchema<KennelReference | 'proposed'>(),
+  isDeadOnArrival: z.boolean(),
+  members: z.array(litterMemberSchema),
+});
+
+export type IntakeFormValues = z.input<typeof intakeFormSchema>;
+export type IntakeFormOutput = z.output<typeof intakeFormSchema>;
+
+export function createLitterMember(): z.input<typeof litterMemberSchema> {
+  return { photos: [], name: '', sex: 'unknown', colour: '', kennel: null };
+}
+
+export function createIntakeFormValues(today: string, microchip = ''): IntakeFormValues {
+  return {
+    ...toProfileFormValues(),
+    microchip,
+    intakeType: 'stray',
+    intakeDate: today,
+    foundLocation: '',
+    sourcePersonId: null,
+    kennel: 'proposed',
+    isDeadOnArrival: false,
+    members: Array.from({ length: MIN_LITTER_SIZE }, createLitterMember),
+  };
+}
+
+export function useIntakeForm() {
+  return useFormContext<IntakeFormValues>();
+}

@@ -1,0 +1,11 @@
+import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { IntakeScreen } from './containers/IntakeScreen';
+
+export type IntakeRoutes = {
+  /** `animalId` opens a new stay on that record; `microchip` fills that field. */
+  Intake: { animalId?: string; microchip?: string } | undefined;
+};
+
+export const intakeScreens: ScreenDefinitions<IntakeRoutes> = {
+  Intake: { path: 'intake', component: IntakeScreen, access: 'animals:write', isEditor: true },
+};

@@ -1,0 +1,109 @@
+import { ANY_SPECIES_OPTIONS } from '@/components/shared/animals/species-options';
+import { Button } from '@/components/shared/Button';
+import { SelectField } from '@/components/shared/fields/SelectField';
+import { SuggestionField } from '@/components/shared/fields/SuggestionField';
+import { TextField } from '@/components/shared/fields/TextField';
+import { FormSheet } from '@/components/shared/FormSheet';
+import { Grid } from '@/components/shared/Grid';
+import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { Sheet } from '@/components/shared/Sheet';
+import { ListSkeleton } from '@/components/shared/Skeleton';
+import { useConfirmation } from '@/context/DialogContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import {
+  archiveKennelMutation,
+  getKennelOptions,
+  updateKennelMutation,
+  type BoardKennel,
+  type Kennel,
+} from '@/services/api';
+import { kennelFormSchema, toKennelFormValues } from '../kennel-forms';
+
+interface EditKennelProps<Record> {
+  kennel: Record;
+  wardNames: string[];
+  onClose: () => void;
+}
+
+function EditKennelForm({ kennel, wardNames, onClose }: EditKennelProps<Kennel>) {
+  const { id, code } = kennel;
+  const requestConfirmation = useConfirmation();
+  const form = useRecordForm(kennelFormSchema, kennel, toKennelFormValues);
+  const update = useSave(updateKennelMutation(), {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: onClose,
+  });
+  const removal = useSave(archiveKennelMutation(), {
+    successMessage: t('kennels.setup.removed', { code }),
+    onSuccess: onClose,
+  });
+
+  async function removeKennel() {
+    const isConfirmed = await requestConfirmation({
+      title: t('kennels.setup.removeTitle', { code }),
+      message: t('kennels.setup.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removal.save({ path: { id } });
+  }
+
+  return (
+    <FormSheet
+      title={t('kennels.kennelTitle', { code })}
+      form={form}
+      isSaving={update.isSaving}
+      onSubmit={form.handleSubmit((values) => update.save({ path: { id }, body: form.getChanges(values) }))}
+      onClose={onClose}
+    >
+      <Grid columnCount={2}>
+        <TextField control={form.control} name="code" label={t('kennels.setup.code')} kind="code" />
+        <TextField
+          control={form.control}
+          name="capacity"
+          label={t('kennels.setup.singleCapacity')}
+          kind="integer"
+        />
+      </Grid>
+      <SuggestionField
+        control={form.control}
+        name="ward"
+        label={t('kennels.setup.ward')}
+        suggestions={wardNames}
+      />
+      <SelectField
+        control={form.control}
+        name="species"
+        label={t('kennels.setup.species')}
+        options={ANY_SPECIES_OPTIONS}
+      />
+      {kennel.occupants.length === 0 && (
+        <Button
+          label={t('kennels.setup.remove')}
+          icon="trash-outline"
+          variant="danger"
+          size="small"
+          isBusy={removal.isSaving}
+          onPress={removeKennel}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export function EditKennelSheet({ kennel: { id, code }, ...formProps }: EditKennelProps<BoardKennel>) {
+  const query = useApiQuery(getKennelOptions({ path: { id } }));
+  const renderForm = (kennel: Kennel) => <EditKennelForm {...formProps} kennel={kennel} />;
+  if (query.data) return renderForm(query.data);
+  return (
+    <Sheet title={t('kennels.kennelTitle', { code })} onClose={formProps.onClose}>
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {renderForm}
+      </QueryBoundary>
+    </Sheet>
+  );
+}
