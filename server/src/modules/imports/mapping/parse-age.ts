@@ -15,12 +15,16 @@ const DAYS_PER_UNIT: Record<string, number> = {
  */
 export function parseAgeDays(text: string, header: string): number | null {
   if (text.length > MAX_AGE_LENGTH) return null;
-  const headerUnit = /year|month|week|day/i.exec(header)?.[0] ?? '';
-  const ageText = (/^[\d.,]+$/.test(text) ? text + headerUnit : text).toLowerCase();
-  const terms = [...ageText.matchAll(/(-?\d*[.,]?\d+)\s*([a-z]?)/g)];
+  const headerUnit = /year|month|week|day/.exec(header.toLowerCase())?.[0] ?? '';
+  const normalisedText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(?<=\d),(?=\d)/g, '.');
+  const bareAmount = Number(normalisedText);
+  const ageText = Number.isNaN(bareAmount) ? normalisedText : bareAmount + headerUnit;
+  const terms = [...ageText.matchAll(/(-?\d*\.?\d+)\s*([a-z]?)/g)];
   const dayCount = terms.reduce(
-    (sum, [, amount = '', unit = '']) =>
-      sum + Number(amount.replace(',', '.')) * (DAYS_PER_UNIT[unit] ?? NaN),
+    (sum, [, amount = '', unit = '']) => sum + Number(amount) * (DAYS_PER_UNIT[unit] ?? NaN),
     0,
   );
   return terms.length > 0 && dayCount >= 0 && dayCount <= MAX_AGE_DAYS ? Math.floor(dayCount) : null;

@@ -8,6 +8,8 @@ import { isScientificNotation, RowRejection, type RowParser } from './row-parser
 
 const MAX_ID_LENGTH = 100;
 const MAX_LOCATION_LENGTH = 200;
+/** A numeric ID to which a spreadsheet has added digit grouping or a decimal zero. */
+const FORMATTED_INTEGER = /^(\d+|[1-9]\d{0,2}(?:[,. ]\d{3})+)(?:[.,]0)?$/;
 const DATE_LABELS = { intakeDate: 'Intake date', outcomeDate: 'Outcome date', deceasedDate: 'Date of death' };
 const RECIPIENT_ROLES: Partial<Record<ClosingOutcomeType, PersonRole>> = {
   adoption: 'adopter',
@@ -40,12 +42,8 @@ function parseExternalId(parser: RowParser): string | null {
   const text = parser.readText('externalId');
   if (isScientificNotation(text)) throw new RowRejection('Animal ID was rounded by a spreadsheet', text);
   if (text.length > MAX_ID_LENGTH) throw new RowRejection('Animal ID is too long', text);
-  return (
-    text
-      .normalize('NFKC')
-      .toUpperCase()
-      .replace(/^(\d+)\.0$/, '$1') || null
-  );
+  const externalId = text.normalize('NFKC').toUpperCase();
+  return (FORMATTED_INTEGER.exec(externalId)?.[1]?.replace(/\D/g, '') ?? externalId) || null;
 }
 
 function parseIntakeType(parser: RowParser): IntakeType {
