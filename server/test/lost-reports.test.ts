@@ -99,15 +99,9 @@ describe('likely matches', () => {
     expect((await getMatches(client, report.id)).animals).toEqual([]);
   });
 
-  it('finds a licensed pet without a stay by its microchip', async () => {
+  it('finds an owned pet without a stay by its microchip', async () => {
     const client = await createTestClient();
-    await client.post('/licences', {
-      newAnimal: { species: 'dog', name: 'Rex', microchip: '222222222' },
-      ownerId: (await createPerson(client)).id,
-      number: 'L-1',
-      issueDate: '2026-01-01',
-      expiryDate: '2026-12-31',
-    });
+    await client.post('/owned-animals', { species: 'dog', name: 'Rex', microchip: '222222222' });
     const report = await createReport(client, { kind: 'found', microchip: '222-222-222' });
 
     expect((await getMatches(client, report.id)).animals).toMatchObject([{ animal: { displayName: 'Rex' } }]);

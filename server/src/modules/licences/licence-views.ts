@@ -1,8 +1,7 @@
 import { and, between, count, eq, gt, isNull, lt, ne, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
-import { createKeyset } from '../../http/pagination.ts';
-import type { PageQuery } from '../../http/pagination.ts';
+import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { addDays, countDaysBetween, getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
@@ -93,7 +92,7 @@ function selectLicencePage(
   }));
 }
 
-function countExpiringLicences(context: OrgContext): number {
+export function countExpiringLicences(context: OrgContext): number {
   const row = context.db
     .select({ count: count() })
     .from(licences)

@@ -9,7 +9,6 @@ import {
   versionFields,
 } from '../../http/schemas.ts';
 import { animalReferenceSchema } from '../animals/animal-reference.ts';
-import { animalProfileSchema } from '../animals/animals.schemas.ts';
 import { personContactSchema } from '../people/people.schemas.ts';
 
 const licenceStatusSchema = z
@@ -44,14 +43,7 @@ const licenceFieldsSchema = z.object({
   notes: freeText(1000).optional(),
 });
 
-/** Takes either `animalId`, or `newAnimal` to create an owned animal that has no stay. */
-export const createLicenceSchema = licenceFieldsSchema.extend({
-  animalId: idSchema.optional(),
-  newAnimal: animalProfileSchema
-    .pick({ species: true, name: true, breed: true, colour: true, sex: true, microchip: true })
-    .optional(),
-});
-
+export const createLicenceSchema = licenceFieldsSchema.extend({ animalId: idSchema });
 export const renewLicenceSchema = licenceFieldsSchema.partial();
 export const updateLicenceSchema = licenceFieldsSchema.partial().extend(versionFields);
 

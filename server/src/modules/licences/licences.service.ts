@@ -12,8 +12,7 @@ import { assertNotInFuture } from '../../http/date-validation.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import { getDisplayName } from '../animals/animal-reference.ts';
-import { createOwnedAnimal } from '../animals/animals.service.ts';
-import { animals, type Animal } from '../animals/animals.tables.ts';
+import { animals } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
@@ -77,17 +76,6 @@ function insertLicence(context: OrgContext, values: LicenceValues): Licence {
   return licence;
 }
 
-function resolveLicensedAnimal(
-  context: RequestContext,
-  { animalId, newAnimal, ownerId }: CreateLicenceInput,
-): Animal {
-  if (animalId && !newAnimal) return getRecord(context, animals, animalId);
-  if (animalId || !newAnimal)
-    throw new ValidationError({ animalId: 'Choose an animal or describe a new one' });
-  if (!ownerId) throw new ValidationError({ ownerId: 'Choose the owner of this animal' });
-  return createOwnedAnimal(context, newAnimal);
-}
-
 function getUnvoidedLicence(context: OrgContext, id: string): Licence {
   const licence = getRecord(context, licences, id);
   if (licence.voidedAt) throw new BusinessRuleError('already_voided', 'This licence has been voided.');
@@ -95,15 +83,14 @@ function getUnvoidedLicence(context: OrgContext, id: string): Licence {
 }
 
 export function createLicence(context: RequestContext, input: CreateLicenceInput): Licence {
-  const animal = resolveLicensedAnimal(context, input);
+  const animal = getRecord(context, animals, input.animalId);
   if (animal.status === 'deceased') {
     throw new BusinessRuleError(
       'animal_deceased',
       `${getDisplayName(animal)} has died and cannot be licensed.`,
     );
   }
-  const { newAnimal, ...fields } = input;
-  return insertLicence(context, { ...fields, animalId: animal.id });
+  return insertLicence(context, input);
 }
 
 export function renewLicence(context: OrgContext, id: string, input: RenewLicenceInput): Licence {

@@ -1,30 +1,36 @@
-import { useAppForm } from '@/hooks/useAppForm';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { createPersonMutation, type Person } from '@/services/api';
+import type { Person } from '@/services/api';
 import { FormSheet } from '../FormSheet';
 import { ContactFields } from './ContactFields';
-import { personFormSchema, toPersonFormValues } from './person-form';
+import { DuplicatePeopleSheet } from './DuplicatePeopleSheet';
+import { useNewPersonForm } from './useNewPersonForm';
 
 interface NewPersonSheetProps {
-  initialName: string;
+  /** What the user searched for. It prefills the field that it resembles. */
+  search: string;
   onSaved: (person: Person) => void;
   onClose: () => void;
 }
 
-export function NewPersonSheet({ initialName, onSaved, onClose }: NewPersonSheetProps) {
-  const form = useAppForm(personFormSchema, { ...toPersonFormValues(), name: initialName });
-  const { save, isSaving } = useSave(createPersonMutation(), { form, onSuccess: onSaved });
+function toInitialValues(search: string) {
+  if (search.includes('@')) return { email: search };
+  return /^[\d\s()+.-]+$/.test(search) ? { phone: search } : { name: search };
+}
+
+export function NewPersonSheet({ search, onSaved, onClose }: NewPersonSheetProps) {
+  const { formProps, duplicateOffer } = useNewPersonForm({
+    initialValues: toInitialValues(search),
+    onDone: onSaved,
+  });
+  if (duplicateOffer) return <DuplicatePeopleSheet {...duplicateOffer} />;
   return (
     <FormSheet
+      {...formProps}
       title={t('people.newPerson')}
-      form={form}
       submitLabel={t('people.savePerson')}
-      isSaving={isSaving}
-      onSubmit={form.handleSubmit((body) => save({ body }))}
       onClose={onClose}
     >
-      <ContactFields form={form} />
+      <ContactFields form={formProps.form} />
     </FormSheet>
   );
 }

@@ -15,7 +15,7 @@ export function PersonPickerSheet({ title, onSelect, onClose }: RecordPickerProp
   const query = usePagedQuery(listPeopleInfiniteOptions({ query: { search, limit: PICKER_PAGE_SIZE } }));
 
   if (isCreating)
-    return <NewPersonSheet initialName={search} onSaved={onSelect} onClose={() => setIsCreating(false)} />;
+    return <NewPersonSheet search={search} onSaved={onSelect} onClose={() => setIsCreating(false)} />;
   return (
     <PickerSheet
       title={title}

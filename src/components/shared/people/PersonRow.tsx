@@ -1,43 +1,68 @@
 import { View } from 'react-native';
 import { t } from '@/i18n';
-import { joinDetails } from '@/lib/format';
 import type { Person, PersonRole } from '@/services/api';
 import type { Tone } from '@/theme/colors';
+import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
-import { Badge } from '../Badge';
+import { Badge, type BadgeProps } from '../Badge';
 import { ListRow } from '../ListRow';
 
-const ROLE_TONES: Record<PersonRole, Tone> = {
-  adopter: 'success',
-  foster: 'tertiary',
-  owner: 'info',
-  donor: 'warning',
-  volunteer: 'info',
-  rescue_partner: 'tertiary',
-  offender: 'danger',
-};
+/** In order of importance, because a row shows only the first tag. */
+const ROLE_TONES: [PersonRole, Tone][] = [
+  ['offender', 'danger'],
+  ['rescue_partner', 'tertiary'],
+  ['foster', 'tertiary'],
+  ['volunteer', 'info'],
+  ['donor', 'warning'],
+  ['adopter', 'success'],
+  ['owner', 'info'],
+];
+
+function listPersonBadges(person: Person): BadgeProps[] {
+  const roleBadges = ROLE_TONES.filter(([role]) => person.roles.includes(role)).map(([role, tone]) => ({
+    label: t(`labels.personRole.${role}`),
+    tone,
+  }));
+  return person.isDoNotAdopt
+    ? [{ label: t('people.doNotAdopt'), tone: 'danger', icon: 'ban' }, ...roleBadges]
+    : roleBadges;
+}
 
 export function PersonTags({ person }: { person: Person }) {
-  if (person.roles.length === 0 && !person.isDoNotAdopt) return null;
+  const badges = listPersonBadges(person);
+  if (badges.length === 0) return null;
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-      {person.isDoNotAdopt && <Badge label={t('people.doNotAdopt')} tone="danger" icon="ban" />}
-      {person.roles.map((role) => (
-        <Badge key={role} label={t(`labels.personRole.${role}`)} tone={ROLE_TONES[role]} />
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
       ))}
     </View>
   );
 }
 
 export function PersonRow({ person, onPress }: { person: Person; onPress?: () => void }) {
+  const [firstBadge, ...otherBadges] = listPersonBadges(person);
   return (
     <ListRow
       title={person.name}
-      subtitle={joinDetails(person.phone, person.email)}
       leading={<Avatar name={person.name} />}
+      trailing={
+        firstBadge && (
+          <View className="flex-row items-center gap-1">
+            <Badge {...firstBadge} />
+            {otherBadges.length > 0 && (
+              <AppText variant="badge" color="textMuted">
+                {t('people.moreTags', { count: otherBadges.length })}
+              </AppText>
+            )}
+          </View>
+        )
+      }
       onPress={onPress}
     >
-      <PersonTags person={person} />
+      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        {person.phone ?? person.email ?? t('people.noContactDetails')}
+      </AppText>
     </ListRow>
   );
 }

@@ -14,15 +14,22 @@ import { t } from '@/i18n';
 import { listPeopleInfiniteOptions, type PersonRole } from '@/services/api';
 import { usePersonRoleOptions } from '../usePersonRoleOptions';
 
+type PeopleFilter = PersonRole | 'do_not_adopt' | 'archived' | undefined;
+
+function toFilterQuery(filter: PeopleFilter) {
+  if (filter === 'archived') return { isArchived: true };
+  return filter === 'do_not_adopt' ? { isDoNotAdopt: true } : { role: filter };
+}
+
 export function PeopleScreen() {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
   const roleOptions = usePersonRoleOptions();
   const [search, setSearch] = useState('');
-  const [role, setRole] = useState<PersonRole>();
-  const query = usePagedQuery(listPeopleInfiniteOptions({ query: { search, role } }));
+  const [filter, setFilter] = useState<PeopleFilter>();
+  const query = usePagedQuery(listPeopleInfiniteOptions({ query: { search, ...toFilterQuery(filter) } }));
 
-  const isFiltered = search !== '' || role !== undefined;
+  const isFiltered = search !== '' || filter !== undefined;
   const hasNoPeople = !isFiltered && query.data?.length === 0;
   const addAction: IconAction | undefined = canWrite('people:write')
     ? { icon: 'add', label: t('people.addPerson'), onPress: () => navigation.navigate('NewPerson') }
@@ -30,7 +37,7 @@ export function PeopleScreen() {
 
   function clearFilters() {
     setSearch('');
-    setRole(undefined);
+    setFilter(undefined);
   }
 
   return (
@@ -46,10 +53,15 @@ export function PeopleScreen() {
         query={query}
         header={
           !hasNoPeople && (
-            <FilterChips
-              options={[{ value: undefined, label: t('common.all') }, ...roleOptions]}
-              value={role}
-              onChange={setRole}
+            <FilterChips<PeopleFilter>
+              options={[
+                { value: undefined, label: t('common.all') },
+                ...roleOptions,
+                { value: 'do_not_adopt', label: t('people.doNotAdopt') },
+                { value: 'archived', label: t('people.archived') },
+              ]}
+              value={filter}
+              onChange={setFilter}
             />
           )
         }
@@ -71,6 +83,7 @@ export function PeopleScreen() {
               title={t('people.emptyTitle')}
               message={t('people.emptyMessage')}
               action={addAction}
+              secondaryAction={{ label: t('people.showArchived'), onPress: () => setFilter('archived') }}
             />
           )
         }

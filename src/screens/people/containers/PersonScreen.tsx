@@ -1,38 +1,147 @@
-import { DetailRow } from '@/components/shared/DetailRow';
+import { useState } from 'react';
+import { ActionSheet, type SheetAction } from '@/components/shared/ActionSheet';
+import { Avatar } from '@/components/shared/Avatar';
+import { Banner } from '@/components/shared/Banner';
+import { AttachmentsSection } from '@/components/shared/files/AttachmentsSection';
 import type { IconAction } from '@/components/shared/IconButton';
-import { ListGroup } from '@/components/shared/ListGroup';
-import { PersonRow } from '@/components/shared/people/PersonRow';
-import { QueryScreen } from '@/components/shared/QueryScreen';
+import { getVisibleData, QueryBoundary } from '@/components/shared/QueryBoundary';
+import { ReasonSheet } from '@/components/shared/ReasonSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { ListSkeleton } from '@/components/shared/Skeleton';
+import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { getPersonOptions } from '@/services/api';
+import { getPersonOptions, setDoNotAdoptFlagMutation, type Person } from '@/services/api';
+import { PersonProfile } from '../components/PersonProfile';
+import { usePersonActions } from '../usePersonActions';
+import { PersonHistorySection } from './PersonHistorySection';
 
 export function PersonScreen() {
   const { personId } = useRouteParams<'Person'>();
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
+  const [activeSheet, setActiveSheet] = useState<'menu' | 'flag'>();
+  const closeSheet = () => setActiveSheet(undefined);
   const query = useApiQuery(getPersonOptions({ path: { id: personId } }));
-  const editAction: IconAction = {
-    icon: 'create-outline',
-    label: t('people.editPerson'),
-    onPress: () => navigation.navigate('EditPerson', { personId }),
-  };
+  const { archivePerson, restorePerson, removeFlag } = usePersonActions();
+  const flagging = useSave(setDoNotAdoptFlagMutation(), {
+    successMessage: t('people.flagAdded'),
+    onSuccess: closeSheet,
+  });
+
+  const loadedPerson = getVisibleData(query);
+  const headerActions: IconAction[] = [
+    {
+      icon: 'create-outline',
+      label: t('people.editPerson'),
+      onPress: () => navigation.navigate('EditPerson', { personId }),
+    },
+    { icon: 'ellipsis-horizontal', label: t('common.moreActions'), onPress: () => setActiveSheet('menu') },
+  ];
+
+  function listMenuActions(person: Person): (SheetAction | false)[] {
+    return [
+      canWrite('accounting:write') && {
+        icon: 'gift-outline',
+        label: t('people.recordDonation'),
+        onPress: () => navigation.navigate('NewDonation', { personId }),
+      },
+      canWrite('accounting:write') && {
+        icon: 'receipt-outline',
+        label: t('people.newInvoice'),
+        onPress: () => navigation.navigate('NewInvoice', { personId }),
+      },
+      canWrite('people:flag') &&
+        (person.isDoNotAdopt
+          ? {
+              icon: 'checkmark-circle-outline',
+              label: t('people.removeFlag'),
+              onPress: () => removeFlag(person),
+            }
+          : {
+              icon: 'ban',
+              tone: 'danger',
+              label: t('people.addFlag'),
+              onPress: () => setActiveSheet('flag'),
+            }),
+      person.archivedAt
+        ? { icon: 'arrow-undo-outline', label: t('people.restore'), onPress: () => restorePerson(person) }
+        : {
+            icon: 'archive-outline',
+            tone: 'neutral',
+            label: t('people.archive'),
+            description: t('people.archivedMessage'),
+            onPress: () => archivePerson(person),
+          },
+    ];
+  }
+
+  const profile = (
+    <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      {(person) => (
+        <>
+          {person.archivedAt !== null && (
+            <Banner
+              tone="neutral"
+              icon="archive-outline"
+              title={t('people.archived')}
+              message={t('people.archivedMessage')}
+            />
+          )}
+          {person.isDoNotAdopt && (
+            <Banner
+              tone="danger"
+              icon="ban"
+              title={t('people.flagTitle')}
+              message={person.doNotAdoptReason}
+            />
+          )}
+          <PersonProfile person={person} />
+        </>
+      )}
+    </QueryBoundary>
+  );
 
   return (
-    <QueryScreen title={t('people.person')} query={query}>
-      {(person) => (
-        <ScreenScaffold title={person.name} actions={canWrite('people:write') ? [editAction] : []}>
-          <ListGroup>
-            <PersonRow person={person} />
-            <DetailRow label={t('people.address')} value={person.address} />
-            <DetailRow label={t('common.notes')} value={person.notes} />
-          </ListGroup>
-        </ScreenScaffold>
+    <ScreenScaffold
+      title={t('people.person')}
+      actions={loadedPerson && canWrite('people:write') ? headerActions : []}
+    >
+      {query.error && !loadedPerson ? (
+        profile
+      ) : (
+        <SplitColumns
+          first={profile}
+          second={
+            <>
+              <PersonHistorySection personId={personId} />
+              <AttachmentsSection owner={{ personId }} emptyMessage={t('files.noPersonFilesMessage')} />
+            </>
+          }
+        />
       )}
-    </QueryScreen>
+      {loadedPerson && activeSheet === 'menu' && (
+        <ActionSheet
+          title={loadedPerson.name}
+          leading={<Avatar name={loadedPerson.name} size={40} />}
+          actions={listMenuActions(loadedPerson)}
+          onClose={closeSheet}
+        />
+      )}
+      {activeSheet === 'flag' && (
+        <ReasonSheet
+          title={t('people.doNotAdopt')}
+          message={t('people.addFlagMessage')}
+          submitLabel={t('people.addFlag')}
+          isSaving={flagging.isSaving}
+          onSubmit={(reason) => flagging.save({ path: { id: personId }, body: { reason } })}
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenScaffold>
   );
 }

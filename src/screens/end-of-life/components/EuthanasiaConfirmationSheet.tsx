@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
+import { formatTraits } from '@/components/shared/animals/animal-text';
+import { AppText } from '@/components/shared/AppText';
+import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
+import { DetailRow } from '@/components/shared/DetailRow';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { Sheet } from '@/components/shared/Sheet';
+import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
+import type { Animal, Hold } from '@/services/api';
+
+interface EuthanasiaConfirmationSheetProps {
+  animal: Animal;
+  activeHolds: Hold[];
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function HoldBanners({ holds }: { holds: Hold[] }) {
+  return holds.map((hold) => (
+    <Banner
+      key={hold.id}
+      tone="warning"
+      icon="time-outline"
+      title={t(`holds.kinds.${hold.kind}`)}
+      message={hold.reason}
+    />
+  ));
+}
+
+export function EuthanasiaConfirmationSheet({
+  animal,
+  activeHolds,
+  onConfirm,
+  onClose,
+}: EuthanasiaConfirmationSheetProps) {
+  return (
+    <Sheet
+      title={t('endOfLife.euthanasia.confirmTitle')}
+      subtitle={t('endOfLife.euthanasia.confirmMessage')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('common.cancel')} variant="neutral" isFlexible onPress={onClose} />
+          <Button label={t('endOfLife.euthanasia.confirm')} isFlexible onPress={onConfirm} />
+        </>
+      }
+    >
+      <View className="items-center gap-0.5">
+        <AnimalPhoto animal={animal} size={160} />
+        <AppText variant="figure" className="mt-2 text-center">
+          {animal.displayName}
+        </AppText>
+        <AppText color="textMuted" className="text-center">
+          {joinDetails(formatTraits(animal), animal.colour)}
+        </AppText>
+      </View>
+      <HoldBanners holds={activeHolds} />
+      <ListGroup>
+        <DetailRow label={t('endOfLife.euthanasia.animalId')} value={animal.shortId} />
+        <DetailRow
+          label={t('endOfLife.euthanasia.microchip')}
+          value={animal.microchip ?? t('endOfLife.euthanasia.noMicrochip')}
+        />
+        {activeHolds.length === 0 && (
+          <DetailRow label={t('endOfLife.euthanasia.holds')} value={t('common.none')} />
+        )}
+      </ListGroup>
+    </Sheet>
+  );
+}

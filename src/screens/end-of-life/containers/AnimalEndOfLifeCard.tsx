@@ -1,0 +1,43 @@
+import { IconTile } from '@/components/shared/IconTile';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { Section } from '@/components/shared/Section';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { t } from '@/i18n';
+import { getAnimalOptions, listCremationsOptions, listEuthanasiaRecordsOptions } from '@/services/api';
+import { CremationRow, EuthanasiaRow } from './RecordRows';
+
+/** The euthanasia and cremation records of a deceased animal. Renders nothing when there are none. */
+export function AnimalEndOfLifeCard({ animalId }: { animalId: string }) {
+  const isDeceased = useApiQuery(getAnimalOptions({ path: { id: animalId } })).data?.status === 'deceased';
+  const request = { query: { animalId } };
+  const records =
+    useApiQuery({ ...listEuthanasiaRecordsOptions(request), enabled: isDeceased }).data?.items ?? [];
+  const cremations =
+    useApiQuery({ ...listCremationsOptions(request), enabled: isDeceased }).data?.items ?? [];
+  if (!isDeceased || records.length + cremations.length === 0) return null;
+
+  const icon = <IconTile icon="leaf-outline" tone="neutral" size={44} />;
+  return (
+    <Section title={t('endOfLife.title')}>
+      <ListGroup>
+        {records.map((record) => (
+          <EuthanasiaRow
+            key={record.id}
+            record={record}
+            title={t('endOfLife.euthanasia.title')}
+            leading={icon}
+          />
+        ))}
+        {cremations.map((cremation) => (
+          <CremationRow
+            key={cremation.id}
+            cremation={cremation}
+            title={t('endOfLife.cremation.title')}
+            leading={icon}
+            onPress={undefined}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

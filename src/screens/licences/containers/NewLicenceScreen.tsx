@@ -1,0 +1,67 @@
+import { AnimalField } from '@/components/shared/fields/AnimalField';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormat } from '@/hooks/useFormat';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import { addDays } from '@/lib/dates';
+import { createLicenceMutation, getAnimalOptions, type AnimalReference } from '@/services/api';
+import { LicenceFields } from '../components/LicenceFields';
+import { licenceFormSchema } from '../licence-form';
+
+const DEFAULT_TERM_DAYS = 365;
+
+function NewLicenceForm({ animal }: { animal: AnimalReference | null }) {
+  const navigation = useAppNavigation();
+  const today = useFormat().getToday();
+  const form = useAppForm(licenceFormSchema, {
+    animalId: animal,
+    ownerId: null,
+    number: '',
+    issueDate: today,
+    expiryDate: addDays(today, DEFAULT_TERM_DAYS),
+    notes: '',
+  });
+  const { save, isSaving } = useSave(createLicenceMutation(), {
+    form,
+    successMessage: ({ number }) => t('licences.licenceAdded', { number }),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={t('licences.newLicence')}
+      form={form}
+      submitLabel={t('licences.saveLicence')}
+      isSaving={isSaving}
+      onSubmit={form.handleSubmit((body) => save({ body }))}
+    >
+      <AnimalField
+        control={form.control}
+        name="animalId"
+        label={t('licences.animal')}
+        hint={animal ? undefined : t('licences.animalHint')}
+        canCreate
+      />
+      <LicenceFields form={form} />
+    </FormScreen>
+  );
+}
+
+function NewAnimalLicence({ animalId }: { animalId: string }) {
+  const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
+  return (
+    <QueryScreen title={t('licences.newLicence')} query={query}>
+      {(animal) => <NewLicenceForm animal={animal} />}
+    </QueryScreen>
+  );
+}
+
+export function NewLicenceScreen() {
+  const animalId = useRouteParams<'NewLicence'>()?.animalId;
+  return animalId ? <NewAnimalLicence animalId={animalId} /> : <NewLicenceForm animal={null} />;
+}
