@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from '@/context/DialogContext';
 import { SessionProvider } from '@/context/SessionContext';
@@ -11,6 +10,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { useConnectivityMonitor } from '@/services/api/connectivity';
 import { queryClient } from '@/services/api/query-client';
 import { fontSources } from '@/theme/fonts';
+import { KeyboardProvider } from '@/services/device/keyboard';
 
 // RootNavigator hides the splash screen once the first screen is ready.
 void SplashScreen.preventAutoHideAsync();

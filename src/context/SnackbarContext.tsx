@@ -1,7 +1,7 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useKeyboardHeight } from '@/services/device/keyboard';
 
 /** Keeps the snackbar above the tab bar or a screen's pinned footer. */
 const FOOTER_CLEARANCE = 80;
@@ -23,7 +23,7 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const keyboardHeight = useKeyboardHeight();
   const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
     setMessage((previous) => ({ id: (previous?.id ?? 0) + 1, text, action }));
   }, []);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
+import { KeyboardStickyView } from '@/services/device/keyboard';
 
 /** A row of buttons that stays above the bottom inset and moves with the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }) {

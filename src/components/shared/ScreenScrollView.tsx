@@ -1,8 +1,8 @@
 import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from '@/services/device/keyboard';
 
 /** Keeps a focused field and its message above the footer, which moves up with the keyboard. */
 const FOCUSED_FIELD_CLEARANCE = 130;

@@ -2,12 +2,12 @@ import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import clsx from 'clsx';
 import { use, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '@/context/SessionContext';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
+import { useKeyboardHeight } from '@/services/device/keyboard';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -38,7 +38,7 @@ function SheetPanel({
 }: SheetProps) {
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = Math.min(760, useWindowDimensions().height - keyboardHeight - insets.top - 32);
 
   return (

@@ -2,8 +2,8 @@ import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { useColors } from '@/context/ColorContext';
+import { focusNextField } from '@/services/device/keyboard';
 import { AppText } from '../AppText';
 import { FieldFrame, InputBox } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
@@ -49,7 +49,7 @@ export function TextField<Values extends FieldValues>({
   const singleLineProps: TextInputProps = {
     enterKeyHint: 'next',
     submitBehavior: 'submit',
-    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+    onSubmitEditing: focusNextField,
   };
 
   return (
