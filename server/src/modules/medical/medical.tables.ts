@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { SPECIES, TRI_STATES } from '../animals/animal-enums.ts';
@@ -106,6 +107,12 @@ export const vetVisits = sqliteTable(
     tenantForeignKey(table, table.cancelledByStayId, stays),
     index('vet_visits_animal').on(table.animalId, table.orgId, table.startsAt, table.id),
     index('vet_visits_start').on(table.orgId, table.startsAt, table.id),
+    index('vet_visits_cost')
+      .on(table.orgId, table.status, table.date, table.costCents)
+      .where(sql`cost_cents > 0`),
+    index('vet_visits_animal_cost')
+      .on(table.animalId, table.orgId, table.status, table.date)
+      .where(sql`cost_cents > 0`),
     index('vet_visits_status').on(table.orgId, table.status, table.startsAt, table.id),
   ],
 );

@@ -31,9 +31,11 @@ const STARTER_PROTOCOLS: RecordValues<typeof medicalProtocols>[] = [
   { species: 'dog', product: 'Bordetella', minimumAgeWeeks: 3, notes: 'Intranasal, with parainfluenza.' },
   { species: 'dog', product: 'Leptospira', minimumAgeWeeks: 12, seriesCount: 2, seriesIntervalDays: 21 },
   { species: 'dog', product: 'Fleas and ticks', minimumAgeWeeks: 8, boosterIntervalDays: 30 },
+  { species: 'dog', ...DEWORMING, seriesEndAgeWeeks: 16 },
+  { species: 'cat', ...DEWORMING },
   { species: 'cat', product: 'FVRCP', ...CORE_VACCINE_SERIES, notes: 'Use with caution in pregnancy.' },
   ...(['dog', 'cat'] as const).flatMap((species) =>
-    [RABIES, DEWORMING, HEARTWORM, COCCIDIA].map((protocol) => ({ species, ...protocol })),
+    [RABIES, HEARTWORM, COCCIDIA].map((protocol) => ({ species, ...protocol })),
   ),
 ];
 
