@@ -21,7 +21,6 @@ test('acceptance 7: a 30-minute reminder arrives by email, by SMS and in the inb
   await fillField(page, 'Title', title);
   await fillField(page, 'Date', startsAt.slice(0, 10));
   await fillField(page, 'Starts', startsAt.slice(11, 16));
-  await fillField(page, 'Ends', '23:59');
   await getControl(page, '30 min', 'radio').click();
   await getControl(page, 'SMS', 'checkbox').click();
   await getControl(page, 'Add number').click();
@@ -47,7 +46,7 @@ test('acceptance 7: a 30-minute reminder arrives by email, by SMS and in the inb
 
 test('moving an event moves its reminder, and cancelling it stops the reminder', async ({ page }) => {
   const admin = await createOrganisation({ timezone: 'UTC' });
-  const period = { startsAt: '2099-05-04T10:00:00Z', endsAt: '2099-05-04T16:00:00Z' };
+  const period = { startsAt: '2099-05-04T10:00:00Z', endsAt: '2099-05-04T11:00:00Z' };
   const event = await admin.post('/events', { ...period, title: 'Adoption fair', remindMinutes: 30 });
   await openApp(page, admin, `/events/${event.id}`);
 

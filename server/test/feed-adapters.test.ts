@@ -130,8 +130,9 @@ describe('both sites', () => {
     ['dog', 'german shepherd', 'German Shepherd Dog', 'German Shepherd Dog'],
     ['dog', 'Lab/Boxer mix', 'Labrador Retriever', 'Labrador Retriever'],
     ['dog', 'Sheltie', 'Shetland Sheepdog / Sheltie', 'Sheltie, Shetland Sheepdog'],
+    ['dog', 'Terrier mix', 'Terrier', 'Terrier (Unknown Type, Small)'],
     ['dog', '', 'Mixed Breed', 'Mixed Breed (Small)'],
-    ['cat', 'Domestic shorthair', 'Domestic Short Hair', 'Domestic Shorthair'],
+    ['cat', 'Shorthair', 'Domestic Short Hair', 'Domestic Shorthair'],
     ['rabbit', 'Holland Lop', 'Holland Lop', 'Lop, Holland'],
     ['cat', 'Beagle', undefined, undefined],
   ] as const)(

@@ -1,9 +1,14 @@
 import { and, eq } from 'drizzle-orm';
+import { deliverDueMessages } from '../../src/jobs/outbox-delivery.ts';
 import { getNow, toInstant } from '../../src/lib/dates.ts';
 import { createEvent, updateEvent } from '../../src/modules/calendar/events.service.ts';
 import { vetVisits } from '../../src/modules/medical/medical.tables.ts';
+import { CHANNELS } from '../../src/modules/messages/messages.tables.ts';
+import { sendDueEntryReminders } from '../../src/modules/reminders/entry-reminders.ts';
 import { saveReminder } from '../../src/modules/reminders/reminders.service.ts';
 import type { Role } from '../../src/modules/users/users.tables.ts';
+import { createAdjustableClock } from '../fakes/adjustable-clock.ts';
+import { createRecordingMailer, createRecordingSmsSender } from '../fakes/message-recorder.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
 interface DemoEvent {
@@ -85,8 +90,23 @@ const DEMO_EVENTS: DemoEvent[] = [
   },
 ];
 
-export function seedCalendar(shelter: DemoShelter): void {
-  const context = shelter.getContext('admin');
+/** Sends each past reminder at its due time, to recorders that are discarded, which fills the message log. */
+async function sendPastReminders(shelter: DemoShelter, dueInstants: string[]): Promise<void> {
+  const context = {
+    ...shelter.getContext('admin'),
+    mailer: createRecordingMailer([]),
+    smsSender: createRecordingSmsSender([]),
+  };
+  for (const dueAt of dueInstants.filter((instant) => instant <= getNow(context)).sort()) {
+    const pastContext = { ...context, clock: createAdjustableClock(dueAt) };
+    sendDueEntryReminders(pastContext);
+    for (const channel of CHANNELS) await deliverDueMessages(pastContext, channel);
+  }
+}
+
+export async function seedCalendar(shelter: DemoShelter): Promise<void> {
+  const context = shelter.getContext('admin', { daysAgo: 8 });
+  const dueInstants: string[] = [];
   const { timezone } = context.organisation;
   const listUserIds = (roles: Role[]) => roles.map((role) => shelter.getContext(role).userId);
   const recipientIds = listUserIds(['admin', 'staff', 'coordinator']);
@@ -94,7 +114,7 @@ export function seedCalendar(shelter: DemoShelter): void {
   for (const { dayOffsets, times, extraDayCount = 0, remindMinutes, isCancelled, ...fields } of DEMO_EVENTS) {
     for (const dayOffset of dayOffsets) {
       const startsAt = toInstant(shelter.getDate(dayOffset), times[0], timezone);
-      const { id, updatedAt } = createEvent(context, {
+      const { id, updatedAt, reminderDueAt } = createEvent(context, {
         ...fields,
         startsAt,
         endsAt: toInstant(shelter.getDate(dayOffset + extraDayCount), times[1], timezone),
@@ -102,9 +122,12 @@ export function seedCalendar(shelter: DemoShelter): void {
         channels: ['email', 'sms'],
         recipientIds,
       });
+      if (reminderDueAt) dueInstants.push(reminderDueAt);
       if (isCancelled) updateEvent(context, id, { updatedAt, status: 'cancelled' });
     }
   }
+
+  await sendPastReminders(shelter, dueInstants);
 
   const plannedVisits = context.db
     .select({ id: vetVisits.id })
@@ -112,7 +135,7 @@ export function seedCalendar(shelter: DemoShelter): void {
     .where(and(eq(vetVisits.orgId, context.orgId), eq(vetVisits.status, 'planned')))
     .all();
   for (const { id } of plannedVisits) {
-    saveReminder(context, vetVisits, id, {
+    saveReminder(shelter.getContext('vet'), vetVisits, id, {
       remindMinutes: 60,
       channels: ['email'],
       recipientIds: listUserIds(['vet', 'staff']),

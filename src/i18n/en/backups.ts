@@ -17,6 +17,6 @@ export const backups = {
   exportTitle: 'Keep your own copy',
   exportMessage: 'Download all of your records and files.',
   history: 'Recent backups',
-  trigger: { nightly: 'Nightly', migration: 'Before an update', manual: 'Started by hand' },
+  trigger: { nightly: 'Nightly', migration: 'Before an update', manual: 'On demand' },
   status: { ok: 'Checked', incomplete: 'Files missing', failed: 'Failed' },
 };

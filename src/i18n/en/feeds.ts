@@ -47,8 +47,7 @@ export const feeds = {
 
   exclusions: 'Left out',
   noExclusionsTitle: 'Nobody is left out',
-  noExclusionsMessage:
-    'Adoptable animals with a photo and a description are listed. Any that are not appear here.',
+  noExclusionsMessage: 'An adoptable animal that cannot be listed appears here, with the fix.',
   onlyOnSite: 'Only affects {{site}}',
   reason: {
     on_hold: 'On hold',

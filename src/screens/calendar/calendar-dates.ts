@@ -27,3 +27,8 @@ export function getGridRange(date: string): { startDate: string; endDate: string
   const startDate = getWeekStart(getMonthStart(date));
   return { startDate, endDate: addDays(startDate, GRID_DAY_COUNT - 1) };
 }
+
+/** Returns an HH:mm time. */
+export function toClockTime(hour: number, minutes = '00'): string {
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}

@@ -4,6 +4,7 @@ import type { Formatters } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { requiredTextSchema, textSchema } from '@/lib/form-schemas';
 import type { CalendarEvent } from '@/services/api';
+import { toClockTime } from './calendar-dates';
 
 const DEFAULT_START_HOUR = 10;
 const LATEST_DEFAULT_START_HOUR = 22;
@@ -29,10 +30,6 @@ export const eventFormSchema = z
 
 type EventFormValues = z.input<typeof eventFormSchema>;
 
-function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
-
 /** A new event lasts an hour, and starts at the next full hour when `date` is today. */
 export function createEventFormValues(format: Formatters, userId: string, date: string): EventFormValues {
   const nextHour = Math.min(parseInt(format.getCurrentTime(), 10) + 1, LATEST_DEFAULT_START_HOUR);
@@ -40,8 +37,8 @@ export function createEventFormValues(format: Formatters, userId: string, date: 
   return {
     title: '',
     date,
-    startTime: formatHour(startHour),
-    endTime: formatHour(startHour + 1),
+    startTime: toClockTime(startHour),
+    endTime: toClockTime(startHour + 1),
     endDate: '',
     location: '',
     notes: '',
@@ -62,6 +59,12 @@ export function toEventFormValues(format: Formatters, userId: string, event: Cal
     notes: event.notes,
     reminder: toReminderValue(userId, event),
   };
+}
+
+/** Returns the time one hour after `startTime`, or the last minute of the day if that is earlier. */
+export function getDefaultEndTime(startTime: string): string {
+  const endHour = parseInt(startTime, 10) + 1;
+  return endHour > 23 ? '23:59' : toClockTime(endHour, startTime.slice(3));
 }
 
 export function toEventPeriod(

@@ -5,6 +5,7 @@ import {
   formatFeedCsv,
   getAgeGroup,
   LINE_BREAK,
+  POULTRY_BREEDS,
   selectReasons,
   SEX_CODES,
   SIZE_CODES,
@@ -67,7 +68,7 @@ function formatRow(listing: Listing): Partial<Record<(typeof COLUMNS)[number], s
   const ageGroup = getAgeGroup(listing.ageYears, { young: 0.5, adult: 2, senior: 9 });
   return {
     Id: listing.listingId,
-    Animal: TYPES[species],
+    Animal: breed && POULTRY_BREEDS.includes(breed.primary) ? 'Bird' : TYPES[species],
     Breed: breed?.primary,
     Breed2: species === 'dog' || species === 'equine' ? breed?.secondary : '',
     // A single breed name is no evidence of pedigree, so only a known mix has a value.

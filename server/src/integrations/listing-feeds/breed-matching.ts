@@ -4,8 +4,8 @@ import type { BreedMatch, ListingTraits, Vocabulary } from './listing-feed.ts';
 const MIX_WORDS = /\b(mixed breed|crossbreed|mixed|mix|cross|mutt|unknown)\b|\bx$/gi;
 const BREED_SEPARATOR = /[/,&+]|\s(?:x|and)\s/i;
 
-/** Maps the key of a common short name to the key of the full name. */
-const ABBREVIATIONS = new Map([
+/** Maps the key of a common name to the key to try when a site does not have that name. */
+const SYNONYMS = new Map([
   ['lab', 'labradorretriever'],
   ['labrador', 'labradorretriever'],
   ['golden', 'goldenretriever'],
@@ -13,6 +13,19 @@ const ABBREVIATIONS = new Map([
   ['pitbull', 'pitbullterrier'],
   ['staffy', 'staffordshirebullterrier'],
   ['jackrussell', 'jackrussellterrier'],
+  ['heeler', 'blueheeler'],
+  ['belgianmalinois', 'malinois'],
+  ['budgie', 'parakeet'],
+  ['cornsnake', 'snake'],
+  ['ballpython', 'snake'],
+  ['beardeddragon', 'lizard'],
+  ['miniaturehorse', 'miniature'],
+  ['cow', 'coworbull'],
+  ['lop', 'lopeared'],
+  ['shorthair', 'domesticshorthair'],
+  ['mediumhair', 'domesticmediumhair'],
+  ['longhair', 'domesticlonghair'],
+  ['tabby', 'domesticshorthair'],
   ['dsh', 'domesticshorthair'],
   ['dmh', 'domesticmediumhair'],
   ['dlh', 'domesticlonghair'],
@@ -56,7 +69,10 @@ export function createBreedMatcher(
   return function matchBreed(traits) {
     function findSiteBreed(text = ''): string | null {
       const key = toBreedKey(text);
-      return indexes.get(traits.species)?.get(ABBREVIATIONS.get(key) ?? key) ?? null;
+      // Adopt-a-Pet divides some groups by size, as in "Terrier (Unknown Type, Small)".
+      const fallbackKey = SYNONYMS.get(key) ?? `${key}unknowntype${traits.size}`;
+      const index = indexes.get(traits.species);
+      return index?.get(key) ?? index?.get(fallbackKey) ?? null;
     }
 
     const breedText = traits.breed.replace(MIX_WORDS, '');

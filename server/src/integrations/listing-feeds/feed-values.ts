@@ -19,6 +19,9 @@ export const SIZE_CODES: Record<AnimalSize, string> = {
   extra_large: 'XL',
 };
 
+/** Both sites list these farm animals under the type Bird. */
+export const POULTRY_BREEDS = ['Chicken', 'Duck', 'Goose', 'Turkey'];
+
 /** The age in years at which each group starts. */
 interface AgeBoundaries {
   young: number;

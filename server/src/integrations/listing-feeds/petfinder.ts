@@ -5,6 +5,7 @@ import {
   formatFeedCsv,
   getAgeGroup,
   LINE_BREAK,
+  POULTRY_BREEDS,
   selectReasons,
   SEX_CODES,
   SIZE_CODES,
@@ -44,6 +45,11 @@ const UNSUITABLE_CODES: Record<TriState, string> = { yes: '0', no: '1', unknown:
 const matchBreed = createBreedMatcher(vocabulary.breeds, ({ species }) => GENERIC_BREEDS[species]);
 const matchColour = createColourMatcher(vocabulary.colours);
 
+function getType(species: Species, primaryBreed = ''): string | undefined {
+  if (PIG_BREEDS.includes(primaryBreed)) return 'Pig';
+  return POULTRY_BREEDS.includes(primaryBreed) ? 'Bird' : TYPES[species];
+}
+
 function formatFlag(isSet: boolean | undefined): string {
   return isSet ? '1' : '';
 }
@@ -69,7 +75,7 @@ function formatRow(listing: Listing): Partial<Record<(typeof COLUMNS)[number], s
     Size: listing.size && SIZE_CODES[listing.size],
     Age: getAgeGroup(listing.ageYears, { young: 1, adult: 3, senior: 8 }),
     Desc: formatDescription(listing.description),
-    Type: breed && PIG_BREEDS.includes(breed.primary) ? 'Pig' : TYPES[listing.species],
+    Type: getType(listing.species, breed?.primary),
     Status: 'A',
     Altered: formatFlag(listing.sterilised === 'yes'),
     NoDogs: UNSUITABLE_CODES[listing.goodWithDogs],

@@ -12,6 +12,7 @@ import {
 } from '../../integrations/listing-feeds/listing-feed.ts';
 import { countDaysBetween, getToday } from '../../lib/dates.ts';
 import { getErrorMessage } from '../../lib/error-message.ts';
+import { resolveNotifications } from '../notifications/notifications.service.ts';
 import { loadFeedAccount, markLoginRejected } from './feed-accounts.service.ts';
 import { assessCandidates, listFeedCandidates, type AssessedCandidate } from './feed-candidates.ts';
 import type { ListFeedRunsQuery } from './feeds.schemas.ts';
@@ -89,11 +90,16 @@ export async function uploadFeed(context: OrgContext, target: FeedTarget): Promi
   return upload;
 }
 
+export function getFailureNotificationKey(target: FeedTarget): string {
+  return `feed_failed:${target}`;
+}
+
 export function recordFeedRun(
   context: OrgContext,
   { isRetryable, ...result }: UploadResult,
   trigger: FeedRun['trigger'],
 ): FeedRun {
+  if (result.status === 'ok') resolveNotifications(context, getFailureNotificationKey(result.target));
   return insertRecord(context, feedRuns, { ...result, trigger });
 }
 

@@ -3,7 +3,7 @@ import { runInTransaction } from '../../db/connection.ts';
 import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
 import { listActiveUsers } from '../users/users.service.ts';
-import { recordFeedRun, uploadFeed } from './feed-runs.service.ts';
+import { getFailureNotificationKey, recordFeedRun, uploadFeed } from './feed-runs.service.ts';
 import { isFeedEnabled } from './feed-status.service.ts';
 
 /** Throws after a failure that may be temporary, so that the scheduler tries again. */
@@ -19,7 +19,7 @@ export async function runNightlyFeed(context: OrgContext, target: FeedTarget): P
       body: result.error,
       link: { type: 'listing_feeds', id: null },
       readPermission: 'feeds:run',
-      replacementKey: `feed_failed:${target}`,
+      replacementKey: getFailureNotificationKey(target),
     });
   });
   if (result.isRetryable) throw new Error(`Upload to feed target ${target} failed: ${result.error}`);

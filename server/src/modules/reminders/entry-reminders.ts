@@ -50,6 +50,13 @@ function listRemindersDueBy(context: OrgContext, dueBy: string) {
   ).flatMap((row) => (row.reminder ? { row, reminder: row.reminder } : []));
 }
 
+function getEmailAction({ link }: CalendarEntry) {
+  if (link.type === 'event') return { actionLabel: 'Open the event', actionPath: `/events/${link.id}` };
+  if (link.type === 'vet_visit')
+    return { actionLabel: 'Open the visit', actionPath: `/vet-visits/${link.id}` };
+  return { actionLabel: 'Open the calendar', actionPath: '/calendar' };
+}
+
 function createEntryMessage(context: OrgContext, entry: CalendarEntry): ReminderMessage {
   const title = entry.animal ? `${entry.animal.displayName}: ${entry.title}` : entry.title;
   const startTime = formatDateTime(context.organisation, entry.startsAt);
@@ -64,8 +71,7 @@ function createEntryMessage(context: OrgContext, entry: CalendarEntry): Reminder
     email: {
       subject: `Reminder: ${title}`,
       paragraphs: [`${title} is on ${startTime}.`, ...(entry.location ? [`Where: ${entry.location}`] : [])],
-      actionLabel: entry.animal ? 'Open the calendar' : 'Open the event',
-      actionPath: entry.animal ? '/calendar' : `/events/${entry.id}`,
+      ...getEmailAction(entry),
     },
   };
 }

@@ -26,13 +26,13 @@ function listMarkers(day: CalendarDay | undefined) {
     {
       count: eventCount,
       tone: ENTRY_TONES.event,
-      shapeClass: 'w-1.5',
+      shapeClass: 'w-[5px]',
       label: t('calendar.eventCount', { count: eventCount }),
     },
     {
       count: vetVisitCount,
       tone: ENTRY_TONES.vet_visit,
-      shapeClass: 'w-3.5',
+      shapeClass: 'w-3',
       label: t('calendar.visitCount', { count: vetVisitCount }),
     },
   ].filter(({ count }) => count > 0);
@@ -53,7 +53,7 @@ export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boo
   const markers = listMarkers(days.find((day) => day.date === date));
   const isSelected = date === selectedDate;
   const isToday = date === today;
-  const unselectedClass = isToday ? 'border-primary bg-success-tint' : 'border-surface bg-surface';
+  const unselectedClass = isToday ? 'bg-success-tint' : 'bg-surface';
 
   return (
     <Pressable
@@ -62,14 +62,15 @@ export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boo
       aria-label={[formatDate(date, 'weekday'), ...markers.map(({ label }) => label)].join(', ')}
       onPress={() => onSelect(date)}
       className={clsx(
-        'w-full items-center gap-0.5 active:opacity-60',
-        hasCountLabels ? 'min-h-[88px] border-t border-border px-0.5 pt-1' : 'min-h-12',
+        'w-full items-center gap-0.5 p-0.5 active:opacity-60',
+        hasCountLabels && 'min-h-[84px] border-t border-border pt-1',
       )}
     >
       <View
         className={clsx(
-          'h-9 w-9 items-center justify-center rounded-full border',
-          isSelected ? 'border-primary bg-primary' : unselectedClass,
+          'items-center justify-center rounded-xl',
+          hasCountLabels ? 'h-8 w-8' : 'min-h-11 w-full max-w-11 pt-1',
+          isSelected ? 'bg-primary' : unselectedClass,
         )}
       >
         <AppText
@@ -79,24 +80,30 @@ export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boo
         >
           {Number(date.slice(8))}
         </AppText>
-      </View>
-      <View className={hasCountLabels ? 'gap-0.5 self-stretch' : 'flex-row gap-0.5'}>
-        {markers.map(({ tone, shapeClass, label }) =>
-          hasCountLabels ? (
-            <View key={tone} className="rounded-md py-px" style={{ backgroundColor: colors[`${tone}Tint`] }}>
-              <AppText variant="badge" color={tone} numberOfLines={1} className="text-center">
-                {label}
-              </AppText>
-            </View>
-          ) : (
-            <View
-              key={tone}
-              className={clsx('h-1.5 rounded-full', shapeClass)}
-              style={{ backgroundColor: colors[tone] }}
-            />
-          ),
+        {!hasCountLabels && (
+          <View className="h-2 flex-row items-center gap-0.5">
+            {markers.map(({ tone, shapeClass }) => (
+              <View
+                key={tone}
+                className={clsx('h-[5px] rounded-full', shapeClass)}
+                style={{ backgroundColor: colors[isSelected ? 'onPrimary' : tone] }}
+              />
+            ))}
+          </View>
         )}
       </View>
+      {hasCountLabels &&
+        markers.map(({ tone, label }) => (
+          <View
+            key={tone}
+            className="self-stretch rounded-md py-px"
+            style={{ backgroundColor: colors[`${tone}Tint`] }}
+          >
+            <AppText variant="badge" color={tone} numberOfLines={1} className="text-center">
+              {label}
+            </AppText>
+          </View>
+        ))}
     </Pressable>
   );
 }

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { formatClockTime, joinDetails } from '@/lib/format';
 import type { CalendarEntry } from '@/services/api';
+import { toClockTime } from '../calendar-dates';
 
 /** These hours are always shown; others only when an entry starts in them. */
 const FIRST_WORKING_HOUR = 8;
@@ -74,9 +75,7 @@ export function DayTimeline({ date, entries, onOpen }: DayTimelineProps) {
         >
           <View className="w-16 pt-0.5">
             <AppText variant="caption" color="textMuted">
-              {hour === CARRIED_OVER_HOUR
-                ? t('calendar.earlier')
-                : formatClockTime(`${String(hour).padStart(2, '0')}:00`)}
+              {hour === CARRIED_OVER_HOUR ? t('calendar.earlier') : formatClockTime(toClockTime(hour))}
             </AppText>
             {hour === currentHour && (
               <AppText variant="badge" color="primary">

@@ -1,12 +1,30 @@
+import { useEffect } from 'react';
 import { DateField } from '@/components/shared/fields/DateField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { Grid } from '@/components/shared/Grid';
 import { ReminderField } from '@/components/shared/reminders/ReminderField';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
-import type { eventFormSchema } from '../event-form';
+import { getDefaultEndTime, type eventFormSchema } from '../event-form';
 
-export function EventFields({ form: { control } }: { form: FormOf<typeof eventFormSchema> }) {
+export function EventFields({
+  form: { control, subscribe, setValue },
+}: {
+  form: FormOf<typeof eventFormSchema>;
+}) {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, values: { startTime, endTime, endDate } }) {
+          const hasStartPassedEnd = name === 'startTime' && !endDate && startTime >= endTime;
+          if (startTime && hasStartPassedEnd)
+            setValue('endTime', getDefaultEndTime(startTime), { shouldValidate: true });
+        },
+      }),
+    [subscribe, setValue],
+  );
+
   return (
     <>
       <TextField
