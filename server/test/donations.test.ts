@@ -35,6 +35,23 @@ describe('POST /donations', () => {
   });
 });
 
+describe('GET /donations', () => {
+  it.each([
+    { search: 'don-0001' },
+    { search: 'r' },
+    { search: 'rivera' },
+    { kind: 'in_kind' },
+    { startDate: '2026-05-31', endDate: '2026-05-31' },
+  ])('filters by %j', async (query) => {
+    const client = await createTestClient();
+    const person = await createPerson(client);
+    const { id } = await createDonation(client, { ...IN_KIND_GIFT, personId: person.id, date: '2026-05-31' });
+    await createDonation(client);
+
+    expect((await client.get('/donations', query)).body.items).toMatchObject([{ id }]);
+  });
+});
+
 describe('PATCH /donations/:id', () => {
   it('clears the amount and method when money becomes a gift in kind', async () => {
     const client = await createTestClient();
@@ -136,7 +153,23 @@ describe('donor statement', () => {
     expect(response.body.items).toMatchObject([{ id: personId, giftCount: 3, amountCents: 35_000 }]);
   });
 
-  it('prints those gifts with the total and the total net of benefits', async () => {
+  it('pages through donors, largest total first', async () => {
+    const { client, personId } = await createDonorHistory();
+    const otherDonor = await createPerson(client, { name: 'Ana Abbott' });
+    await createDonation(client, { personId: otherDonor.id, date: '2025-02-01', amountCents: 900 });
+    const firstPage = await client.get('/donors', { year: 2025, limit: 1 });
+
+    const secondPage = await client.get('/donors', {
+      year: 2025,
+      limit: 1,
+      cursor: firstPage.body.nextCursor,
+    });
+
+    expect(firstPage.body.items).toMatchObject([{ id: personId }]);
+    expect(secondPage.body).toMatchObject({ items: [{ id: otherDonor.id }], nextCursor: null });
+  });
+
+  it('prints the gifts of the year with the total and the total net of benefits', async () => {
     const { client, personId } = await createDonorHistory();
 
     const text = await getPdfText(client, `/donors/${personId}/statement?year=2025`);

@@ -1,5 +1,5 @@
 import type { Api } from '../../http/route.ts';
-import { accountingOverviewSchema, periodQuerySchema } from './accounting.schemas.ts';
+import { accountingOverviewSchema, accountingPeriodSchema } from './accounting.schemas.ts';
 import { getAccountingOverview } from './overview.service.ts';
 import { createTransactionsCsv } from './transactions-csv.ts';
 
@@ -9,7 +9,7 @@ export function registerAccountingRoutes(api: Api): void {
     method: 'get',
     path: '/accounting/overview',
     permission: 'accounting:read',
-    query: periodQuerySchema,
+    query: accountingPeriodSchema,
     response: accountingOverviewSchema,
     handler: ({ context, query }) => getAccountingOverview(context, query),
   });
@@ -18,7 +18,7 @@ export function registerAccountingRoutes(api: Api): void {
     operationId: 'downloadTransactionsCsv',
     path: '/accounting/transactions',
     permission: 'accounting:read',
-    query: periodQuerySchema,
+    query: accountingPeriodSchema,
     handler: ({ context, query }) => createTransactionsCsv(context, query),
   });
 }

@@ -1,20 +1,17 @@
 import { z } from 'zod';
-import { dateSchema } from '../../http/schemas.ts';
 import { countDaysBetween } from '../../lib/dates.ts';
 import { categoryTotalSchema } from '../expenses/expenses.schemas.ts';
+import { periodQuerySchema } from '../reports/reports.schemas.ts';
 
 const MAX_PERIOD_YEARS = 10;
 
-export const periodQuerySchema = z
-  .object({ startDate: dateSchema, endDate: dateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ['endDate'],
-    error: 'Cannot be before the start date',
-  })
-  .refine(({ startDate, endDate }) => countDaysBetween(startDate, endDate) <= MAX_PERIOD_YEARS * 366, {
+export const accountingPeriodSchema = periodQuerySchema.refine(
+  ({ startDate, endDate }) => countDaysBetween(startDate, endDate) <= MAX_PERIOD_YEARS * 366,
+  {
     path: ['endDate'],
     error: `Choose at most ${MAX_PERIOD_YEARS} years`,
-  });
+  },
+);
 
 const flowFields = {
   /** Invoice payments less refunds. */
@@ -41,5 +38,4 @@ export const accountingOverviewSchema = z
   })
   .meta({ id: 'AccountingOverview' });
 
-export type Period = z.output<typeof periodQuerySchema>;
 export type AccountingOverview = z.output<typeof accountingOverviewSchema>;

@@ -1,11 +1,12 @@
 import { and, between, count, eq, isNull, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { addDays, getToday } from '../../lib/dates.ts';
+import { getToday } from '../../lib/dates.ts';
 import { donations } from '../donations/donations.tables.ts';
 import { getExpenseTotals, selectExpenseEntries } from '../expenses/expense-entries.ts';
 import { isOverdueOn } from '../invoices/invoice-queries.ts';
 import { invoices, payments } from '../invoices/invoices.tables.ts';
-import type { AccountingOverview, Period } from './accounting.schemas.ts';
+import { listMonths, type Period } from '../reports/report-periods.ts';
+import type { AccountingOverview } from './accounting.schemas.ts';
 
 function sumCents(amount: SQLWrapper, condition: SQL = sql`true`) {
   return sql<number>`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
@@ -13,14 +14,6 @@ function sumCents(amount: SQLWrapper, condition: SQL = sql`true`) {
 
 function selectMonth(date: SQLWrapper) {
   return sql<string>`substr(${date}, 1, 7)`;
-}
-
-function listMonths({ startDate, endDate }: Period): string[] {
-  const months: string[] = [];
-  for (let month = startDate.slice(0, 7); month <= endDate; month = addDays(`${month}-01`, 31).slice(0, 7)) {
-    months.push(month);
-  }
-  return months;
 }
 
 function sumField<Field extends string>(rows: Record<Field, number>[], field: Field): number {

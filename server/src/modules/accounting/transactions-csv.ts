@@ -1,14 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
 import { eq, isNull } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
 import type { Download } from '../../http/route.ts';
-import { createCsvDownload } from '../../lib/csv.ts';
+import { createCsvDownload, type CsvCell } from '../../lib/csv.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { donations } from '../donations/donations.tables.ts';
 import { getVisibleDescription, selectExpenseEntries } from '../expenses/expense-entries.ts';
 import { PAYMENT_METHOD_LABELS } from '../invoices/financial-document.ts';
 import { invoices, payments, type PaymentMethod } from '../invoices/invoices.tables.ts';
 import { people } from '../people/people.tables.ts';
-import type { Period } from './accounting.schemas.ts';
+import { getMonthPeriod, listMonths, type Period } from '../reports/report-periods.ts';
 import { isCountedInPeriod } from './overview.service.ts';
 
 const HEADER = ['Date', 'Type', 'Number', 'Name', 'Description', 'Category', 'Method', 'Amount'];
@@ -81,13 +82,8 @@ function listCosts(context: RequestContext, period: Period): Transaction[] {
     .map((entry) => ({ ...entry, kind: 'expense', description: getVisibleDescription(context, entry) }));
 }
 
-/** Lists everything that the overview counts for `period`. Money out is negative, so the column sums to `netCents`. */
-export function createTransactionsCsv(context: RequestContext, period: Period): Download {
-  const rows = [
-    ...listPayments(context, period),
-    ...listGifts(context, period),
-    ...listCosts(context, period),
-  ]
+function listRows(context: RequestContext, period: Period): CsvCell[][] {
+  return [...listPayments(context, period), ...listGifts(context, period), ...listCosts(context, period)]
     .toSorted((first, second) => Date.parse(first.date) - Date.parse(second.date))
     .map(({ date, kind, number, name, description, category, method, amountCents }) => [
       date,
@@ -99,5 +95,23 @@ export function createTransactionsCsv(context: RequestContext, period: Period): 
       method && PAYMENT_METHOD_LABELS[method],
       (kind === 'refund' || kind === 'expense' ? -amountCents : amountCents) / 100,
     ]);
-  return createCsvDownload(`Transactions ${period.startDate} to ${period.endDate}.csv`, [HEADER, ...rows]);
+}
+
+/** Lists everything that the overview counts for `period`. Money out is negative, so the column sums to `netCents`. */
+export async function createTransactionsCsv(context: RequestContext, period: Period): Promise<Download> {
+  const monthRows: CsvCell[][][] = [];
+  for (const { startDate, endDate } of listMonths(period).map(getMonthPeriod)) {
+    monthRows.push(
+      listRows(context, {
+        startDate: startDate < period.startDate ? period.startDate : startDate,
+        endDate: endDate > period.endDate ? period.endDate : endDate,
+      }),
+    );
+    // Other requests are served between months.
+    await setImmediate();
+  }
+  return createCsvDownload(`Transactions ${period.startDate} to ${period.endDate}.csv`, [
+    HEADER,
+    ...monthRows.flat(),
+  ]);
 }

@@ -76,6 +76,8 @@ export const listDonationsQuerySchema = pageQuerySchema.extend({
   search: freeText().optional(),
   kind: donationKindSchema.optional(),
   personId: idSchema.optional(),
+  startDate: dateSchema.optional(),
+  endDate: dateSchema.optional(),
 });
 
 export const statementYearSchema = z.object({ year: z.coerce.number<number>().int().min(1900).max(2199) });

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lte } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
@@ -7,10 +7,10 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { emailAddressee, getAddressee } from '../invoices/addressee.ts';
+import { matchesNumberOrPerson } from '../invoices/document-search.ts';
 import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
 import { describeGift, getDisclosure } from './donation-wording.ts';
 import type {
   CreateDonationInput,
@@ -20,15 +20,8 @@ import type {
 } from './donations.schemas.ts';
 import { donations, type Donation } from './donations.tables.ts';
 
-const RECEIPT_NUMBER_PATTERN = /^(?:don|#)?[-\s]*(\d{1,9})$/i;
-
 export function formatReceiptNumber(sequenceNumber: number): string {
   return `DON-${String(sequenceNumber).padStart(4, '0')}`;
-}
-
-function matchesNumberOrDonor(context: OrgContext, search = ''): SQL | undefined {
-  const digits = RECEIPT_NUMBER_PATTERN.exec(search)?.[1];
-  return digits ? eq(donations.sequenceNumber, Number(digits)) : matchesSearch(context, people, search);
 }
 
 function getActiveDonation(context: OrgContext, id: string): Donation {
@@ -79,7 +72,9 @@ export function listDonations(context: OrgContext, query: ListDonationsQuery) {
         eq(donations.orgId, context.orgId),
         query.kind && eq(donations.kind, query.kind),
         query.personId ? eq(donations.personId, query.personId) : undefined,
-        matchesNumberOrDonor(context, query.search),
+        query.startDate ? gte(donations.date, query.startDate) : undefined,
+        query.endDate ? lte(donations.date, query.endDate) : undefined,
+        matchesNumberOrPerson(context, donations, query.search),
         keyset.condition,
       ),
     )

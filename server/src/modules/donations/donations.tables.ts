@@ -41,6 +41,7 @@ export const donations = sqliteTable(
       table.sequenceNumber,
       table.voidedAt,
       table.amountCents,
+      table.personId,
     ),
     index('donations_kind').on(table.orgId, table.kind, table.date, table.sequenceNumber),
     index('donations_person').on(table.personId, table.orgId, table.date, table.sequenceNumber),

@@ -1,12 +1,12 @@
-import { and, between, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { formatCount } from '../../lib/format.ts';
 import { emailAddressee } from '../invoices/addressee.ts';
+import { matchesNumberOrPerson } from '../invoices/document-search.ts';
 import { people } from '../people/people.tables.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
 import type { ListDonorsQuery } from './donations.schemas.ts';
 import { donations } from './donations.tables.ts';
 
@@ -18,30 +18,35 @@ function isGiftOfYear(context: OrgContext, year: number): SQL | undefined {
   );
 }
 
+/** Lists the named donors of a year, largest total first. */
 export function listDonors(context: OrgContext, query: ListDonorsQuery) {
-  const keyset = createKeyset(query, 'asc', [people.sortKey, people.id]);
-  const rows = context.db
-    .select({
-      id: people.id,
-      name: people.name,
-      email: people.email,
-      giftCount: count(),
-      amountCents: sql<number>`sum(${donations.amountCents})`,
-      cursor: keyset.cursor,
-    })
-    .from(people)
-    .innerJoin(donations, eq(donations.personId, people.id))
-    .where(
-      and(
-        eq(people.orgId, context.orgId),
-        isGiftOfYear(context, query.year),
-        matchesSearch(context, people, query.search),
-        keyset.condition,
-      ),
-    )
-    .groupBy(people.sortKey, people.id)
+  const totalColumns = {
+    id: sql<string>`${donations.personId}`.as('donor_id'),
+    giftCount: count().as('gift_count'),
+    amountCents: sql<number>`sum(${donations.amountCents})`.as('total_cents'),
+  };
+  const keyset = createKeyset(query, 'desc', [totalColumns.amountCents, totalColumns.id]);
+  const totals = context.db
+    .select(totalColumns)
+    .from(donations)
+    .where(and(isGiftOfYear(context, query.year), matchesNumberOrPerson(context, donations, query.search)))
+    .groupBy(donations.personId)
+    .having(and(isNotNull(donations.personId), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
+    .as('totals');
+  const rows = context.db
+    .select({
+      id: totals.id,
+      giftCount: totals.giftCount,
+      amountCents: totals.amountCents,
+      name: people.name,
+      email: people.email,
+      cursor: keyset.cursor,
+    })
+    .from(totals)
+    .innerJoin(people, eq(people.id, totals.id))
+    .orderBy(...keyset.orderBy)
     .all();
   return keyset.toPage(rows, (row) => row);
 }

@@ -46,7 +46,7 @@ const VET_VISIT_SOURCE: EntrySource = {
   description: sql`${vetVisits.reason}`,
   vendor: sql`coalesce((select office.name from ${vetOffices} office where office.id = ${vetVisits.vetOfficeId}), '')`,
   voidReason: sql`cast(null as text)`,
-  condition: and(eq(vetVisits.status, 'completed'), gt(vetVisits.costCents, 0)),
+  condition: and(eq(vetVisits.status, 'completed'), sql`${vetVisits.costCents} > 0`),
 };
 
 const PROCEDURE_SOURCE: EntrySource = {

@@ -6,25 +6,18 @@ import { getToday } from '../../lib/dates.ts';
 import { toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
 import { hasPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getAddressee } from './addressee.ts';
+import { matchesNumberOrPerson } from './document-search.ts';
 import { canCorrectPayment, getPermittedInvoice, hasInvoiceAccess } from './invoice-access.ts';
 import { applyDraftTaxRate } from './invoice-lifecycle.ts';
 import { calculateLineCents, getBalanceCents, getRefundableCents } from './invoice-totals.ts';
 import type { InvoiceDetail, ListInvoicesQuery } from './invoices.schemas.ts';
 import { invoices, payments, type Invoice } from './invoices.tables.ts';
 
-const INVOICE_NUMBER_PATTERN = /^(?:inv|#)?[-\s]*(\d{1,9})$/i;
-
 export function isOverdueOn(today: string): SQL | undefined {
   return and(eq(invoices.status, 'sent'), lt(invoices.dueDate, today));
-}
-
-function matchesNumberOrPerson(context: OrgContext, search = ''): SQL | undefined {
-  const digits = INVOICE_NUMBER_PATTERN.exec(search)?.[1];
-  return digits ? eq(invoices.sequenceNumber, Number(digits)) : matchesSearch(context, people, search);
 }
 
 function toInvoiceSummary(invoice: Invoice, today: string) {
@@ -60,7 +53,7 @@ export function listInvoices(context: RequestContext, query: ListInvoicesQuery) 
         eq(invoices.orgId, context.orgId),
         query.status === 'overdue' ? isOverdueOn(today) : query.status && eq(invoices.status, query.status),
         query.personId ? eq(invoices.personId, query.personId) : undefined,
-        matchesNumberOrPerson(context, query.search),
+        matchesNumberOrPerson(context, invoices, query.search),
         keyset.condition,
       ),
     )
