@@ -12,3 +12,17 @@ export interface FileContent {
   type: string;
   bytes: Uint8Array<ArrayBuffer>;
 }
+
+/** A file on the server that may be too large to hold in memory. */
+export interface RemoteFile {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  /** MIME type. */
+  type: string;
+}
+
+export interface TransferOptions {
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
+}

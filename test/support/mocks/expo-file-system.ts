@@ -1,3 +1,5 @@
+import axios from 'axios';
+
 /** The content of the simulated device's files, by URI. */
 export const deviceFiles = new Map<string, Uint8Array>();
 
@@ -26,6 +28,12 @@ export class Directory {
 }
 
 export class File {
+  static async downloadFileAsync(url, destination, { headers, signal }) {
+    const response = await axios.get(url, { headers, signal, responseType: 'arraybuffer' });
+    destination.write(new Uint8Array(response.data));
+    return destination;
+  }
+
   constructor(...parts) {
     this.uri = joinUri(parts);
   }

@@ -13,8 +13,8 @@ import {
   type AgeGroup,
   type SacCategory,
 } from './sac-categories.ts';
-import { countWhere, sumCounts } from './statistics.ts';
-import { matchesMeasure } from './stay-conditions.ts';
+import { countWhere, sumBy, sumCounts } from './statistics.ts';
+import { listMeasureConditions, matchesMeasure } from './stay-conditions.ts';
 
 /** Shelter Animals Count has no group for wildlife, which is what 'other' mostly holds. */
 const SAC_SPECIES = SPECIES.filter((species) => species !== 'other');
@@ -51,17 +51,19 @@ function countPopulation(context: OrgContext, date: string) {
         or(isNull(outcomes.endDate), gt(outcomes.endDate, date)),
       ),
     );
-  return context.db
-    .select({
-      species: animals.species,
-      count: count(),
-      fosterCount: countWhere(inArray(stays.id, fosteredStayIds)),
-    })
-    .from(stays)
-    .innerJoin(animals, eq(animals.id, stays.animalId))
-    .where(matchesMeasure(context, 'closing', { startDate: date, endDate: date }))
-    .groupBy(animals.species)
-    .all();
+  return listMeasureConditions(context, 'closing', { startDate: date, endDate: date }).flatMap((condition) =>
+    context.db
+      .select({
+        species: animals.species,
+        count: count(),
+        fosterCount: countWhere(inArray(stays.id, fosteredStayIds)),
+      })
+      .from(stays)
+      .innerJoin(animals, eq(animals.id, stays.animalId))
+      .where(condition)
+      .groupBy(animals.species)
+      .all(),
+  );
 }
 
 function toSacRows(categories: readonly SacCategory[], events: EventCount[]): SacRow[] {
@@ -89,18 +91,18 @@ export function getSacReport(context: OrgContext, month: string): SacReport {
 
   const tables = SAC_SPECIES.map((species) => {
     const isOfSpecies = (row: { species: Species }) => row.species === species;
-    const opening = openingPopulation.find(isOfSpecies);
-    const closing = closingPopulation.find(isOfSpecies);
+    const opening = openingPopulation.filter(isOfSpecies);
+    const closing = closingPopulation.filter(isOfSpecies);
     const speciesIntakes = intakeEvents.filter(isOfSpecies);
     const speciesOutcomes = outcomeEvents.filter(isOfSpecies);
     return {
       species,
-      openingCount: opening?.count ?? 0,
-      openingFosterCount: opening?.fosterCount ?? 0,
+      openingCount: sumCounts(opening),
+      openingFosterCount: sumBy(opening, (row) => row.fosterCount),
       intakeCount: sumCounts(speciesIntakes),
       outcomeCount: sumCounts(speciesOutcomes),
-      closingCount: closing?.count ?? 0,
-      closingFosterCount: closing?.fosterCount ?? 0,
+      closingCount: sumCounts(closing),
+      closingFosterCount: sumBy(closing, (row) => row.fosterCount),
       intakes: toSacRows(SAC_INTAKE_CATEGORIES, speciesIntakes),
       outcomes: toSacRows(SAC_OUTCOME_CATEGORIES, speciesOutcomes),
     };

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, isNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNull, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { addDays } from '../../lib/dates.ts';
 import { LIVE_OUTCOME_TYPES, type ClosingOutcomeType, type Species } from '../animals/animal-enums.ts';
@@ -19,37 +19,45 @@ export function hasSpecies(animalId: SQLWrapper, species: Species | undefined): 
   );
 }
 
-/** The unary plus makes SQLite use the outcome index, because most of the history precedes `latestIntakeDate`. */
-function spansDates(latestIntakeDate: string, earliestOutcomeDate: string): SQL {
-  return sql`+${stays.intakeDate} <= ${latestIntakeDate}
-    and (${stays.outcomeDate} is null or ${stays.outcomeDate} >= ${earliestOutcomeDate})`;
+function listSpanConditions(latestIntakeDate: string, earliestOutcomeDate: string): SQL[] {
+  // The unary plus makes SQLite use the outcome index, because most of the history precedes `latestIntakeDate`.
+  return [isNull(stays.outcomeDate), gte(stays.outcomeDate, earliestOutcomeDate)].map(
+    (outcomeCondition) => sql`${outcomeCondition} and +${stays.intakeDate} <= ${latestIntakeDate}`,
+  );
 }
 
 function hasOutcomeIn({ startDate, endDate }: Period): SQL {
   return between(stays.outcomeDate, startDate, endDate);
 }
 
-const MEASURE_CONDITIONS: Record<StayMeasure, (period: Period) => SQL | undefined> = {
-  opening: ({ startDate }) => spansDates(addDays(startDate, -1), startDate),
-  intakes: ({ startDate, endDate }) => between(stays.intakeDate, startDate, endDate),
-  outcomes: hasOutcomeIn,
-  live_outcomes: (period) => and(hasOutcomeIn(period), hasLiveOutcome),
-  other_outcomes: (period) => and(hasOutcomeIn(period), not(hasLiveOutcome)),
-  closing: ({ endDate }) => spansDates(endDate, addDays(endDate, 1)),
+/** 'present' is every stay that has a day in the period. */
+const MEASURE_CONDITIONS: Record<StayMeasure | 'present', (period: Period) => (SQL | undefined)[]> = {
+  opening: ({ startDate }) => listSpanConditions(addDays(startDate, -1), startDate),
+  intakes: ({ startDate, endDate }) => [between(stays.intakeDate, startDate, endDate)],
+  outcomes: (period) => [hasOutcomeIn(period)],
+  live_outcomes: (period) => [and(hasOutcomeIn(period), hasLiveOutcome)],
+  other_outcomes: (period) => [and(hasOutcomeIn(period), not(hasLiveOutcome))],
+  closing: ({ endDate }) => listSpanConditions(endDate, addDays(endDate, 1)),
+  present: ({ startDate, endDate }) => listSpanConditions(endDate, startDate),
 };
 
-/** Voided and dead-on-arrival stays are in no figure. */
-function matchesReportedStays(
+/**
+ * Returns disjoint conditions that together match the stays of `measure`, without voided and dead-on-arrival stays.
+ * Each is one range of a covering index, which their disjunction is not, so an aggregate queries them separately.
+ */
+export function listMeasureConditions(
   context: OrgContext,
-  condition: SQL | undefined,
-  species: Species | undefined,
-): SQL | undefined {
-  return and(
-    eq(stays.orgId, context.orgId),
-    condition,
-    isNull(stays.voidedAt),
-    sql`${stays.outcomeType} is not 'dead_on_arrival'`,
-    hasSpecies(stays.animalId, species),
+  measure: keyof typeof MEASURE_CONDITIONS,
+  query: ReportQuery,
+): (SQL | undefined)[] {
+  return MEASURE_CONDITIONS[measure](query).map((condition) =>
+    and(
+      eq(stays.orgId, context.orgId),
+      condition,
+      isNull(stays.voidedAt),
+      sql`${stays.outcomeType} is not 'dead_on_arrival'`,
+      hasSpecies(stays.animalId, query.species),
+    ),
   );
 }
 
@@ -58,9 +66,13 @@ export function matchesMeasure(
   measure: StayMeasure,
   query: ReportQuery,
 ): SQL | undefined {
-  return matchesReportedStays(context, MEASURE_CONDITIONS[measure](query), query.species);
+  return or(...listMeasureConditions(context, measure, query));
 }
 
-export function wasInCareDuring(context: OrgContext, query: ReportQuery): SQL | undefined {
-  return matchesReportedStays(context, spansDates(query.endDate, query.startDate), query.species);
+/** Selects the ids of the stays that have a day in the period of `query`. */
+export function selectPresentStayIds(context: OrgContext, query: ReportQuery): SQL {
+  const selects = listMeasureConditions(context, 'present', query).map(
+    (condition) => sql`select ${stays.id} from ${stays} where ${condition}`,
+  );
+  return sql.join(selects, sql` union all `);
 }

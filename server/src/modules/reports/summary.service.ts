@@ -10,17 +10,15 @@ import {
   sumBy,
   sumCounts,
 } from './statistics.ts';
-import { hasLiveOutcome, matchesMeasure } from './stay-conditions.ts';
+import { hasLiveOutcome, listMeasureConditions, matchesMeasure } from './stay-conditions.ts';
 
 const stayDays = sql<number>`julianday(${stays.outcomeDate}) - julianday(${stays.intakeDate})`;
 
 function countStays(context: OrgContext, measure: StayMeasure, query: ReportQuery): number {
   return sumCounts(
-    context.db
-      .select({ count: count() })
-      .from(stays)
-      .where(matchesMeasure(context, measure, query))
-      .all(),
+    listMeasureConditions(context, measure, query).flatMap((condition) =>
+      context.db.select({ count: count() }).from(stays).where(condition).all(),
+    ),
   );
 }
 

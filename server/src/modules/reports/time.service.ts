@@ -7,14 +7,13 @@ import { stepPeriods, workflowSteps } from '../workflow/workflow.tables.ts';
 import { listReportStays } from './report-stays.service.ts';
 import type { ReportQuery, TimeReport } from './reports.schemas.ts';
 import { calculateRatio, countWhere } from './statistics.ts';
-import { hasSpecies, wasInCareDuring } from './stay-conditions.ts';
+import { hasSpecies, selectPresentStayIds } from './stay-conditions.ts';
 
 const LONGEST_STAY_COUNT = 10;
 
 /** Averages, per stay, the time in each step over the periods that ended within `query`. */
 function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport['steps'] {
   const { startsAt, endsAt } = toInstantRange(query.startDate, query.endDate, context.organisation.timezone);
-  const stayIds = context.db.select({ id: stays.id }).from(stays).where(wasInCareDuring(context, query));
   const durations = context.db
     .select({
       stepId: stepPeriods.stepId,
@@ -30,7 +29,7 @@ function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport[
         gte(stepPeriods.leftAt, startsAt),
         lt(stepPeriods.leftAt, endsAt),
         // The unary plus keeps SQLite on the covering index of `leftAt`.
-        sql`+${stepPeriods.stayId} in ${stayIds}`,
+        sql`+${stepPeriods.stayId} in (${selectPresentStayIds(context, query)})`,
       ),
     )
     .groupBy(stepPeriods.stepId)

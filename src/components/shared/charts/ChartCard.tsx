@@ -8,7 +8,7 @@ interface ChartCardProps {
   subtitle?: string;
   /** Badges beside the title, as a legend or a total. */
   trailing?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ChartCard({ title, subtitle, trailing, children }: ChartCardProps) {

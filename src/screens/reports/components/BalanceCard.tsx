@@ -1,0 +1,74 @@
+import { Fragment } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { ChartCard } from '@/components/shared/charts/ChartCard';
+import { t } from '@/i18n';
+import { formatNumber } from '@/lib/format';
+import type { ReportSummary } from '@/services/api';
+import type { StaySelection } from '../report-filters';
+
+interface BalanceCardProps {
+  counts: Pick<ReportSummary, 'openingCount' | 'intakeCount' | 'outcomeCount' | 'closingCount'>;
+  note?: string;
+  onOpenStays: (selection: StaySelection) => void;
+}
+
+/** Shows opening + intakes − outcomes = closing. */
+export function BalanceCard({ counts, note, onOpenStays }: BalanceCardProps) {
+  const terms = [
+    { measure: 'opening', operator: null, label: t('reports.atStart'), count: counts.openingCount },
+    { measure: 'intakes', operator: '+', label: t('reports.intakes'), count: counts.intakeCount },
+    { measure: 'outcomes', operator: '−', label: t('reports.outcomes'), count: counts.outcomeCount },
+    { measure: 'closing', operator: '=', label: t('reports.atEnd'), count: counts.closingCount },
+  ] as const;
+
+  return (
+    <ChartCard title={t('reports.inYourCare')}>
+      <View className="flex-row items-start">
+        {terms.map(({ measure, operator, label, count }) => (
+          <Fragment key={measure}>
+            {operator && (
+              <AppText
+                aria-hidden
+                variant="figure"
+                weight="regular"
+                color="textMuted"
+                maxFontSizeMultiplier={1.2}
+              >
+                {operator}
+              </AppText>
+            )}
+            <Pressable
+              role="button"
+              aria-label={`${label}, ${formatNumber(count)}`}
+              onPress={() => onOpenStays({ measure })}
+              className="min-h-11 flex-1 items-center active:opacity-60"
+            >
+              <AppText
+                variant="figure"
+                color={measure === 'closing' ? 'primary' : 'text'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatNumber(count)}
+              </AppText>
+              <AppText
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={1.2}
+                className="text-center"
+              >
+                {label}
+              </AppText>
+            </Pressable>
+          </Fragment>
+        ))}
+      </View>
+      {note ? (
+        <AppText variant="caption" color="textMuted">
+          {note}
+        </AppText>
+      ) : null}
+    </ChartCard>
+  );
+}
