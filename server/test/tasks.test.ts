@@ -111,6 +111,14 @@ describe('PATCH /tasks/:id', () => {
     expect(response.body).toMatchObject({ status: 'in_progress', completedAt: null, completedByName: null });
   });
 
+  it('assigns an unassigned task to the user who starts it', async () => {
+    const client = await createTestClient({ role: 'vet' });
+
+    const response = await patchTask(client, await createTask(client), { status: 'in_progress' });
+
+    expect(response.body.assigneeId).toBe(client.user.id);
+  });
+
   it('removes a cancelled task from the list', async () => {
     const client = await createTestClient();
 

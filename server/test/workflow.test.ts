@@ -47,6 +47,16 @@ describe('intake', () => {
       { title: 'Write the listing', workflowStep: 'Ready' },
     ]);
   });
+
+  it('omits the spay or neuter task for a sterilised animal', async () => {
+    const client = await createTestClient();
+    const intactAnimal = await createAnimal(client, { sterilised: 'no' });
+
+    await createAnimal(client, { sterilised: 'yes' });
+
+    const surgeries = (await listOpenTasks(client)).filter((task) => task.title === 'Spay or neuter');
+    expect(surgeries).toMatchObject([{ animalId: intactAnimal.id }]);
+  });
 });
 
 describe("an animal's step", () => {

@@ -1,10 +1,13 @@
 import { t } from '@/i18n';
 import { formatDate } from './format';
 
-/** "Through Friday, January 8" */
+/** "Through Fri, Jan 8" */
 export function formatHoldDuration(endDate: string | null, today: string): string {
   if (endDate === null) return t('holds.untilReleased');
   return endDate === today
     ? t('holds.lastDayToday')
-    : t('holds.through', { date: formatDate(endDate, 'weekday') });
+    : t('holds.through', {
+        weekday: formatDate(endDate, 'shortWeekday'),
+        date: formatDate(endDate, endDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
+      });
 }

@@ -28,6 +28,13 @@ interface DemoTask extends Pick<CreateTaskInput, 'title' | 'notes' | 'role' | 'r
 
 /** A task with the title of one of its animal's workflow tasks changes that task and keeps it open. */
 const DEMO_TASKS: DemoTask[] = [
+  {
+    animalName: 'Smudge',
+    title: 'Intake vaccines',
+    dayOffset: 0,
+    notes: 'Too frightened to handle yesterday.',
+  },
+  { animalName: 'Bruno', title: 'Intake check and weight', dayOffset: 0, notes: 'Needs two handlers.' },
   { animalName: 'Juno', title: 'Check lost reports', dayOffset: -1 },
   {
     animalName: 'Otis',

@@ -48,7 +48,7 @@ export const home = {
       kennels: { title: 'Set up your kennels', message: 'Foster homes only? Skip this one.' },
       strayHold: {
         title: 'Choose your stray hold',
-        message: 'How long local law has you wait for an owner.',
+        message: 'The wait that your local law sets.',
       },
       team: { title: 'Invite your team', message: 'Each role sees only what it needs.' },
       firstIntake: { title: 'Record your first intake', message: 'A photo and a species are enough.' },

@@ -10,7 +10,7 @@ export const tasks = {
   unassigned: 'Unassigned',
   you: 'You',
   anyone: 'Anyone',
-  anyAnimal: 'Any animal',
+
   teamMember: 'Team member',
   addTask: 'Add task',
   newTask: 'New task',

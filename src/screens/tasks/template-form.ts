@@ -9,6 +9,7 @@ export const templateFormSchema = z.object({
   dueOffsetDays: createNumberSchema(0),
   species: z.array(z.custom<Species>()),
   intakeTypes: z.array(z.custom<IntakeType>()),
+  isSkippedIfSterilised: z.boolean(),
 });
 
 export function toTemplateFormValues(
@@ -21,5 +22,6 @@ export function toTemplateFormValues(
     dueOffsetDays: String(template.dueOffsetDays ?? 1),
     species: template.species ?? [],
     intakeTypes: template.intakeTypes ?? [],
+    isSkippedIfSterilised: template.isSkippedIfSterilised ?? false,
   };
 }

@@ -8,13 +8,13 @@ import { countUnreadNotifications, listNotifications } from '../notifications/no
 import { NOTIFICATION_KINDS } from '../notifications/notifications.tables.ts';
 import { countOutcomes } from '../outcomes/outcome-list.service.ts';
 import { getRoundsProgress } from '../rounds/rounds-progress.ts';
-import { countOpenTasks, listTasks } from '../tasks/task-views.service.ts';
+import { countDueTasks, listTasks } from '../tasks/task-views.service.ts';
 import { hasPermission } from '../users/permissions.ts';
 import type { Dashboard } from './dashboard.schemas.ts';
 import { getModuleFigures } from './module-figures.ts';
 import { listSetupItems } from './setup-checklist.ts';
 
-const TASK_LIMIT = 5;
+const TASK_LIMIT = 4;
 const ALERT_LIMIT = 4;
 
 /** Tasks have their own section, so their notifications are not repeated as alerts. */
@@ -35,9 +35,13 @@ function countKennels(context: OrgContext): NonNullable<Dashboard['kennels']> {
 /** An admin oversees every task; other roles see their own. */
 function getDueTasks(context: RequestContext): Dashboard['tasks'] {
   const scope = context.user.role === 'admin' ? 'everyone' : 'mine';
-  const { overdue, today } = countOpenTasks(context, { scope });
+
   const { items } = listTasks(context, { scope, status: 'open', limit: TASK_LIMIT });
-  return { scope, items: items.filter((task) => task.dueGroup !== 'later'), dueCount: overdue + today };
+  return {
+    scope,
+    items: items.filter((task) => task.dueGroup !== 'later'),
+    dueCount: countDueTasks(context, { scope }),
+  };
 }
 
 export function getDashboard(context: RequestContext): Dashboard {

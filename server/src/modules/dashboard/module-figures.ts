@@ -1,20 +1,22 @@
-import { and, count, countDistinct, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, count, countDistinct, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import type { TenantTable } from '../../db/records.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
+import { animals } from '../animals/animals.tables.ts';
 import { listCalendarDays } from '../calendar/calendar.service.ts';
 import { feedListings } from '../feeds/feeds.tables.ts';
 import { files, folders } from '../files/files.tables.ts';
 import { inventoryItems } from '../inventory/inventory.tables.ts';
 import { lowStockCondition } from '../inventory/low-stock.ts';
 import { invoices } from '../invoices/invoices.tables.ts';
-import { listCurrentLicences } from '../licences/licence-views.ts';
+import { countExpiringLicences } from '../licences/licence-views.ts';
 import { lostReports } from '../lost-reports/lost-reports.tables.ts';
 import { isPending } from '../outcomes/outcome-conditions.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { getReportSummary } from '../reports/summary.service.ts';
-import { getRoundsProgress } from '../rounds/rounds-progress.ts';
+import { getRound } from '../rounds/round.ts';
+import { countDoneAnimals, isInRounds } from '../rounds/rounds-progress.ts';
 import { hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { moduleFiguresSchema, type ModuleFigures } from './dashboard.schemas.ts';
@@ -48,9 +50,12 @@ function countListedAnimals(context: OrgContext): number | undefined {
     .get()?.animalCount;
 }
 
-function countRemainingRounds(context: OrgContext): number {
-  const { animalCount, doneCount } = getRoundsProgress(context);
-  return animalCount - doneCount;
+function countRemainingRounds(context: OrgContext): number | undefined {
+  return context.db
+    .select({ remainingCount: sql<number>`count(*) - ${countDoneAnimals(context, getRound(context))}` })
+    .from(animals)
+    .where(isInRounds(context))
+    .get()?.remainingCount;
 }
 
 function getTodayEntryCounts(context: OrgContext) {
@@ -104,7 +109,7 @@ const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   },
   expiringLicenceCount: {
     permission: 'licences:read',
-    getValue: (context) => listCurrentLicences(context, { limit: 1 }).expiringCount,
+    getValue: countExpiringLicences,
   },
   unpaidInvoiceCount: {
     permission: 'accounting:read',

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import { assertNotInFuture } from '../../http/date-validation.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
@@ -62,7 +63,7 @@ function insertHold(context: OrgContext, animalId: string, input: CreateHoldInpu
     input.endDate === undefined
       ? getStandardEndDate(context.organisation, input.kind, startDate)
       : input.endDate;
-  if (startDate > today) throw new ValidationError({ startDate: 'Choose today or an earlier date' });
+  assertNotInFuture(context, 'startDate', startDate);
   if (endDate && endDate < startDate)
     throw new ValidationError({ endDate: 'The hold cannot end before it starts' });
 

@@ -47,7 +47,7 @@ function findPeople(context: RequestContext, query: SourceQuery): Page<SearchRes
       id,
       type: 'person',
       title: name,
-      details: omitEmpty([phone, email]),
+      details: omitEmpty([phone ?? email]),
     })),
   };
 }

@@ -10,6 +10,8 @@ export function unassignOpenTasks(context: OrgContext, userId: string): void {
     .select({ id: tasks.id })
     .from(tasks)
     .where(and(eq(tasks.orgId, context.orgId), isOpenTask, eq(tasks.assigneeId, userId)))
+    // The order makes SQLite choose the `tasks_open` index.
+    .orderBy(tasks.dueAt)
     .all();
   for (const { id } of assignedTasks)
     updateRecord(context, tasks, id, { assigneeId: null, status: 'open', isOverdueNotified: false });

@@ -23,7 +23,9 @@ const ASSIGNEE_FIELDS = ['status', 'notes'];
 function getStatusValues(context: RequestContext, task: Task, status: Task['status']): Partial<Task> {
   if (status === 'done')
     return { completedAt: getNow(context), completedById: context.userId, cancelledByStayId: null };
-  return getReopenedValues(context, task);
+  const values = getReopenedValues(context, task);
+  // Starting an unassigned task claims it.
+  return status === 'in_progress' ? { ...values, assigneeId: values.assigneeId ?? context.userId } : values;
 }
 
 /** Returns the columns that follow from `changes`, which holds only fields that differ from `task`. */

@@ -1,6 +1,7 @@
-import { and, count, eq, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { RequestContext } from '../../context.ts';
+import { definePreparedQuery, type Database } from '../../db/connection.ts';
 import { getRecord } from '../../db/records.ts';
 import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
@@ -18,8 +19,8 @@ import { tasks } from './tasks.tables.ts';
 
 const completers = alias(users, 'completers');
 
-function selectTaskRows(context: RequestContext, cursor = sql<string>`''`) {
-  return context.db
+function selectTaskRows(db: Database, cursor = sql<string>`''`) {
+  return db
     .select({
       task: tasks,
       animal: animalReferenceColumns,
@@ -36,6 +37,12 @@ function selectTaskRows(context: RequestContext, cursor = sql<string>`''`) {
 }
 
 type TaskRow = ReturnType<ReturnType<typeof selectTaskRows>['all']>[number];
+
+const getTaskQuery = definePreparedQuery((db) =>
+  selectTaskRows(db)
+    .where(and(eq(tasks.id, sql.placeholder('id')), eq(tasks.orgId, sql.placeholder('orgId'))))
+    .prepare(),
+);
 
 function getDueGroup(context: RequestContext, dueAt: string, dueDate: string): TaskView['dueGroup'] {
   if (dueAt < getNow(context)) return 'overdue';
@@ -96,7 +103,7 @@ function createTaskKeyset(query: ListTasksQuery) {
 
 export function listTasks(context: RequestContext, query: ListTasksQuery): Page<TaskView> {
   const keyset = createTaskKeyset(query);
-  const rows = selectTaskRows(context, keyset.cursor)
+  const rows = selectTaskRows(context.db, keyset.cursor)
     .where(and(matchesFilter(context, query), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
@@ -105,29 +112,29 @@ export function listTasks(context: RequestContext, query: ListTasksQuery): Page<
 }
 
 export function getTask(context: RequestContext, id: string): TaskView {
-  const row = selectTaskRows(context)
-    .where(and(eq(tasks.id, id), eq(tasks.orgId, context.orgId)))
-    .get();
+  const row = getTaskQuery(context.db).get({ id, orgId: context.orgId });
   if (!row) throw new NotFoundError();
   if (!canReadTask(context, row.task)) throw new ForbiddenError();
   return toTaskView(context, row);
 }
 
-export function countOpenTasks(context: RequestContext, filter: TaskFilter) {
-  const countDueBefore = (instant: string) =>
-    sql<number>`count(*) filter (where ${lt(tasks.dueAt, instant)})`;
-  const {
-    overdueCount = 0,
-    dueCount = 0,
-    openCount = 0,
-  } = context.db
-    .select({
-      overdueCount: countDueBefore(getNow(context)),
-      dueCount: countDueBefore(getStartOfTomorrow(context)),
-      openCount: count(),
-    })
+/** `dueCondition` is required: without a range on `dueAt`, SQLite does not choose the `tasks_open` index. */
+function countOpenTasksDue(context: RequestContext, filter: TaskFilter, dueCondition: SQL): number {
+  const row = context.db
+    .select({ taskCount: count() })
     .from(tasks)
-    .where(matchesFilter(context, { ...filter, status: 'open' }))
-    .get() ?? {};
-  return { overdue: overdueCount, today: dueCount - overdueCount, later: openCount - dueCount };
+    .where(and(matchesFilter(context, { ...filter, status: 'open' }), dueCondition))
+    .get();
+  return row?.taskCount ?? 0;
+}
+
+/** Counts the open tasks that are overdue or due today. */
+export function countDueTasks(context: RequestContext, filter: TaskFilter): number {
+  return countOpenTasksDue(context, filter, lt(tasks.dueAt, getStartOfTomorrow(context)));
+}
+
+export function countOpenTasks(context: RequestContext, filter: TaskFilter) {
+  const overdue = countOpenTasksDue(context, filter, lt(tasks.dueAt, getNow(context)));
+  const later = countOpenTasksDue(context, filter, gte(tasks.dueAt, getStartOfTomorrow(context)));
+  return { overdue, today: countDueTasks(context, filter) - overdue, later };
 }

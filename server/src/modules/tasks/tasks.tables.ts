@@ -49,7 +49,14 @@ export const tasks = sqliteTable(
     tenantForeignKey(table, table.kennelId, kennels),
     tenantForeignKey(table, table.previousTaskId, table),
     index('tasks_open')
-      .on(table.orgId, table.dueAt, table.sequenceNumber, table.assigneeId, table.role)
+      .on(
+        table.orgId,
+        table.dueAt,
+        table.sequenceNumber,
+        table.assigneeId,
+        table.role,
+        table.isOverdueNotified,
+      )
       .where(sql`status in ('open', 'in_progress')`),
     index('tasks_completed')
       .on(table.orgId, table.completedAt, table.sequenceNumber, table.dueAt)

@@ -32,7 +32,13 @@ const STARTER_STEPS: StarterStep[] = [
     name: 'Medical',
     templates: [
       { title: 'Vet exam', role: 'vet', dueOffsetDays: 3 },
-      { title: 'Spay or neuter', role: 'vet', dueOffsetDays: 7, species: ['dog', 'cat', 'rabbit'] },
+      {
+        title: 'Spay or neuter',
+        role: 'vet',
+        dueOffsetDays: 7,
+        species: ['dog', 'cat', 'rabbit'],
+        isSkippedIfSterilised: true,
+      },
       { title: 'Microchip and rabies vaccine', role: 'vet', dueOffsetDays: 7, species: ['dog', 'cat'] },
     ],
   },

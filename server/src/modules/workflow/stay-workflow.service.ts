@@ -35,10 +35,12 @@ function buildStepTasks(
   steps: WorkflowStep[],
   startDate: string,
 ): WorkflowTaskValues[] {
-  const { species } = getRecord(context, animals, stay.animalId);
+  const { species, sterilised } = getRecord(context, animals, stay.animalId);
   const templates = listTaskTemplates(context).filter(
     (template) =>
-      matchesCondition(template.species, species) && matchesCondition(template.intakeTypes, stay.intakeType),
+      matchesCondition(template.species, species) &&
+      matchesCondition(template.intakeTypes, stay.intakeType) &&
+      !(template.isSkippedIfSterilised && sterilised === 'yes'),
   );
   return steps
     .flatMap((step) => templates.filter((template) => template.stepId === step.id))

@@ -22,6 +22,7 @@ const templateFields = {
   dueOffsetDays: z.int().min(0).max(365),
   species: z.array(speciesSchema).max(SPECIES.length),
   intakeTypes: z.array(intakeTypeSchema).max(INTAKE_TYPES.length),
+  isSkippedIfSterilised: z.boolean(),
 };
 
 export const taskTemplateSchema = z
@@ -29,7 +30,7 @@ export const taskTemplateSchema = z
   .meta({ id: 'TaskTemplate' });
 export const createTaskTemplateSchema = z
   .object(templateFields)
-  .partial({ species: true, intakeTypes: true });
+  .partial({ species: true, intakeTypes: true, isSkippedIfSterilised: true });
 export const updateTaskTemplateSchema = z.object(templateFields).partial().extend(versionFields);
 
 export const workflowStepSchema = z

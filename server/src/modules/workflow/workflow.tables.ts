@@ -31,6 +31,7 @@ export const taskTemplates = sqliteTable(
     /** An empty `species` or `intakeTypes` list matches every animal. */
     species: text({ mode: 'json' }).$type<Species[]>().notNull().default([]),
     intakeTypes: text({ mode: 'json' }).$type<IntakeType[]>().notNull().default([]),
+    isSkippedIfSterilised: booleanColumn(),
     /** Orders templates that have the same `dueOffsetDays`. */
     sequenceNumber: integer().notNull(),
   },

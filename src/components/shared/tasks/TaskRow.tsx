@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useTaskFormat } from '@/hooks/useTaskFormat';
 import { t } from '@/i18n';
 import { formatClockTime, joinDetails } from '@/lib/format';
@@ -11,18 +12,27 @@ import { IconTile } from '../IconTile';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { TaskCheckbox } from './TaskCheckbox';
 
-function TaskTimingBadge({ task }: { task: Task }) {
-  const { formatRelativeDate, formatTime } = useFormat();
-  if (task.completedAt) return <Badge tone="success" label={formatTime(task.completedAt)} />;
-  if (task.status === 'in_progress') return <Badge tone="info" label={t('tasks.statuses.in_progress')} />;
-  if (task.dueGroup === 'overdue') return <Badge tone="danger" label={t('tasks.groups.overdue')} />;
-  if (task.dueGroup === 'today' && task.dueTime) return <Badge label={formatClockTime(task.dueTime)} />;
-  return <Badge label={formatRelativeDate(task.dueDate)} />;
+interface TaskRowProps {
+  task: Task;
+  /** Set under an "Overdue" heading, where the badge shows when the task was due instead of repeating it. */
+  hasDueHeading?: boolean;
 }
 
-/** A row of a ListGroup that completes the task with its checkbox and opens it elsewhere. */
-export function TaskRow({ task, ...rowProps }: { task: Task } & Partial<ListRowProps>) {
+function TaskTimingBadge({ task, hasDueHeading }: TaskRowProps) {
+  const { formatRelativeDate, formatTime, getToday } = useFormat();
+  const { status, dueGroup, dueDate, dueTime, completedAt } = task;
+  const dueLabel = dueTime && dueDate === getToday() ? formatClockTime(dueTime) : formatRelativeDate(dueDate);
+  if (completedAt) return <Badge tone="success" label={formatTime(completedAt)} />;
+  if (status === 'in_progress') return <Badge tone="info" label={t('tasks.statuses.in_progress')} />;
+  if (dueGroup === 'overdue')
+    return <Badge tone="danger" label={hasDueHeading ? dueLabel : t('tasks.groups.overdue')} />;
+  return dueGroup === 'today' && !dueTime ? null : <Badge label={dueLabel} />;
+}
+
+/** A row of a ListGroup whose checkbox completes the task and whose content opens it. */
+export function TaskRow({ task, hasDueHeading, ...rowProps }: TaskRowProps & Partial<ListRowProps>) {
   const navigation = useAppNavigation();
+  const { isWide } = useLayout();
   const { formatOwner } = useTaskFormat();
   return (
     <View className="flex-row items-center gap-0.5">
@@ -32,6 +42,7 @@ export function TaskRow({ task, ...rowProps }: { task: Task } & Partial<ListRowP
           title={task.title}
           subtitle={joinDetails(
             task.animal?.displayName,
+            isWide && task.workflowStep,
             task.recurrence && t(`tasks.recurrences.${task.recurrence}`),
             task.completedByName ?? formatOwner(task),
           )}
@@ -42,7 +53,7 @@ export function TaskRow({ task, ...rowProps }: { task: Task } & Partial<ListRowP
               <IconTile icon={task.recurrence ? 'repeat' : 'clipboard-outline'} tone="info" />
             )
           }
-          trailing={<TaskTimingBadge task={task} />}
+          trailing={<TaskTimingBadge task={task} hasDueHeading={hasDueHeading} />}
           onPress={() => navigation.push('Task', { taskId: task.id })}
           {...rowProps}
         />

@@ -21,7 +21,7 @@ export function QuickActions({ onSearch, intakeAction }: QuickActionsProps) {
         <Icon name="search-outline" size={20} />
         <AppText color="textMuted">{t('common.search')}</AppText>
       </Pressable>
-      {intakeAction && <Button {...intakeAction} size="small" />}
+      {intakeAction && <Button {...intakeAction} variant="secondary" size="small" />}
     </View>
   );
 }

@@ -78,7 +78,7 @@ function ModulesSection() {
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
-  const { canWrite } = usePermissions();
+  const intakeAction = useIntakeAction();
   const { getToday, getCurrentTime } = useFormat();
   const query = useApiQuery({ ...getDashboardOptions(), refetchInterval: REFRESH_INTERVAL_MS });
   const counts = useHeaderCounts(query.data);
@@ -91,9 +91,6 @@ export function HomeScreen() {
   const inboxAction = createInboxAction(query.data?.unreadCount ?? 0, () =>
     navigation.navigate('Notifications'),
   );
-  const intakeAction: IconAction | undefined = canWrite('animals:write')
-    ? { icon: 'add', label: t('home.addIntake'), onPress: () => navigation.navigate('Intake') }
-    : undefined;
 
   // On a desktop, search and the inbox are in the top bar.
   const headerProps = isDesktop

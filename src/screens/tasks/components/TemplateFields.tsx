@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { ChipsField, MultiChipsField } from '@/components/shared/fields/ChipsField';
 import { SelectField } from '@/components/shared/fields/SelectField';
+import { SwitchField } from '@/components/shared/fields/SwitchField';
 import { TextField } from '@/components/shared/fields/TextField';
+import { ListGroup } from '@/components/shared/ListGroup';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
@@ -52,6 +54,13 @@ export function TemplateFields({ form: { control }, steps }: TemplateFieldsProps
         hint={t('workflow.setup.conditionHint')}
         options={toOptions(t('labels.intakeType', { returnObjects: true }))}
       />
+      <ListGroup>
+        <SwitchField
+          control={control}
+          name="isSkippedIfSterilised"
+          label={t('workflow.setup.skipIfSterilised')}
+        />
+      </ListGroup>
     </>
   );
 }

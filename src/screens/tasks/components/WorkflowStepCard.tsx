@@ -19,11 +19,12 @@ interface WorkflowStepCardProps {
   onEditTemplate: (template: TaskTemplate) => void;
 }
 
-function describeTemplate({ role, species, intakeTypes }: TaskTemplate): string {
+function describeTemplate({ role, species, intakeTypes, isSkippedIfSterilised }: TaskTemplate): string {
   return joinDetails(
     t(`labels.role.${role}`),
     species.map((value) => t(`labels.species.${value}`)).join(', '),
     intakeTypes.map((value) => t(`labels.intakeType.${value}`)).join(', '),
+    isSkippedIfSterilised && t('workflow.setup.unlessSterilised'),
   );
 }
 

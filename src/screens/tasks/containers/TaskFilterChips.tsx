@@ -51,7 +51,12 @@ export function AnimalFilterChip({ value, onChange }: FilterChipProps<AnimalRefe
 
   return (
     <>
-      <Chip role="button" label={t('tasks.anyAnimal')} isSelected={false} onPress={() => setIsOpen(true)} />
+      <Chip
+        role="button"
+        label={t('tasks.fields.animal')}
+        isSelected={false}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <AnimalPickerSheet
           title={t('tasks.fields.animal')}

@@ -66,7 +66,7 @@ export function TaskList({ scope, animalId, addAction }: TaskListProps) {
       getGroupTitle={getGroupTitle}
       renderItem={(task) => (
         <ListGroup>
-          <TaskRow task={task} />
+          <TaskRow task={task} hasDueHeading />
         </ListGroup>
       )}
       emptyState={

@@ -7,6 +7,7 @@ import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { SectionHeader } from '@/components/shared/Section';
 import { ListSkeleton } from '@/components/shared/Skeleton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -35,6 +36,19 @@ function EmptyStep({ step }: { step: BoardStep }) {
       icon="checkmark-done"
       title={t('workflow.emptyStepTitle', { step: step.name })}
       message={t('workflow.emptyStepMessage')}
+    />
+  );
+}
+
+function EmptyBoard() {
+  const intakeAction = useIntakeAction();
+  return (
+    <EmptyState
+      icon="footsteps"
+      animals={['redDog', 'greyCat']}
+      title={t('workflow.emptyBoardTitle')}
+      message={t('workflow.emptyBoardMessage')}
+      action={intakeAction}
     />
   );
 }
@@ -104,18 +118,7 @@ export function WorkflowView() {
         )
       }
       renderItem={(entry) => <LinkedEntryCard entry={entry} />}
-      emptyState={
-        shownStep && hasAnimals ? (
-          <EmptyStep step={shownStep} />
-        ) : (
-          <EmptyState
-            icon="git-commit"
-            animals={['redDog', 'greyCat']}
-            title={t('workflow.emptyBoardTitle')}
-            message={t('workflow.emptyBoardMessage')}
-          />
-        )
-      }
+      emptyState={shownStep && hasAnimals ? <EmptyStep step={shownStep} /> : <EmptyBoard />}
     />
   );
 }
