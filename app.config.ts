@@ -18,6 +18,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Without it, Android 12 and later may delay a medication reminder.
+    permissions: ['SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },

@@ -2,34 +2,40 @@ import type { Organisation } from '../modules/organisations/organisations.tables
 
 // Formats values for text that the server writes: PDFs, emails, notifications and error messages.
 
-function getLocale(organisation: Organisation): string {
-  return `en-${organisation.countryCode}`;
+function createFormats({ countryCode, currency, timezone: timeZone }: Organisation) {
+  const locale = `en-${countryCode}`;
+  return {
+    money: new Intl.NumberFormat(locale, { style: 'currency', currency }),
+    date: new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' }),
+    time: new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone }),
+    dateTime: new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeStyle: 'short', timeZone }),
+  };
+}
+
+// Constructing an Intl formatter takes about 0.2 ms, and lists format a value per row.
+const formatsByRegion = new Map<string, ReturnType<typeof createFormats>>();
+
+function getFormats(organisation: Organisation) {
+  const key = `${organisation.countryCode} ${organisation.currency} ${organisation.timezone}`;
+  const formats = formatsByRegion.get(key) ?? createFormats(organisation);
+  formatsByRegion.set(key, formats);
+  return formats;
 }
 
 export function formatMoney(organisation: Organisation, cents: number): string {
-  return (cents / 100).toLocaleString(getLocale(organisation), {
-    style: 'currency',
-    currency: organisation.currency,
-  });
+  return getFormats(organisation).money.format(cents / 100);
 }
 
 export function formatDate(organisation: Organisation, date: string): string {
-  return new Date(date).toLocaleDateString(getLocale(organisation), { dateStyle: 'long', timeZone: 'UTC' });
+  return getFormats(organisation).date.format(new Date(date));
 }
 
 export function formatTime(organisation: Organisation, instant: string): string {
-  return new Date(instant).toLocaleTimeString(getLocale(organisation), {
-    timeStyle: 'short',
-    timeZone: organisation.timezone,
-  });
+  return getFormats(organisation).time.format(new Date(instant));
 }
 
 export function formatDateTime(organisation: Organisation, instant: string): string {
-  return new Date(instant).toLocaleString(getLocale(organisation), {
-    dateStyle: 'long',
-    timeStyle: 'short',
-    timeZone: organisation.timezone,
-  });
+  return getFormats(organisation).dateTime.format(new Date(instant));
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

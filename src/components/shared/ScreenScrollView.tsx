@@ -17,10 +17,16 @@ interface ScreenScrollViewProps {
   isRefreshable: boolean;
   /** Set to false for content that reaches the edges, such as a photo header. */
   isPadded?: boolean;
+  onScroll?: (offsetY: number) => void;
   children: ReactNode;
 }
 
-export function ScreenScrollView({ isRefreshable, isPadded = true, children }: ScreenScrollViewProps) {
+export function ScreenScrollView({
+  isRefreshable,
+  isPadded = true,
+  onScroll,
+  children,
+}: ScreenScrollViewProps) {
   const { gutter } = useLayout();
   const refreshProps = useRefreshControl();
   const paddingBottom = use(BottomClearanceContext) + 24;
@@ -38,6 +44,8 @@ export function ScreenScrollView({ isRefreshable, isPadded = true, children }: S
     <KeyboardAwareScrollView
       ref={scrollViewRef}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
       refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
