@@ -5,9 +5,11 @@ export const expenses = {
   saveExpense: 'Save expense',
   expenseSaved: 'Expense saved',
   newDescription: 'For the shelter or for one animal',
+  addFirst: 'Add your first expense',
   emptyTitle: 'No expenses yet',
   emptyMessage: 'Record what you spend. The costs of vet visits and procedures appear by themselves.',
   category: 'Category',
+  allCategories: 'All categories',
   categories: {
     veterinary: 'Veterinary',
     medication: 'Medication',

@@ -10,4 +10,6 @@ export interface AccountingView {
 export interface AccountingTabProps {
   view: AccountingView;
   onChangeView: (view: AccountingView) => void;
+  /** Undefined for a user who cannot write. */
+  onAdd: (() => void) | undefined;
 }

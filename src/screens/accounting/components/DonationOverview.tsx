@@ -11,13 +11,13 @@ import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { formatDate, joinDetails } from '@/lib/format';
+import { formatDate } from '@/lib/format';
 import type { Donation } from '@/services/api';
 import { DonationBadge } from './DonationRow';
 
 function GiftCard({ donation }: { donation: Donation }) {
   const { formatMoney } = useFormat();
-  const { kind, method, voidReason } = donation;
+  const { kind, voidReason } = donation;
   return (
     <Card isPadded={false} className="items-center gap-2 px-3.5 py-5">
       <IconTile
@@ -34,7 +34,7 @@ function GiftCard({ donation }: { donation: Donation }) {
           {kind === 'money' ? formatMoney(donation.amountCents) : donation.description}
         </AppText>
         <AppText color="textMuted" className="text-center">
-          {joinDetails(formatDate(donation.date, 'long'), method && t(`accounting.methods.${method}`))}
+          {formatDate(donation.date, 'long')}
         </AppText>
       </View>
       <DonationBadge donation={donation} />

@@ -7,7 +7,7 @@ import { LedgerRow } from './LedgerRow';
 
 export function DonationBadge({ donation }: { donation: DonationSummary }) {
   if (donation.voidedAt) return <Badge label={t('accounting.voided')} />;
-  if (donation.kind === 'money') return null;
+  if (donation.method) return <Badge label={t(`accounting.methods.${donation.method}`)} tone="success" />;
   return <Badge label={t('donations.kinds.in_kind')} tone="tertiary" icon="gift" />;
 }
 
@@ -18,7 +18,7 @@ interface DonationRowProps {
 }
 
 export function DonationRow({ donation, ...rowProps }: DonationRowProps) {
-  const { person, method } = donation;
+  const { person } = donation;
   return (
     <LedgerRow
       {...rowProps}
@@ -28,7 +28,7 @@ export function DonationRow({ donation, ...rowProps }: DonationRowProps) {
       }
       date={donation.date}
       reference={donation.number}
-      description={method ? t(`accounting.methods.${method}`) : donation.description}
+      description={donation.description}
       amountCents={donation.kind === 'money' ? donation.amountCents : null}
       badge={<DonationBadge donation={donation} />}
       isVoid={donation.voidedAt !== null}

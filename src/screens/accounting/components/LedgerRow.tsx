@@ -52,7 +52,7 @@ export function LedgerRow({
             <AppText color="textMuted" className="w-28">
               {formatRelativeDate(date)}
             </AppText>
-            <View className="w-24 items-start">{badge}</View>
+            <View className="w-28 items-start">{badge}</View>
             <View className="min-w-24 items-end">{amount}</View>
           </View>
         }

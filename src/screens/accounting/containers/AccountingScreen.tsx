@@ -4,6 +4,7 @@ import type { IconAction } from '@/components/shared/IconButton';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateRange } from '@/hooks/useDateRange';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
@@ -14,22 +15,15 @@ import { ExpensesTab } from './ExpensesTab';
 import { InvoicesTab } from './InvoicesTab';
 import { OverviewTab } from './OverviewTab';
 
-const TAB_COMPONENTS = {
-  overview: OverviewTab,
-  invoices: InvoicesTab,
-  donations: DonationsTab,
-  expenses: ExpensesTab,
-};
-
 export function AccountingScreen() {
   const view = useRouteParams<'Accounting'>() ?? {};
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
+  const [range, setRange] = useDateRange('sixMonths');
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
 
   const tabOptions = toOptions(t('accounting.tabs', { returnObjects: true }));
   const activeTab = tabOptions.find(({ value }) => value === view.tab)?.value ?? 'overview';
-  const TabComponent = TAB_COMPONENTS[activeTab];
   const changeView = ({ tab, status, category }: AccountingView) =>
     navigation.setParams({ tab, status, category });
 
@@ -42,6 +36,7 @@ export function AccountingScreen() {
   const addAction: IconAction | undefined = canWrite('accounting:write')
     ? { ...addActions[activeTab], icon: 'add' }
     : undefined;
+  const tabProps = { view, onChangeView: changeView, onAdd: addAction?.onPress };
 
   return (
     <ScreenScaffold
@@ -52,7 +47,10 @@ export function AccountingScreen() {
         <SegmentedControl options={tabOptions} value={activeTab} onChange={(tab) => changeView({ tab })} />
       }
     >
-      <TabComponent view={view} onChangeView={changeView} />
+      {activeTab === 'overview' && <OverviewTab {...tabProps} range={range} onChangeRange={setRange} />}
+      {activeTab === 'invoices' && <InvoicesTab {...tabProps} />}
+      {activeTab === 'donations' && <DonationsTab {...tabProps} />}
+      {activeTab === 'expenses' && <ExpensesTab {...tabProps} />}
       {isAddMenuOpen && (
         <ActionSheet
           title={t('accounting.addTitle')}

@@ -13,15 +13,17 @@ import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
 import { toOptions } from '@/lib/options';
 import { listDonationsInfiniteOptions, type DonationKind } from '@/services/api';
+import type { AccountingTabProps } from '../accounting-view';
 import { DonationRow } from '../components/DonationRow';
 
-export function DonationsTab() {
+export function DonationsTab({ onAdd }: AccountingTabProps) {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const [search, setSearch] = useState('');
   const [kind, setKind] = useState<DonationKind>();
   const query = usePagedQuery(listDonationsInfiniteOptions({ query: { search, kind } }));
   const isFiltered = search !== '' || kind !== undefined;
+  const isEmpty = !isFiltered && query.data?.length === 0;
 
   function clearFilters() {
     setSearch('');
@@ -35,15 +37,17 @@ export function DonationsTab() {
       header={
         <>
           <SearchBar placeholder={t('donations.searchPlaceholder')} value={search} onSearch={setSearch} />
-          <FilterChips
-            options={[
-              { value: undefined, label: t('common.all') },
-              ...toOptions(t('donations.kinds', { returnObjects: true })),
-            ]}
-            value={kind}
-            onChange={setKind}
-          />
-          {!isFiltered && query.data?.length !== 0 && (
+          {!isEmpty && (
+            <FilterChips
+              options={[
+                { value: undefined, label: t('common.all') },
+                ...toOptions(t('donations.kinds', { returnObjects: true })),
+              ]}
+              value={kind}
+              onChange={setKind}
+            />
+          )}
+          {!isFiltered && !isEmpty && (
             <ListGroup>
               <ListRow
                 title={t('donations.statements.title')}
@@ -73,6 +77,7 @@ export function DonationsTab() {
             animals={['goldenDog', 'calicoCat']}
             title={t('donations.emptyTitle')}
             message={t('donations.emptyMessage')}
+            action={onAdd && { icon: 'add', label: t('donations.addFirst'), onPress: onAdd }}
           />
         )
       }

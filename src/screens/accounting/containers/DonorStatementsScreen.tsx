@@ -27,7 +27,14 @@ const YEAR_OPTION_COUNT = 7;
 /** From January to April, donors need the previous year's statement for their tax return. */
 const TAX_SEASON_MONTH_COUNT = 4;
 
-function DonorRow({ donor, year }: { donor: DonorTotal; year: number }) {
+interface DonorRowProps {
+  donor: DonorTotal;
+  year: number;
+  isEmailed: boolean;
+  onEmailed: () => void;
+}
+
+function DonorRow({ donor, year, isEmailed, onEmailed }: DonorRowProps) {
   const { id, name } = donor;
   const { canWrite } = usePermissions();
   const { formatMoney } = useFormat();
@@ -39,6 +46,7 @@ function DonorRow({ donor, year }: { donor: DonorTotal; year: number }) {
     });
   const { save, isSaving } = useSave(emailDonorStatementMutation(), {
     successMessage: t('accounting.emailQueued', { email: donor.email }),
+    onSuccess: onEmailed,
     onRefusal: useEmailRefusalHandlers(shareStatement),
   });
 
@@ -61,9 +69,11 @@ function DonorRow({ donor, year }: { donor: DonorTotal; year: number }) {
             />
             {canWrite('accounting:write') && (
               <IconButton
-                icon="mail-outline"
+                icon={isEmailed ? 'checkmark-done' : 'mail-outline'}
                 variant="tinted"
-                label={t('donations.statements.email', { name })}
+                label={t(isEmailed ? 'donations.statements.emailAgain' : 'donations.statements.email', {
+                  name,
+                })}
                 isBusy={isSaving}
                 onPress={() => save({ path: { id }, body: { year } })}
               />
@@ -79,6 +89,8 @@ export function DonorStatementsScreen() {
   const today = useFormat().getToday();
   const [year, setYear] = useState(Number(getMonthStart(today, -TAX_SEASON_MONTH_COUNT).slice(0, 4)));
   const [search, setSearch] = useState('');
+  const [emailedKeys, setEmailedKeys] = useState<string[]>([]);
+  const getStatementKey = (donor: DonorTotal) => `${year}:${donor.id}`;
   const query = usePagedQuery(listDonorsInfiniteOptions({ query: { year, search } }));
   const years = Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => Number(today.slice(0, 4)) - index);
 
@@ -103,7 +115,14 @@ export function DonorStatementsScreen() {
             onChange={setYear}
           />
         }
-        renderItem={(donor) => <DonorRow donor={donor} year={year} />}
+        renderItem={(donor) => (
+          <DonorRow
+            donor={donor}
+            year={year}
+            isEmailed={emailedKeys.includes(getStatementKey(donor))}
+            onEmailed={() => setEmailedKeys((keys) => [...keys, getStatementKey(donor)])}
+          />
+        )}
         emptyState={
           search ? (
             <NoResults onClear={() => setSearch('')} />

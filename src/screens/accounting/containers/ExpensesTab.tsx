@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
-import { FilterChips } from '@/components/shared/FilterChips';
 import { ListGroup } from '@/components/shared/ListGroup';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
@@ -13,7 +14,7 @@ import type { AccountingTabProps } from '../accounting-view';
 import { ExpenseRow } from '../components/ExpenseRow';
 import { useExpenseLink } from '../useExpenseLink';
 
-export function ExpensesTab({ view, onChangeView }: AccountingTabProps) {
+export function ExpensesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const getRecordHandler = useExpenseLink();
@@ -26,14 +27,14 @@ export function ExpensesTab({ view, onChangeView }: AccountingTabProps) {
       query={query}
       getGroupTitle={({ date }) => formatDate(date, 'monthYear')}
       header={
-        <FilterChips
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...toOptions(t('expenses.categories', { returnObjects: true })),
-          ]}
-          value={view.category}
-          onChange={(category) => onChangeView({ tab: 'expenses', category })}
-        />
+        <View className="flex-row">
+          <OptionChip
+            label={t('expenses.allCategories')}
+            options={toOptions(t('expenses.categories', { returnObjects: true }))}
+            value={view.category}
+            onChange={(category) => onChangeView({ tab: 'expenses', category })}
+          />
+        </View>
       }
       renderItem={(expense) => (
         <ListGroup>
@@ -53,6 +54,7 @@ export function ExpensesTab({ view, onChangeView }: AccountingTabProps) {
             animals={['husky', 'gingerCat']}
             title={t('expenses.emptyTitle')}
             message={t('expenses.emptyMessage')}
+            action={onAdd && { icon: 'add', label: t('expenses.addFirst'), onPress: onAdd }}
           />
         )
       }

@@ -15,12 +15,13 @@ import { listInvoicesInfiniteOptions } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { LedgerRow } from '../components/LedgerRow';
 
-export function InvoicesTab({ view, onChangeView }: AccountingTabProps) {
+export function InvoicesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listInvoicesInfiniteOptions({ query: { search, status: view.status } }));
   const isFiltered = search !== '' || view.status !== undefined;
+  const isEmpty = !isFiltered && query.data?.length === 0;
 
   function clearFilters() {
     setSearch('');
@@ -34,14 +35,16 @@ export function InvoicesTab({ view, onChangeView }: AccountingTabProps) {
       header={
         <>
           <SearchBar placeholder={t('invoices.searchPlaceholder')} value={search} onSearch={setSearch} />
-          <FilterChips
-            options={[
-              { value: undefined, label: t('common.all') },
-              ...toOptions(t('invoices.filters', { returnObjects: true })),
-            ]}
-            value={view.status}
-            onChange={(status) => onChangeView({ tab: 'invoices', status })}
-          />
+          {!isEmpty && (
+            <FilterChips
+              options={[
+                { value: undefined, label: t('common.all') },
+                ...toOptions(t('invoices.filters', { returnObjects: true })),
+              ]}
+              value={view.status}
+              onChange={(status) => onChangeView({ tab: 'invoices', status })}
+            />
+          )}
         </>
       }
       renderItem={(invoice) => (
@@ -69,6 +72,7 @@ export function InvoicesTab({ view, onChangeView }: AccountingTabProps) {
             animals={['beagle', 'greyCat']}
             title={t('invoices.emptyTitle')}
             message={t('invoices.emptyMessage')}
+            action={onAdd && { icon: 'add', label: t('invoices.addFirst'), onPress: onAdd }}
           />
         )
       }

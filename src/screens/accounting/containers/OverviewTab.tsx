@@ -10,11 +10,10 @@ import { Section } from '@/components/shared/Section';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useDateRange } from '@/hooks/useDateRange';
 import { useDownload } from '@/hooks/useDownload';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { formatDateRange } from '@/lib/date-ranges';
+import { formatDateRange, type DateRange } from '@/lib/date-ranges';
 import {
   downloadTransactionsCsv,
   getAccountingOverviewOptions,
@@ -41,7 +40,8 @@ function OverviewSkeleton() {
 function OverviewContent({
   overview,
   onChangeView,
-}: { overview: AccountingOverview } & Pick<AccountingTabProps, 'onChangeView'>) {
+  onAdd,
+}: AccountingTabProps & { overview: AccountingOverview }) {
   const { formatMoney } = useFormat();
   const { receivedCents, refundedCents, outstandingCents, donationCount, expenseCents, overdueInvoiceCount } =
     overview;
@@ -55,6 +55,7 @@ function OverviewContent({
         icon="wallet"
         title={t('accounting.overview.emptyTitle')}
         message={t('accounting.overview.emptyMessage')}
+        action={onAdd && { icon: 'add', label: t('accounting.addTitle'), onPress: onAdd }}
       />
     );
   }
@@ -90,8 +91,12 @@ function OverviewContent({
   );
 }
 
-export function OverviewTab({ onChangeView }: AccountingTabProps) {
-  const [range, setRange] = useDateRange('sixMonths');
+interface OverviewTabProps extends AccountingTabProps {
+  range: DateRange;
+  onChangeRange: (range: DateRange) => void;
+}
+
+export function OverviewTab({ range, onChangeRange, ...tabProps }: OverviewTabProps) {
   const query = useApiQuery({
     ...getAccountingOverviewOptions({ query: range }),
     placeholderData: keepPreviousData,
@@ -105,7 +110,7 @@ export function OverviewTab({ onChangeView }: AccountingTabProps) {
 
   return (
     <>
-      <DateRangeChips value={range} onChange={setRange} />
+      <DateRangeChips value={range} onChange={onChangeRange} />
       <Section
         title={formatDateRange(range)}
         action={{
@@ -116,7 +121,7 @@ export function OverviewTab({ onChangeView }: AccountingTabProps) {
         }}
       >
         <QueryBoundary query={query} skeleton={<OverviewSkeleton />}>
-          {(overview) => <OverviewContent overview={overview} onChangeView={onChangeView} />}
+          {(overview) => <OverviewContent {...tabProps} overview={overview} />}
         </QueryBoundary>
       </Section>
     </>

@@ -1,7 +1,5 @@
-import { useState } from 'react';
-import { Chip } from '@/components/shared/Chip';
 import { FilterChips } from '@/components/shared/FilterChips';
-import { OptionSheet } from '@/components/shared/OptionSheet';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 import { toOptions } from '@/lib/options';
@@ -22,33 +20,18 @@ export function InventoryFilters({
   onChangeFilter,
   onChangeCategory,
 }: InventoryFiltersProps) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = toOptions(t('inventory.filters', { returnObjects: true }))
     .filter(({ value }) => value === 'active' || value === filter || counts[value] > 0)
     .map(({ value, label }) => ({ value, label: `${label} ${formatNumber(counts[value])}` }));
 
   return (
-    <>
-      <FilterChips options={options} value={filter} onChange={onChangeFilter}>
-        <Chip
-          role="button"
-          label={t(category ? `inventory.categories.${category}` : 'inventory.category')}
-          isSelected={category !== undefined}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </FilterChips>
-      {isSheetOpen && (
-        <OptionSheet
-          title={t('inventory.category')}
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...toOptions(t('inventory.categories', { returnObjects: true })),
-          ]}
-          value={category}
-          onSelect={onChangeCategory}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <FilterChips options={options} value={filter} onChange={onChangeFilter}>
+      <OptionChip
+        label={t('inventory.category')}
+        options={toOptions(t('inventory.categories', { returnObjects: true }))}
+        value={category}
+        onChange={onChangeCategory}
+      />
+    </FilterChips>
   );
 }

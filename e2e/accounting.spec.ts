@@ -1,0 +1,118 @@
+import type { Page } from '@playwright/test';
+import { createColleague, createOrganisation } from '../dev/test-api';
+import {
+  expect,
+  fillField,
+  findAccessibilityViolations,
+  getControl,
+  getVisibleText,
+  openApp,
+  signInToDemoShelter,
+  test,
+} from './support/app';
+
+async function fillLine(page: Page, lineNumber: number, values: Record<string, string>) {
+  for (const [label, text] of Object.entries(values))
+    await fillField(page, `${label}, line ${lineNumber}`, text);
+}
+
+test('acceptance 5: an invoice of 2 × 10.00 and 1 × 5.00 at 10% totals 27.50', async ({ page }) => {
+  const admin = await createOrganisation();
+  await admin.patch('/orgs/current', {
+    taxRatePercent: 10,
+    updatedAt: (await admin.get('/orgs/current')).updatedAt,
+  });
+  await admin.post('/people', { name: 'Sam Rivera' });
+  await openApp(page, await createColleague(admin, 'bookkeeper'), '/accounting');
+  await getControl(page, 'Invoices', 'tab').click();
+  await getControl(page, 'New invoice').click();
+  await getControl(page, /^Bill to/).click();
+  await getControl(page, /Sam Rivera/).click();
+  await fillLine(page, 1, { Description: 'Collar', Quantity: '2', 'Unit price': '10.00' });
+  await getControl(page, 'Add line').click();
+  await fillLine(page, 2, { Description: 'Name tag', 'Unit price': '5.00' });
+
+  await getControl(page, 'Save invoice').click();
+
+  await expect(getControl(page, 'Invoice INV-0001', 'heading')).toBeVisible();
+  await expect(getVisibleText(page, '$27.50').first()).toBeVisible();
+  await expect(getVisibleText(page, '$2.50')).toBeVisible();
+});
+
+test('an emailed invoice is paid in parts, and a voided payment is owed again', async ({ page }) => {
+  const admin = await createOrganisation();
+  const person = await admin.post('/people', { name: 'Sam Rivera', email: 'sam@mail.example' });
+  const invoice = await admin.post('/invoices', {
+    personId: person.id,
+    lines: [{ description: 'Boarding', quantity: 1, unitPriceCents: 5000 }],
+  });
+  await openApp(page, admin, `/invoices/${invoice.id}`);
+  await getControl(page, 'Send').click();
+  await getControl(page, /^Email invoice/).click();
+  await expect(getVisibleText(page, 'On its way to sam@mail.example')).toBeVisible();
+
+  await getControl(page, 'Record payment').click();
+  await fillField(page, 'Amount', '$12.50');
+  await getControl(page, 'Save').click();
+  await expect(getVisibleText(page, 'Part paid')).toBeVisible();
+  await getControl(page, 'Record payment').click();
+  await getControl(page, 'Save').click();
+  await expect(getVisibleText(page, '$50.00 of $50.00 paid')).toBeVisible();
+  await getControl(page, 'Void payment of $12.50').click();
+  await fillField(page, 'Reason', 'Card declined');
+  await getControl(page, 'Void payment').click();
+
+  await expect(getVisibleText(page, '$37.50 of $50.00 paid')).toBeVisible();
+});
+
+test('a donation gets a receipt and a line in the donor statements', async ({ page }) => {
+  const admin = await createOrganisation();
+  const person = await admin.post('/people', { name: 'Sam Rivera' });
+  await openApp(page, admin, `/donations/new?personId=${person.id}`);
+  await fillField(page, 'Amount', '1,000');
+
+  await getControl(page, 'Save donation').click();
+
+  const [receipt] = await Promise.all([page.waitForEvent('download'), getControl(page, 'Share PDF').click()]);
+  expect(receipt.suggestedFilename()).toBe('DON-0001.pdf');
+  const [{ date }] = (await admin.get('/donations')).items;
+  await page.goto('/donor-statements');
+  await getControl(page, date.slice(0, 4), 'radio').click();
+  await expect(getVisibleText(page, '$1,000.00 · 1 gift')).toBeVisible();
+});
+
+test("an expense counts on the animal's tab until it is voided", async ({ page }) => {
+  const admin = await createOrganisation();
+  const animal = await admin.post('/animals', { species: 'dog', intakeType: 'stray', name: 'Biscuit' });
+  await admin.post('/expenses', { animalId: animal.id, category: 'food', amountCents: 1200 });
+  await openApp(page, await createColleague(admin, 'bookkeeper'), `/animals/${animal.id}?tab=expenses`);
+  await getControl(page, 'Add expense').click();
+  await fillField(page, 'Amount', '35');
+  await getControl(page, /^Category/).click();
+  await getControl(page, 'Grooming', 'radio').click();
+  await getControl(page, 'Save expense').click();
+  await expect(getVisibleText(page, '$47.00')).toBeVisible();
+
+  await getControl(page, /^Grooming/).click();
+  await getControl(page, 'Void expense').click();
+  await fillField(page, 'Reason', 'Wrong animal');
+  await page.getByRole('dialog').getByRole('button', { name: 'Void expense' }).click();
+
+  await expect(getVisibleText(page, 'Voided: Wrong animal')).toBeVisible();
+  await expect(getVisibleText(page, '$47.00')).toHaveCount(0);
+});
+
+test('the accounting screens have no serious accessibility violations', async ({ page }) => {
+  const bookkeeper = await signInToDemoShelter('bookkeeper');
+  const [invoice] = (await bookkeeper.get('/invoices', { status: 'paid' })).items;
+
+  for (const path of [
+    '/accounting',
+    '/accounting?tab=invoices',
+    '/invoices/new',
+    `/invoices/${invoice.id}`,
+  ]) {
+    await openApp(page, bookkeeper, path);
+    expect(await findAccessibilityViolations(page), path).toEqual([]);
+  }
+});

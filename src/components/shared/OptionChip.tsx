@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { t } from '@/i18n';
+import type { Option } from '@/lib/options';
+import { Chip } from './Chip';
+import { OptionSheet } from './OptionSheet';
+
+interface OptionChipProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  /** Undefined when the filter is off. */
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+/** A filter chip that opens its options in a sheet, and shows the chosen one in place of `label`. */
+export function OptionChip<Value>({ label, options, value, onChange }: OptionChipProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  return (
+    <>
+      <Chip
+        role="button"
+        label={selectedOption?.label ?? label}
+        isSelected={selectedOption !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet<Value | undefined>
+          title={label}
+          options={[{ value: undefined, label: t('common.all') }, ...options]}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
