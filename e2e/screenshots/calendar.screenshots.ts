@@ -30,3 +30,14 @@ test('new event', async ({ page }) => {
   await getControl(page, 'Restore event').waitFor();
   await saveScreenshot(page, 'calendar/cancelled');
 });
+
+test('vet visit reminder', async ({ page }) => {
+  const vet = await signInToDemoShelter('vet');
+  const { items } = await vet.get('/vet-visits', { status: 'planned' });
+  await openApp(page, vet, `/vet-visits/${items.at(-1).id}`);
+  await getControl(page, 'Edit reminder').click();
+  await getControl(page, 'Everyone', 'checkbox').waitFor();
+  await saveScreenshot(page, 'calendar/vet-visit-reminder');
+  await getControl(page, 'Other').click();
+  await saveScreenshot(page, 'calendar/other-lead-time');
+});

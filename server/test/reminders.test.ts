@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { updateRecord } from '../src/db/records.ts';
+import { users } from '../src/modules/users/users.tables.ts';
 import { createAnimal } from './support/animals.ts';
 import { createEvent, listNotificationsOfKind, runJobsAt } from './support/calendar.ts';
 import { adoptAnimal } from './support/outcomes.ts';
@@ -123,6 +125,23 @@ describe('event reminders', () => {
     expect(event.recipients).toMatchObject([{ channels: [] }]);
     expect(await listNotificationsOfKind(client, 'event_reminder')).toHaveLength(1);
     expect((await client.get('/messages')).body.items).toEqual([]);
+  });
+
+  it('skips a channel that the recipient turned off, and a deactivated recipient', async () => {
+    const client = await createTestClient();
+    const colleague = createColleague(client, 'staff');
+    await getSuccessBody(addPhone(client));
+    await createEvent(client, {
+      remindMinutes: 30,
+      channels: ['email', 'sms'],
+      recipientIds: [client.user.id, colleague.user.id],
+    });
+    updateRecord(client.getContext(), users, client.user.id, { isEmailEnabled: false });
+    updateRecord(client.getContext(), users, colleague.user.id, { isActive: false });
+
+    await runJobsAt(client, DUE_AT);
+
+    expect(client.server.receivedMessages).toMatchObject([{ channel: 'sms' }]);
   });
 
   it("refuses to replace a team member's existing number", async () => {

@@ -5,6 +5,7 @@ import { updateOrganisation } from '../../src/modules/organisations/organisation
 import type { DemoShelter } from './demo-shelter.ts';
 
 const HISTORY_DAY_COUNT = 4;
+const NIGHTLY_RUN_TIMES = { a: '02:01', b: '02:00' };
 
 export async function seedFeeds(shelter: DemoShelter): Promise<void> {
   const context = shelter.getContext('admin');
@@ -23,7 +24,7 @@ export async function seedFeeds(shelter: DemoShelter): Promise<void> {
     });
     for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo--) {
       await runNightlyFeed(
-        { ...shelter.getContext('admin', { daysAgo, time: '02:00' }), userId: null },
+        { ...shelter.getContext('admin', { daysAgo, time: NIGHTLY_RUN_TIMES[target] }), userId: null },
         target,
       );
     }

@@ -1,5 +1,5 @@
 export const messages = {
-  title: 'Email and SMS',
+  title: 'Email and text messages',
   channel: { email: 'Email', sms: 'SMS' },
   notConfiguredTitle: '{{channel}} is not set up',
   notConfiguredMessage: 'Nothing is sent this way until whoever runs your Tailstead server turns it on.',

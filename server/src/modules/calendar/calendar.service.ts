@@ -1,9 +1,15 @@
-import { and, between, count, eq, gt, gte, inArray, lt, lte, ne, or } from 'drizzle-orm';
+import { and, count, eq, gt, gte, lt, lte, ne, notInArray, or, sql, type Placeholder } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { addDays, addMinutes, getNow, getToday, toInstantRange, toLocalDate } from '../../lib/dates.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
-import { hasRecipient, selectDueAt, type EntryTable } from '../reminders/reminder-conditions.ts';
+import {
+  hasRecipient,
+  selectDueAt,
+  shiftInstant,
+  type EntryTable,
+} from '../reminders/reminder-conditions.ts';
 import { MAX_REMIND_MINUTES } from '../reminders/reminders.schemas.ts';
 import {
   MAX_EVENT_DAYS,
@@ -19,37 +25,38 @@ const AGENDA_ENTRY_LIMIT = 6;
 /** A vet visit has no end time; it stays in the agenda this long after its start. */
 const VET_VISIT_MINUTES = 120;
 
-function isEventInRange(context: OrgContext, { startsAt, endsAt }: { startsAt: string; endsAt: string }) {
+/** The half-open instant range [startsAt, endsAt) within one organisation. */
+type EntryRange = Record<'orgId' | 'startsAt' | 'endsAt', string | Placeholder>;
+
+function toEntryRange({ orgId, organisation }: OrgContext, { startDate, endDate }: CalendarRange) {
+  return { orgId, ...toInstantRange(startDate, endDate, organisation.timezone) };
+}
+
+function isEventInRange({ orgId, startsAt, endsAt }: EntryRange) {
   return and(
-    eq(events.orgId, context.orgId),
-    gte(events.startsAt, addMinutes(startsAt, -MAX_EVENT_DAYS * 24 * 60)),
+    eq(events.orgId, orgId),
+    gte(events.startsAt, shiftInstant(startsAt, -MAX_EVENT_DAYS * 24 * 60)),
     lt(events.startsAt, endsAt),
     or(gt(events.endsAt, startsAt), eq(events.startsAt, startsAt)),
   );
 }
 
-function isVetVisitInRange(context: OrgContext, { startsAt, endsAt }: { startsAt: string; endsAt: string }) {
-  return and(
-    eq(vetVisits.orgId, context.orgId),
-    gte(vetVisits.startsAt, startsAt),
-    lt(vetVisits.startsAt, endsAt),
-  );
+function isVetVisitInRange({ orgId, startsAt, endsAt }: EntryRange) {
+  return and(eq(vetVisits.orgId, orgId), gte(vetVisits.startsAt, startsAt), lt(vetVisits.startsAt, endsAt));
 }
 
 export function listCalendarEntries(context: RequestContext, query: ListCalendarEntriesQuery) {
-  const range = toInstantRange(query.startDate, query.endDate, context.organisation.timezone);
+  const range = toEntryRange(context, query);
   const eventKeyset = createKeyset(query, 'asc', [events.startsAt, events.id]);
   const vetVisitKeyset = createKeyset(query, 'asc', [vetVisits.startsAt, vetVisits.id]);
   const rows = mergeEntryRows(
     selectEventRows(context)
-      .where(and(isEventInRange(context, range), eventKeyset.condition))
+      .where(and(isEventInRange(range), eventKeyset.condition))
       .orderBy(...eventKeyset.orderBy)
       .limit(eventKeyset.limit)
       .all(),
     selectVetVisitRows(context)
-      .where(
-        and(isVetVisitInRange(context, range), ne(vetVisits.status, 'cancelled'), vetVisitKeyset.condition),
-      )
+      .where(and(isVetVisitInRange(range), ne(vetVisits.status, 'cancelled'), vetVisitKeyset.condition))
       .orderBy(...vetVisitKeyset.orderBy)
       .limit(vetVisitKeyset.limit)
       .all(),
@@ -63,15 +70,11 @@ export function listCalendarEntries(context: RequestContext, query: ListCalendar
 /** Returns the dates of the range that have entries. An event counts on every date that it covers. */
 export function listCalendarDays(context: OrgContext, { startDate, endDate }: CalendarRange): CalendarDay[] {
   const { timezone } = context.organisation;
+  const range = toEntryRange(context, { startDate, endDate });
   const eventSpans = context.db
     .select({ startsAt: events.startsAt, endsAt: events.endsAt })
     .from(events)
-    .where(
-      and(
-        isEventInRange(context, toInstantRange(startDate, endDate, timezone)),
-        eq(events.status, 'planned'),
-      ),
-    )
+    .where(and(isEventInRange(range), eq(events.status, 'planned')))
     .all()
     .map(({ startsAt, endsAt }) => ({
       firstDate: toLocalDate(startsAt, timezone),
@@ -81,13 +84,7 @@ export function listCalendarDays(context: OrgContext, { startDate, endDate }: Ca
   const vetVisitCounts = context.db
     .select({ date: vetVisits.date, vetVisitCount: count() })
     .from(vetVisits)
-    .where(
-      and(
-        eq(vetVisits.orgId, context.orgId),
-        inArray(vetVisits.status, ['planned', 'completed']),
-        between(vetVisits.date, startDate, endDate),
-      ),
-    )
+    .where(and(isVetVisitInRange(range), ne(vetVisits.status, 'cancelled')))
     .groupBy(vetVisits.date)
     .all();
 
@@ -102,40 +99,51 @@ export function listCalendarDays(context: OrgContext, { startDate, endDate }: Ca
   return days;
 }
 
+const getAgendaQueries = definePreparedQuery((db) => {
+  const range = {
+    orgId: sql.placeholder('orgId'),
+    startsAt: sql.placeholder('now'),
+    endsAt: sql.placeholder('endsAt'),
+  };
+  const vetVisitRange = { ...range, startsAt: sql.placeholder('earliestVisitStart') };
+  const endOfToday = sql.placeholder('endOfToday');
+  const isOnAgenda = (entry: EntryTable) =>
+    and(
+      notInArray(entry.status, ['cancelled', 'completed']),
+      or(
+        lt(entry.startsAt, endOfToday),
+        and(lte(selectDueAt(entry), endOfToday), hasRecipient(sql.placeholder('userId'))),
+      ),
+    );
+  return {
+    eventQuery: selectEventRows({ db })
+      .where(and(isEventInRange(range), isOnAgenda(events)))
+      .orderBy(events.startsAt)
+      .limit(AGENDA_ENTRY_LIMIT)
+      .prepare(),
+    vetVisitQuery: selectVetVisitRows({ db })
+      .where(and(isVetVisitInRange(vetVisitRange), isOnAgenda(vetVisits)))
+      .orderBy(vetVisits.startsAt)
+      .limit(AGENDA_ENTRY_LIMIT)
+      .prepare(),
+  };
+});
+
 /** Returns the rest of today's entries, and later ones whose reminder to this user is due by the end of today. */
 export function listAgendaEntries(context: RequestContext): CalendarEntry[] {
   const now = getNow(context);
   const today = getToday(context);
   const endOfToday = toInstantRange(today, today, context.organisation.timezone).endsAt;
-  const endsAt = addMinutes(endOfToday, MAX_REMIND_MINUTES);
-  const isOnAgenda = (entry: EntryTable) =>
-    and(
-      ne(entry.status, 'cancelled'),
-      or(
-        lt(entry.startsAt, endOfToday),
-        and(lte(selectDueAt(entry), endOfToday), hasRecipient(context.userId)),
-      ),
-    );
-  const vetVisitRange = { startsAt: addMinutes(now, -VET_VISIT_MINUTES), endsAt };
-
-  return mergeEntryRows(
-    selectEventRows(context)
-      .where(and(isEventInRange(context, { startsAt: now, endsAt }), isOnAgenda(events)))
-      .orderBy(events.startsAt)
-      .limit(AGENDA_ENTRY_LIMIT)
-      .all(),
-    selectVetVisitRows(context)
-      .where(
-        and(
-          isVetVisitInRange(context, vetVisitRange),
-          isOnAgenda(vetVisits),
-          ne(vetVisits.status, 'completed'),
-        ),
-      )
-      .orderBy(vetVisits.startsAt)
-      .limit(AGENDA_ENTRY_LIMIT)
-      .all(),
-  )
+  const parameters = {
+    orgId: context.orgId,
+    userId: context.userId,
+    now,
+    endOfToday,
+    endsAt: addMinutes(endOfToday, MAX_REMIND_MINUTES),
+    earliestVisitStart: addMinutes(now, -VET_VISIT_MINUTES),
+  };
+  const { eventQuery, vetVisitQuery } = getAgendaQueries(context.db);
+  return mergeEntryRows(eventQuery.all(parameters), vetVisitQuery.all(parameters))
     .slice(0, AGENDA_ENTRY_LIMIT)
     .map((row) => toCalendarEntry(row, context.user));
 }

@@ -19,7 +19,7 @@ const reminderColumns = {
   recipientIds: reminders.recipientIds,
 };
 
-export function selectEventRows({ db }: Dependencies) {
+export function selectEventRows({ db }: Pick<Dependencies, 'db'>) {
   return db
     .select({
       id: events.id,
@@ -35,7 +35,7 @@ export function selectEventRows({ db }: Dependencies) {
     .leftJoin(reminders, belongsToEntry(events));
 }
 
-export function selectVetVisitRows({ db }: Dependencies) {
+export function selectVetVisitRows({ db }: Pick<Dependencies, 'db'>) {
   return db
     .select({
       id: vetVisits.id,

@@ -1,4 +1,4 @@
-import { and, eq, gte, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lte, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { events } from '../calendar/calendar.tables.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
 import { MAX_REMIND_MINUTES } from './reminders.schemas.ts';
@@ -12,7 +12,7 @@ export type EntryTable = (typeof ENTRY_TABLES)[number];
 /** After downtime, a reminder is still sent for an entry that started this long ago. */
 const CATCH_UP_MINUTES = 7 * 24 * 60;
 
-function shiftInstant(instant: unknown, minuteCount: unknown): SQL<string> {
+export function shiftInstant(instant: string | SQLWrapper, minuteCount: number | SQL): SQL<string> {
   return sql`strftime('%Y-%m-%dT%H:%M:%fZ', ${instant}, (${minuteCount}) || ' minutes')`;
 }
 
@@ -46,6 +46,6 @@ export function isReminderDueBy(entry: EntryTable, now: string | Placeholder, du
   );
 }
 
-export function hasRecipient(userId: string): SQL {
+export function hasRecipient(userId: string | Placeholder): SQL {
   return sql`exists (select 1 from json_each(${reminders.recipientIds}) where value = ${userId})`;
 }

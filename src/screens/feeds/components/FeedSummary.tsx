@@ -24,18 +24,20 @@ export function FeedSummary({ feed }: { feed: FeedStatus }) {
       <View className="flex-row items-center gap-3">
         <IconTile {...SITE_TILES[target]} size={44} />
         <View className="flex-1">
-          <AppText role="heading" variant="heading">
-            {site}
-          </AppText>
+          <View className="flex-row items-center gap-2">
+            <AppText role="heading" variant="heading" className="flex-1">
+              {site}
+            </AppText>
+            {isEnabled ? (
+              <Badge label={t('feeds.nightlyOn')} tone="success" icon="moon" />
+            ) : (
+              <Badge label={t('feeds.nightlyOff')} />
+            )}
+          </View>
           <AppText variant="caption" color="textMuted">
             {lastRunText ?? t('feeds.neverSent')}
           </AppText>
         </View>
-        {isEnabled ? (
-          <Badge label={t('feeds.nightlyOn')} tone="success" icon="moon" />
-        ) : (
-          <Badge label={t('feeds.nightlyOff')} />
-        )}
       </View>
       <View className="gap-2">
         <View className="flex-row items-center justify-between gap-3">

@@ -30,9 +30,16 @@ export function MessageCard({ message, isRetrying, onRetry }: MessageCardProps) 
     <Card isPadded={false} className="px-3.5">
       <ListRow
         title={message.subject}
-        subtitle={joinDetails(recipient, formatTime(message.createdAt))}
+        subtitle={recipient}
         leading={<IconTile icon={CHANNEL_ICONS[channel]} tone={channel === 'email' ? 'info' : 'tertiary'} />}
-        trailing={<Badge label={t(`messages.status.${status}`)} tone={tone} />}
+        trailing={
+          <View className="items-end gap-1">
+            <Badge label={t(`messages.status.${status}`)} tone={tone} />
+            <AppText variant="caption" color="textMuted">
+              {formatTime(message.createdAt)}
+            </AppText>
+          </View>
+        }
       />
       {lastError ? (
         <View className="gap-2 pb-3.5">
