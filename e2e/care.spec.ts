@@ -69,6 +69,7 @@ test('adds, changes and stops a course', async ({ page }) => {
   await getControl(page, 'Add medication').tap();
   await fillField(page, 'Medication', 'Carprofen');
   await fillField(page, 'Dose', '1 tablet');
+  await getControl(page, 'Once a day', 'radio').tap();
   await getControl(page, 'Save medication').tap();
   await getControl(page, /^Carprofen 1 tablet · Once a day/).tap();
   await getControl(page, 'Change course').tap();

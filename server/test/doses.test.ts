@@ -54,6 +54,15 @@ describe('GET /doses', () => {
     expect(await listDoses(client)).toMatchObject([{ isOverdue: true }, { isOverdue: false }]);
   });
 
+  it('marks a dose as missed once the next one is due', async () => {
+    const { client } = await setUpCourse({ startDate: '2026-06-09', everyHours: 24 });
+
+    expect(await listDoses(client, '2026-06-09', '2026-06-10')).toMatchObject([
+      { isMissed: true },
+      { isMissed: false },
+    ]);
+  });
+
   it('filters by animal', async () => {
     const { client, animal } = await setUpCourse({ everyHours: 24 });
     const otherMedication = await createMedication(client, (await createAnimal(client)).id);

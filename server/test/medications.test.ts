@@ -104,6 +104,20 @@ describe('POST /medications/:id/replacement', () => {
     expect(response.body.code).toBe('medication_replaced');
   });
 
+  it('refuses to move a scheduled change into the course before it', async () => {
+    const { client, medication } = await setUpCourse();
+    const replacement = await getSuccessBody(
+      client.post(`/medications/${medication.id}/replacement`, { ...TEST_COURSE, startDate: '2026-06-14' }),
+    );
+
+    const response = await client.post(`/medications/${replacement.id}/replacement`, {
+      ...TEST_COURSE,
+      startDate: '2026-06-12',
+    });
+
+    expect(response.body.fieldErrors).toHaveProperty('firstDoseTime');
+  });
+
   it('refuses a dose of the old course after the change', async () => {
     const { client, medication } = await setUpCourse();
     await client.post(`/medications/${medication.id}/replacement`, { ...TEST_COURSE, dose: '2 tablets' });
@@ -123,6 +137,18 @@ describe('POST /medications/:id/stop', () => {
 
     expect(response.body).toMatchObject({ status: 'stopped', stopReason: 'Vomiting', canStop: false });
     expect(await listDoses(client, '2026-06-10', '2026-06-20')).toMatchObject([{ status: 'given' }]);
+  });
+
+  it('also stops a scheduled change', async () => {
+    const { client, medication } = await setUpCourse();
+    await client.post(`/medications/${medication.id}/replacement`, {
+      ...TEST_COURSE,
+      startDate: '2026-06-14',
+    });
+
+    await client.post(`/medications/${medication.id}/stop`, { reason: 'Vomiting' });
+
+    expect(await listDoses(client, '2026-06-10', '2026-06-20')).toEqual([]);
   });
 
   it('keeps an unrecorded earlier dose in the history', async () => {

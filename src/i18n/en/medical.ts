@@ -9,7 +9,7 @@ export const medical = {
   due: {
     group: { overdue: 'Overdue', today: 'Today', upcoming: 'Next 7 days' },
     kind: { vaccination: 'Vaccinations', dose: 'Doses', vet_visit: 'Visits' },
-    itemKind: { vaccination: 'Repeat', dose: 'Dose', vet_visit: 'At the shelter' },
+    itemKind: { vaccination: 'Booster', dose: 'Dose', vet_visit: 'At the shelter' },
     emptyTitle: 'Nothing is due',
     emptyMessage: 'Boosters, doses and vet visits for the coming week appear here.',
   },
@@ -153,6 +153,6 @@ export const medical = {
     once: 'Once',
     series: '{{total, number}} times, {{interval}} apart',
     untilAge: 'Every {{interval}} until {{age}} old',
-    booster: 'Then every {{interval}}',
+    booster: 'Repeat every {{interval}}',
   },
 };

@@ -68,6 +68,7 @@ export const medications = {
     notRecorded: 'Not recorded',
     dueAt: 'due {{time}}',
     overdueSince: 'Overdue · {{time}}',
+    record: 'Record',
     give: 'Give',
     giveLabel: 'Give {{drug}} to {{name}}',
     subtitle: '{{dose}} for {{name}}',

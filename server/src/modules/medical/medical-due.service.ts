@@ -100,24 +100,20 @@ function selectDueItems(context: OrgContext) {
 
 export function listMedicalDue(context: OrgContext, query: ListMedicalDueQuery): Page<MedicalDueItem> {
   const items = selectDueItems(context);
-  const { id, kind, title, detail, due, groupIndex } = items;
-  const keyset = createKeyset(query, 'asc', [groupIndex, due, animals.sequenceNumber, id]);
-  const rows = context.db
-    .select({
-      id,
-      kind,
-      title,
-      detail,
-      due,
-      groupIndex,
-      animal: animalReferenceColumns,
-      cursor: keyset.cursor,
-    })
+  const { id, kind, title, detail, due, groupIndex, animalId } = items;
+  const keyset = createKeyset(query, 'asc', [groupIndex, due, animalId, id]);
+  const page = context.db
+    .select({ id, kind, title, detail, due, groupIndex, animalId, cursor: keyset.cursor.as('item_cursor') })
     .from(items)
-    .crossJoin(animals)
-    .where(and(eq(animals.id, items.animalId), query.kind && eq(kind, query.kind), keyset.condition))
+    .where(and(query.kind && eq(kind, query.kind), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
+    .as('page');
+  const rows = context.db
+    .select({ id, kind, title, detail, due, groupIndex, cursor: page.cursor, animal: animalReferenceColumns })
+    .from(page)
+    .innerJoin(animals, eq(animals.id, page.animalId))
+    .orderBy(...keyset.orderBy)
     .all();
   return keyset.toPage(rows, (row) => {
     const dueAt = row.kind === 'vaccination' ? null : row.due;

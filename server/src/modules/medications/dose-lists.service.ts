@@ -53,23 +53,30 @@ function listRecordedOccurrences(context: OrgContext, range: DoseRange): DoseOcc
 }
 
 function listPendingOccurrences(context: OrgContext, range: DoseRange): DoseOccurrence[] {
+  const courses = listPendingCourses(context, range.endsAt, range.animalId ? [range.animalId] : undefined);
   const start = Date.parse(range.startsAt);
-  const end = Date.parse(range.endsAt);
-  return listPendingCourses(context, range.endsAt, range.animalId ? [range.animalId] : undefined)
-    .flatMap((course) => {
-      const { medicationId } = course;
-      const courseStart = medicationId > range.afterMedicationId ? start : start + 1;
-      return listPendingTimes(course, courseStart, end, range.limit).map((dueTime) => ({
-        medicationId,
-        dueTime,
-      }));
-    })
-    .sort(
-      (first, second) =>
-        first.dueTime - second.dueTime || (first.medicationId < second.medicationId ? -1 : 1),
-    )
-    .slice(0, range.limit)
-    .map(({ medicationId, dueTime }) => ({ medicationId, dueAt: formatInstant(dueTime), record: null }));
+  const listFirstDoses = (end: number, limitPerCourse: number) =>
+    courses
+      .flatMap((course) => {
+        const { medicationId } = course;
+        const courseStart = medicationId > range.afterMedicationId ? start : start + 1;
+        return listPendingTimes(course, courseStart, end, limitPerCourse).map((dueTime) => ({
+          medicationId,
+          dueTime,
+        }));
+      })
+      .sort(
+        (first, second) =>
+          first.dueTime - second.dueTime || (first.medicationId < second.medicationId ? -1 : 1),
+      )
+      .slice(0, range.limit);
+
+  // When one dose per course already fills the page, nothing later needs to be computed.
+  const rangeEnd = Date.parse(range.endsAt);
+  const boundaryDose = listFirstDoses(rangeEnd, 1)[range.limit - 1];
+  return listFirstDoses(boundaryDose ? boundaryDose.dueTime + 1 : rangeEnd, range.limit).map(
+    ({ medicationId, dueTime }) => ({ medicationId, dueAt: formatInstant(dueTime), record: null }),
+  );
 }
 
 /** Merges the recorded doses of a date range with those computed from the schedules, earliest first. */

@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { getNow } from '../../lib/dates.ts';
 import type { AnimalReference } from '../animals/animal-reference.ts';
 import { users } from '../users/users.tables.ts';
 import type { Dose } from './medications.schemas.ts';
@@ -14,16 +13,16 @@ export const MAX_EARLY_HOURS = 12;
 /** A scheduled dose with its record, if it has one. */
 export type DoseOccurrence = Pick<Dose, 'medicationId' | 'dueAt' | 'record'>;
 
-function countHoursBetween(startsAt: string, endsAt: string): number {
-  return (Date.parse(endsAt) - Date.parse(startsAt)) / millisecondsInHour;
+function countHoursLate(dueAt: string, time: Date): number {
+  return (time.getTime() - Date.parse(dueAt)) / millisecondsInHour;
 }
 
 export function isDoseOverdue(context: OrgContext, dueAt: string): boolean {
-  return countHoursBetween(dueAt, getNow(context)) > OVERDUE_AFTER_HOURS;
+  return countHoursLate(dueAt, context.clock.now()) > OVERDUE_AFTER_HOURS;
 }
 
-export function isTooEarly({ everyHours }: Medication, dueAt: string, recordedAt: string): boolean {
-  return countHoursBetween(recordedAt, dueAt) > Math.min(everyHours / 2, MAX_EARLY_HOURS);
+export function isTooEarly({ everyHours }: Medication, dueAt: string, recordedAt: Date): boolean {
+  return -countHoursLate(dueAt, recordedAt) > Math.min(everyHours / 2, MAX_EARLY_HOURS);
 }
 
 /** Starts a query that yields DoseOccurrence rows. `medications` is joined for conditions. */
@@ -57,7 +56,8 @@ export function toDose(
     dueAt,
     status: record?.status ?? 'due',
     isOverdue: !record && !medication.stoppedAt && isDoseOverdue(context, dueAt),
-    canRecord: !record && !isTooEarly(medication, dueAt, getNow(context)),
+    isMissed: !record && countHoursLate(dueAt, context.clock.now()) >= medication.everyHours,
+    canRecord: !record && !isTooEarly(medication, dueAt, context.clock.now()),
     drug: medication.drug,
     dose: medication.dose,
     instructions: medication.instructions,

@@ -72,7 +72,7 @@ function assertDoseRecordable(
     );
   }
   if (recordedAt > getNow(context)) throw new ValidationError({ recordedAt: 'This cannot be in the future' });
-  if (isTooEarly(medication, dueAt, recordedAt)) {
+  if (isTooEarly(medication, dueAt, new Date(recordedAt))) {
     throw new ValidationError({ recordedAt: 'This is too long before the dose was due' });
   }
 }

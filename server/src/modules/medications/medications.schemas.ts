@@ -83,6 +83,8 @@ export const doseSchema = z
     dueAt: z.string(),
     status: doseStatusSchema,
     isOverdue: z.boolean(),
+    /** True when a whole interval has passed without a record, so giving it now could double the next dose. */
+    isMissed: z.boolean(),
     /** False once the dose is recorded, and while it is too far ahead. */
     canRecord: z.boolean(),
     drug: z.string(),

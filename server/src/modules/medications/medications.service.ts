@@ -120,6 +120,23 @@ function assertNoRecordFrom(context: OrgContext, medicationId: string, firstDueA
   }
 }
 
+function assertNoOverlapWithPredecessor(
+  context: OrgContext,
+  { id, animalId }: Medication,
+  firstDueAt: string,
+): void {
+  const predecessor = context.db
+    .select({ replacedAt: medications.replacedAt })
+    .from(medications)
+    .where(and(eq(medications.animalId, animalId), eq(medications.replacementId, id)))
+    .get();
+  if (predecessor?.replacedAt && predecessor.replacedAt > firstDueAt) {
+    throw new ValidationError({
+      firstDoseTime: `The earlier course runs until ${formatDateTime(context.organisation, predecessor.replacedAt)}`,
+    });
+  }
+}
+
 /** Ends the course `id` at the first dose of a new course, and returns the new one. Earlier doses are unchanged. */
 export function replaceMedication(context: RequestContext, id: string, input: CreateMedicationInput) {
   const previous = getActiveMedication(context, id);
@@ -130,7 +147,14 @@ export function replaceMedication(context: RequestContext, id: string, input: Cr
 
   const replacement = insertMedication(context, previous.animalId, input);
   assertNoRecordFrom(context, id, replacement.firstDueAt);
-  refreshNextDueAt(context, updateRecord(context, medications, id, { replacedAt: replacement.firstDueAt }));
+  assertNoOverlapWithPredecessor(context, previous, replacement.firstDueAt);
+  refreshNextDueAt(
+    context,
+    updateRecord(context, medications, id, {
+      replacementId: replacement.id,
+      replacedAt: replacement.firstDueAt,
+    }),
+  );
   addCourseTimelineEntry(
     context,
     previous.animalId,
@@ -140,9 +164,18 @@ export function replaceMedication(context: RequestContext, id: string, input: Cr
   return getMedication(context, replacement.id);
 }
 
+/** Also stops each scheduled replacement, which would otherwise restart the drug. */
+function stopCourseAndReplacements(context: OrgContext, id: string, stopReason: string): void {
+  const { nextDueAt, replacementId, replacedAt } = getRecord(context, medications, id);
+  const now = getNow(context);
+  if (nextDueAt) updateRecord(context, medications, id, { stoppedAt: now, stopReason, nextDueAt: null });
+  if (replacementId && replacedAt && replacedAt > now)
+    stopCourseAndReplacements(context, replacementId, stopReason);
+}
+
 export function stopMedication(context: RequestContext, id: string, reason: string) {
   const { animalId, drug } = getActiveMedication(context, id);
-  updateRecord(context, medications, id, { stoppedAt: getNow(context), stopReason: reason, nextDueAt: null });
+  stopCourseAndReplacements(context, id, reason);
   addCourseTimelineEntry(context, animalId, `${drug} stopped`, reason);
   return getMedication(context, id);
 }

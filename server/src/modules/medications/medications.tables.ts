@@ -24,7 +24,8 @@ export const medications = sqliteTable(
     timezone: text().notNull(),
     inventoryItemId: text(),
     quantityPerDose: real(),
-    /** The first dose time of the course that replaces this one. */
+    /** The course that replaces this one, and its first dose time. */
+    replacementId: text(),
     replacedAt: text(),
     stoppedAt: text(),
     stopReason: text().notNull().default(''),
@@ -37,6 +38,7 @@ export const medications = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
     tenantForeignKey(table, table.inventoryItemId, inventoryItems),
+    tenantForeignKey(table, table.replacementId, table),
     tenantForeignKey(table, table.stoppedByStayId, stays),
     index('medications_animal').on(table.animalId, table.orgId, table.nextDueAt),
     index('medications_next_due')

@@ -15,7 +15,7 @@ import type { Round } from './round.ts';
 
 /**
  * Returns the unrecorded doses of `round`, including those of fostered animals. Of a course's earlier doses only the
- * last is carried over, so that a backlog is never offered as several doses to give at once.
+ * last is carried over, so that a backlog does not fill the animal's card.
  */
 export function listPendingRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
   return listPendingCourses(context, formatInstant(round.end), animalIds).flatMap((course) => {

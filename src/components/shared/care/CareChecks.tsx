@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { t } from '@/i18n';
 import type { RoundAnimal } from '@/services/api';
 import { AppText } from '../AppText';
@@ -8,8 +8,11 @@ import { Icon } from '../Icon';
 import { CARE_ICONS } from './care-icons';
 import { useRoundChecks } from './useRoundChecks';
 
+const MIN_CHECK_WIDTH = 84;
+
 /** One toggle for each kind of routine care. */
 export function CareChecks({ animal }: { animal: RoundAnimal }) {
+  const { fontScale } = useWindowDimensions();
   const { checks, changeCheck } = useRoundChecks(animal);
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -20,8 +23,9 @@ export function CareChecks({ animal }: { animal: RoundAnimal }) {
           aria-checked={isDone}
           aria-label={t('care.checkLabel', { kind: t(`care.kind.${kind}`), name: animal.displayName })}
           onPress={() => changeCheck(kind, !isDone)}
+          style={{ flexBasis: MIN_CHECK_WIDTH * fontScale }}
           className={clsx(
-            'min-h-11 min-w-[30%] grow flex-row items-center justify-center gap-1.5 rounded-field border px-1 active:opacity-70',
+            'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-field border px-1 active:opacity-70',
             isDone ? 'border-primary bg-success-tint' : 'border-border bg-surface',
           )}
         >

@@ -36,7 +36,8 @@ export function DoseStrip({ dose }: { dose: Dose }) {
   const { saveDose, isSaving } = useDoseRecorder(dose);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { tone, icon } = getDoseAppearance(dose);
-  const canGive = dose.canRecord && canWrite('care:write');
+  const canRecord = dose.canRecord && canWrite('care:write');
+  const canGive = canRecord && !dose.isMissed;
 
   return (
     <View
@@ -57,7 +58,13 @@ export function DoseStrip({ dose }: { dose: Dose }) {
             {describeDose(dose, format).join('\n')}
           </AppText>
         </View>
-        <Icon name={canGive ? 'ellipsis-vertical' : 'chevron-forward'} color={tone} size={16} />
+        {canGive && <Icon name="ellipsis-vertical" color={tone} size={16} />}
+        {!canRecord && <Icon name="chevron-forward" color={tone} size={16} />}
+        {canRecord && dose.isMissed && (
+          <AppText variant="label" weight="bold" color={tone} className="underline">
+            {t('medications.dose.record')}
+          </AppText>
+        )}
       </Pressable>
       {canGive && (
         <Button

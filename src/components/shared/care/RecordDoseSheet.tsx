@@ -26,14 +26,23 @@ const doseFormSchema = z.object({
 
 export function RecordDoseSheet({ dose, children, ...sheetProps }: SheetProps & { dose: Dose }) {
   const format = useFormat();
-  const [initialTime] = useState(() => ({ date: format.getToday(), recordedAt: format.getCurrentTime() }));
-  const form = useAppForm(doseFormSchema, { ...initialTime, status: 'given', notes: '' });
+  // A missed dose is usually late paperwork, so its time starts at the time it was due.
+  const [initial] = useState(() => format.toLocalDateTime(dose.isMissed ? dose.dueAt : Date.now()));
+  const form = useAppForm(doseFormSchema, {
+    status: 'given',
+    date: initial.date,
+    recordedAt: initial.time,
+    notes: '',
+  });
   const { saveDose, isSaving } = useDoseRecorder(dose, { form, onRecorded: sheetProps.onClose });
 
   const submitForm = form.handleSubmit(({ date, recordedAt, ...fields }) => {
-    // An unedited time is left to the server, because the device's clock can be ahead.
-    const isTimeEdited = date !== initialTime.date || recordedAt !== initialTime.recordedAt;
-    return saveDose({ ...fields, recordedAt: isTimeEdited ? format.toInstant(date, recordedAt) : undefined });
+    // The current time is left to the server, because the device's clock can be ahead.
+    const isCurrentTime = !dose.isMissed && date === initial.date && recordedAt === initial.time;
+    return saveDose({
+      ...fields,
+      recordedAt: isCurrentTime ? undefined : format.toInstant(date, recordedAt),
+    });
   });
 
   return (

@@ -15,9 +15,8 @@ function describeProtocol(protocol: MedicalProtocol): string {
   const interval = formatDays(seriesIntervalDays ?? 0);
   return joinDetails(
     minimumAgeWeeks !== null && t('medical.protocols.fromAge', { age: formatWeeks(minimumAgeWeeks) }),
-    seriesCount > 1
-      ? t('medical.protocols.series', { total: seriesCount, interval })
-      : t('medical.protocols.once'),
+    seriesCount > 1 && t('medical.protocols.series', { total: seriesCount, interval }),
+    seriesCount === 1 && !seriesEndAgeWeeks && !boosterIntervalDays && t('medical.protocols.once'),
     seriesEndAgeWeeks !== null &&
       t('medical.protocols.untilAge', { interval, age: formatWeeks(seriesEndAgeWeeks) }),
     boosterIntervalDays !== null &&

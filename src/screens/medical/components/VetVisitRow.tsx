@@ -22,7 +22,7 @@ export function VetVisitBadge({ status }: { status: VetVisitStatus }) {
 
 interface VetVisitRowProps {
   visit: VetVisit;
-  /** Names the animal and shows its photo, for a list of several animals' visits. */
+  /** Shows the animal in place of the status, for the shelter's list of visits that have one status. */
   showsAnimal?: boolean;
   onPress: () => void;
 }
@@ -30,6 +30,7 @@ interface VetVisitRowProps {
 export function VetVisitRow({ visit, showsAnimal = false, onPress }: VetVisitRowProps) {
   const format = useFormat();
   const { animal, reason, startsAt, vetOffice, status, costCents } = visit;
+  const statusBadge = showsAnimal ? undefined : <VetVisitBadge status={status} />;
   return (
     <ListRow
       title={joinDetails(showsAnimal && animal.displayName, reason)}
@@ -41,7 +42,7 @@ export function VetVisitRow({ visit, showsAnimal = false, onPress }: VetVisitRow
         status === 'completed' && costCents > 0 ? (
           <AppText weight="semibold">{format.formatMoney(costCents)}</AppText>
         ) : (
-          <VetVisitBadge status={status} />
+          statusBadge
         )
       }
       onPress={onPress}

@@ -27,7 +27,7 @@ export function MedicalScreen() {
       isScrollable={false}
       actions={[
         {
-          icon: 'repeat',
+          icon: 'settings-outline',
           label: t('medical.protocols.title'),
           onPress: () => navigation.navigate('MedicalProtocols'),
         },

@@ -55,13 +55,15 @@ export function RoundAnimalCard({ animal, isEditable, onOpen, onAddNote }: Round
         >
           <AnimalPhoto animal={animal} size={48} />
           <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
               <AppText variant="rowTitle" className="max-w-full">
                 {joinDetails(animal.kennelCode, animal.displayName)}
               </AppText>
-              {animal.warnings.map((warning) => (
-                <Badge key={warning} label={warning} tone="warning" icon="warning" />
-              ))}
+              <View className="max-w-full flex-row flex-wrap gap-1">
+                {animal.warnings.map((warning) => (
+                  <Badge key={warning} label={warning} tone="warning" icon="warning" />
+                ))}
+              </View>
             </View>
             <AppText variant="caption" color="textMuted">
               {subtitle}

@@ -63,14 +63,18 @@ export function RoundsScreen() {
         { icon: 'scan-outline', label: t('rounds.scan'), onPress: () => navigation.navigate('Scanner') },
       ]}
       headerContent={
-        <HeaderProgress
-          value={summary?.doneCount ?? 0}
-          total={summary?.animalCount ?? 0}
-          startLabel={
-            summary ? t('rounds.progress', { doneCount: summary.doneCount, count: summary.animalCount }) : ' '
-          }
-          endLabel={summary && t('rounds.dueDoses', { count: summary.dueDoseCount })}
-        />
+        summary?.animalCount !== 0 && (
+          <HeaderProgress
+            value={summary?.doneCount ?? 0}
+            total={summary?.animalCount ?? 0}
+            startLabel={
+              summary
+                ? t('rounds.progress', { doneCount: summary.doneCount, count: summary.animalCount })
+                : ' '
+            }
+            endLabel={summary && t('rounds.dueDoses', { count: summary.dueDoseCount })}
+          />
+        )
       }
       footer={
         summary &&
