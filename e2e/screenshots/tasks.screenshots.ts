@@ -5,7 +5,7 @@ import { saveScreenshot } from '../support/screenshots';
 test('task lists', async ({ page }) => {
   await openApp(page, await signInToDemoShelter('vet'), '/tasks');
   await saveScreenshot(page, 'tasks/mine');
-  await getVisibleText(page, /^Otis · Vet staff$/).click();
+  await getVisibleText(page, /^Otis · .*Vet staff$/).click();
   await saveScreenshot(page, 'tasks/detail');
   await getControl(page, 'Edit task').click();
   await saveScreenshot(page, 'tasks/edit');

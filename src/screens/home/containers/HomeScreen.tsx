@@ -9,6 +9,7 @@ import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
+import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
