@@ -6,7 +6,7 @@ test('intake', async ({ page }) => {
   await openApp(page, await signInToDemoShelter('staff'), '/intake');
   const fileChooser = page.waitForEvent('filechooser');
   await getControl(page, 'Gallery').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await (await fileChooser).setFiles('server/dev/demo/portraits/dog-red.svg');
   await getControl(page, 'Dog', 'radio').click();
   await getControl(page, 'Female', 'radio').click();
   await saveScreenshot(page, 'intake/form');

@@ -125,7 +125,7 @@ describe('GET /animals/counts', () => {
 describe('GET /animals/suggestions', () => {
   it("ranks the shelter's own breeds of that species first", async () => {
     const client = await createTestClient();
-    for (const breed of ['Podenco', 'podenco']) await createAnimal(client, { breed });
+    for (const breed of ['podenco', 'Podenco']) await createAnimal(client, { breed });
     await createAnimal(client, { species: 'cat', breed: 'Korat' });
 
     const { breeds } = (await client.get('/animals/suggestions', { species: 'dog' })).body;

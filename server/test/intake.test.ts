@@ -4,9 +4,14 @@ import { uploadPhoto } from './support/files.ts';
 import { createKennel } from './support/kennels.ts';
 import { fosterAnimal } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
-import { createColleague, createTestClient } from './support/test-client.ts';
+import { createColleague, createTestClient, type TestClient } from './support/test-client.ts';
 
 const STRAY_DOG = { species: 'dog', intakeType: 'stray' };
+
+function enableStrayHold(client: TestClient) {
+  const { updatedAt } = client.getContext().organisation;
+  return client.patch('/orgs/current', { strayHoldDays: 3, updatedAt });
+}
 
 describe('POST /animals', () => {
   it('needs only a species and an intake type', async () => {
@@ -79,10 +84,7 @@ describe('POST /animals', () => {
 
   it("starts the workflow and the organisation's stray hold", async () => {
     const client = await createTestClient();
-    await client.patch('/orgs/current', {
-      strayHoldDays: 3,
-      updatedAt: client.getContext().organisation.updatedAt,
-    });
+    await enableStrayHold(client);
 
     const animal = await createAnimal(client, STRAY_DOG);
 
@@ -91,7 +93,7 @@ describe('POST /animals', () => {
   });
 
   it('opens and closes a stay, without kennel or tasks, for an animal that is dead on arrival', async () => {
-    const client = await createTestClient({ role: 'staff' });
+    const client = await createTestClient();
     const kennel = await createKennel(client);
 
     const animal = await createAnimal(client, {
@@ -191,6 +193,16 @@ describe('PATCH /stays/:id', () => {
       { name: 'Earlier' },
       { name: 'Corrected', daysInCare: 9 },
     ]);
+  });
+
+  it('places the stray hold when the intake type is corrected to stray', async () => {
+    const client = await createTestClient();
+    await enableStrayHold(client);
+    const { id, latestStay } = await createAnimal(client);
+
+    await client.patch(`/stays/${latestStay.id}`, { intakeType: 'stray', updatedAt: latestStay.updatedAt });
+
+    expect((await getAnimal(client, id)).holdKind).toBe('stray');
   });
 
   it("refuses an intake date after the stay's outcome", async () => {

@@ -59,7 +59,6 @@ export const DEMO_CATS: DemoAnimal[] = [
     intakeType: 'transfer_in',
     daysInCare: 2,
     kennelCode: 'C4',
-    adoptionFeeCents: 8500,
     description: 'Mango came to us fully vetted and ready to go. He greets everyone with a head bump.',
   },
   {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { canScanBarcodes, openCameraSettings } from '@/services/device/camera-support';
 import { playSuccessHaptic } from '@/services/device/haptics';
+import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 
@@ -11,8 +12,13 @@ const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['qr', 'code128', 'code39', 'code93', 'datamatrix'],
 };
 
+interface BarcodeViewfinderProps {
+  instructions: string;
+  onScan: (text: string) => void;
+}
+
 /** Reads QR codes and microchip labels. `onScan` is called once for a code that stays in view. */
-export function BarcodeViewfinder({ onScan }: { onScan: (text: string) => void }) {
+export function BarcodeViewfinder({ instructions, onScan }: BarcodeViewfinderProps) {
   const [permission] = useCameraPermissions({ get: false, request: canScanBarcodes });
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -43,7 +49,7 @@ export function BarcodeViewfinder({ onScan }: { onScan: (text: string) => void }
     );
   }
   return (
-    <View className="h-80 items-center justify-center overflow-hidden rounded-card bg-scrim">
+    <View className="overflow-hidden rounded-card bg-scrim">
       {permission && (
         <CameraView
           style={StyleSheet.absoluteFill}
@@ -53,8 +59,11 @@ export function BarcodeViewfinder({ onScan }: { onScan: (text: string) => void }
           onMountError={() => setHasFailed(true)}
         />
       )}
-      <View className="h-48 w-60 rounded-sheet border-4 border-accent" />
-      <View className="absolute bottom-3 right-3">
+      <View className="my-12 h-48 w-60 self-center rounded-sheet border-4 border-accent" />
+      <View className="flex-row items-center gap-3 bg-scrim p-3">
+        <AppText color="onScrim" className="flex-1">
+          {instructions}
+        </AppText>
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           label={t(isTorchOn ? 'camera.lightOff' : 'camera.lightOn')}

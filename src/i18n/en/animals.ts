@@ -59,7 +59,7 @@ export const animals = {
     namePlaceholder: 'Leave empty to use the ID',
     sex: 'Sex',
     age: 'Age',
-    agePlaceholder: '3 months',
+    agePlaceholder: 'e.g. 2 years',
     ageInvalid: 'Try “8 weeks” or “2 years”',
     birthDate: 'Estimated birth date',
     breed: 'Breed',

@@ -13,6 +13,7 @@ export const camera = {
   scanUnavailableTitle: 'This device cannot scan',
   typeInstead: 'You can type the number instead, or use a handheld scanner.',
   scanMicrochip: 'Scan a microchip label',
+  microchipInstructions: 'Point the camera at the barcode on the label.',
   lightOn: 'Turn the light on',
   lightOff: 'Turn the light off',
 };

@@ -71,9 +71,17 @@ export const animals = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.kennelId, kennels),
     uniqueIndex('animals_sequence').on(table.orgId, table.sequenceNumber),
-    index('animals_status').on(table.orgId, table.status, table.latestIntakeDate, table.sequenceNumber),
-    index('animals_intake').on(table.orgId, table.latestIntakeDate, table.sequenceNumber),
-    index('animals_name').on(table.orgId, table.sortKey, table.sequenceNumber),
+    // The columns after the sort key let counts and filters read these indexes without the table.
+    index('animals_status').on(
+      table.orgId,
+      table.status,
+      table.latestIntakeDate,
+      table.sequenceNumber,
+      table.kennelId,
+      table.id,
+    ),
+    index('animals_intake').on(table.orgId, table.latestIntakeDate, table.sequenceNumber, table.species),
+    index('animals_name').on(table.orgId, table.sortKey, table.sequenceNumber, table.species, table.status),
     index('animals_current_intake')
       .on(table.orgId, table.latestIntakeDate, table.sequenceNumber)
       .where(sql`status in ${currentStatusList}`),
@@ -88,7 +96,7 @@ export const animals = sqliteTable(
       .on(table.kennelId, table.orgId)
       .where(sql`kennel_id is not null`),
     index('animals_microchip')
-      .on(table.orgId, table.microchip)
+      .on(table.microchip, table.orgId)
       .where(sql`microchip is not null`),
     index('animals_external_id')
       .on(table.orgId, table.externalId)

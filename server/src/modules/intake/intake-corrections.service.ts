@@ -7,8 +7,10 @@ import { stays, type Stay } from '../animals/animals.tables.ts';
 import type { UpdateStayInput } from '../animals/stays.schemas.ts';
 import { assertIntakeDate, listValidStays, refreshLatestIntakeDate } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { applyStrayHold } from '../holds/holds.service.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { people } from '../people/people.tables.ts';
+import { refreshStayStep } from '../workflow/step-periods.service.ts';
 import { INTAKE_TITLES } from './intake.service.ts';
 
 /** Includes fosters, which do not close the stay. */
@@ -47,6 +49,10 @@ export function correctIntake(
 
   const stay = updateRecord(context, stays, stayId, changes);
   refreshLatestIntakeDate(context, stay.animalId);
+  if (stay.intakeType !== previous.intakeType && !stay.outcomeDate) {
+    applyStrayHold(context, stay);
+    refreshStayStep(context, stay);
+  }
   if (stay.intakeType !== previous.intakeType || stay.intakeDate !== previous.intakeDate) {
     addTimelineEntry(context, {
       animalId: stay.animalId,

@@ -6,6 +6,8 @@ import { normaliseText } from '../../lib/text.ts';
 import { searchEntries } from './search-index.tables.ts';
 
 const TRIGRAM_LENGTH = 3;
+/** At 50,000 records, listing this many matches costs about as much as scanning for one page of them. */
+export const MAX_LISTED_MATCH_COUNT = 1500;
 
 type SearchableTable = SQLiteTable & { id: AnySQLiteColumn };
 
@@ -38,24 +40,58 @@ export function indexRecord(
   getUpsertQuery(context.db).run({ orgId: context.orgId, entity: getTableName(table), recordId, terms });
 }
 
+function containsEveryWord(words: string[]): SQL | undefined {
+  return and(...words.map((word) => sql`instr(entry.terms, ${word}) > 0`));
+}
+
+/** Returns up to `MAX_LISTED_MATCH_COUNT` ids of matching records, as a JSON array, and their count. */
+function findMatches(context: OrgContext, table: SearchableTable, words: string[]) {
+  const trigramPhrases = words
+    .filter((word) => [...word].length >= TRIGRAM_LENGTH)
+    .map((word) => `"${word}"`);
+  // The trigram index cannot serve shorter words, so those scan the `search_entries_terms` index.
+  const candidates =
+    trigramPhrases.length === 0
+      ? sql`${searchEntries} entry`
+      : sql`search_trigrams(${trigramPhrases.join(' ')}) cross join ${searchEntries} entry on entry.id = search_trigrams.rowid`;
+  return context.db.get<{ idsJson: string; matchCount: number }>(sql`
+    select json_group_array(record_id) as idsJson, count(*) as matchCount from (
+      select entry.record_id from ${candidates}
+      where entry.org_id = ${context.orgId} and entry.entity = ${getTableName(table)} and ${containsEveryWord(words)}
+      limit ${MAX_LISTED_MATCH_COUNT})`);
+}
+
+/** Returns the condition of `matchesSearch`, and the number of matches, or Infinity when there are many. */
+export function planSearch(
+  context: OrgContext,
+  table: SearchableTable,
+  search: string | undefined,
+): { condition: SQL | undefined; matchCount: number } {
+  if (!search?.trim()) return { condition: undefined, matchCount: Infinity };
+  const words = normaliseTerms(search).split(' ').filter(Boolean);
+  const matches = words.length > 0 ? findMatches(context, table, words) : null;
+  if (!matches?.matchCount) return { condition: sql`false`, matchCount: 0 };
+
+  // With many matches, a scan in the list's sort order fills a page after a few rows.
+  if (matches.matchCount === MAX_LISTED_MATCH_COUNT) {
+    return {
+      condition: sql`exists (select 1 from ${searchEntries} entry where entry.record_id = ${table.id} and ${containsEveryWord(words)})`,
+      matchCount: Infinity,
+    };
+  }
+  // Every index holds the rowid, so the scan tests this without reading rows.
+  return {
+    condition: sql`${table}.rowid in (
+      select matched.rowid from json_each(${matches.idsJson}) cross join ${table} matched on matched.id = json_each.value)`,
+    matchCount: matches.matchCount,
+  };
+}
+
 /** Returns a condition for the rows of `table` whose indexed values contain every word of `search`. */
 export function matchesSearch(
   context: OrgContext,
   table: SearchableTable,
   search: string | undefined,
 ): SQL | undefined {
-  if (!search?.trim()) return undefined;
-  const words = normaliseTerms(search).split(' ').filter(Boolean);
-  if (words.length === 0) return sql`false`;
-
-  const containsEveryWord = and(...words.map((word) => sql`instr(entry.terms, ${word}) > 0`));
-  const trigramWords = words.filter((word) => [...word].length >= TRIGRAM_LENGTH);
-  // The trigram index cannot serve shorter words. They match many rows, so a scan in sort order ends early.
-  if (trigramWords.length === 0) {
-    return sql`exists (select 1 from ${searchEntries} entry where entry.record_id = ${table.id} and ${containsEveryWord})`;
-  }
-  return sql`${table.id} in (
-    select entry.record_id from search_trigrams cross join ${searchEntries} entry on entry.id = search_trigrams.rowid
-    where search_trigrams match ${trigramWords.map((word) => `"${word}"`).join(' ')}
-      and entry.org_id = ${context.orgId} and entry.entity = ${getTableName(table)} and ${containsEveryWord})`;
+  return planSearch(context, table, search).condition;
 }

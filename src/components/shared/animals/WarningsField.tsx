@@ -54,13 +54,15 @@ export function WarningsField() {
         label={t('animals.fields.warnings')}
         options={[...labels].map((label) => ({ value: label, label }))}
       />
-      <Button
-        label={t('animals.fields.otherWarning')}
-        icon="add"
-        variant="text"
-        size="small"
-        onPress={() => setIsAdding(true)}
-      />
+      <View className="-mb-2 -ml-4 items-start">
+        <Button
+          label={t('animals.fields.otherWarning')}
+          icon="add"
+          variant="text"
+          size="small"
+          onPress={() => setIsAdding(true)}
+        />
+      </View>
       {isAdding && <NewWarningSheet onAdd={addWarning} onClose={() => setIsAdding(false)} />}
     </View>
   );

@@ -29,6 +29,11 @@ export function formatTraits(animal: AnimalSummary, ageStyle: 'short' | 'long' =
   );
 }
 
+/** "A-1042 · Beagle mix · Male · about 2 years" */
+export function formatIdAndTraits(animal: AnimalSummary): string {
+  return joinDetails(getSecondaryId(animal), formatTraits(animal, 'long'));
+}
+
 export function formatLocation(animal: AnimalSummary): string {
   return animal.status === 'fostered' ? t('animals.fosterHome') : (animal.kennel?.code ?? '');
 }

@@ -42,7 +42,7 @@ export function MicrochipField<Values extends FieldValues>({ hint, ...fieldProps
       />
       {isScanning && (
         <Sheet title={t('camera.scanMicrochip')} onClose={() => setIsScanning(false)}>
-          <BarcodeViewfinder onScan={applyScan} />
+          <BarcodeViewfinder instructions={t('camera.microchipInstructions')} onScan={applyScan} />
         </Sheet>
       )}
     </>

@@ -21,7 +21,7 @@ export function PhotoTile({ photo, label, isMain, onPress }: PhotoTileProps) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="h-[88px] w-[88px] items-start justify-end overflow-hidden rounded-field bg-neutral-tint active:opacity-70"
+      className="h-[83px] w-[83px] items-start justify-end overflow-hidden rounded-field bg-neutral-tint active:opacity-70"
     >
       {'key' in photo ? (
         <StoredImage fileKey={photo.key} style={StyleSheet.absoluteFill} />
@@ -48,7 +48,7 @@ export function AddPhotoTile({ icon, label, isBusy = false, onPress }: IconActio
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={() => onPress()}
-      className="h-[88px] w-[88px] items-center justify-center gap-1 rounded-field border border-dashed border-input-border bg-surface active:opacity-70"
+      className="h-[83px] w-[83px] items-center justify-center gap-1 rounded-field border border-dashed border-input-border bg-surface active:opacity-70"
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.primary} />

@@ -5,14 +5,23 @@ import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_VISIBLE_SUGGESTION_COUNT = 8;
 
+/** Once `text` is one of the suggestions, the others stay available as alternatives. */
+function listMatches(suggestions: string[], text: string): string[] {
+  const leadingSuggestions = suggestions.slice(0, MAX_VISIBLE_SUGGESTION_COUNT);
+  if (leadingSuggestions.includes(text)) return leadingSuggestions;
+  const search = text.trim().toLowerCase();
+  return suggestions
+    .filter((suggestion) => suggestion.toLowerCase().includes(search))
+    .slice(0, MAX_VISIBLE_SUGGESTION_COUNT);
+}
+
 /** Free text with the matching `suggestions` as chips below it. */
 export function SuggestionField<Values extends FieldValues>({
   suggestions,
   ...fieldProps
 }: TextFieldProps<Values> & { suggestions: string[] }) {
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
-  const typedText = String(field.value).trim().toLowerCase();
-  const matches = suggestions.filter((suggestion) => suggestion.toLowerCase().includes(typedText));
+  const matches = listMatches(suggestions, field.value);
 
   return (
     <View className="gap-2">
@@ -24,7 +33,7 @@ export function SuggestionField<Values extends FieldValues>({
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-2"
         >
-          {matches.slice(0, MAX_VISIBLE_SUGGESTION_COUNT).map((suggestion) => (
+          {matches.map((suggestion) => (
             <Chip
               key={suggestion}
               label={suggestion}

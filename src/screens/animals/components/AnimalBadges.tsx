@@ -20,13 +20,20 @@ function listTraitBadges(animal: Animal): BadgeProps[] {
   return badges;
 }
 
-export function AnimalBadges({ animal, hasStatus = false }: { animal: Animal; hasStatus?: boolean }) {
+export function StatusAndHoldBadges({ animal }: { animal: Animal }) {
+  return (
+    <View className="flex-row gap-1.5">
+      {animal.isOnHold && <HoldBadge kind={animal.holdKind} />}
+      <AnimalStatusBadge status={animal.status} />
+    </View>
+  );
+}
+
+export function TraitBadges({ animal }: { animal: Animal }) {
   const badges = listTraitBadges(animal);
-  if (!hasStatus && !animal.isOnHold && badges.length === 0) return null;
+  if (badges.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {hasStatus && <AnimalStatusBadge status={animal.status} />}
-      {animal.isOnHold && <HoldBadge kind={animal.holdKind} />}
       {badges.map((badge) => (
         <Badge key={`${badge.tone}-${badge.label}`} {...badge} />
       ))}

@@ -2,7 +2,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { ANIMAL_PROFILE_SECTIONS, ANIMAL_PROGRESS_CARDS, type AnimalSection } from '@/navigation/animal-tabs';
 import type { Animal } from '@/services/api';
-import { AnimalBadges } from '../components/AnimalBadges';
+import { TraitBadges } from '../components/AnimalBadges';
 import { AnimalFacts } from '../components/AnimalFacts';
 import { AnimalNotice } from '../components/AnimalNotice';
 import { AnimalStatTiles } from '../components/AnimalStatTiles';
@@ -19,15 +19,15 @@ function PermittedSections({ animal, sections }: { animal: Animal; sections: Ani
     .map((section) => <section.component key={section.name} animalId={animal.id} />);
 }
 
-/** On a wide window the tiles, badges and facts are in the layout's first column. */
+/** On a wide window the badges and facts are in the layout's first column. */
 export function AnimalProfileTab({ animal, onEdit }: { animal: Animal; onEdit?: () => void }) {
   const { isWide } = useLayout();
   return (
     <>
       <AnimalNotice animal={animal} onEdit={onEdit} />
-      {!isWide && <AnimalStatTiles animal={animal} />}
+      <AnimalStatTiles animal={animal} />
       <PermittedSections animal={animal} sections={ANIMAL_PROGRESS_CARDS} />
-      {!isWide && <AnimalBadges animal={animal} />}
+      {!isWide && <TraitBadges animal={animal} />}
       {!isWide && <AnimalFacts animal={animal} />}
       <PermittedSections animal={animal} sections={ANIMAL_PROFILE_SECTIONS} />
       {animal.litterId ? <LittermatesSection animalId={animal.id} litterId={animal.litterId} /> : null}

@@ -4,12 +4,12 @@ import { ArrivalFields, IntakeTypeField } from '@/components/shared/animals/Arri
 import { CareAndAdoptionFields } from '@/components/shared/animals/CareAndAdoptionFields';
 import { NameField, SexField } from '@/components/shared/animals/IdentityFields';
 import { Button } from '@/components/shared/Button';
+import { FieldGroup } from '@/components/shared/fields/FieldGroup';
 import { MicrochipField } from '@/components/shared/fields/MicrochipField';
 import { MAX_PHOTO_COUNT, PhotosField } from '@/components/shared/fields/PhotosField';
 import { SpeciesField } from '@/components/shared/fields/SpeciesField';
 import { SwitchField } from '@/components/shared/fields/SwitchField';
 import { ListGroup } from '@/components/shared/ListGroup';
-import { SectionHeader } from '@/components/shared/Section';
 import { t } from '@/i18n';
 import { useIntakeForm } from '../intake-form';
 import type { IntakeKennel } from '../useIntakeKennel';
@@ -19,8 +19,7 @@ import { LitterMemberFields, type LitterMembers } from './LitterMemberFields';
 function ArrivalSection() {
   const { control } = useIntakeForm();
   return (
-    <>
-      <SectionHeader title={t('animals.sections.arrival')} />
+    <FieldGroup title={t('animals.sections.arrival')}>
       <ArrivalFields />
       <ListGroup>
         <SwitchField
@@ -30,7 +29,7 @@ function ArrivalSection() {
           hint={t('intake.deadOnArrivalHint')}
         />
       </ListGroup>
-    </>
+    </FieldGroup>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { AnimalRow } from '@/components/shared/animals/AnimalRow';
-import { AppText } from '@/components/shared/AppText';
 import { BarcodeViewfinder } from '@/components/shared/BarcodeViewfinder';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedGroup } from '@/components/shared/PagedGroup';
@@ -93,10 +92,7 @@ export function ScannerScreen() {
       }
     >
       {code ? <ScanResults code={code} /> : null}
-      <BarcodeViewfinder onScan={lookUpText} />
-      <AppText color="textMuted" className="text-center">
-        {t('scanner.instructions')}
-      </AppText>
+      <BarcodeViewfinder onScan={lookUpText} instructions={t('scanner.instructions')} />
     </ScreenScaffold>
   );
 }

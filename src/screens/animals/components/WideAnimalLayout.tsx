@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { formatIdAndTraits } from '@/components/shared/animals/animal-text';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import type { AnimalLayoutProps } from './animal-layout-props';
+import { StatusAndHoldBadges, TraitBadges } from './AnimalBadges';
+import { AnimalFacts } from './AnimalFacts';
+import { PhotoGallery } from './PhotoGallery';
+
+/** The photo and the profile's facts stay beside whichever tab is selected. */
+export function WideAnimalLayout({
+  animal,
+  headerActions,
+  footer,
+  onAddPhoto,
+  onBack,
+  children,
+}: AnimalLayoutProps) {
+  return (
+    <ScreenScaffold
+      title={animal.displayName}
+      subtitle={formatIdAndTraits(animal)}
+      actions={headerActions}
+      footer={footer}
+      onBack={onBack}
+    >
+      <View className="flex-row items-start gap-6">
+        <View className="min-w-[290px] flex-1 gap-4">
+          <View className="aspect-[4/3] w-full overflow-hidden rounded-card">
+            <PhotoGallery animal={animal} onAddPhoto={onAddPhoto} />
+            <View className="absolute left-3 top-3">
+              <StatusAndHoldBadges animal={animal} />
+            </View>
+          </View>
+          <TraitBadges animal={animal} />
+          <AnimalFacts animal={animal} />
+        </View>
+        <View className="min-w-0 flex-[1.8] gap-4">{children}</View>
+      </View>
+    </ScreenScaffold>
+  );
+}

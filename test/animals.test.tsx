@@ -1,0 +1,75 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Sharing from 'expo-sharing';
+import { createOrganisation } from '../dev/test-api';
+import { pressControl, renderApp } from './support/render-app';
+
+jest.mock('expo-camera', () => jest.requireActual('./support/mocks/expo-camera'));
+
+async function createShelterWithAnimal() {
+  const admin = await createOrganisation();
+  const animal = await admin.post('/animals', {
+    species: 'dog',
+    intakeType: 'surrender',
+    name: 'Biscuit',
+    microchip: '985112004567893',
+  });
+  return { admin, animal };
+}
+
+async function scanBarcode(data: string) {
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data });
+}
+
+it("opens the animal from a kennel card's QR code", async () => {
+  const { admin, animal } = await createShelterWithAnimal();
+  await renderApp(admin, 'scan');
+
+  await scanBarcode(`https://shelter.example/animals/${animal.id}`);
+
+  expect(await screen.findByRole('heading', { name: 'Biscuit' })).toBeOnTheScreen();
+});
+
+it("opens the animal from its microchip's barcode", async () => {
+  const { admin, animal } = await createShelterWithAnimal();
+  await renderApp(admin, 'scan');
+
+  await scanBarcode(animal.microchip);
+
+  expect(await screen.findByRole('heading', { name: 'Biscuit' })).toBeOnTheScreen();
+});
+
+it('starts an intake with a scanned microchip that is unknown', async () => {
+  await renderApp(await createOrganisation(), 'scan');
+  await scanBarcode('900000000000001');
+  await screen.findByText('No animal matches 900000000000001');
+
+  await pressControl('Add intake');
+
+  expect(await screen.findByDisplayValue('900000000000001')).toBeOnTheScreen();
+});
+
+it('warns about open tasks and then marks the animal adoptable', async () => {
+  const { admin, animal } = await createShelterWithAnimal();
+  await renderApp(admin, `animals/${animal.id}`);
+  await pressControl('Mark adoptable');
+  await screen.findByText(`Biscuit still has ${animal.openTaskTitles.length} open tasks`);
+
+  await pressControl('Mark adoptable anyway');
+
+  expect(await screen.findByText('Start adoption')).toBeOnTheScreen();
+});
+
+it('opens the share sheet with the kennel card', async () => {
+  const { admin, animal } = await createShelterWithAnimal();
+  await renderApp(admin, `animals/${animal.id}`);
+  await pressControl('More actions');
+
+  await pressControl('Print kennel card');
+
+  await waitFor(() =>
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(
+      expect.stringContaining('Kennel card Biscuit.pdf'),
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+});
