@@ -4,7 +4,7 @@ import { getControl } from './app';
 
 /** Draws `stroke` on the pad with touch events, which would scroll the page if the pad did not prevent it. */
 export async function drawSignature(page: Page, stroke = SIGNATURE_STROKE) {
-  const box = await getControl(page, 'Signature pad', 'img').boundingBox();
+  const box = await getControl(page, /^Signature pad/, 'img').boundingBox();
   if (!box) throw new Error('The signature pad is not visible');
   const session = await page.context().newCDPSession(page);
   for (const [index, { x, y }] of stroke.entries()) {

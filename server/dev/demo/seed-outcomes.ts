@@ -5,6 +5,7 @@ import { createOutcome } from '../../src/modules/outcomes/outcomes.service.ts';
 import { completeDemoOutcome, listDemoContacts } from './demo-outcomes.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
+const FOSTER_HOME_COUNT = 5;
 const PENDING_ADOPTION_COUNT = 2;
 
 /** Fosters the current animals that have no kennel, each litter under one contract, and starts two adoptions. */
@@ -30,7 +31,7 @@ export async function seedOutcomes({ random, getContext, getDate }: DemoShelter)
       type: 'foster',
       animalId: animal.id,
       additionalAnimalIds: littermates.map(({ id }) => id),
-      personId: volunteers[index % volunteers.length]?.id,
+      personId: volunteers[index % FOSTER_HOME_COUNT]?.id,
       isKeptListed: littermates.length === 0 && index % 2 === 0,
     });
   }

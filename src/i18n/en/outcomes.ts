@@ -107,11 +107,12 @@ export const outcomes = {
     emailedTo: 'Emailed to',
     waitingTitle: 'Waiting for a signature',
     waitingMessage: 'Nothing changes until the contract is signed.',
-    collectSignature: 'Collect signature',
+    collectSignature: 'Sign now',
     adoptFromFoster: 'Start adoption',
   },
 
   cancellation: {
+    action: 'Cancel contract',
     title: 'Cancel before signing?',
     message: 'The unsigned contract is cancelled for every animal on it. You can start again afterwards.',
     confirm: 'Cancel the contract',
@@ -136,7 +137,7 @@ export const outcomes = {
     action: 'Record a return',
     adoptedOn: 'Adopted on {{date}}',
     withinTitle: 'Within the return period',
-    withinMessage: 'It runs until {{date}}. You can refund any fee next.',
+    withinMessage: 'Any fee can be refunded until {{date}}.',
     afterTitle: 'Outside the return period',
     afterMessage: 'This will be recorded as a new surrender.',
     reason: 'Why are they coming back?',

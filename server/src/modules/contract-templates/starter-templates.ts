@@ -9,6 +9,7 @@ const ADOPTION_BODY = `I, {{person_name}}, adopt {{animal_name}} from {{organisa
 
 # Who this is about
 {{animal_details}}
+
 Adopter: {{person_details}}
 
 # My promises
@@ -24,6 +25,7 @@ const FOSTER_BODY = `I, {{person_name}}, will give {{animal_name}} a safe tempor
 
 # Who this is about
 {{animal_details}}
+
 Foster carer: {{person_details}}
 
 # Daily care
@@ -39,6 +41,7 @@ const RESCUE_BODY = `{{organisation_name}} transfers {{animal_name}} to {{person
 
 # Who this is about
 {{animal_details}}
+
 Receiving rescue: {{person_details}}
 
 # Ownership and care
@@ -54,6 +57,7 @@ const RETURN_TO_OWNER_BODY = `I, {{person_name}}, am the owner of {{animal_name}
 
 # Who this is about
 {{animal_details}}
+
 Owner: {{person_details}}
 
 # Proof of ownership

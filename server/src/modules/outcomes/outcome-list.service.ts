@@ -8,7 +8,6 @@ import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { isActiveFoster, isPending } from './outcome-conditions.ts';
 import { isFosterInProgress } from './outcome-records.ts';
-import type { OutcomeSummary } from './outcome-views.schemas.ts';
 import type { ListOutcomesQuery } from './outcomes.schemas.ts';
 import { outcomes, type Outcome } from './outcomes.tables.ts';
 
@@ -27,7 +26,7 @@ function getFosterFields(outcome: Outcome, today: string) {
   };
 }
 
-export function getOutcomeSummary(context: OrgContext, outcome: Outcome): OutcomeSummary {
+export function getOutcomeSummary(context: OrgContext, outcome: Outcome) {
   return {
     ...outcome,
     ...getFosterFields(outcome, getToday(context)),

@@ -4,6 +4,7 @@ import { animalReferenceSchema } from '../animals/animal-reference.ts';
 import { staySchema } from '../animals/stays.schemas.ts';
 import { contractTemplateSummarySchema } from '../contract-templates/contract-templates.schemas.ts';
 import { contractSchema } from '../contracts/contracts.schemas.ts';
+import { personContactSchema } from '../people/people.schemas.ts';
 import { outcomeStatusSchema, outcomeTypeSchema } from './outcome-types.ts';
 
 export const outcomeSummarySchema = z
@@ -30,6 +31,7 @@ export const outcomeActionSchema = z
 export const outcomeSchema = z
   .object({
     ...outcomeSummarySchema.shape,
+    person: personContactSchema.optional(),
     notes: z.string(),
     recordedBy: namedReferenceSchema.optional(),
     /** The days from intake to this outcome. */
@@ -85,6 +87,5 @@ export const adoptionReturnResultSchema = z
   })
   .meta({ id: 'AdoptionReturnResult' });
 
-export type OutcomeSummary = z.output<typeof outcomeSummarySchema>;
 export type OutcomeAction = z.output<typeof outcomeActionSchema>;
 export type OutcomeDetail = z.output<typeof outcomeSchema>;

@@ -16,8 +16,13 @@ export interface ContractProps {
   contract: Contract;
 }
 
-/** Shows the whole contract, or with `onExpand` only its opening. It links to no record, so a signer can hold it. */
-export function ContractCard({ outcome, contract, onExpand }: ContractProps & { onExpand?: () => void }) {
+interface ContractCardProps extends ContractProps {
+  excerptLineCount?: number;
+  onExpand?: () => void;
+}
+
+/** Shows the whole contract, or with `onExpand` an excerpt. It links to no record, so a signer can hold it. */
+export function ContractCard({ outcome, contract, excerptLineCount = 4, onExpand }: ContractCardProps) {
   const { formatMoney } = useFormat();
   return (
     <Card isPadded={false} className="px-3.5">
@@ -33,10 +38,12 @@ export function ContractCard({ outcome, contract, onExpand }: ContractProps & { 
         }
       />
       {onExpand ? (
-        <View className="border-t border-border pt-3">
-          <AppText numberOfLines={4} className="-mb-1.5">
-            {contract.blocks.find((block) => block.type === 'paragraph')?.text}
-          </AppText>
+        <View className="border-t border-border">
+          {excerptLineCount > 0 && (
+            <AppText numberOfLines={excerptLineCount} className="-mb-1.5 mt-3">
+              {contract.blocks.find((block) => block.type === 'paragraph')?.text}
+            </AppText>
+          )}
           <TextLink label={t('signing.readWholeContract')} onPress={onExpand} />
         </View>
       ) : (

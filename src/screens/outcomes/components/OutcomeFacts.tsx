@@ -1,8 +1,10 @@
+import { View } from 'react-native';
 import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ListGroup } from '@/components/shared/ListGroup';
+import { ContactButtons } from '@/components/shared/people/ContactButtons';
 import { PersonLinkRow } from '@/components/shared/PersonLinkRow';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
@@ -40,10 +42,17 @@ export function OutcomeFacts({ outcome }: { outcome: Outcome }) {
       <ListGroup>
         <AnimalLinkRow animal={outcome.animal} />
         {person && (
-          <PersonLinkRow
-            person={person}
-            subtitle={isSignedOutcomeType(type) ? t(`outcomes.personLabel.${type}`) : undefined}
-          />
+          <View>
+            <PersonLinkRow
+              person={person}
+              subtitle={isSignedOutcomeType(type) ? t(`outcomes.personLabel.${type}`) : undefined}
+            />
+            {(person.phone ?? person.email) ? (
+              <View className="pb-3.5">
+                <ContactButtons person={person} />
+              </View>
+            ) : null}
+          </View>
         )}
       </ListGroup>
       <ListGroup>

@@ -8,19 +8,10 @@ import type { Stroke } from '../signature-strokes';
 import { SignaturePad } from './SignaturePad';
 import { TextLink } from './TextLink';
 
-const PAD_WINDOW_FRACTION = 0.2;
-
-function FieldError({ message }: { message: string | undefined }) {
-  if (!message) return null;
-  return (
-    <AppText role="alert" variant="caption" color="danger" className="pt-1">
-      {message}
-    </AppText>
-  );
-}
+const PAD_WINDOW_FRACTION = 0.17;
 
 export function SignatureField<Values extends FieldValues>(props: FieldProps<Values>) {
-  const { value: strokes, setValue, isInvalid, frameProps } = useField<Values, Stroke[]>(props);
+  const { value: strokes, setValue, frameProps } = useField<Values, Stroke[]>(props);
   const padHeight = Math.round(useWindowDimensions().height * PAD_WINDOW_FRACTION);
   return (
     <View>
@@ -35,10 +26,9 @@ export function SignatureField<Values extends FieldValues>(props: FieldProps<Val
       <SignaturePad
         strokes={strokes}
         height={padHeight}
-        isInvalid={isInvalid}
+        error={frameProps.error}
         onStrokeEnd={(stroke) => setValue([...strokes, stroke])}
       />
-      <FieldError message={frameProps.error} />
     </View>
   );
 }
@@ -62,7 +52,11 @@ export function ConsentField<Values extends FieldValues>(props: FieldProps<Value
         />
         <AppText className="flex-1">{props.label}</AppText>
       </Pressable>
-      <FieldError message={frameProps.error} />
+      {isInvalid && (
+        <AppText role="alert" variant="caption" color="danger">
+          {frameProps.error}
+        </AppText>
+      )}
     </View>
   );
 }

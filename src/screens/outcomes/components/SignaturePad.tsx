@@ -5,17 +5,19 @@ import Svg, { G, Path } from 'react-native-svg';
 import { AppText } from '@/components/shared/AppText';
 import { useColors } from '@/context/ColorContext';
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
 import { appendPoint, toSmoothPath, type Stroke } from '../signature-strokes';
 
 interface SignaturePadProps {
   strokes: Stroke[];
   height: number;
-  isInvalid: boolean;
+  /** Shown inside the pad, so that its removal does not move the pad between two strokes. */
+  error: string | undefined;
   onStrokeEnd: (stroke: Stroke) => void;
 }
 
 /** Must not be inside a scroll view: on iOS a native scroll view takes a vertical drag from the responder. */
-export function SignaturePad({ strokes, height, isInvalid, onStrokeEnd }: SignaturePadProps) {
+export function SignaturePad({ strokes, height, error, onStrokeEnd }: SignaturePadProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
@@ -54,9 +56,9 @@ export function SignaturePad({ strokes, height, isInvalid, onStrokeEnd }: Signat
     <View
       accessible
       role="img"
-      aria-label={t('signing.padLabel')}
+      aria-label={joinDetails(t('signing.padLabel'), error)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => width > 0}
+      onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startStroke}
       onResponderMove={extendStroke}
@@ -68,11 +70,11 @@ export function SignaturePad({ strokes, height, isInvalid, onStrokeEnd }: Signat
       <View
         className={clsx(
           'pointer-events-none absolute inset-0 justify-end rounded-field px-6 pb-7',
-          isInvalid ? 'border-2 border-danger' : 'border border-input-border',
+          error ? 'border-2 border-danger' : 'border border-input-border',
         )}
       >
-        {strokes.length === 0 && activeStroke.length === 0 && (
-          <AppText color="textMuted">{t('signing.padHint')}</AppText>
+        {(error !== undefined || strokes.length === 0) && activeStroke.length === 0 && (
+          <AppText color={error ? 'danger' : 'textMuted'}>{error ?? t('signing.padHint')}</AppText>
         )}
         <View className="mt-1 h-px bg-border" />
       </View>

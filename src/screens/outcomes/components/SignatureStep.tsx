@@ -1,4 +1,5 @@
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/fields/TextField';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
@@ -12,6 +13,9 @@ import { ConsentField, SignatureField } from './SignatureFields';
 import { StepProgress } from './StepProgress';
 
 const MAX_NAME_LENGTH = 200;
+/** The height of this step without the excerpt of the contract. */
+const FIXED_CONTENT_HEIGHT = 660;
+const EXCERPT_LINE_HEIGHT = 24;
 
 interface SignatureStepProps extends ContractProps {
   form: FormOf<typeof signatureFormSchema>;
@@ -22,6 +26,8 @@ interface SignatureStepProps extends ContractProps {
 
 export function SignatureStep({ outcome, contract, form, isSaving, onSubmit, onBack }: SignatureStepProps) {
   const { gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - FIXED_CONTENT_HEIGHT;
   return (
     <ScreenScaffold
       title={t('signing.signatureTitle')}
@@ -40,7 +46,12 @@ export function SignatureStep({ outcome, contract, form, isSaving, onSubmit, onB
     >
       <View className="shrink">
         <ScreenScrollView isRefreshable={false}>
-          <ContractCard outcome={outcome} contract={contract} onExpand={onBack} />
+          <ContractCard
+            outcome={outcome}
+            contract={contract}
+            excerptLineCount={Math.floor(freeHeight / EXCERPT_LINE_HEIGHT)}
+            onExpand={onBack}
+          />
           <View className="-mb-5">
             <TextField
               control={form.control}

@@ -33,7 +33,7 @@ export function OutcomeButtons({ outcome }: { outcome: Outcome }) {
     <>
       {actions.includes('cancel') && (
         <Button
-          label={t('common.cancel')}
+          label={t('outcomes.cancellation.action')}
           variant="danger"
           isBusy={cancellation.isSaving}
           isFlexible

@@ -36,7 +36,6 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
         />
         <View className="-mt-6 rounded-t-sheet bg-background pt-4">
           <View className="w-full max-w-[720px] gap-4 self-center" style={{ paddingHorizontal: gutter }}>
-            {contract.invoiceId ? <OutcomePaymentCard invoiceId={contract.invoiceId} /> : null}
             <ListGroup>
               <ListRow
                 title={t('signing.completion.contractSigned')}
@@ -53,11 +52,7 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
               {contract.emailedTo ? (
                 <ListRow
                   title={t(isAdoption ? 'signing.completion.packQueued' : 'signing.completion.copyQueued')}
-                  subtitle={
-                    isAdoption
-                      ? t('signing.completion.packContents', { email: contract.emailedTo })
-                      : contract.emailedTo
-                  }
+                  subtitle={isAdoption ? t('signing.completion.packContents') : contract.emailedTo}
                   leading={<IconTile icon="mail-outline" />}
                 />
               ) : null}
@@ -83,6 +78,7 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
                 />
               )}
             </ListGroup>
+            {contract.invoiceId ? <OutcomePaymentCard invoiceId={contract.invoiceId} /> : null}
           </View>
         </View>
       </ScreenScrollView>

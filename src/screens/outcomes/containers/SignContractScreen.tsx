@@ -1,6 +1,9 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
+import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { ListRow } from '@/components/shared/ListRow';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useSession } from '@/context/SessionContext';
@@ -26,20 +29,31 @@ function HeldSignatureNotice({ held }: { held: HeldSignature }) {
     : { label: t('common.done'), onPress: () => navigation.goBack() };
   return (
     <ScreenScaffold
-      title={held.title}
+      title={t('signing.thankYou')}
       isNarrow
       isRefreshable={false}
       footer={<Button {...action} isFlexible />}
     >
+      <ListGroup>
+        <ListRow
+          title={held.title}
+          subtitle={t('outcomes.detail.signedBy', { name: held.signature.signerName })}
+          leading={<AnimalPhoto animal={held.animal} size={48} />}
+        />
+      </ListGroup>
       {held.refusal ? (
         <EmptyState
-          icon="hand-left"
+          isCompact
+          tone="warning"
+          icon="hand-left-outline"
           title={t('signing.leaveTitle')}
           message={t('signing.held.handBackMessage')}
         />
       ) : (
         <EmptyState
-          icon="cloud-upload"
+          isCompact
+          tone="info"
+          icon="cloud-upload-outline"
           title={t('signing.held.waiting')}
           message={t('signing.held.waitingMessage')}
         />

@@ -1,0 +1,182 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import * as Sharing from 'expo-sharing';
+import { BackHandler } from 'react-native';
+import { client } from '@/services/api/generated/client.gen';
+import { clearSession } from '@/services/session-storage';
+import { createColleague, createOrganisation, TEST_PASSWORD, type TestAccount } from '../dev/test-api';
+import { SIGNATURE_STROKE, startOutcome } from '../dev/test-outcomes';
+import { fillField, pressControl, renderApp, restartApp, setNetworkAvailable } from './support/render-app';
+
+const PAD = { x: 16, y: 500, width: 358, height: 168 };
+
+async function signIn(account: TestAccount) {
+  await fillField('Email', account.session.user.email);
+  await fillField('Password', TEST_PASSWORD);
+  await pressControl('Sign in');
+}
+
+async function switchAccount(account: TestAccount) {
+  screen.unmount();
+  await clearSession();
+  await renderApp(account);
+}
+
+async function signContract(stroke = SIGNATURE_STROKE) {
+  await pressControl('Continue to signature');
+  const pad = await screen.findByLabelText('Signature pad');
+  fireEvent(pad, 'layout', { nativeEvent: { layout: PAD } });
+  stroke.forEach(({ x, y }, index) => {
+    const [locationX, locationY] = [x * PAD.width, y * PAD.width];
+    const nativeEvent = { locationX, locationY, pageX: PAD.x + locationX, pageY: PAD.y + locationY };
+    fireEvent(pad, index === 0 ? 'responderGrant' : 'responderMove', { nativeEvent });
+  });
+  fireEvent(pad, 'responderRelease');
+  await pressControl('I agree to sign electronically.', 'checkbox');
+  await pressControl('Sign and complete adoption');
+}
+
+async function openContract() {
+  const admin = await createOrganisation();
+  const outcome = await startOutcome(admin);
+  await renderApp(admin, `outcomes/${outcome.id}/sign`);
+  await screen.findByText('Please hand the device to Sam Rivera');
+  return { admin, outcome };
+}
+
+async function signOffline() {
+  const records = await openContract();
+  setNetworkAvailable(false);
+  await signContract();
+  await screen.findByText('Signed, not yet sent');
+  return records;
+}
+
+async function listHeldSignatureKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('held-signature'));
+}
+
+it('takes an animal from sign-in through intake and a kennel to a signed adoption', async () => {
+  const admin = await createOrganisation();
+  const kennel = await admin.post('/kennels', { code: 'C2' });
+  await renderApp();
+
+  await signIn(admin);
+  await pressControl('Animals', 'tab');
+  await screen.findByText('No animals yet');
+  await pressControl('Add intake');
+  await pressControl('Cat', 'radio');
+  await pressControl('Surrender', 'radio');
+  await fillField('Name', 'Marble');
+  await screen.findByRole('button', { name: /^Kennel: C2/ });
+  await pressControl('Save intake');
+  await pressControl('Mark adoptable');
+  await pressControl('Mark adoptable anyway');
+  await pressControl('Start adoption');
+  await pressControl(/^Adopter:/);
+  await pressControl('New person');
+  await fillField('Full name', 'Linh Nguyễn');
+  await pressControl('Save person');
+  await screen.findByRole('button', { name: 'Adopter: Linh Nguyễn' });
+  await pressControl('Continue to contract');
+  await screen.findByText(/^I, Linh Nguyễn, adopt Marble/);
+  await signContract();
+
+  expect(await screen.findByText('Marble is going home')).toBeOnTheScreen();
+  expect(await screen.findByText('Kennel C2 is free')).toBeOnTheScreen();
+  expect(screen.queryByText('Going-home pack on its way')).toBeNull();
+  expect((await admin.get('/animals')).items).toMatchObject([{ name: 'Marble', status: 'adopted' }]);
+  expect((await admin.get(`/kennels/${kennel.id}`)).occupants).toEqual([]);
+  await pressControl('Share');
+  await waitFor(() =>
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/Marble\.pdf$/),
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+});
+
+it('refuses a tap as a signature, also offline', async () => {
+  await openContract();
+  setNetworkAvailable(false);
+
+  await signContract([{ x: 0.5, y: 0.2 }]);
+
+  expect(await screen.findByText('Draw your signature in the box')).toBeOnTheScreen();
+  expect(await listHeldSignatureKeys()).toEqual([]);
+});
+
+it('asks for a member of staff when the signer presses the hardware back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openContract();
+
+  act(
+    () =>
+      void addListener.mock.calls.findLast(([, handleBackPress]) =>
+        handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }),
+      ),
+  );
+
+  expect(await screen.findByText('Please hand the device back to staff')).toBeOnTheScreen();
+  await pressControl('Keep signing');
+  expect(await screen.findByText('Read the contract')).toBeOnTheScreen();
+});
+
+describe('a signature made offline', () => {
+  it("survives a restart and a sign-out, and is sent from a colleague's session", async () => {
+    const { admin, outcome } = await signOffline();
+    restartApp('profile');
+    await screen.findByText('Signed, not yet sent');
+    await pressControl(/Sign out(?! everywhere)/);
+    await screen.findByLabelText('Password');
+    setNetworkAvailable(true);
+
+    await signIn(await createColleague(admin, 'coordinator'));
+
+    expect(await screen.findByText('Signature sent: Adoption of Marble')).toBeOnTheScreen();
+    expect((await admin.get(`/outcomes/${outcome.id}`)).status).toBe('completed');
+    expect(await listHeldSignatureKeys()).toEqual([]);
+  });
+
+  it('is neither shown to nor sent by another organisation', async () => {
+    await signOffline();
+    setNetworkAvailable(true);
+
+    await switchAccount(await createOrganisation());
+    restartApp('unsent-signatures');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+    expect(await listHeldSignatureKeys()).toHaveLength(1);
+  });
+
+  it('is kept with the reason for a refusal until staff discard it', async () => {
+    const { admin, outcome } = await signOffline();
+    await admin.post(`/outcomes/${outcome.id}/cancel`);
+    setNetworkAvailable(true);
+
+    restartApp('unsent-signatures');
+
+    expect(await screen.findByText(/^This adoption was cancelled/)).toBeOnTheScreen();
+    expect(await listHeldSignatureKeys()).toHaveLength(1);
+    await pressControl('Discard');
+    await pressControl('Discard signature');
+    await waitFor(async () => expect(await listHeldSignatureKeys()).toEqual([]));
+  });
+});
+
+it('signs once when the response to a signature is lost', async () => {
+  const { admin, outcome } = await openContract();
+  const interceptorId = client.instance.interceptors.response.use((response) => {
+    if (response.config.method !== 'post') return response;
+    client.instance.interceptors.response.eject(interceptorId);
+    throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, response.config);
+  });
+  await signContract();
+  await screen.findByText('Signed, not yet sent');
+
+  await switchAccount(await createColleague(admin, 'coordinator'));
+
+  expect(await screen.findByText('Signature sent: Adoption of Marble')).toBeOnTheScreen();
+  expect((await admin.get('/files', { animalId: outcome.animal.id })).items).toHaveLength(1);
+});
