@@ -82,6 +82,7 @@ describe('likely matches', () => {
     ['another species', { species: 'cat' }],
     ['another microchip', { microchip: '111111111' }],
     ['an intake long before the loss', { intakeDate: '2026-05-01' }],
+    ['the same breed in another colour', { colour: 'Black' }],
     ['only the sex and date in common', { breed: 'Beagle', colour: 'Greyish' }],
   ])('omits an animal with %s', async (_description, fields) => {
     const client = await createTestClient();

@@ -13,8 +13,8 @@ export const files = {
   noPersonFilesMessage: 'Applications, references and signed contracts appear here.',
   fileCount_one: '{{count, number}} file',
   fileCount_other: '{{count, number}} files',
-  kilobytes: '{{size, number}} KB',
-  megabytes: '{{size, number}} MB',
+  kilobytes: '{{size, number}}\u00A0KB',
+  megabytes: '{{size, number}}\u00A0MB',
   newFolder: 'New folder',
   editFolder: 'Edit folder',
   saveFolder: 'Save folder',
@@ -55,5 +55,5 @@ export const files = {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'It is removed for everyone and cannot be brought back.',
   deleted: 'File deleted',
-  signedContract: 'Signed contract',
+  signed: 'Signed',
 };

@@ -35,7 +35,7 @@ export const people = {
   flagRemoved: 'Do not adopt removed',
   archive: 'Archive',
   archived: 'Archived',
-  archivedMessage: 'Hidden from lists and pickers. Their history is kept.',
+  archivedMessage: 'Hidden from lists. Their history is kept.',
   showArchived: 'Show archived people',
   personArchived: 'Person archived',
   restore: 'Restore',

@@ -27,8 +27,8 @@ const REASON_WEIGHTS: Record<MatchReason, number> = {
   date: 10,
 };
 
-/** Finders often misjudge the sex, so a different one lowers the score and does not exclude a candidate. */
-const SEX_MISMATCH_PENALTY = 25;
+/** Sex, colour and breed are often misjudged, so a difference lowers the score and does not exclude a candidate. */
+const MISMATCH_PENALTIES = { sex: 25, colour: 20, breed: 15 };
 const MIN_MATCH_SCORE = 30;
 const MIN_STRONG_SCORE = 65;
 const MAX_MATCH_COUNT = 10;
@@ -73,6 +73,11 @@ function sharesKeyword(column: AnySQLiteColumn, text: string): SQL {
   return or(...conditions) ?? sql`false`;
 }
 
+/** `penalty` applies only when both `column` and `text` hold a description. */
+function getTextPenalty(column: AnySQLiteColumn, text: string, penalty: number): SQL | undefined {
+  return extractKeywords(text).length > 0 ? sql`iif(${column} = '', 0, ${-penalty})` : undefined;
+}
+
 /**
  * Returns the clauses of a query that ranks the rows described by `candidate` against `subject`.
  * `candidateDateOrder` says whether a candidate's date should be later or earlier than the subject's.
@@ -95,11 +100,15 @@ export function createMatchRanking(
     sex: isSexKnown ? eq(candidate.sex, subject.sex) : sql`false`,
     date: sql`${elapsedDays} between ${-DATE_TOLERANCE_DAYS} and ${NEARBY_DATE_DAYS}`,
   };
-  const hasSexMismatch = isSexKnown ? sql`${candidate.sex} not in (${subject.sex}, 'unknown')` : sql`false`;
-  const weights = MATCH_REASONS.map(
-    (reason) => sql`iif(${reasonConditions[reason]}, ${REASON_WEIGHTS[reason]}, 0)`,
+  const penalties: Partial<Record<MatchReason, SQL>> = {
+    sex: isSexKnown ? sql`iif(${candidate.sex} = 'unknown', 0, ${-MISMATCH_PENALTIES.sex})` : undefined,
+    colour: getTextPenalty(candidate.colour, subject.colour, MISMATCH_PENALTIES.colour),
+    breed: getTextPenalty(candidate.breed, subject.breed, MISMATCH_PENALTIES.breed),
+  };
+  const scoreTerms = MATCH_REASONS.map(
+    (reason) => sql`iif(${reasonConditions[reason]}, ${REASON_WEIGHTS[reason]}, ${penalties[reason] ?? 0})`,
   );
-  const score = sql<number>`(${sql.join(weights, sql` + `)} - iif(${hasSexMismatch}, ${SEX_MISMATCH_PENALTY}, 0))`;
+  const score = sql<number>`(${sql.join(scoreTerms, sql` + `)})`;
 
   return {
     selection: { ...reasonConditions, score: score.as('match_score') },

@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
+import { formatFileSize } from '@/lib/file-size';
 import { joinDetails } from '@/lib/format';
 import { deleteFileMutation, downloadFile, type FileListItem, type StoredFile } from '@/services/api';
 import { ActionSheet } from '../ActionSheet';
@@ -15,13 +16,6 @@ import { FileThumbnail } from './FileThumbnail';
 import { ImagePreviewSheet } from './ImagePreviewSheet';
 import { MoveFileSheet } from './MoveFileSheet';
 import { RenameFileSheet } from './RenameFileSheet';
-
-function formatFileSize(byteCount: number): string {
-  const kilobytes = Math.ceil(byteCount / 1024);
-  return kilobytes < 1000
-    ? t('files.kilobytes', { size: kilobytes })
-    : t('files.megabytes', { size: Number((kilobytes / 1024).toFixed(1)) });
-}
 
 interface FileRowProps {
   file: StoredFile & Partial<FileListItem>;
@@ -67,7 +61,8 @@ export function FileRow({ file, showsOwner = false }: FileRowProps) {
       <ListRow
         title={file.name}
         subtitle={joinDetails(
-          showsOwner ? file.ownerName : file.kind === 'contract' && t('files.signedContract'),
+          showsOwner && file.ownerName,
+          file.kind === 'contract' && t('files.signed'),
           formatRelativeDate(toLocalDateTime(file.createdAt).date),
           formatFileSize(file.size),
         )}

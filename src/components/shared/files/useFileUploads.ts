@@ -3,13 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { t } from '@/i18n';
+import { MAX_UPLOAD_BYTES } from '@/lib/file-size';
 import { uploadFile } from '@/services/api';
 import { getErrorMessage, isConnectionError } from '@/services/api/errors';
 import { createUploadOptions } from '@/services/api/uploads';
 import type { PickedDocument } from '@/services/device/documents';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
-
-const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 
 export type FileOwner = { folderId: string } | { animalId: string } | { personId: string };
 

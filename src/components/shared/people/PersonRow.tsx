@@ -47,7 +47,7 @@ export function PersonRow({ person, onPress }: { person: Person; onPress?: () =>
       title={person.name}
       leading={<Avatar name={person.name} />}
       trailing={
-        firstBadge && (
+        firstBadge !== undefined && (
           <View className="flex-row items-center gap-1">
             <Badge {...firstBadge} />
             {otherBadges.length > 0 && (

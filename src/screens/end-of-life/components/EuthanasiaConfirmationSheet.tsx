@@ -14,6 +14,7 @@ import type { Animal, Hold } from '@/services/api';
 interface EuthanasiaConfirmationSheetProps {
   animal: Animal;
   activeHolds: Hold[];
+  hasPossibleOwner: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -33,6 +34,7 @@ export function HoldBanners({ holds }: { holds: Hold[] }) {
 export function EuthanasiaConfirmationSheet({
   animal,
   activeHolds,
+  hasPossibleOwner,
   onConfirm,
   onClose,
 }: EuthanasiaConfirmationSheetProps) {
@@ -58,6 +60,14 @@ export function EuthanasiaConfirmationSheet({
         </AppText>
       </View>
       <HoldBanners holds={activeHolds} />
+      {hasPossibleOwner && (
+        <Banner
+          tone="warning"
+          icon="search-outline"
+          title={t('endOfLife.euthanasia.possibleOwnerTitle')}
+          message={t('endOfLife.euthanasia.possibleOwnerMessage')}
+        />
+      )}
       <ListGroup>
         <DetailRow label={t('endOfLife.euthanasia.animalId')} value={animal.shortId} />
         <DetailRow

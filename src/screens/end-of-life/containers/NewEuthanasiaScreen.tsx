@@ -17,6 +17,7 @@ import { t } from '@/i18n';
 import { convertToGrams } from '@/lib/weight';
 import {
   createEuthanasiaRecordMutation,
+  getAnimalLostReportsOptions,
   getAnimalOptions,
   listHoldsOptions,
   type Animal,
@@ -28,7 +29,13 @@ import { euthanasiaFormSchema, toEuthanasiaFormValues } from '../euthanasia-form
 import { DrugUseSection } from './DrugUseSection';
 import { EuthanasiaFields } from './EuthanasiaFields';
 
-function NewEuthanasiaForm({ animal, activeHolds }: { animal: Animal; activeHolds: Hold[] }) {
+interface NewEuthanasiaFormProps {
+  animal: Animal;
+  activeHolds: Hold[];
+  hasPossibleOwner: boolean;
+}
+
+function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthanasiaFormProps) {
   const navigation = useAppNavigation();
   const { user, organisation } = useSession();
   const { getToday, getCurrentTime } = useFormat();
@@ -81,6 +88,7 @@ function NewEuthanasiaForm({ animal, activeHolds }: { animal: Animal; activeHold
         <EuthanasiaConfirmationSheet
           animal={animal}
           activeHolds={activeHolds}
+          hasPossibleOwner={hasPossibleOwner}
           onConfirm={saveRecord}
           onClose={() => setIsConfirming(false)}
         />
@@ -94,6 +102,9 @@ export function NewEuthanasiaScreen() {
   const path = { id: useRouteParams<'NewEuthanasia'>().animalId };
   const animalQuery = useApiQuery(getAnimalOptions({ path }));
   const holdsQuery = useApiQuery(listHoldsOptions({ path }));
+  const { matchedReports = [], likelyMatches = [] } =
+    useApiQuery(getAnimalLostReportsOptions({ path })).data ?? {};
+  const fittingReports = [...matchedReports, ...likelyMatches.map(({ report }) => report)];
   const title = t('endOfLife.euthanasia.record');
   return (
     <QueryScreen title={title} query={animalQuery}>
@@ -103,6 +114,7 @@ export function NewEuthanasiaScreen() {
             <NewEuthanasiaForm
               animal={animal}
               activeHolds={items.filter(({ status }) => status === 'active')}
+              hasPossibleOwner={fittingReports.some(({ kind }) => kind === 'lost')}
             />
           )}
         </QueryScreen>

@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Chip } from '@/components/shared/Chip';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
@@ -9,6 +7,7 @@ import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { listPersonRecordsInfiniteOptions, type PersonRecord, type PersonRecordKind } from '@/services/api';
+import { HistoryFilter } from '../components/HistoryFilter';
 import { PersonRecordRow } from '../components/PersonRecordRow';
 
 const PAGE_SIZE = 8;
@@ -23,7 +22,10 @@ export function PersonHistorySection({ personId }: { personId: string }) {
       query: { kind: selectedKind, limit: PAGE_SIZE },
     }),
   );
-  const kindCounts = query.firstPage?.kindCounts ?? [];
+  const kindOptions = (query.firstPage?.kindCounts ?? []).map(({ kind, count }) => ({
+    value: kind,
+    label: t(`people.recordFilters.${kind}`, { count }),
+  }));
 
   function openPersonRecord({ kind, animal, link }: PersonRecord) {
     if (kind === 'licence' && animal) navigation.push('Animal', { animalId: animal.id, tab: 'licence' });
@@ -32,22 +34,12 @@ export function PersonHistorySection({ personId }: { personId: string }) {
 
   return (
     <Section title={t('people.history')}>
-      {(kindCounts.length > 1 || selectedKind !== undefined) && (
-        <View role="radiogroup" aria-label={t('people.history')} className="flex-row flex-wrap gap-2">
-          <Chip
-            label={t('common.all')}
-            isSelected={!selectedKind}
-            onPress={() => setSelectedKind(undefined)}
-          />
-          {kindCounts.map(({ kind, count }) => (
-            <Chip
-              key={kind}
-              label={t(`people.recordFilters.${kind}`, { count })}
-              isSelected={kind === selectedKind}
-              onPress={() => setSelectedKind(kind)}
-            />
-          ))}
-        </View>
+      {(kindOptions.length > 1 || selectedKind !== undefined) && (
+        <HistoryFilter
+          options={[{ value: undefined, label: t('common.all') }, ...kindOptions]}
+          value={selectedKind}
+          onChange={setSelectedKind}
+        />
       )}
       <PagedGroup
         query={query}

@@ -1,0 +1,115 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as DocumentPicker from 'expo-document-picker';
+import * as Sharing from 'expo-sharing';
+import { createColleague, createOrganisation } from '../dev/test-api';
+import { Camera } from './support/mocks/expo-camera';
+import { deviceFiles } from './support/mocks/expo-file-system';
+import { pressControl, renderApp, setNetworkAvailable } from './support/render-app';
+
+jest.mock('expo-camera', () => jest.requireActual('./support/mocks/expo-camera'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./support/mocks/expo-image-manipulator'));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///gallery/1.heic' }] }),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const PDF_BYTES = new TextEncoder().encode('%PDF-1.7\n');
+
+async function openFolder(role = 'admin') {
+  const admin = await createOrganisation();
+  const folder = await admin.post('/folders', { name: 'Forms', audience: 'everyone' });
+  await renderApp(role === 'admin' ? admin : await createColleague(admin, role), `files/${folder.id}`);
+  await screen.findByText('This folder is empty');
+  return admin;
+}
+
+async function pickDocument(size = PDF_BYTES.length) {
+  const asset = {
+    uri: 'file:///cache/picked',
+    name: 'Form.pdf',
+    mimeType: 'application/pdf',
+    size,
+    lastModified: 0,
+  };
+  deviceFiles.set(asset.uri, PDF_BYTES);
+  jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  await pressControl('Add file');
+  await pressControl('Choose documents');
+}
+
+it('opens an uploaded document in the share sheet', async () => {
+  await openFolder();
+  await pickDocument();
+
+  await pressControl('Actions for Form.pdf');
+  await pressControl('Share or save');
+
+  await waitFor(() =>
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/Form\.pdf$/),
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+});
+
+it('keeps an offline upload for a retry', async () => {
+  const admin = await openFolder();
+  setNetworkAvailable(false);
+  await pickDocument();
+  await screen.findByText('No connection, not saved');
+  setNetworkAvailable(true);
+
+  await pressControl('Try Form.pdf again');
+
+  await screen.findByText('Form.pdf added');
+  expect((await admin.get('/files')).items).toHaveLength(1);
+});
+
+it('refuses a document over 20 MB without sending it', async () => {
+  const admin = await openFolder();
+
+  await pickDocument(20 * 1024 * 1024 + 1);
+
+  expect(await screen.findByText('This file is larger than the 20 MB limit.')).toBeOnTheScreen();
+  expect((await admin.get('/files')).items).toEqual([]);
+});
+
+it('adds a photo from the camera', async () => {
+  const admin = await openFolder();
+  await pressControl('Add file');
+  await pressControl('Take a photo');
+
+  await pressControl('Take photo');
+
+  await screen.findByText(/^Photo .* added$/);
+  expect((await admin.get('/files')).items).toMatchObject([{ isImage: true, ownerName: 'Forms' }]);
+});
+
+it('explains a denied camera permission', async () => {
+  await openFolder();
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await pressControl('Add file');
+
+  await pressControl('Take a photo');
+
+  expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+});
+
+it("attaches a gallery photo without making it the animal's photo", async () => {
+  const admin = await createOrganisation();
+  const { id: animalId } = await admin.post('/animals', { species: 'dog', intakeType: 'stray' });
+  await renderApp(admin, `animals/${animalId}?tab=files`);
+  await pressControl('Add file');
+
+  await pressControl('Choose from gallery');
+
+  await screen.findByText(/^Photo .* added$/);
+  expect((await admin.get('/files', { animalId })).items).toHaveLength(1);
+  expect(await admin.get(`/animals/${animalId}`)).toMatchObject({ photoKeys: [] });
+});
+
+it('hides the write controls from a volunteer', async () => {
+  await openFolder('volunteer');
+
+  expect(screen.queryByRole('button', { name: /Add file|Edit folder/ })).toBeNull();
+});
