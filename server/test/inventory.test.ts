@@ -64,6 +64,17 @@ describe('stock ledger', () => {
     expect(await postAdjustment(client, id, quantityChange)).toMatchObject({ status: 422, body: { code } });
   });
 
+  it('restocks to targetQuantity and refuses a repeat', async () => {
+    const client = await createTestClient();
+    const { id } = await createInventoryItem(client, { targetQuantity: 50 });
+
+    const first = await client.post(`/inventory-items/${id}/restocks`);
+    const second = await client.post(`/inventory-items/${id}/restocks`);
+
+    expect(first.body).toMatchObject({ quantityChange: 20, quantityAfter: 50 });
+    expect(second).toMatchObject({ status: 422, body: { code: 'fully_stocked' } });
+  });
+
   it('hides an archived item from the default list and refuses to adjust it', async () => {
     const client = await createTestClient();
     const { id, updatedAt } = await createInventoryItem(client, { quantity: 1 });
@@ -194,13 +205,13 @@ describe('low-stock alerts', () => {
 
 describe('inventory roles', () => {
   it.each([
-    ['volunteer', true, [403, 403, 403, 403]],
-    ['staff', true, [201, 403, 403, 403]],
-    ['officer', false, [201, 403, 403, 403]],
-    ['officer', true, [201, 201, 201, 201]],
-    ['bookkeeper', false, [201, 201, 201, 201]],
+    ['volunteer', true, [403, 403, 403, 403, 403]],
+    ['staff', true, [201, 403, 403, 403, 403]],
+    ['officer', false, [201, 403, 403, 403, 403]],
+    ['officer', true, [201, 201, 201, 201, 201]],
+    ['bookkeeper', false, [201, 201, 201, 201, 201]],
   ] as const)(
-    'answers a %s (isOfficerKit: %s) who uses, receives, recounts and creates',
+    'answers a %s (isOfficerKit: %s) who uses, receives, restocks, recounts and creates',
     async (role, isOfficerKit, expectedStatuses) => {
       const admin = await createTestClient();
       const client = createColleague(admin, role);
@@ -209,6 +220,7 @@ describe('inventory roles', () => {
       const responses = [
         await postAdjustment(client, id, -1),
         await postAdjustment(client, id, 1),
+        await client.post(`/inventory-items/${id}/restocks`),
         await client.post(`/inventory-items/${id}/recounts`, { quantity: 5 }),
         await client.post('/inventory-items', {
           name: 'Leads',

@@ -4,7 +4,7 @@ import type { Donation } from './donations.tables.ts';
 
 // The wording follows the IRS rules for written acknowledgments and quid pro quo contributions.
 
-export const IN_KIND_NOTICE = 'We do not value gifts of goods. Their value is for the donor to determine.';
+export const IN_KIND_NOTICE = 'The donor is responsible for determining the value of donated goods.';
 
 /** Names the amount of money, or the goods without their value. */
 export function describeGift(organisation: Organisation, donation: Donation): string {

@@ -3,7 +3,6 @@ import type { RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { getNow } from '../../lib/dates.ts';
-import { addDecimals } from '../../lib/decimals.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
 import { assertCanManageItem, canManageItem } from './inventory-access.ts';
@@ -15,6 +14,7 @@ import type {
 import { inventoryItems, type InventoryItem } from './inventory.tables.ts';
 import { isLowStock, lowStockCondition } from './low-stock.ts';
 import { recordStockMovement } from './stock-ledger.ts';
+import { getRestockQuantity } from './stock-movements.service.ts';
 
 const FILTER_CONDITIONS = {
   active: isNull(inventoryItems.archivedAt),
@@ -28,8 +28,7 @@ function toItemResponse(context: RequestContext, item: InventoryItem) {
     ...item,
     isArchived: item.archivedAt !== null,
     isLowStock: isLowStock(item),
-    restockQuantity:
-      item.targetQuantity === null ? 1 : Math.max(0, addDecimals(item.targetQuantity, -item.quantity)),
+    restockQuantity: getRestockQuantity(item),
     canManage: canManageItem(context, item),
   };
 }

@@ -39,6 +39,20 @@ export function adjustStock(context: RequestContext, itemId: string, input: Adju
   return recordStockMovement(context, { ...input, itemId, kind });
 }
 
+export function getRestockQuantity({ quantity, targetQuantity }: InventoryItem): number {
+  return targetQuantity === null ? 1 : Math.max(0, addDecimals(targetQuantity, -quantity));
+}
+
+/** The quantity is computed from the stored count, so a repeated or concurrent restock cannot overfill the item. */
+export function restockItem(context: RequestContext, itemId: string): StockMovement {
+  const item = getActiveItem(context, itemId);
+  assertCanManageItem(context, item);
+  const quantityChange = getRestockQuantity(item);
+  if (quantityChange === 0)
+    throw new BusinessRuleError('fully_stocked', `${item.name}: already fully stocked.`);
+  return recordStockMovement(context, { itemId, kind: 'receive', quantityChange, reason: 'Restocked' });
+}
+
 export function recountStock(
   context: RequestContext,
   itemId: string,

@@ -23,7 +23,7 @@ export function isOverdueOn(today: string): SQL | undefined {
 function toInvoiceSummary(invoice: Invoice, today: string) {
   return {
     ...invoice,
-    description: invoice.lines.map((line) => line.description).join(', '),
+    description: invoice.lines.map((line) => line.description).join('; '),
     balanceCents: getBalanceCents(invoice),
     isOverdue: invoice.status === 'sent' && invoice.dueDate !== null && invoice.dueDate < today,
   };

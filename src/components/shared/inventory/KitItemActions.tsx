@@ -2,7 +2,13 @@ import { View } from 'react-native';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { adjustStockMutation, voidStockMovementMutation, type InventoryItem } from '@/services/api';
+import {
+  adjustStockMutation,
+  restockItemMutation,
+  voidStockMovementMutation,
+  type InventoryItem,
+  type StockMovement,
+} from '@/services/api';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { describeStock } from './stock-display';
@@ -11,19 +17,18 @@ import { describeStock } from './stock-display';
 export function KitItemActions({ item }: { item: InventoryItem }) {
   const { canWrite } = usePermissions();
   const undo = useSave(voidStockMovementMutation(), { successMessage: t('inventory.kit.undone') });
-  const { save, pendingVariables } = useSave(adjustStockMutation(), {
-    successMessage: ({ quantityAfter }) => describeStock(item, quantityAfter),
-    onUndo: ({ id }) => undo.save({ path: { id }, body: { reason: t('inventory.kit.undoReason') } }),
-  });
+  const saveOptions = {
+    successMessage: ({ quantityAfter }: StockMovement) => describeStock(item, quantityAfter),
+    onUndo: ({ id }: StockMovement) =>
+      undo.save({ path: { id }, body: { reason: t('inventory.kit.undoReason') } }),
+  };
+  const deduction = useSave(adjustStockMutation(), saveOptions);
+  const restock = useSave(restockItemMutation(), saveOptions);
+  const path = { id: item.id };
 
   const canDeduct = canWrite('inventory:use') && item.quantity >= 1;
   const canRestock = canWrite('inventory:use') && item.canManage && item.restockQuantity > 0;
   if (!canDeduct && !canRestock) return null;
-
-  const getAdjustmentProps = (quantityChange: number) => ({
-    isBusy: pendingVariables?.body.quantityChange === quantityChange,
-    onPress: () => save({ path: { id: item.id }, body: { quantityChange } }),
-  });
 
   return (
     <View className="flex-row gap-2.5 px-3.5 pb-3.5">
@@ -31,22 +36,24 @@ export function KitItemActions({ item }: { item: InventoryItem }) {
       <View className="flex-1">
         {canDeduct && (
           <Button
-            {...getAdjustmentProps(-1)}
             label={t('inventory.kit.useOne')}
             accessibilityLabel={t('inventory.kit.useOneLabel', { name: item.name })}
             variant="neutral"
             size="small"
+            isBusy={deduction.isSaving}
+            onPress={() => deduction.save({ path, body: { quantityChange: -1 } })}
           />
         )}
       </View>
       <View className="flex-1 justify-center">
         {canRestock && (
           <Button
-            {...getAdjustmentProps(item.restockQuantity)}
             label={t('inventory.kit.restock', { quantity: item.restockQuantity })}
             accessibilityLabel={t('inventory.kit.restockLabel', { name: item.name })}
             variant="secondary"
             size="small"
+            isBusy={restock.isSaving}
+            onPress={() => restock.save({ path })}
           />
         )}
         {item.restockQuantity === 0 && (

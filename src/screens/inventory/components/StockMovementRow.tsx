@@ -29,7 +29,9 @@ export function StockMovementRow({
   movement: StockHistoryEntry;
   onPress?: () => void;
 }) {
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, formatRelativeDate, getToday, toLocalDateTime } = useFormat();
+  const { date } = toLocalDateTime(movement.createdAt);
+  const dateLabel = date === getToday() ? formatDateTime(movement.createdAt) : formatRelativeDate(date);
   const { kind, animal, quantityChange, voidReason } = movement;
   const note = voidReason ? t('accounting.voidedBecause', { reason: voidReason }) : movement.reason;
   const changeColor = quantityChange > 0 ? 'success' : 'text';
@@ -39,7 +41,7 @@ export function StockMovementRow({
       title={
         animal ? t('inventory.doseFor', { name: animal.displayName }) : t(`inventory.movementKinds.${kind}`)
       }
-      subtitle={joinDetails(formatDateTime(movement.createdAt), movement.recordedByName)}
+      subtitle={joinDetails(dateLabel, movement.recordedByName)}
       leading={animal ? <AnimalPhoto animal={animal} size={40} /> : <IconTile {...KIND_TILES[kind]} />}
       trailing={
         <View className="items-end">
