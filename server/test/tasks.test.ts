@@ -204,6 +204,18 @@ describe('POST /tasks/:id/claim', () => {
     });
   });
 
+  it('is reversed by the claimant only', async () => {
+    const admin = await createTestClient();
+    const volunteer = createColleague(admin, 'volunteer');
+    const { id } = await createTask(admin, { role: 'volunteer' });
+    await volunteer.post(`/tasks/${id}/claim`);
+    expect((await createColleague(admin, 'volunteer').delete(`/tasks/${id}/claim`)).status).toBe(403);
+
+    await volunteer.delete(`/tasks/${id}/claim`);
+
+    expect(await listOpenTasks(volunteer)).toMatchObject([{ assigneeId: null, canClaim: true }]);
+  });
+
   it('refuses a done task', async () => {
     const client = await createTestClient();
     const task = await completeTask(client, await createTask(client));
@@ -305,10 +317,11 @@ describe('tasks that other records change', () => {
     const admin = await createTestClient();
     const { user } = createColleague(admin, 'staff');
     await createTask(admin, { assigneeId: user.id });
+    await createTask(admin, { assigneeId: admin.user.id });
 
     await getSuccessBody(admin.patch(`/users/${user.id}`, { isActive: false, updatedAt: user.updatedAt }));
 
-    expect(await listOpenTasks(admin)).toMatchObject([{ assigneeId: null }]);
+    expect(await listOpenTasks(admin, { isUnassigned: true })).toMatchObject([{ assigneeId: null }]);
   });
 
   it('keeps one open cleaning task for a kennel that is freed twice', async () => {

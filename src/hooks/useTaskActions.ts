@@ -1,6 +1,12 @@
-import { t } from '@/i18n';
-import { claimTaskMutation, updateTaskMutation, type Task, type TaskStatus } from '@/services/api';
 import { useSnackbar } from '@/context/SnackbarContext';
+import { t } from '@/i18n';
+import {
+  claimTaskMutation,
+  unclaimTaskMutation,
+  updateTaskMutation,
+  type Task,
+  type TaskStatus,
+} from '@/services/api';
 import { useSave } from './useSave';
 
 /** The one-tap actions on a task. */
@@ -8,7 +14,11 @@ export function useTaskActions(task: Task) {
   const showSnackbar = useSnackbar();
   const path = { id: task.id };
   const update = useSave(updateTaskMutation());
-  const claim = useSave(claimTaskMutation(), { successMessage: t('tasks.claimed', { title: task.title }) });
+  const unclaim = useSave(unclaimTaskMutation());
+  const claim = useSave(claimTaskMutation(), {
+    onUndo: () => unclaim.save({ path }),
+    successMessage: t('tasks.claimed', { title: task.title }),
+  });
 
   async function setStatus(status: TaskStatus) {
     const savedTask = await update.save({ path, body: { status, updatedAt: task.updatedAt } });

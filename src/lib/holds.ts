@@ -1,13 +1,12 @@
 import { t } from '@/i18n';
 import { formatDate } from './format';
 
-/** "Through Fri, Jan 8" */
+/** "Through Jan 8" */
 export function formatHoldDuration(endDate: string | null, today: string): string {
   if (endDate === null) return t('holds.untilReleased');
   return endDate === today
     ? t('holds.lastDayToday')
     : t('holds.through', {
-        weekday: formatDate(endDate, 'shortWeekday'),
         date: formatDate(endDate, endDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
       });
 }

@@ -2,7 +2,7 @@ export const holds = {
   title: 'Holds',
   onHold: 'On hold',
   kinds: { stray: 'Stray hold', bite: 'Bite quarantine', court: 'Court hold', medical: 'Medical hold' },
-  through: 'Through {{weekday}}, {{date}}',
+  through: 'Through {{date}}',
   lastDayToday: 'Today is the last day',
   untilReleased: 'Until released',
   placeHold: 'Place hold',

@@ -82,3 +82,10 @@ export function claimTask(context: RequestContext, id: string): Task {
   resolveNotifications(context, getTaskNotificationKey(task));
   return updateRecord(context, tasks, id, { assigneeId: context.userId });
 }
+
+/** Reverses the user's own claim. */
+export function unclaimTask(context: RequestContext, id: string): void {
+  const task = getRecord(context, tasks, id);
+  if (task.assigneeId !== context.userId || !isEligibleToClaim(context, task)) throw new ForbiddenError();
+  updateRecord(context, tasks, id, { assigneeId: null });
+}

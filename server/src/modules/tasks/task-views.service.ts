@@ -1,4 +1,4 @@
-import { and, count, eq, gte, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, isNotNull, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { RequestContext } from '../../context.ts';
 import { definePreparedQuery, type Database } from '../../db/connection.ts';
@@ -71,13 +71,14 @@ function getStartOfTomorrow(context: RequestContext): string {
 
 function matchesFilter(
   context: RequestContext,
-  { scope, animalId, assigneeId, status }: TaskFilter & Pick<ListTasksQuery, 'status'>,
+  { scope, animalId, assigneeId, isUnassigned, status }: TaskFilter & Pick<ListTasksQuery, 'status'>,
 ): SQL | undefined {
   const isOwnScope = scope === 'mine' || !hasPermission(context, 'tasks:read');
   // With a condition on `orgId` too, SQLite would scan an index of the organisation's tasks to avoid a sort.
-  const isInScope = animalId
-    ? eq(tasks.animalId, getRecord(context, animals, animalId).id)
-    : eq(tasks.orgId, context.orgId);
+  const isInScope = and(
+    animalId ? eq(tasks.animalId, getRecord(context, animals, animalId).id) : eq(tasks.orgId, context.orgId),
+    isUnassigned ? isNull(tasks.assigneeId) : undefined,
+  );
 
   if (status === 'done') {
     return and(

@@ -4,6 +4,7 @@ import {
   idSchema,
   instantSchema,
   notesSchema,
+  queryBooleanSchema,
   recordFields,
   requiredText,
   versionFields,
@@ -66,6 +67,8 @@ export const taskFilterSchema = z.object({
   animalId: idSchema.optional(),
   /** For done tasks, the user who completed them. */
   assigneeId: idSchema.optional(),
+
+  isUnassigned: queryBooleanSchema.optional(),
 });
 
 export const listTasksQuerySchema = pageQuerySchema.extend({

@@ -31,10 +31,26 @@ function getGreeting(time: string): string {
   return t(time < '18:00' ? 'home.greetings.afternoon' : 'home.greetings.evening');
 }
 
+function ModulesSection() {
+  const modules = useModules();
+  return (
+    <Section title={t('home.modules')}>
+      <Card isPadded={false} className="px-2 py-3">
+        <Grid columnCount={4}>
+          {modules.map((tileProps) => (
+            <CompactModuleTile key={tileProps.destination.route} {...tileProps} />
+          ))}
+        </Grid>
+      </Card>
+    </Section>
+  );
+}
+
 function DashboardColumns({ dashboard }: { dashboard: Dashboard }) {
   const { setup = [], rounds, tasks, alerts, figures, agenda } = dashboard;
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
+  const { isWide } = useLayout();
   return (
     <SplitColumns
       first={
@@ -48,31 +64,17 @@ function DashboardColumns({ dashboard }: { dashboard: Dashboard }) {
             />
           )}
           <TodaysTasksSection tasks={tasks} />
+          {isWide && <AgendaSection agenda={agenda} />}
         </>
       }
       second={
         <>
           <AttentionSection alerts={alerts} figures={figures} />
-          <AgendaSection agenda={agenda} />
+          {!isWide && <AgendaSection agenda={agenda} />}
+          <ModulesSection />
         </>
       }
     />
-  );
-}
-
-function ModulesSection() {
-  const { isWide } = useLayout();
-  const modules = useModules();
-  return (
-    <Section title={t('home.modules')}>
-      <Card isPadded={false} className="px-2 py-3">
-        <Grid columnCount={Math.min(modules.length, isWide ? 8 : 4)}>
-          {modules.map((module) => (
-            <CompactModuleTile key={module.destination.route} {...module} />
-          ))}
-        </Grid>
-      </Card>
-    </Section>
   );
 }
 
@@ -110,7 +112,6 @@ export function HomeScreen() {
         <QuickActions intakeAction={intakeAction} onSearch={() => navigation.navigate('Search')} />
       )}
       <QueryBoundary query={query}>{(dashboard) => <DashboardColumns dashboard={dashboard} />}</QueryBoundary>
-      <ModulesSection />
     </ScreenScaffold>
   );
 }

@@ -1,6 +1,6 @@
+import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSave } from '@/hooks/useSave';
-import { useSession } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import { updateOrganisationMutation, type SetupItem } from '@/services/api';
 import { SetupChecklist } from '../components/SetupChecklist';

@@ -6,6 +6,9 @@ import { useTeamMemberOptions } from '@/hooks/useTeamMemberOptions';
 import { t } from '@/i18n';
 import type { AnimalReference } from '@/services/api';
 
+/** The value of AssigneeFilterChip that selects tasks without an assignee. Other values are user ids. */
+export const UNASSIGNED = 'unassigned';
+
 interface FilterChipProps<Value> {
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -13,7 +16,7 @@ interface FilterChipProps<Value> {
 
 export function AssigneeFilterChip({ value, onChange }: FilterChipProps<string>) {
   const [isOpen, setIsOpen] = useState(false);
-  const memberOptions = useTeamMemberOptions();
+  const memberOptions = [{ value: UNASSIGNED, label: t('tasks.unassigned') }, ...useTeamMemberOptions()];
   const label = memberOptions.find((option) => option.value === value)?.label ?? t('tasks.anyone');
   return (
     <>

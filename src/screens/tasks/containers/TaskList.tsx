@@ -17,7 +17,7 @@ import {
   type AnimalReference,
   type Task,
 } from '@/services/api';
-import { AnimalFilterChip, AssigneeFilterChip } from './TaskFilterChips';
+import { AnimalFilterChip, AssigneeFilterChip, UNASSIGNED } from './TaskFilterChips';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -34,7 +34,8 @@ export function TaskList({ scope, animalId, addAction }: TaskListProps) {
   const [assigneeId, setAssigneeId] = useState<string>();
   const [animal, setAnimal] = useState<AnimalReference>();
 
-  const filter = { scope, assigneeId, animalId: animalId ?? animal?.id };
+  const assigneeFilter = assigneeId === UNASSIGNED ? { isUnassigned: true } : { assigneeId };
+  const filter = { ...assigneeFilter, scope, animalId: animalId ?? animal?.id };
   const pollingOptions = { refetchInterval: REFRESH_INTERVAL_MS };
   const query = usePagedQuery(listTasksInfiniteOptions({ query: { ...filter, status } }), pollingOptions);
   const counts = useApiQuery({ ...countOpenTasksOptions({ query: filter }), ...pollingOptions }).data;

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { IconAction } from '@/components/shared/IconButton';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
@@ -7,7 +8,6 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
-import { CommonActions } from '@react-navigation/native';
 import { useAddTaskAction } from '../useAddTaskAction';
 import { TaskList } from './TaskList';
 import { WorkflowView } from './WorkflowView';
