@@ -1,67 +1,78 @@
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { DoseSchedule, formatInstant } from './dose-schedule.ts';
+import { DoseSchedule, formatInstant, type ScheduleFields } from './dose-schedule.ts';
 import { medications } from './medications.tables.ts';
-import { createWallTimeConverter } from './wall-clock.ts';
+import { createWallTimeConverter, type WallTimeConverter } from './wall-clock.ts';
 
-/** A medication that has at least one dose without a record. Times are timestamps in milliseconds. */
-export interface PendingCourse {
-  medicationId: string;
-  animalId: string;
+/** A schedule that has at least one dose without a record. Times are timestamps in milliseconds. */
+export interface PendingSchedule {
   schedule: DoseSchedule;
   nextDueTime: number;
   /** The doses after `nextDueTime` that already have a record. */
   recordedTimes: number[];
 }
 
-/** Returns the courses that have an unrecorded dose before the instant `endsAt`. */
-export function listPendingCourses(
-  context: OrgContext,
-  endsAt: string,
-  animalIds?: string[],
-): PendingCourse[] {
-  const rows = context.db
-    .select({
-      id: medications.id,
-      animalId: medications.animalId,
-      everyHours: medications.everyHours,
-      startDate: medications.startDate,
-      firstDoseTime: medications.firstDoseTime,
-      endDate: medications.endDate,
-      timezone: medications.timezone,
-      replacedAt: medications.replacedAt,
-      nextDueAt: sql<string>`${medications.nextDueAt}`,
-      recordedInstants: sql<string | null>`(
-        select group_concat(doses.due_at) from doses
-        where doses.medication_id = medications.id
-          and doses.due_at > medications.next_due_at
-          and doses.voided_at is null
-      )`,
-    })
-    .from(medications)
-    .where(
-      and(
-        eq(medications.orgId, context.orgId),
-        lt(medications.nextDueAt, endsAt),
-        animalIds && inArray(medications.animalId, animalIds),
-      ),
-    )
-    .all();
-  const toTimestamp = createWallTimeConverter();
-  return rows.map((row) => ({
-    medicationId: row.id,
-    animalId: row.animalId,
+const pendingScheduleColumns = {
+  nextDueAt: sql<string>`${medications.nextDueAt}`,
+  everyHours: medications.everyHours,
+  startDate: medications.startDate,
+  firstDoseTime: medications.firstDoseTime,
+  endDate: medications.endDate,
+  timezone: medications.timezone,
+  replacedAt: medications.replacedAt,
+  recordedInstants: sql<string | null>`(
+    select group_concat(doses.due_at) from doses
+    where doses.medication_id = medications.id
+      and doses.due_at > medications.next_due_at
+      and doses.voided_at is null
+  )`,
+};
+
+function toPendingSchedule(
+  row: ScheduleFields & { nextDueAt: string; recordedInstants: string | null },
+  toTimestamp: WallTimeConverter,
+): PendingSchedule {
+  return {
     schedule: new DoseSchedule(row, toTimestamp),
     nextDueTime: Date.parse(row.nextDueAt),
     recordedTimes: row.recordedInstants?.split(',').map(Date.parse) ?? [],
-  }));
+  };
+}
+
+function hasDoseDueBefore(context: OrgContext, endsAt: string) {
+  return and(eq(medications.orgId, context.orgId), lt(medications.nextDueAt, endsAt));
+}
+
+/** Returns the courses that have an unrecorded dose before the instant `endsAt`. */
+export function listPendingCourses(context: OrgContext, endsAt: string, animalIds?: string[]) {
+  const toTimestamp = createWallTimeConverter();
+  return context.db
+    .select({ id: medications.id, animalId: medications.animalId, ...pendingScheduleColumns })
+    .from(medications)
+    .where(and(hasDoseDueBefore(context, endsAt), animalIds && inArray(medications.animalId, animalIds)))
+    .all()
+    .map((row) => ({ medicationId: row.id, animalId: row.animalId, ...toPendingSchedule(row, toTimestamp) }));
+}
+
+/** Returns the same courses as `listPendingCourses`, with those that have identical remaining doses merged. */
+export function listDistinctPendingSchedules(context: OrgContext, endsAt: string) {
+  // Given the other columns, the start date does not affect the doses from `nextDueAt` on.
+  const { startDate, ...groupColumns } = pendingScheduleColumns;
+  const toTimestamp = createWallTimeConverter();
+  return context.db
+    .select({ courseCount: count(), ...pendingScheduleColumns })
+    .from(medications)
+    .where(hasDoseDueBefore(context, endsAt))
+    .groupBy(...Object.values(groupColumns))
+    .all()
+    .map((row) => ({ courseCount: row.courseCount, ...toPendingSchedule(row, toTimestamp) }));
 }
 
 /** Returns the first `limit` unrecorded dose times of `course` in [rangeStart, rangeEnd). */
 export function listPendingTimes(
-  course: PendingCourse,
+  course: PendingSchedule,
   rangeStart: number,
   rangeEnd: number,
   limit = Infinity,

@@ -10,19 +10,34 @@ import {
 } from '../medications/dose-views.ts';
 import type { Dose } from '../medications/medications.schemas.ts';
 import { doses, medications } from '../medications/medications.tables.ts';
-import { listPendingCourses, listPendingTimes } from '../medications/pending-doses.ts';
+import {
+  listDistinctPendingSchedules,
+  listPendingCourses,
+  listPendingTimes,
+  type PendingSchedule,
+} from '../medications/pending-doses.ts';
 import type { Round } from './round.ts';
 
-/**
- * Returns the unrecorded doses of `round`, including those of fostered animals. Of a course's earlier doses only the
- * last is carried over, so that a backlog does not fill the animal's card.
- */
-export function listPendingRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
+/** Of the doses before `round` only the last is carried over, so that a backlog does not fill the animal's card. */
+function listPendingRoundTimes(round: Round, pending: PendingSchedule): number[] {
+  const [start = round.start] =
+    pending.nextDueTime < round.start ? pending.schedule.listBefore(round.start, 1) : [];
+  return listPendingTimes(pending, start, round.end);
+}
+
+function listPendingRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
   return listPendingCourses(context, formatInstant(round.end), animalIds).flatMap((course) => {
-    const { medicationId, animalId, nextDueTime, schedule } = course;
-    const [start = round.start] = nextDueTime < round.start ? schedule.listBefore(round.start, 1) : [];
-    return listPendingTimes(course, start, round.end).map((dueTime) => ({ medicationId, animalId, dueTime }));
+    const { medicationId, animalId } = course;
+    return listPendingRoundTimes(round, course).map((dueTime) => ({ medicationId, animalId, dueTime }));
   });
+}
+
+/** Counts the unrecorded doses of `round`, including those of fostered animals. */
+export function countPendingRoundDoses(context: OrgContext, round: Round): number {
+  return listDistinctPendingSchedules(context, formatInstant(round.end)).reduce(
+    (total, pending) => total + pending.courseCount * listPendingRoundTimes(round, pending).length,
+    0,
+  );
 }
 
 /** Returns the recorded doses that were due in `round`, and per course the last earlier dose recorded since it began. */

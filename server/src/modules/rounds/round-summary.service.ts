@@ -2,7 +2,7 @@ import { count, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
-import { listPendingRoundDoses } from './round-doses.ts';
+import { countPendingRoundDoses } from './round-doses.ts';
 import { getRound, type RoundPeriod } from './round.ts';
 import { countAnimalsWithCare, countDoneAnimals, isInRounds } from './rounds-progress.ts';
 import type { RoundSummary } from './rounds.schemas.ts';
@@ -36,7 +36,7 @@ export function getRoundSummary(context: OrgContext, period?: RoundPeriod): Roun
     hasStarted: round.hasStarted,
     animalCount: wards.reduce((total, ward) => total + ward.animalCount, 0),
     doneCount: wards.reduce((total, ward) => total + ward.doneCount, 0),
-    dueDoseCount: listPendingRoundDoses(context, round).length,
+    dueDoseCount: countPendingRoundDoses(context, round),
     wards: wards.map((ward) => ({
       ...ward,
       remainingCount: ward.animalCount - ward.doneCount,

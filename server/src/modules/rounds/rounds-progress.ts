@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { OrgContext } from '../../context.ts';
 import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { listPendingRoundDoses } from './round-doses.ts';
+import { countPendingRoundDoses } from './round-doses.ts';
 import { getRound, ROUND_PERIODS, type Round } from './round.ts';
 
 export const roundPeriodSchema = z.enum(ROUND_PERIODS).meta({ id: 'RoundPeriod' });
@@ -50,6 +50,6 @@ export function getRoundsProgress(context: OrgContext): z.output<typeof roundsPr
     period: round.period,
     animalCount: counts?.animalCount ?? 0,
     doneCount: counts?.doneCount ?? 0,
-    dueDoseCount: listPendingRoundDoses(context, round).length,
+    dueDoseCount: countPendingRoundDoses(context, round),
   };
 }
