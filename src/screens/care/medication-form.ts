@@ -26,13 +26,18 @@ export const medicationFormSchema = z
 
 export type MedicationFormValues = z.input<typeof medicationFormSchema>;
 
+/** Returns whichever of the usual morning and evening dose times is nearer to `currentTime`. */
+function getDefaultDoseTime(currentTime: string): string {
+  return currentTime < '14:00' ? '08:00' : '20:00';
+}
+
 export function createMedicationFormValues(format: Formatters): MedicationFormValues {
   return {
     drug: '',
     dose: '',
     everyHours: '',
     startDate: format.getToday(),
-    firstDoseTime: format.getCurrentTime() < '14:00' ? '08:00' : '20:00',
+    firstDoseTime: getDefaultDoseTime(format.getCurrentTime()),
     endDate: '',
     instructions: '',
     inventoryItem: null,

@@ -26,7 +26,10 @@ function getAnimalCondition(
 ): SQL | undefined {
   const isCurrent = and(inArray(animals.status, CURRENT_STATUSES), isNull(animals.archivedAt));
   if (query.animalId) return and(eq(animals.id, getRecord(context, animals, query.animalId).id), isCurrent);
-  if (query.hasDoses) return and(inArray(animals.id, listAnimalIdsWithDoses(context, round)), isCurrent);
+  if (query.hasDoses) {
+    const animalIdsJson = JSON.stringify(listAnimalIdsWithDoses(context, round));
+    return and(sql`${animals.id} in (select value from json_each(${animalIdsJson}))`, isCurrent);
+  }
   return and(isInRounds(context), query.wardKey ? eq(wardKeyColumn, query.wardKey) : undefined);
 }
 

@@ -8,6 +8,7 @@ import { RoundCare } from '@/components/shared/care/RoundCare';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { CareEntry, RoundAnimal } from '@/services/api';
@@ -42,46 +43,52 @@ function RecentNote({ note }: { note: CareEntry }) {
 }
 
 export function RoundAnimalCard({ animal, isEditable, onOpen, onAddNote }: RoundAnimalCardProps) {
+  const { isWide } = useLayout();
+  const columnClass = isWide ? 'flex-1 gap-2.5' : 'gap-2.5';
   const subtitle = animal.isFostered
     ? t('rounds.inFosterHome')
     : animal.diet || t(`labels.species.${animal.species}`);
   return (
-    <Card className="gap-2.5">
-      <View className="flex-row items-start">
-        <Pressable
-          role="button"
-          onPress={onOpen}
-          className="flex-1 flex-row items-center gap-3 active:opacity-60"
-        >
-          <AnimalPhoto animal={animal} size={48} />
-          <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-              <AppText variant="rowTitle" className="max-w-full">
-                {joinDetails(animal.kennelCode, animal.displayName)}
-              </AppText>
-              <View className="max-w-full flex-row flex-wrap gap-1">
-                {animal.warnings.map((warning) => (
-                  <Badge key={warning} label={warning} tone="warning" icon="warning" />
-                ))}
+    <Card className={isWide ? 'flex-row items-center gap-6' : 'gap-2.5'}>
+      <View className={columnClass}>
+        <View className="flex-row items-start">
+          <Pressable
+            role="button"
+            onPress={onOpen}
+            className="flex-1 flex-row items-center gap-3 active:opacity-60"
+          >
+            <AnimalPhoto animal={animal} size={48} />
+            <View className="flex-1 gap-0.5">
+              <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+                <AppText variant="rowTitle" className="max-w-full">
+                  {joinDetails(animal.kennelCode, animal.displayName)}
+                </AppText>
+                <View className="max-w-full flex-row flex-wrap gap-1">
+                  {animal.warnings.map((warning) => (
+                    <Badge key={warning} label={warning} tone="warning" icon="warning" />
+                  ))}
+                </View>
               </View>
+              <AppText variant="caption" color="textMuted">
+                {subtitle}
+              </AppText>
             </View>
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          </View>
-        </Pressable>
-        {isEditable && (
-          <View className="-mr-2">
-            <IconButton
-              icon="create-outline"
-              label={t('rounds.addNoteFor', { name: animal.displayName })}
-              onPress={onAddNote}
-            />
-          </View>
-        )}
+          </Pressable>
+          {isEditable && (
+            <View className="-mr-2">
+              <IconButton
+                icon="create-outline"
+                label={t('rounds.addNoteFor', { name: animal.displayName })}
+                onPress={onAddNote}
+              />
+            </View>
+          )}
+        </View>
+        {animal.recentNote && <RecentNote note={animal.recentNote} />}
       </View>
-      {animal.recentNote && <RecentNote note={animal.recentNote} />}
-      <RoundCare animal={animal} isEditable={isEditable} />
+      <View className={columnClass}>
+        <RoundCare animal={animal} isEditable={isEditable} />
+      </View>
     </Card>
   );
 }

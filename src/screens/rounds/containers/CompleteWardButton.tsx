@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Button } from '@/components/shared/Button';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -8,6 +9,9 @@ import {
   type RoundWard,
 } from '@/services/api';
 import { getWardName } from '../round-filters';
+
+/** After a save the button offers the next action, which the second half of a double tap must not trigger. */
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface CompleteWardButtonProps {
   ward: RoundWard;
@@ -23,6 +27,14 @@ export function CompleteWardButton({ ward, kind, period }: CompleteWardButtonPro
     onUndo: ({ changedAnimalIds }) =>
       undo.save({ body: { period, kind, animalIds: changedAnimalIds, isDone: false } }),
   });
+  const lastPressTime = useRef(0);
+
+  function completeWard() {
+    if (Date.now() - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPressTime.current = Date.now();
+    void save({ body: { period, kind, wardKey: ward.key } });
+  }
+
   return (
     <Button
       label={
@@ -34,7 +46,7 @@ export function CompleteWardButton({ ward, kind, period }: CompleteWardButtonPro
       variant="secondary"
       isFlexible
       isBusy={isSaving}
-      onPress={() => save({ body: { period, kind, wardKey: ward.key } })}
+      onPress={completeWard}
     />
   );
 }

@@ -6,7 +6,6 @@ import { HeaderProgress } from '@/components/shared/ProgressBar';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
@@ -25,7 +24,6 @@ import { CompleteWardButton } from './CompleteWardButton';
 export function RoundsScreen() {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
-  const { isWide } = useLayout();
   const [period, setPeriod] = useState<RoundPeriod>();
   const [filter, setFilter] = useState(ALL_ANIMALS_FILTER);
   const [noteAnimal, setNoteAnimal] = useState<RoundAnimal>();
@@ -42,8 +40,7 @@ export function RoundsScreen() {
   const otherPeriod = shownPeriod === 'evening' ? 'morning' : 'evening';
   const isEditable = canWrite('care:write') && summary?.hasStarted !== false;
   const bulkWard = summary && isEditable ? findBulkActionWard(summary, filter) : undefined;
-  // Group titles need a single column, and a wide window has two.
-  const hasWardTitles = !isWide && filter === ALL_ANIMALS_FILTER && (summary?.wards.length ?? 0) > 1;
+  const hasWardTitles = filter === ALL_ANIMALS_FILTER && (summary?.wards.length ?? 0) > 1;
 
   function getWardTitle({ wardKey }: RoundAnimal): string {
     const ward = summary?.wards.find(({ key }) => key === wardKey);
@@ -85,6 +82,7 @@ export function RoundsScreen() {
     >
       <PaginatedList
         query={animalsQuery}
+        columnCount={1}
         header={summary && <RoundListHeader summary={summary} filter={filter} onChangeFilter={setFilter} />}
         getGroupTitle={hasWardTitles ? getWardTitle : undefined}
         renderItem={(animal) => (
