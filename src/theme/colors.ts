@@ -6,6 +6,7 @@ export const lightColors = {
   headerControl: '#308E7A',
   /** Tiles and segmented controls set into the header. */
   headerInset: '#096653',
+  headerSelection: '#FFFFFF',
   primary: '#0B7A63',
   onPrimary: '#FFFFFF',
   accent: '#FFB938',
@@ -45,6 +46,7 @@ export const darkColors: Colors = {
   onHeaderMuted: '#C5DBD3',
   headerControl: '#35534B',
   headerInset: '#0C2821',
+  headerSelection: '#1F5546',
   primary: '#5AD8B2',
   onPrimary: '#06281F',
   accent: '#FFB938',

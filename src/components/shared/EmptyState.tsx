@@ -33,12 +33,12 @@ function Illustration({
     >
       <Image
         source={ILLUSTRATIONS[animals[0]]}
-        alt=""
+        accessibilityLabel=""
         style={{ position: 'absolute', bottom: 0, left: 8, width: 150, height: 150 }}
       />
       <Image
         source={ILLUSTRATIONS[animals[1]]}
-        alt=""
+        accessibilityLabel=""
         style={{ position: 'absolute', bottom: 0, right: 8, width: 124, height: 124 }}
       />
       {icon && (

@@ -1,5 +1,7 @@
 import { Image } from 'expo-image';
 
 export function Logo({ size }: { size: number }) {
-  return <Image source={require('@assets/logo.png')} alt="" style={{ width: size, height: size }} />;
+  return (
+    <Image source={require('@assets/logo.png')} accessibilityLabel="" style={{ width: size, height: size }} />
+  );
 }

@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
           hitSlop={{ top: 4, bottom: 4 }}
           className={clsx(
             'min-h-10 shrink grow items-center justify-center rounded-[11px] px-2 active:opacity-70',
-            option.value === value ? 'bg-surface' : 'bg-header-inset',
+            option.value === value ? 'bg-header-selection' : 'bg-header-inset',
           )}
         >
           <AppText

@@ -17,5 +17,13 @@ export function StoredImage({ fileKey, variant = 'thumbnail', alt = '', ...image
     const request: DownloadFileData = { url: '/files/{key}', path: { key: fileKey }, query: { variant } };
     return { uri: client.buildUrl({ ...request, baseURL: API_URL }), headers: getAuthorizationHeaders() };
   }, [fileKey, variant]);
-  return <Image {...imageProps} source={source} alt={alt} recyclingKey={fileKey} cachePolicy="memory-disk" />;
+  return (
+    <Image
+      {...imageProps}
+      source={source}
+      accessibilityLabel={alt}
+      recyclingKey={fileKey}
+      cachePolicy="memory-disk"
+    />
+  );
 }

@@ -30,13 +30,13 @@ function BrandPanel() {
         <AppText color="onHeaderMuted">{t('auth.tagline')}</AppText>
       </View>
       <View aria-hidden className="mt-2 flex-row items-end">
-        <Image source={ILLUSTRATIONS.gingerCat} alt="" style={companionStyle} />
+        <Image source={ILLUSTRATIONS.gingerCat} accessibilityLabel="" style={companionStyle} />
         <Image
           source={ILLUSTRATIONS.beagle}
-          alt=""
+          accessibilityLabel=""
           style={{ width: dogSize, height: dogSize, marginHorizontal: -dogSize * 0.24 }}
         />
-        <Image source={ILLUSTRATIONS.whiteRabbit} alt="" style={companionStyle} />
+        <Image source={ILLUSTRATIONS.whiteRabbit} accessibilityLabel="" style={companionStyle} />
       </View>
     </View>
   );
