@@ -101,6 +101,7 @@ test('a full stray intake with photo and kennel takes 11 taps from Home', async 
 
 test('a litter of three is taken in from one form and found by search', async ({ page }) => {
   await openApp(page, await createOrganisation(), '/intake');
+  await fillField(page, 'Name', 'Basil');
   await getControl(page, 'Litter', 'tab').click();
   await getControl(page, 'Cat', 'radio').click();
   await getControl(page, 'Add another animal').click();
@@ -108,7 +109,7 @@ test('a litter of three is taken in from one form and found by search', async ({
 
   await getControl(page, 'Save 3 intakes').click();
 
-  await expect(getControl(page, 'Current 3', 'radio')).toBeVisible();
+  await expect(getControl(page, /A-000\d/)).toHaveText([/^Sage/, /^A-0002/, /^Basil/]);
   await fillField(page, 'Name, ID or microchip', 'sag');
   await expect(getControl(page, /A-000\d/)).toHaveText([/^Sage/]);
 });

@@ -31,7 +31,7 @@ test('animal detail', async ({ page }) => {
   await getControl(page, 'Close').click();
   await getVisibleText(page, 'Microchip').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'animals/detail-facts');
-  await getVisibleText(page, 'Arrived as a stray').scrollIntoViewIfNeeded();
+  await getControl(page, 'Show more').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'animals/detail-timeline');
   await getControl(page, 'Edit profile').click();
   await saveScreenshot(page, 'animals/edit');

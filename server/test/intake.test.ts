@@ -155,6 +155,16 @@ describe('POST /animals/:id/stays', () => {
     expect(await getAnimal(client, id)).toMatchObject({ status: 'in_care', intakeType: 'stray' });
   });
 
+  it('puts a new photo before the stored one', async () => {
+    const client = await createTestClient();
+    const [storedPhoto, newPhoto] = [await uploadPhoto(client), await uploadPhoto(client)];
+    const { id } = await createReturnedAnimal(client, { photoKeys: [storedPhoto.key] });
+
+    await client.post(`/animals/${id}/stays`, { intakeType: 'stray', photoKeys: [newPhoto.key] });
+
+    expect((await getAnimal(client, id)).photoKeys).toEqual([newPhoto.key, storedPhoto.key]);
+  });
+
   it('refuses an animal whose stay is open', async () => {
     const client = await createTestClient();
     const { id } = await createAnimal(client);

@@ -9,7 +9,7 @@ export const MIN_LITTER_SIZE = 2;
 export const MAX_LITTER_SIZE = 20;
 
 const litterMemberSchema = profileFormSchema
-  .pick({ photos: true, name: true, sex: true, colour: true })
+  .pick({ photos: true, name: true, sex: true, colour: true, microchip: true })
   .extend({ kennel: createOptionalChoiceSchema<KennelReference>() });
 
 export const intakeFormSchema = profileFormSchema.extend({
@@ -17,6 +17,8 @@ export const intakeFormSchema = profileFormSchema.extend({
   /** 'proposed' follows the first free kennel until the user chooses or clears one. */
   kennel: createOptionalChoiceSchema<KennelReference | 'proposed'>(),
   isDeadOnArrival: z.boolean(),
+  /** Whether the care and adoption fields are shown. It is not sent. */
+  hasDetails: z.boolean().transform(() => undefined),
   members: z.array(litterMemberSchema),
 });
 
@@ -24,7 +26,11 @@ export type IntakeFormValues = z.input<typeof intakeFormSchema>;
 export type IntakeFormOutput = z.output<typeof intakeFormSchema>;
 
 export function createLitterMember(): z.input<typeof litterMemberSchema> {
-  return { photos: [], name: '', sex: 'unknown', colour: '', kennel: null };
+  return { photos: [], name: '', sex: 'unknown', colour: '', microchip: '', kennel: null };
+}
+
+export function isBlankMember(member: z.input<typeof litterMemberSchema>): boolean {
+  return JSON.stringify(member) === JSON.stringify(createLitterMember());
 }
 
 export function createIntakeFormValues(today: string, microchip = ''): IntakeFormValues {
@@ -37,6 +43,7 @@ export function createIntakeFormValues(today: string, microchip = ''): IntakeFor
     sourcePersonId: null,
     kennel: 'proposed',
     isDeadOnArrival: false,
+    hasDetails: false,
     members: Array.from({ length: MIN_LITTER_SIZE }, createLitterMember),
   };
 }

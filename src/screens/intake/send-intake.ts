@@ -1,4 +1,4 @@
-import { createAnimal, createLitter, createStay, type Animal } from '@/services/api';
+import { createAnimal, createLitter, createStay } from '@/services/api';
 import { uploadPhotos } from '@/services/api/photo-uploads';
 import type { IntakeFormOutput } from './intake-form';
 
@@ -6,7 +6,8 @@ export interface IntakeRequest {
   values: IntakeFormOutput;
   kennelId: string | null;
   isLitter: boolean;
-  returningAnimal: Animal | undefined;
+  /** Empty for an animal that has no record yet. */
+  returningAnimalId: string;
   headers?: Record<string, string>;
 }
 
@@ -28,6 +29,7 @@ async function sendLitter({
     members.map(async (member) => ({
       name: member.name,
       sex: member.sex,
+      microchip: member.microchip,
       colour: member.colour || undefined,
       kennelId: member.kennel?.id,
       photoKeys: await uploadPhotos(member.photos),
@@ -36,17 +38,23 @@ async function sendLitter({
   return (await createLitter({ body: { ...fields, kennelId, members: memberBodies }, headers })).data;
 }
 
-/** New photos go before the stored ones, because they show the animal as it is now. */
-async function sendReintake({ values, kennelId, headers }: IntakeRequest, animal: Animal) {
-  const { intakeType, intakeDate, foundLocation, sourcePersonId, isDeadOnArrival, photos } = values;
-  const photoKeys = [...(await uploadPhotos(photos)), ...animal.photoKeys];
-  const profile = photos.length > 0 ? { photoKeys } : undefined;
-  const body = { intakeType, intakeDate, foundLocation, sourcePersonId, isDeadOnArrival, kennelId, profile };
-  return (await createStay({ path: { id: animal.id }, body, headers })).data;
+async function sendReintake({ values, kennelId, returningAnimalId, headers }: IntakeRequest) {
+  const { intakeType, intakeDate, foundLocation, sourcePersonId, isDeadOnArrival } = values;
+  const photoKeys = await uploadPhotos(values.photos);
+  const body = {
+    intakeType,
+    intakeDate,
+    foundLocation,
+    sourcePersonId,
+    isDeadOnArrival,
+    kennelId,
+    photoKeys,
+  };
+  return (await createStay({ path: { id: returningAnimalId }, body, headers })).data;
 }
 
 /** Uploads the form's photos, then records the intake. Resolves to the new animal, litter or stay. */
 export async function sendIntake(request: IntakeRequest) {
-  if (request.returningAnimal) return sendReintake(request, request.returningAnimal);
+  if (request.returningAnimalId) return sendReintake(request);
   return request.isLitter ? sendLitter(request) : sendNewAnimal(request);
 }

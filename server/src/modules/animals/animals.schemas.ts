@@ -14,7 +14,7 @@ import {
 import { animalStatusSchema, sexSchema, sizeSchema, speciesSchema, triStateSchema } from './animal-enums.ts';
 import { TIMELINE_KINDS } from './timeline.tables.ts';
 
-const MAX_PHOTO_COUNT = 12;
+export const MAX_PHOTO_COUNT = 12;
 
 export const animalProfileSchema = z.object({
   species: speciesSchema,

@@ -14,8 +14,8 @@ const arrivalSchema = intakeFactsSchema.extend({
 export const intakeSchema = animalProfileSchema.extend(arrivalSchema.shape);
 
 export const reintakeSchema = arrivalSchema.extend({
-  /** Changes to the stored profile, applied in the same transaction. */
-  profile: animalProfileSchema.partial().optional(),
+  /** Photos taken at this intake. They are placed before the stored ones. */
+  photoKeys: animalProfileSchema.shape.photoKeys,
 });
 
 const litterMemberSchema = animalProfileSchema

@@ -4,7 +4,7 @@ import { getRecord, insertRecord } from '../../db/records.ts';
 import { getToday } from '../../lib/dates.ts';
 import type { AnimalStatus, IntakeType } from '../animals/animal-enums.ts';
 import { changeAnimalStatus } from '../animals/animal-status.ts';
-import { insertAnimal, updateAnimalProfile } from '../animals/animals.service.ts';
+import { insertAnimal, prependPhotos } from '../animals/animals.service.ts';
 import { animals, stays, type Animal, type Stay } from '../animals/animals.tables.ts';
 import { assertIntakeDate, findLatestStay, refreshLatestIntakeDate } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
@@ -71,11 +71,11 @@ export function recordIntake(context: RequestContext, input: IntakeInput, litter
 export function recordReintake(
   context: RequestContext,
   animalId: string,
-  { profile, ...arrival }: ReintakeInput,
+  { photoKeys, ...arrival }: ReintakeInput,
 ): Stay {
   const { status: previousStatus } = getRecord(context, animals, animalId);
   const animal = changeAnimalStatus(context, animalId, 'intake');
-  if (profile) updateAnimalProfile(context, animal, profile);
+  if (photoKeys) prependPhotos(context, animal, photoKeys);
   return openStay(context, animalId, arrival, previousStatus);
 }
 

@@ -9,7 +9,7 @@ import { listActiveHolds } from '../holds/active-holds.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { SEX_LABELS, SPECIES_LABELS, TRI_STATE_LABELS } from '../animals/animal-labels.ts';
 
-/** The text of one card. Visitors read it, so it has no staff notes, hold reason or person. */
+/** The text of one card. Visitors read it, so it has no staff notes, hold reason, person or whole microchip. */
 export interface KennelCardContent {
   name: string;
   subtitle: string;
@@ -38,7 +38,10 @@ function listFacts(context: OrgContext, animal: Animal): KennelCardContent['fact
     { label: 'Colour', value: animal.colour || 'Unknown' },
     { label: 'Arrived', value: latestIntakeDate ? formatDate(context.organisation, latestIntakeDate) : '–' },
     { label: 'Sterilised', value: TRI_STATE_LABELS[animal.sterilised] },
-    { label: 'Microchip', value: animal.microchip ?? 'None recorded' },
+    {
+      label: 'Microchip',
+      value: animal.microchip ? `Ends in ${animal.microchip.slice(-4)}` : 'None recorded',
+    },
     { label: 'Good with dogs', value: TRI_STATE_LABELS[animal.goodWithDogs] },
     { label: 'Good with cats', value: TRI_STATE_LABELS[animal.goodWithCats] },
     { label: 'Good with children', value: TRI_STATE_LABELS[animal.goodWithChildren] },

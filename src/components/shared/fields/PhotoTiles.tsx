@@ -26,7 +26,7 @@ export function PhotoTile({ photo, label, isMain, onPress }: PhotoTileProps) {
       {'key' in photo ? (
         <StoredImage fileKey={photo.key} style={StyleSheet.absoluteFill} />
       ) : (
-        <Image source={photo.file.uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={photo.file.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
       {isMain && (
         <View className="m-1 rounded-full bg-scrim px-2 py-0.5">

@@ -11,7 +11,7 @@ import { CameraCapture } from '../CameraCapture';
 import { AddPhotoTile, PhotoTile } from './PhotoTiles';
 import { useField, type FieldProps } from './useField';
 
-export const MAX_PHOTO_COUNT = 12;
+const MAX_PHOTO_COUNT = 12;
 
 type Phase = 'idle' | 'capturing' | 'picking' | 'denied' | 'failed';
 

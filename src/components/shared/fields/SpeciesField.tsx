@@ -74,7 +74,7 @@ export function SpeciesField<Values extends FieldValues>(fieldProps: FieldProps<
             isSelected={species === value}
             onPress={() => setValue(species)}
           >
-            <Image source={illustration} alt="" style={{ width: 40, height: 40 }} />
+            <Image source={illustration} accessibilityLabel="" style={{ width: 40, height: 40 }} />
           </SpeciesTile>
         ))}
         <SpeciesTile

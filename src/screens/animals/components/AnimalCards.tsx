@@ -15,19 +15,19 @@ export interface AnimalItemProps {
   onPress: () => void;
 }
 
-function AnimalCardText({ animal }: Pick<AnimalItemProps, 'animal'>) {
+function AnimalCardText({ animal, maxLineCount }: { animal: AnimalSummary; maxLineCount: number }) {
   return (
     <>
       <View className="flex-row items-center gap-2">
-        <AppText variant="rowTitle" numberOfLines={1} className="flex-1">
+        <AppText variant="rowTitle" numberOfLines={maxLineCount} className="flex-1">
           {animal.displayName}
         </AppText>
         <AnimalStateBadge animal={animal} />
       </View>
-      <AppText variant="label" weight="regular" numberOfLines={1}>
+      <AppText variant="label" weight="regular" numberOfLines={maxLineCount}>
         {formatTraits(animal)}
       </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <AppText variant="caption" color="textMuted" numberOfLines={maxLineCount}>
         {formatStayLine(animal)}
       </AppText>
     </>
@@ -39,7 +39,7 @@ export function AnimalListCard({ animal, onPress }: AnimalItemProps) {
     <Card onPress={onPress} isPadded={false} className="flex-row items-center gap-3 p-2.5">
       <AnimalPhoto animal={animal} size={72} />
       <View className="flex-1">
-        <AnimalCardText animal={animal} />
+        <AnimalCardText animal={animal} maxLineCount={2} />
       </View>
     </Card>
   );
@@ -53,7 +53,7 @@ export function AnimalGridCard({ animal, onPress }: AnimalItemProps) {
         {animal.photoKey ? <StoredImage fileKey={animal.photoKey} style={StyleSheet.absoluteFill} /> : null}
       </View>
       <View className="min-h-[94px] gap-0.5 p-3.5">
-        <AnimalCardText animal={animal} />
+        <AnimalCardText animal={animal} maxLineCount={1} />
       </View>
     </Card>
   );

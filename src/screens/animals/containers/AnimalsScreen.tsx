@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import type { IconAction } from '@/components/shared/IconButton';
 import { PaginatedList } from '@/components/shared/PaginatedList';
@@ -21,6 +21,7 @@ import { AnimalViewChips } from '../components/AnimalViewChips';
 import { useAnimalFilters } from '../useAnimalFilters';
 import { NoAnimalsScreen } from './NoAnimalsScreen';
 
+const FOUR_COLUMN_MIN_WIDTH = 1280;
 const ITEM_COMPONENTS = { list: AnimalListCard, grid: AnimalGridCard, table: AnimalTableRow };
 
 function formatSummary({ currentCount, fosteredCount }: AnimalCounts): string {
@@ -34,6 +35,7 @@ export function AnimalsScreen() {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
   const { isWide, isDesktop } = useLayout();
+  const gridColumnCount = useWindowDimensions().width >= FOUR_COLUMN_MIN_WIDTH ? 4 : 3;
   const { search, filters, updateSearch, updateFilters, clearFilters } = useAnimalFilters();
   const [wideLayout, setWideLayout] = useState<'grid' | 'table'>('grid');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -47,7 +49,6 @@ export function AnimalsScreen() {
 
   const layout = isWide ? wideLayout : 'list';
   const AnimalItem = ITEM_COMPONENTS[layout];
-  const gridColumnCount = isDesktop ? 4 : 3;
   const refinementCount = [filters.species, filters.kennel].filter(Boolean).length;
   const isFiltered = search !== '' || refinementCount > 0 || filters.view !== 'current';
   const layoutAction: IconAction =

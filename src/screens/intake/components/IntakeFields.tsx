@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { AppearanceFields } from '@/components/shared/animals/AppearanceFields';
 import { ArrivalFields, IntakeTypeField } from '@/components/shared/animals/ArrivalFields';
 import { CareAndAdoptionFields } from '@/components/shared/animals/CareAndAdoptionFields';
@@ -6,7 +7,7 @@ import { NameField, SexField } from '@/components/shared/animals/IdentityFields'
 import { Button } from '@/components/shared/Button';
 import { FieldGroup } from '@/components/shared/fields/FieldGroup';
 import { MicrochipField } from '@/components/shared/fields/MicrochipField';
-import { MAX_PHOTO_COUNT, PhotosField } from '@/components/shared/fields/PhotosField';
+import { PhotosField } from '@/components/shared/fields/PhotosField';
 import { SpeciesField } from '@/components/shared/fields/SpeciesField';
 import { SwitchField } from '@/components/shared/fields/SwitchField';
 import { ListGroup } from '@/components/shared/ListGroup';
@@ -34,14 +35,15 @@ function ArrivalSection() {
 }
 
 function OptionalDetails() {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { control, setValue } = useIntakeForm();
+  const isExpanded = useWatch({ control, name: 'hasDetails' });
   if (isExpanded) return <CareAndAdoptionFields />;
   return (
     <Button
       label={t('intake.moreDetails')}
       icon="add"
       variant="secondary"
-      onPress={() => setIsExpanded(true)}
+      onPress={() => setValue('hasDetails', true)}
     />
   );
 }
@@ -86,22 +88,11 @@ export function LitterFields({ kennel, members }: { kennel: IntakeKennel; member
   );
 }
 
-export function ReintakeFields({
-  kennel,
-  storedPhotoCount,
-}: {
-  kennel: IntakeKennel;
-  storedPhotoCount: number;
-}) {
+export function ReintakeFields({ kennel }: { kennel: IntakeKennel }) {
   const { control } = useIntakeForm();
   return (
     <>
-      <PhotosField
-        control={control}
-        name="photos"
-        label={t('animals.fields.photos')}
-        maxCount={MAX_PHOTO_COUNT - storedPhotoCount}
-      />
+      <PhotosField control={control} name="photos" label={t('animals.fields.photos')} />
       <IntakeTypeField />
       <IntakeKennelField {...kennel} />
       <ArrivalSection />

@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { KennelField } from '@/components/shared/fields/KennelField';
+import { MicrochipField } from '@/components/shared/fields/MicrochipField';
 import { PhotosField } from '@/components/shared/fields/PhotosField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { Grid } from '@/components/shared/Grid';
@@ -59,6 +60,11 @@ export function LitterMemberFields({ members: { fields, append, remove } }: { me
               isOptional
             />
           </Grid>
+          <MicrochipField
+            control={control}
+            name={`members.${index}.microchip`}
+            label={t('animals.fields.microchip')}
+          />
         </Card>
       ))}
       {fields.length < MAX_LITTER_SIZE && (

@@ -17,7 +17,13 @@ import { toOptions } from '@/lib/options';
 import { getAnimalOptions, type Animal, type KennelReference } from '@/services/api';
 import { LitterFields, NewAnimalFields, ReintakeFields } from '../components/IntakeFields';
 import { ReturningAnimalCard } from '../components/ReturningAnimalCard';
-import { createIntakeFormValues, intakeFormSchema, type IntakeFormOutput } from '../intake-form';
+import {
+  createIntakeFormValues,
+  createLitterMember,
+  intakeFormSchema,
+  isBlankMember,
+  type IntakeFormOutput,
+} from '../intake-form';
 import { useIntakeKennel } from '../useIntakeKennel';
 import { useSaveIntake } from '../useSaveIntake';
 import { MicrochipNotice } from './MicrochipNotice';
@@ -46,12 +52,23 @@ export function IntakeScreen() {
   const { save, isSaving, fullKennelId, dismissRefusal } = useSaveIntake(form);
 
   useEffect(() => {
-    if (returningAnimal) setValue('species', returningAnimal.species);
+    if (!returningAnimal) return;
+    // A re-intake hides these fields, so they must not fail validation.
+    setValue('species', returningAnimal.species);
+    setValue('age', '');
+    setValue('adoptionFeeCents', '');
   }, [returningAnimal, setValue]);
 
+  /** What was entered for one animal becomes the first member of the litter. */
+  function changeMode(nextMode: typeof mode) {
+    if (nextMode === 'litter' && isBlankMember(form.getValues('members.0'))) {
+      const { photos, name, sex, microchip } = form.getValues();
+      members.update(0, { ...createLitterMember(), photos, name, sex, microchip });
+    }
+    setMode(nextMode);
+  }
+
   async function saveIntake(values: IntakeFormOutput) {
-    // Saving before the chosen record has loaded would create a second record of the animal.
-    if (returningAnimalId && !returningAnimal) return;
     const isConfirmed =
       !values.isDeadOnArrival ||
       (await requestConfirmation({
@@ -60,7 +77,7 @@ export function IntakeScreen() {
         confirmLabel: t('intake.deadOnArrivalConfirm'),
       }));
     const kennel = values.kennel === 'proposed' ? intakeKennel.kennel : values.kennel;
-    if (isConfirmed) await save({ values, kennelId: kennel?.id ?? null, isLitter, returningAnimal });
+    if (isConfirmed) await save({ values, kennelId: kennel?.id ?? null, isLitter, returningAnimalId });
   }
 
   function saveWithKennel(kennel: KennelReference) {
@@ -95,7 +112,7 @@ export function IntakeScreen() {
             }}
           />
         )}
-        <ReintakeFields kennel={intakeKennel} storedPhotoCount={animal.photoKeys.length} />
+        <ReintakeFields kennel={intakeKennel} />
       </>
     );
   }
@@ -116,7 +133,7 @@ export function IntakeScreen() {
           <SegmentedControl
             options={toOptions(t('intake.modes', { returnObjects: true }))}
             value={mode}
-            onChange={setMode}
+            onChange={changeMode}
           />
         )
       }
