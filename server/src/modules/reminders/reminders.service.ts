@@ -1,8 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { events } from '../calendar/calendar.tables.ts';
+import { vetVisits } from '../medical/medical.tables.ts';
 import { listActiveUsers, parseUserPhone } from '../users/users.service.ts';
 import { users } from '../users/users.tables.ts';
 import {
@@ -24,20 +26,32 @@ const NO_REMINDER: ReminderDetail = {
   reminderStatus: null,
 };
 
+function defineReminderQuery(entryTable: EntryTable) {
+  return definePreparedQuery((db) =>
+    db
+      .select({
+        reminder: reminders,
+        dueAt: selectDueAt(entryTable),
+        isSent: isReminderSent(entryTable).mapWith(Boolean),
+        isScheduled: isReminderScheduled(entryTable).mapWith(Boolean),
+      })
+      .from(entryTable)
+      .innerJoin(reminders, belongsToEntry(entryTable))
+      .where(
+        and(eq(entryTable.id, sql.placeholder('entryId')), eq(entryTable.orgId, sql.placeholder('orgId'))),
+      )
+      .prepare(),
+  );
+}
+
+const getEventReminderQuery = defineReminderQuery(events);
+const getVetVisitReminderQuery = defineReminderQuery(vetVisits);
+
 /** Throws NotFoundError when the entry itself does not exist. */
 function findReminder(context: OrgContext, entryTable: EntryTable, entryId: string) {
   getRecord(context, entryTable, entryId);
-  return context.db
-    .select({
-      reminder: reminders,
-      dueAt: selectDueAt(entryTable),
-      isSent: isReminderSent(entryTable).mapWith(Boolean),
-      isScheduled: isReminderScheduled(entryTable).mapWith(Boolean),
-    })
-    .from(entryTable)
-    .innerJoin(reminders, belongsToEntry(entryTable))
-    .where(and(eq(entryTable.id, entryId), eq(entryTable.orgId, context.orgId)))
-    .get();
+  const getQuery = entryTable === events ? getEventReminderQuery : getVetVisitReminderQuery;
+  return getQuery(context.db).get({ entryId, orgId: context.orgId });
 }
 
 export function getReminder(context: OrgContext, entryTable: EntryTable, entryId: string): ReminderDetail {
