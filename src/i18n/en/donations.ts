@@ -25,7 +25,7 @@ export const donations = {
   benefitHint: 'A dinner or a ticket, for example. Leave empty for a plain gift.',
   benefitValue: 'Its fair value',
   onReceipt: 'On the receipt',
-  noStatusStatement: 'An admin can add your tax ID and charitable status under Admin, Tax details.',
+  noStatusStatement: 'An admin can add your tax ID and charitable status under Admin, Tax.',
   voidDonation: 'Void donation',
   voidMessage:
     'The donation keeps its receipt number but leaves every total and donor statement. This cannot be undone.',

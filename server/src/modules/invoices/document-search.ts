@@ -2,14 +2,12 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
 import type { TenantTable } from '../../db/records.ts';
-import { normaliseText } from '../../lib/text.ts';
 import { people } from '../people/people.tables.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
+import { planSearch } from '../search-index/search-index.service.ts';
 
 type DocumentTable = TenantTable & { sequenceNumber: AnySQLiteColumn; personId: AnySQLiteColumn };
 
 const DOCUMENT_NUMBER_PATTERN = /^(?:inv|don|#)?[-\s]*(\d{1,9})$/i;
-const TRIGRAM_PATTERN = /\S{3}/u;
 
 /** Returns a condition for the invoices or donations whose number or person matches `search`. */
 export function matchesNumberOrPerson(
@@ -19,11 +17,11 @@ export function matchesNumberOrPerson(
 ): SQL | undefined {
   const digits = DOCUMENT_NUMBER_PATTERN.exec(search)?.[1];
   if (digits) return eq(table.sequenceNumber, Number(digits));
-  const personCondition = matchesSearch(context, people, search);
-  if (!personCondition) return undefined;
+  const { condition: personCondition, matchCount } = planSearch(context, people, search);
+  if (!personCondition || matchCount === 0) return personCondition;
 
-  // A short search matches many people, so a scan in sort order ends early. A longer one starts from its matches.
-  if (!TRIGRAM_PATTERN.test(normaliseText(search))) {
+  // With many matching people, a scan in sort order ends early. With few, the query starts from them.
+  if (matchCount === Infinity) {
     return sql`exists (select 1 from ${people} where ${people.id} = ${table.personId} and ${personCondition})`;
   }
   return sql`${table.sequenceNumber} in (
