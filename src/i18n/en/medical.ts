@@ -121,8 +121,6 @@ export const medical = {
     phone: 'Phone',
     email: 'Email',
     address: 'Address',
-    callNamed: 'Call {{name}} on {{phone}}',
-    emailNamed: 'Email {{name}}',
   },
   protocols: {
     title: 'Vaccination schedules',

@@ -21,7 +21,7 @@ export const vetVisitSchema = z
     ...recordFields,
     animal: animalReferenceSchema,
     /** Null for a visit at the shelter. */
-    vetOffice: z.union([vetOfficeSchema, z.null()]),
+    vetOffice: vetOfficeSchema.nullable(),
     startsAt: z.string(),
     date: z.string(),
     status: vetVisitStatusSchema,

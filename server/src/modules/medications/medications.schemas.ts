@@ -91,7 +91,7 @@ export const doseSchema = z
     dose: z.string(),
     instructions: z.string(),
     animal: animalReferenceSchema,
-    record: z.union([doseRecordSchema, z.null()]),
+    record: doseRecordSchema.nullable(),
   })
   .meta({ id: 'Dose' });
 

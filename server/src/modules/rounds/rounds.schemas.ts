@@ -39,7 +39,7 @@ export const roundAnimalSchema = z
     /** The routine care that applies to the animal. Empty when it is not on site. */
     checks: z.array(z.object({ kind: routineCareKindSchema, isDone: z.boolean() })),
     /** The latest note or concern since yesterday's round. */
-    recentNote: z.union([careEntrySchema, z.null()]),
+    recentNote: careEntrySchema.nullable(),
     doses: z.array(doseSchema),
   })
   .meta({ id: 'RoundAnimal' });

@@ -50,10 +50,13 @@ export function useRoundChecks(animal: RoundAnimal) {
     select: ({ state }) => (state.variables as SetRoundChecksData).body,
   });
 
+  /** Resolves to false when nothing changed: the request failed, or a colleague had set the same state. */
   async function setCheck(kind: RoutineCareKind, isDone: boolean): Promise<boolean> {
     try {
-      await mutation.mutateAsync({ body: { animalIds: [animal.id], period: animal.period, kind, isDone } });
-      return true;
+      const { changedAnimalIds } = await mutation.mutateAsync({
+        body: { animalIds: [animal.id], period: animal.period, kind, isDone },
+      });
+      return changedAnimalIds.length > 0;
     } catch (error) {
       playErrorHaptic();
       void reportSaveError(error);

@@ -1,9 +1,8 @@
-import { Linking, View } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { View } from 'react-native';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
-import { t } from '@/i18n';
+import { ContactButtons } from '@/components/shared/people/ContactButtons';
 import type { VetOffice } from '@/services/api';
 import { MEDICAL_ICONS } from '../medical-icons';
 
@@ -13,34 +12,13 @@ export function VetOfficeCard({ office, onPress }: { office: VetOffice; onPress?
     <ListGroup>
       <ListRow
         title={name}
-        subtitle={[contact, address].filter(Boolean).join('\n')}
+        subtitle={[contact, phone, address].filter(Boolean).join('\n')}
         leading={<IconTile {...MEDICAL_ICONS.office} />}
         onPress={onPress}
       />
       {(phone ?? email) ? (
-        <View className="flex-row gap-2 py-3">
-          {phone ? (
-            <Button
-              label={phone}
-              accessibilityLabel={t('medical.offices.callNamed', { name, phone })}
-              icon="call-outline"
-              variant="secondary"
-              size="small"
-              isFlexible
-              onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-            />
-          ) : null}
-          {email ? (
-            <Button
-              label={t('medical.offices.email')}
-              accessibilityLabel={t('medical.offices.emailNamed', { name })}
-              icon="mail-outline"
-              variant="secondary"
-              size="small"
-              isFlexible
-              onPress={() => Linking.openURL(`mailto:${email}`)}
-            />
-          ) : null}
+        <View className="py-3">
+          <ContactButtons person={office} />
         </View>
       ) : null}
     </ListGroup>
