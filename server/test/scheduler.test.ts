@@ -94,17 +94,25 @@ describe('daily jobs', () => {
 
     expect(completedOrgIds).toEqual([otherClient.orgId]);
   });
+});
 
-  it('do not run for a read-only organisation', async () => {
-    const client = await createTestClient();
-    client.server.billing.setStatus(client.orgId, { planStatus: 'cancelled' });
+it.each([
+  { isPausedWhenReadOnly: true, expectedRunCount: 0 },
+  { isPausedWhenReadOnly: false, expectedRunCount: 1 },
+])(
+  'runs a job $expectedRunCount times for a read-only organisation when isPausedWhenReadOnly is $isPausedWhenReadOnly',
+  async ({ isPausedWhenReadOnly, expectedRunCount }) => {
+    const { server, orgId } = await createTestClient();
+    server.billing.setStatus(orgId, { planStatus: 'cancelled' });
     const run = vi.fn();
 
-    await runDailyJobAt(client, run, ['2026-06-11T06:00:00Z']);
+    await createScheduler(server, {
+      jobs: [{ name: 'test', schedule: { everyMinutes: 5 }, isPausedWhenReadOnly, run }],
+    }).runDueJobs();
 
-    expect(run).not.toHaveBeenCalled();
-  });
-});
+    expect(run).toHaveBeenCalledTimes(expectedRunCount);
+  },
+);
 
 it('runs an interval job at the start and once in each interval', async () => {
   const { server } = await createTestClient();

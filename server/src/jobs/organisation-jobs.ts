@@ -13,6 +13,7 @@ export interface OrganisationJob {
   /** Identifies the job's stored state, so renaming a daily job runs it again. */
   name: string;
   schedule: Schedule;
+  isPausedWhenReadOnly?: boolean;
   /** Must be idempotent. */
   run(context: OrgContext): void | Promise<void>;
 }
@@ -26,6 +27,16 @@ export const ORGANISATION_JOBS: OrganisationJob[] = [
   { name: 'overdue-tasks', schedule: { everyMinutes: 1 }, run: wrapInTransaction(notifyOverdueTasks) },
   { name: 'hold-expiry', schedule: { everyMinutes: 1 }, run: wrapInTransaction(expireHolds) },
   { name: 'due-vaccinations', schedule: { everyMinutes: 60 }, run: wrapInTransaction(notifyDueVaccinations) },
-  { name: 'listing-feed-a', schedule: { dailyAt: '02:00' }, run: (context) => runNightlyFeed(context, 'a') },
-  { name: 'listing-feed-b', schedule: { dailyAt: '02:00' }, run: (context) => runNightlyFeed(context, 'b') },
+  {
+    name: 'listing-feed-a',
+    isPausedWhenReadOnly: true,
+    schedule: { dailyAt: '02:00' },
+    run: (context) => runNightlyFeed(context, 'a'),
+  },
+  {
+    name: 'listing-feed-b',
+    isPausedWhenReadOnly: true,
+    schedule: { dailyAt: '02:00' },
+    run: (context) => runNightlyFeed(context, 'b'),
+  },
 ];

@@ -56,9 +56,9 @@ export function createScheduler(
 
   function startOrganisationJobs(organisation: Organisation, dueJobs: OrganisationJob[]): void {
     const context = createOrgContext(dependencies, organisation);
-    // Nobody in a read-only organisation can stop a medication or update a listing.
-    if (getSubscription(context).isReadOnly) return;
+    const { isReadOnly } = getSubscription(context);
     for (const job of dueJobs) {
+      if (isReadOnly && job.isPausedWhenReadOnly) continue;
       const key = `${organisation.id}:${job.name}`;
       const runJob = () => job.run(context);
       if ('dailyAt' in job.schedule) {
