@@ -5,7 +5,7 @@ import { updateOrganisation } from './support/organisations.ts';
 import { adoptAnimal, fosterAnimal, startOutcome } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
 import { createTask } from './support/tasks.ts';
-import { createColleague, createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
+import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
 
 function getDashboard(client: TestClient) {
   return getSuccessBody(client.get('/dashboard'));

@@ -32,7 +32,7 @@ export const home = {
   needsAttention: 'Needs attention',
   pendingOutcomes_one: '{{count, number}} outcome needs a signature',
   pendingOutcomes_other: '{{count, number}} outcomes need a signature',
-  pendingOutcomesMessage: 'Not complete until the contract is signed',
+  pendingOutcomesMessage: 'Not complete until signed',
   unpaidInvoices_one: '{{count, number}} unpaid invoice',
   unpaidInvoices_other: '{{count, number}} unpaid invoices',
   unpaidInvoicesMessage: 'Sent and waiting for payment',

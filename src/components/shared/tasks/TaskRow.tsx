@@ -32,7 +32,7 @@ function TaskTimingBadge({ task, hasDueHeading }: TaskRowProps) {
 /** A row of a ListGroup whose checkbox completes the task and whose content opens it. */
 export function TaskRow({ task, hasDueHeading, ...rowProps }: TaskRowProps & Partial<ListRowProps>) {
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
+  const { isDesktop } = useLayout();
   const { formatOwner } = useTaskFormat();
   return (
     <View className="flex-row items-center gap-0.5">
@@ -42,7 +42,7 @@ export function TaskRow({ task, hasDueHeading, ...rowProps }: TaskRowProps & Par
           title={task.title}
           subtitle={joinDetails(
             task.animal?.displayName,
-            isWide && task.workflowStep,
+            isDesktop && task.workflowStep,
             task.recurrence && t(`tasks.recurrences.${task.recurrence}`),
             task.completedByName ?? formatOwner(task),
           )}
