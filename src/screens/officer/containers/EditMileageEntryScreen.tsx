@@ -1,0 +1,66 @@
+import { Button } from '@/components/shared/Button';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRecordRemoval } from '@/hooks/useRecordRemoval';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import {
+  archiveMileageEntryMutation,
+  getMileageEntryOptions,
+  updateMileageEntryMutation,
+  type MileageEntry,
+} from '@/services/api';
+import { mileageFormSchema, toMileageFormValues } from '../mileage-form';
+import { MileageFields } from './MileageFields';
+
+function EditMileageEntryForm({ entry }: { entry: MileageEntry }) {
+  const navigation = useAppNavigation();
+  const path = { id: entry.id };
+  const form = useRecordForm(mileageFormSchema, entry, toMileageFormValues);
+  const { save, isSaving } = useSave(updateMileageEntryMutation(), {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+  const { removeRecord, isRemoving } = useRecordRemoval(archiveMileageEntryMutation(), {
+    message: t('mileage.removeTripMessage'),
+    successMessage: t('mileage.tripRemoved'),
+    onSuccess() {
+      form.markSaved();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('mileage.editTrip')}
+      subtitle={entry.driver.name}
+      form={form}
+      isSaving={isSaving}
+      onSubmit={form.handleSubmit((values) => save({ path, body: form.getChanges(values) }))}
+    >
+      <MileageFields form={form} distanceUnit={entry.distanceUnit} />
+      <Button
+        icon="trash-outline"
+        label={t('mileage.removeTrip')}
+        variant="danger"
+        isBusy={isRemoving}
+        onPress={() => removeRecord({ path })}
+      />
+    </FormScreen>
+  );
+}
+
+export function EditMileageEntryScreen() {
+  const { entryId } = useRouteParams<'EditMileageEntry'>();
+  const query = useApiQuery(getMileageEntryOptions({ path: { id: entryId } }));
+  return (
+    <QueryScreen title={t('mileage.editTrip')} query={query}>
+      {(entry) => <EditMileageEntryForm entry={entry} />}
+    </QueryScreen>
+  );
+}

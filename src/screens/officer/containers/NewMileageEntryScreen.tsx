@@ -1,0 +1,67 @@
+import { FormScreen } from '@/components/shared/FormScreen';
+import { QueryScreen } from '@/components/shared/QueryScreen';
+import { useSession } from '@/context/SessionContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormat } from '@/hooks/useFormat';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useSave } from '@/hooks/useSave';
+import { t } from '@/i18n';
+import {
+  createMileageEntryMutation,
+  getCaseOptions,
+  getMileageSuggestionsOptions,
+  type Case,
+} from '@/services/api';
+import { mileageFormSchema, toMileageFormValues } from '../mileage-form';
+import { useDistanceFormat } from '../useDistanceFormat';
+import { useProposedOdometer } from '../useProposedOdometer';
+import { MileageFields } from './MileageFields';
+
+function NewMileageEntryForm({ officerCase }: { officerCase?: Case }) {
+  const navigation = useAppNavigation();
+  const { distanceUnit } = useSession().organisation;
+  const formatDistance = useDistanceFormat();
+  const { data: suggestions } = useApiQuery(getMileageSuggestionsOptions());
+  const form = useAppForm(
+    mileageFormSchema,
+    toMileageFormValues({
+      date: useFormat().getToday(),
+      case: officerCase,
+      destination: officerCase?.location,
+    }),
+  );
+  useProposedOdometer(form, suggestions?.vehicles);
+  const { save, isSaving } = useSave(createMileageEntryMutation(), {
+    form,
+    successMessage: (entry) => t('mileage.tripSaved', { distance: formatDistance(entry.distance) }),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      title={t('mileage.newTrip')}
+      form={form}
+      submitLabel={t('mileage.saveTrip')}
+      isSaving={isSaving}
+      onSubmit={form.handleSubmit((body) => save({ body }))}
+    >
+      <MileageFields form={form} distanceUnit={distanceUnit} suggestions={suggestions} />
+    </FormScreen>
+  );
+}
+
+function CaseMileageEntryForm({ caseId }: { caseId: string }) {
+  const query = useApiQuery(getCaseOptions({ path: { id: caseId } }));
+  return (
+    <QueryScreen title={t('mileage.newTrip')} query={query}>
+      {(officerCase) => <NewMileageEntryForm officerCase={officerCase} />}
+    </QueryScreen>
+  );
+}
+
+export function NewMileageEntryScreen() {
+  const params = useRouteParams<'NewMileageEntry'>();
+  return params?.caseId ? <CaseMileageEntryForm caseId={params.caseId} /> : <NewMileageEntryForm />;
+}

@@ -1,0 +1,56 @@
+import type { IconAction } from '@/components/shared/IconButton';
+import { OfficerKitList } from '@/components/shared/inventory/OfficerKitList';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { t } from '@/i18n';
+import { toOptions } from '@/lib/options';
+import { CallsTab } from './CallsTab';
+import { CasesTab } from './CasesTab';
+import { MileageTab } from './MileageTab';
+
+export function OfficerScreen() {
+  const params = useRouteParams<'Officer'>();
+  const navigation = useAppNavigation();
+  const { canWrite } = usePermissions();
+  const tabOptions = toOptions(t('officer.tabs', { returnObjects: true }));
+  const activeTab = tabOptions.find(({ value }) => value === params?.tab)?.value ?? 'calls';
+
+  const addActions = {
+    calls: { label: t('calls.logCall'), onPress: () => navigation.navigate('NewCall') },
+    cases: { label: t('cases.newCase'), onPress: () => navigation.navigate('NewCase') },
+    mileage: { label: t('mileage.addTrip'), onPress: () => navigation.navigate('NewMileageEntry') },
+    kit: {
+      label: t('inventory.kit.addItem'),
+      onPress: () => navigation.navigate('NewInventoryItem', { filter: 'officer_kit' }),
+    },
+  };
+  const addAction: IconAction | undefined = canWrite('cases:write')
+    ? { ...addActions[activeTab], icon: 'add' }
+    : undefined;
+  // A floating button would cover the kit's Restock buttons.
+  const isKit = activeTab === 'kit';
+
+  return (
+    <ScreenScaffold
+      title={t('officer.title')}
+      isScrollable={false}
+      primaryAction={isKit ? undefined : addAction}
+      actions={isKit && addAction ? [addAction] : []}
+      headerContent={
+        <SegmentedControl
+          options={tabOptions}
+          value={activeTab}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+      }
+    >
+      {activeTab === 'calls' && <CallsTab />}
+      {activeTab === 'cases' && <CasesTab />}
+      {activeTab === 'mileage' && <MileageTab />}
+      {isKit && <OfficerKitList />}
+    </ScreenScaffold>
+  );
+}
