@@ -65,15 +65,15 @@ CREATE TABLE `animals` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `animals_sequence` ON `animals` (`org_id`,`sequence_number`);--> statement-breakpoint
-CREATE INDEX `animals_status` ON `animals` (`org_id`,`status`,`latest_intake_date`,`sequence_number`);--> statement-breakpoint
-CREATE INDEX `animals_intake` ON `animals` (`org_id`,`latest_intake_date`,`sequence_number`);--> statement-breakpoint
-CREATE INDEX `animals_name` ON `animals` (`org_id`,`sort_key`,`sequence_number`);--> statement-breakpoint
+CREATE INDEX `animals_status` ON `animals` (`org_id`,`status`,`latest_intake_date`,`sequence_number`,`kennel_id`,`id`);--> statement-breakpoint
+CREATE INDEX `animals_intake` ON `animals` (`org_id`,`latest_intake_date`,`sequence_number`,`species`);--> statement-breakpoint
+CREATE INDEX `animals_name` ON `animals` (`org_id`,`sort_key`,`sequence_number`,`species`,`status`);--> statement-breakpoint
 CREATE INDEX `animals_current_intake` ON `animals` (`org_id`,`latest_intake_date`,`sequence_number`) WHERE status in ('in_care', 'adoptable', 'fostered');--> statement-breakpoint
 CREATE INDEX `animals_current_name` ON `animals` (`org_id`,`sort_key`,`sequence_number`) WHERE status in ('in_care', 'adoptable', 'fostered');--> statement-breakpoint
 CREATE INDEX `animals_species_birth` ON `animals` (`id`,`species`,`estimated_birth_date`);--> statement-breakpoint
 CREATE INDEX `animals_litter` ON `animals` (`litter_id`,`org_id`) WHERE litter_id is not null;--> statement-breakpoint
 CREATE INDEX `animals_kennel` ON `animals` (`kennel_id`,`org_id`) WHERE kennel_id is not null;--> statement-breakpoint
-CREATE INDEX `animals_microchip` ON `animals` (`org_id`,`microchip`) WHERE microchip is not null;--> statement-breakpoint
+CREATE INDEX `animals_microchip` ON `animals` (`microchip`,`org_id`) WHERE microchip is not null;--> statement-breakpoint
 CREATE INDEX `animals_external_id` ON `animals` (`org_id`,`external_id`) WHERE external_id is not null;--> statement-breakpoint
 CREATE TABLE `stays` (
 	`id` text NOT NULL,
@@ -159,6 +159,34 @@ CREATE TABLE `events` (
 );
 --> statement-breakpoint
 CREATE INDEX `events_start` ON `events` (`org_id`,`starts_at`,`id`,`ends_at`);--> statement-breakpoint
+CREATE TABLE `calls` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`type` text NOT NULL,
+	`location` text DEFAULT '' NOT NULL,
+	`position` text,
+	`officer_id` text,
+	`normalised_location` text NOT NULL,
+	`received_at` text NOT NULL,
+	`priority` text DEFAULT 'routine' NOT NULL,
+	`status` text DEFAULT 'open' NOT NULL,
+	`caller_name` text DEFAULT '' NOT NULL,
+	`caller_phone` text DEFAULT '' NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`action_taken` text DEFAULT '' NOT NULL,
+	`case_id` text,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`officer_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `calls_received` ON `calls` (`org_id`,`received_at`,`id`);--> statement-breakpoint
+CREATE INDEX `calls_status` ON `calls` (`org_id`,`status`,`received_at`,`id`);--> statement-breakpoint
+CREATE INDEX `calls_location` ON `calls` (`org_id`,`normalised_location`,`received_at`);--> statement-breakpoint
+CREATE INDEX `calls_case` ON `calls` (`org_id`,`case_id`,`received_at`) WHERE case_id is not null;--> statement-breakpoint
 CREATE TABLE `care_entries` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
@@ -178,6 +206,78 @@ CREATE TABLE `care_entries` (
 --> statement-breakpoint
 CREATE INDEX `care_entries_animal` ON `care_entries` (`animal_id`,`created_at`);--> statement-breakpoint
 CREATE UNIQUE INDEX `care_entries_round` ON `care_entries` (`org_id`,`round_key`,`animal_id`,`kind`) WHERE round_key is not null;--> statement-breakpoint
+CREATE TABLE `case_animals` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`case_id` text NOT NULL,
+	`animal_id` text NOT NULL,
+	`intake_date` text,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `case_animals_case` ON `case_animals` (`case_id`,`animal_id`);--> statement-breakpoint
+CREATE TABLE `case_notes` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`case_id` text NOT NULL,
+	`date` text NOT NULL,
+	`body` text NOT NULL,
+	`author_id` text NOT NULL,
+	`archived_at` text,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`author_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `case_notes_case` ON `case_notes` (`case_id`,`date`,`created_at`,`id`);--> statement-breakpoint
+CREATE TABLE `case_offenders` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`case_id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`is_tagged_manually` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`person_id`,`org_id`) REFERENCES `people`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `case_offenders_case` ON `case_offenders` (`case_id`,`person_id`);--> statement-breakpoint
+CREATE INDEX `case_offenders_person` ON `case_offenders` (`person_id`);--> statement-breakpoint
+CREATE TABLE `cases` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`type` text NOT NULL,
+	`location` text DEFAULT '' NOT NULL,
+	`position` text,
+	`officer_id` text,
+	`sequence_number` integer NOT NULL,
+	`number` text NOT NULL,
+	`title` text NOT NULL,
+	`summary` text DEFAULT '' NOT NULL,
+	`status` text DEFAULT 'open' NOT NULL,
+	`opened_date` text NOT NULL,
+	`closed_date` text,
+	`resolution` text,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`officer_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `cases_number` ON `cases` (`org_id`,`sequence_number`);--> statement-breakpoint
+CREATE INDEX `cases_status` ON `cases` (`org_id`,`status`,`sequence_number`);--> statement-breakpoint
 CREATE TABLE `contract_templates` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
@@ -256,7 +356,7 @@ CREATE TABLE `donations` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `donations_sequence` ON `donations` (`org_id`,`sequence_number`);--> statement-breakpoint
-CREATE INDEX `donations_date` ON `donations` (`org_id`,`date`,`sequence_number`,`voided_at`,`amount_cents`);--> statement-breakpoint
+CREATE INDEX `donations_date` ON `donations` (`org_id`,`date`,`sequence_number`,`voided_at`,`amount_cents`,`person_id`);--> statement-breakpoint
 CREATE INDEX `donations_kind` ON `donations` (`org_id`,`kind`,`date`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `donations_person` ON `donations` (`person_id`,`org_id`,`date`,`sequence_number`);--> statement-breakpoint
 CREATE TABLE `drug_bottles` (
@@ -309,7 +409,6 @@ CREATE TABLE `drug_log_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `drug_log_entries_line` ON `drug_log_entries` (`bottle_id`,`line_number`);--> statement-breakpoint
-CREATE INDEX `drug_log_entries_date` ON `drug_log_entries` (`org_id`,`date`);--> statement-breakpoint
 CREATE INDEX `drug_log_entries_euthanasia` ON `drug_log_entries` (`euthanasia_record_id`) WHERE euthanasia_record_id is not null;--> statement-breakpoint
 CREATE TABLE `cremations` (
 	`id` text NOT NULL,
@@ -800,6 +899,8 @@ CREATE TABLE `vet_visits` (
 --> statement-breakpoint
 CREATE INDEX `vet_visits_animal` ON `vet_visits` (`animal_id`,`org_id`,`starts_at`,`id`);--> statement-breakpoint
 CREATE INDEX `vet_visits_start` ON `vet_visits` (`org_id`,`starts_at`,`id`);--> statement-breakpoint
+CREATE INDEX `vet_visits_cost` ON `vet_visits` (`org_id`,`status`,`date`,`cost_cents`) WHERE cost_cents > 0;--> statement-breakpoint
+CREATE INDEX `vet_visits_animal_cost` ON `vet_visits` (`animal_id`,`org_id`,`status`,`date`) WHERE cost_cents > 0;--> statement-breakpoint
 CREATE INDEX `vet_visits_status` ON `vet_visits` (`org_id`,`status`,`starts_at`,`id`);--> statement-breakpoint
 CREATE TABLE `weights` (
 	`id` text NOT NULL,
@@ -856,6 +957,7 @@ CREATE TABLE `medications` (
 	`timezone` text NOT NULL,
 	`inventory_item_id` text,
 	`quantity_per_dose` real,
+	`replacement_id` text,
 	`replaced_at` text,
 	`stopped_at` text,
 	`stop_reason` text DEFAULT '' NOT NULL,
@@ -865,6 +967,7 @@ CREATE TABLE `medications` (
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`inventory_item_id`,`org_id`) REFERENCES `inventory_items`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`replacement_id`,`org_id`) REFERENCES `medications`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`stopped_by_stay_id`,`org_id`) REFERENCES `stays`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
@@ -892,6 +995,29 @@ CREATE TABLE `outbox_messages` (
 CREATE INDEX `outbox_messages_due` ON `outbox_messages` (`org_id`,`channel`,`next_attempt_at`) WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX `outbox_messages_created` ON `outbox_messages` (`org_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `outbox_messages_status` ON `outbox_messages` (`org_id`,`status`,`created_at`,`id`);--> statement-breakpoint
+CREATE TABLE `mileage_entries` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`driver_id` text NOT NULL,
+	`case_id` text,
+	`date` text NOT NULL,
+	`start_odometer` integer NOT NULL,
+	`end_odometer` integer NOT NULL,
+	`distance_unit` text NOT NULL,
+	`purpose` text NOT NULL,
+	`destination` text DEFAULT '' NOT NULL,
+	`vehicle` text DEFAULT '' NOT NULL,
+	`archived_at` text,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`driver_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `mileage_entries_date` ON `mileage_entries` (`org_id`,`date`,`end_odometer`,`id`);--> statement-breakpoint
+CREATE INDEX `mileage_entries_case` ON `mileage_entries` (`org_id`,`case_id`,`date`,`end_odometer`,`id`) WHERE case_id is not null;--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
@@ -1006,7 +1132,7 @@ CREATE TABLE `people` (
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `people_sort` ON `people` (`org_id`,`sort_key`,`id`);--> statement-breakpoint
+CREATE INDEX `people_sort` ON `people` (`org_id`,`sort_key`,`id`,`roles`);--> statement-breakpoint
 CREATE INDEX `people_archived` ON `people` (`org_id`,`sort_key`,`id`) WHERE archived_at is not null;--> statement-breakpoint
 CREATE INDEX `people_do_not_adopt` ON `people` (`org_id`,`is_do_not_adopt`,`sort_key`,`id`) WHERE is_do_not_adopt = 1;--> statement-breakpoint
 CREATE INDEX `people_email` ON `people` (`email`,`org_id`) WHERE email is not null;--> statement-breakpoint
@@ -1048,6 +1174,7 @@ CREATE TABLE `search_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `search_entries_record` ON `search_entries` (`record_id`);--> statement-breakpoint
+CREATE INDEX `search_entries_terms` ON `search_entries` (`org_id`,`entity`,`terms`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -1094,7 +1221,7 @@ CREATE TABLE `tasks` (
 	FOREIGN KEY (`previous_task_id`,`org_id`) REFERENCES `tasks`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `tasks_open` ON `tasks` (`org_id`,`due_at`,`sequence_number`,`assignee_id`,`role`) WHERE status in ('open', 'in_progress');--> statement-breakpoint
+CREATE INDEX `tasks_open` ON `tasks` (`org_id`,`due_at`,`sequence_number`,`assignee_id`,`role`,`is_overdue_notified`) WHERE status in ('open', 'in_progress');--> statement-breakpoint
 CREATE INDEX `tasks_completed` ON `tasks` (`org_id`,`completed_at`,`sequence_number`,`due_at`) WHERE completed_at is not null;--> statement-breakpoint
 CREATE INDEX `tasks_completed_by` ON `tasks` (`org_id`,`completed_by_id`,`completed_at`,`sequence_number`) WHERE completed_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `tasks_sequence` ON `tasks` (`org_id`,`sequence_number`);--> statement-breakpoint
@@ -1148,6 +1275,7 @@ CREATE TABLE `task_templates` (
 	`due_offset_days` integer NOT NULL,
 	`species` text DEFAULT '[]' NOT NULL,
 	`intake_types` text DEFAULT '[]' NOT NULL,
+	`is_skipped_if_sterilised` integer DEFAULT false NOT NULL,
 	`sequence_number` integer NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,

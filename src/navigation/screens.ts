@@ -6,9 +6,12 @@ import { backupsScreens, type BackupsRoutes } from '@/screens/backups/routes';
 import { calendarScreens, type CalendarRoutes } from '@/screens/calendar/routes';
 import { careScreens, type CareRoutes } from '@/screens/care/routes';
 import { contractTemplateScreens, type ContractTemplateRoutes } from '@/screens/contract-templates/routes';
+import { endOfLifeScreens, type EndOfLifeRoutes } from '@/screens/end-of-life/routes';
+import { exportsScreens, type ExportsRoutes } from '@/screens/exports/routes';
 import { feedsScreens, type FeedsRoutes } from '@/screens/feeds/routes';
 import { fileScreens, type FileRoutes } from '@/screens/files/routes';
 import { homeScreens, type HomeRoutes } from '@/screens/home/routes';
+import { importsScreens, type ImportsRoutes } from '@/screens/imports/routes';
 import { intakeScreens, type IntakeRoutes } from '@/screens/intake/routes';
 import { inventoryScreens, type InventoryRoutes } from '@/screens/inventory/routes';
 import { kennelScreens, type KennelRoutes } from '@/screens/kennels/routes';
@@ -17,9 +20,11 @@ import { lostReportScreens, type LostReportRoutes } from '@/screens/lost-reports
 import { medicalScreens, type MedicalRoutes } from '@/screens/medical/routes';
 import { messagesScreens, type MessagesRoutes } from '@/screens/messages/routes';
 import { notificationScreens, type NotificationRoutes } from '@/screens/notifications/routes';
+import { officerScreens, type OfficerRoutes } from '@/screens/officer/routes';
 import { outcomeScreens, type OutcomeRoutes } from '@/screens/outcomes/routes';
 import { peopleScreens, type PeopleRoutes } from '@/screens/people/routes';
 import { profileScreens, type ProfileRoutes } from '@/screens/profile/routes';
+import { reportsScreens, type ReportsRoutes } from '@/screens/reports/routes';
 import { roundsScreens, type RoundsRoutes } from '@/screens/rounds/routes';
 import { scannerScreens, type ScannerRoutes } from '@/screens/scanner/routes';
 import { searchScreens, type SearchRoutes } from '@/screens/search/routes';
@@ -35,9 +40,12 @@ export type AppRoutes = AccountingRoutes &
   CalendarRoutes &
   CareRoutes &
   ContractTemplateRoutes &
+  EndOfLifeRoutes &
+  ExportsRoutes &
   FeedsRoutes &
   FileRoutes &
   HomeRoutes &
+  ImportsRoutes &
   IntakeRoutes &
   InventoryRoutes &
   KennelRoutes &
@@ -46,9 +54,11 @@ export type AppRoutes = AccountingRoutes &
   MedicalRoutes &
   MessagesRoutes &
   NotificationRoutes &
+  OfficerRoutes &
   OutcomeRoutes &
   PeopleRoutes &
   ProfileRoutes &
+  ReportsRoutes &
   RoundsRoutes &
   ScannerRoutes &
   SearchRoutes &
@@ -64,9 +74,12 @@ export const screens: ScreenDefinitions<AppRoutes> = {
   ...calendarScreens,
   ...careScreens,
   ...contractTemplateScreens,
+  ...endOfLifeScreens,
+  ...exportsScreens,
   ...feedsScreens,
   ...fileScreens,
   ...homeScreens,
+  ...importsScreens,
   ...intakeScreens,
   ...inventoryScreens,
   ...kennelScreens,
@@ -75,9 +88,11 @@ export const screens: ScreenDefinitions<AppRoutes> = {
   ...medicalScreens,
   ...messagesScreens,
   ...notificationScreens,
+  ...officerScreens,
   ...outcomeScreens,
   ...peopleScreens,
   ...profileScreens,
+  ...reportsScreens,
   ...roundsScreens,
   ...scannerScreens,
   ...searchScreens,

@@ -9,6 +9,7 @@ import { seedCare } from './seed-care.ts';
 import { seedEuthanasia } from './seed-euthanasia.ts';
 import { seedFeeds } from './seed-feeds.ts';
 import { seedFiles } from './seed-files.ts';
+import { seedFlaggedPeople } from './seed-flagged-people.ts';
 import { seedHistory } from './seed-history.ts';
 import { seedHolds } from './seed-holds.ts';
 import { seedInventory } from './seed-inventory.ts';
@@ -41,7 +42,8 @@ export async function seedDemoShelter(dependencies: Dependencies): Promise<void>
   await seedLicences(shelter);
   await seedFiles(shelter);
   seedAccounting(shelter);
-  seedCalendar(shelter);
+  await seedCalendar(shelter);
   await seedFeeds(shelter);
+  seedFlaggedPeople(shelter);
   dependencies.db.$client.exec('COMMIT');
 }

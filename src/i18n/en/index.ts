@@ -4,17 +4,22 @@ import { animals } from './animals';
 import { auth } from './auth';
 import { backups } from './backups';
 import { calendar } from './calendar';
+import { calls } from './calls';
 import { camera } from './camera';
 import { care } from './care';
+import { cases } from './cases';
 import { common } from './common';
 import { contractTemplates } from './contract-templates';
+import { dataExport } from './data-export';
 import { dateRange } from './date-range';
 import { donations } from './donations';
+import { endOfLife } from './end-of-life';
 import { expenses } from './expenses';
 import { feeds } from './feeds';
 import { files } from './files';
 import { holds } from './holds';
 import { home } from './home';
+import { imports } from './imports';
 import { inbox } from './inbox';
 import { intake } from './intake';
 import { inventory } from './inventory';
@@ -26,11 +31,14 @@ import { lostReports } from './lost-reports';
 import { medical } from './medical';
 import { medications } from './medications';
 import { messages } from './messages';
+import { mileage } from './mileage';
 import { navigation } from './navigation';
+import { officer } from './officer';
 import { outcomes } from './outcomes';
 import { people } from './people';
 import { profile } from './profile';
 import { reminders } from './reminders';
+import { reports } from './reports';
 import { rounds } from './rounds';
 import { scanner } from './scanner';
 import { search } from './search';
@@ -47,17 +55,22 @@ export const en = {
   auth,
   backups,
   calendar,
+  calls,
   camera,
   care,
+  cases,
   common,
   contractTemplates,
+  dataExport,
   dateRange,
   donations,
+  endOfLife,
   expenses,
   feeds,
   files,
   holds,
   home,
+  imports,
   inbox,
   intake,
   inventory,
@@ -69,11 +82,14 @@ export const en = {
   medical,
   medications,
   messages,
+  mileage,
   navigation,
+  officer,
   outcomes,
   people,
   profile,
   reminders,
+  reports,
   rounds,
   scanner,
   search,
