@@ -143,3 +143,39 @@ describe('medical tab', () => {
     );
   });
 });
+
+describe('vet visit', () => {
+  async function openPlannedVisit() {
+    const { admin, animal } = await setUpShelter();
+    const visit = await admin.post('/vet-visits', {
+      animalId: animal.id,
+      reason: 'Limping',
+      startsAt: '2025-03-01T15:00:00.000Z',
+      status: 'planned',
+    });
+    await renderApp(admin, `vet-visits/${visit.id}`);
+    return { visit, getStoredVisit: () => admin.get(`/vet-visits/${visit.id}`) };
+  }
+
+  it('is completed by recording its findings', async () => {
+    const { getStoredVisit } = await openPlannedVisit();
+    await pressControl('Record findings');
+    await fillField('Findings', 'Mild sprain');
+
+    await pressControl('Finish visit');
+
+    await screen.findByText('Visit finished');
+    expect(await getStoredVisit()).toMatchObject({ status: 'completed', findings: 'Mild sprain' });
+  });
+
+  it('keeps its time when another field is edited', async () => {
+    const { visit, getStoredVisit } = await openPlannedVisit();
+    await pressControl('Edit visit');
+    await fillField('Reason', 'Recheck');
+
+    await pressControl('Save');
+
+    await screen.findByText('Saved');
+    expect(await getStoredVisit()).toMatchObject({ reason: 'Recheck', startsAt: visit.startsAt });
+  });
+});
