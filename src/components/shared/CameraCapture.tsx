@@ -2,10 +2,11 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '@/context/ColorContext';
+import { ColorScope } from '@/context/ColorContext';
 import { t } from '@/i18n';
 import type { LocalPhoto } from '@/lib/form-photos';
 import { reducePhoto } from '@/services/device/photos';
+import { darkColors } from '@/theme/colors';
 import { IconButton } from './IconButton';
 
 interface CameraCaptureProps {
@@ -17,7 +18,6 @@ interface CameraCaptureProps {
 
 /** A full-screen camera that takes one photo. Call `requestCameraAccess` before rendering it. */
 export function CameraCapture({ onCapture, onError, onClose }: CameraCaptureProps) {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -41,7 +41,8 @@ export function CameraCapture({ onCapture, onError, onClose }: CameraCaptureProp
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <View className="flex-1 justify-between bg-scrim">
+      {/* In a browser a Modal is outside the element that defines the colour variables. */}
+      <ColorScope colors={darkColors} className="flex-1 justify-between bg-background">
         <CameraView
           ref={cameraRef}
           style={StyleSheet.absoluteFill}
@@ -60,11 +61,11 @@ export function CameraCapture({ onCapture, onError, onClose }: CameraCaptureProp
             className="h-20 w-20 rounded-full border-4 border-on-scrim p-1 active:opacity-60"
           >
             <View className="flex-1 items-center justify-center rounded-full bg-on-scrim">
-              {!isReady && <ActivityIndicator aria-hidden color={colors.header} />}
+              {!isReady && <ActivityIndicator aria-hidden color={darkColors.header} />}
             </View>
           </Pressable>
         </View>
-      </View>
+      </ColorScope>
     </Modal>
   );
 }

@@ -1,8 +1,10 @@
 import clsx from 'clsx';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
+import { t } from '@/i18n';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import type { TabsProps } from './SegmentedControl';
 
 /** Keeps the previous tabs partly visible, which shows that the strip scrolls. */
@@ -14,6 +16,10 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
   const { gutter, isWide } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<Value, number>());
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hasHiddenTabs = scrollOffset + viewportWidth < contentWidth - gutter / 2;
 
   function scrollToTab(tab: Value) {
     scrollViewRef.current?.scrollTo({
@@ -23,7 +29,15 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
 
   return (
     <View className="border-b border-border" style={{ marginHorizontal: isWide ? 0 : -gutter }}>
-      <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+      >
         <View
           role="tablist"
           className="flex-row"
@@ -59,6 +73,17 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
           ))}
         </View>
       </ScrollView>
+      {hasHiddenTabs && (
+        <Pressable
+          role="button"
+          aria-label={t('animals.moreTabs')}
+          hitSlop={{ left: 20 }}
+          onPress={() => scrollViewRef.current?.scrollToEnd()}
+          className="absolute bottom-[3px] right-0 top-0 w-6 items-center justify-center bg-background active:opacity-60"
+        >
+          <Icon name="chevron-forward" size={16} />
+        </Pressable>
+      )}
     </View>
   );
 }

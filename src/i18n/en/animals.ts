@@ -94,6 +94,7 @@ export const animals = {
     sourcePerson: 'Brought in by',
   },
   sections: { about: 'About', care: 'Care and handling', adoption: 'Adoption profile', arrival: 'Arrival' },
+  moreTabs: 'More tabs',
   tabs: {
     profile: 'Profile',
     care: 'Care',

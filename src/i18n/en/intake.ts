@@ -24,5 +24,5 @@ export const intake = {
   litterMember: 'Animal {{number}}',
   addMember: 'Add another animal',
   removeMember: 'Remove animal {{number}}',
-  sameAsLitter: 'As the litter',
+  sameAsLitter: 'Same',
 };

@@ -17,6 +17,7 @@ export const intakeFormSchema = profileFormSchema.extend({
   /** 'proposed' follows the first free kennel until the user chooses or clears one. */
   kennel: createOptionalChoiceSchema<KennelReference | 'proposed'>(),
   isDeadOnArrival: z.boolean(),
+  seizure: z.object({ caseId: z.string(), hasCourtHold: z.boolean() }).optional(),
   /** Whether the care and adoption fields are shown. It is not sent. */
   hasDetails: z.boolean().transform(() => undefined),
   members: z.array(litterMemberSchema),
@@ -33,11 +34,12 @@ export function isBlankMember(member: z.input<typeof litterMemberSchema>): boole
   return JSON.stringify(member) === JSON.stringify(createLitterMember());
 }
 
-export function createIntakeFormValues(today: string, microchip = ''): IntakeFormValues {
+export function createIntakeFormValues(today: string, microchip = '', caseId?: string): IntakeFormValues {
   return {
     ...toProfileFormValues(),
     microchip,
-    intakeType: 'stray',
+    intakeType: caseId ? 'seized' : 'stray',
+    ...(caseId && { seizure: { caseId, hasCourtHold: true } }),
     intakeDate: today,
     foundLocation: '',
     sourcePersonId: null,

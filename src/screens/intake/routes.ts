@@ -2,8 +2,8 @@ import type { ScreenDefinitions } from '@/navigation/screen-definition';
 import { IntakeScreen } from './containers/IntakeScreen';
 
 export type IntakeRoutes = {
-  /** `animalId` opens a new stay on that record; `microchip` fills that field. */
-  Intake: { animalId?: string; microchip?: string } | undefined;
+  /** `animalId` opens a new stay on that record; `microchip` fills that field; `caseId` records a seizure. */
+  Intake: { animalId?: string; microchip?: string; caseId?: string } | undefined;
 };
 
 export const intakeScreens: ScreenDefinitions<IntakeRoutes> = {

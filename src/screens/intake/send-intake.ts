@@ -47,6 +47,7 @@ async function sendReintake({ values, kennelId, returningAnimalId, headers }: In
     foundLocation,
     sourcePersonId,
     isDeadOnArrival,
+    seizure: values.seizure,
     kennelId,
     photoKeys,
   };

@@ -24,8 +24,10 @@ export function useSaveIntake(form: FormHandle) {
       form,
       successMessage: (result) =>
         'animals' in result ? t('intake.litterSaved', { count: result.animals.length }) : t('intake.saved'),
-      onSuccess(result) {
-        if ('animals' in result) navigation.popTo('Tabs', { screen: 'Animals', params: { view: 'current' } });
+      onSuccess(result, { values: { seizure } }) {
+        if (seizure) navigation.popTo('Case', { caseId: seizure.caseId });
+        else if ('animals' in result)
+          navigation.popTo('Tabs', { screen: 'Animals', params: { view: 'current' } });
         else openAnimal('animalId' in result ? result.animalId : result.id);
       },
       onRefusal: { kennel_full: (error) => setFullKennelId(String(error.details?.kennelId)) },

@@ -9,6 +9,8 @@ const MAX_LITTER_SIZE = 20;
 const arrivalSchema = intakeFactsSchema.extend({
   kennelId: idSchema.nullish(),
   isDeadOnArrival: z.boolean().optional(),
+  /** Links the animal to an officer's case. `hasCourtHold` defaults to true. */
+  seizure: z.object({ caseId: idSchema, hasCourtHold: z.boolean().optional() }).optional(),
 });
 
 export const intakeSchema = animalProfileSchema.extend(arrivalSchema.shape);

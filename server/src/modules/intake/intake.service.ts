@@ -8,6 +8,7 @@ import { insertAnimal, prependPhotos } from '../animals/animals.service.ts';
 import { animals, stays, type Animal, type Stay } from '../animals/animals.tables.ts';
 import { assertIntakeDate, findLatestStay, refreshLatestIntakeDate } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { recordSeizure } from '../cases/case-animals.service.ts';
 import { applyStrayHold } from '../holds/holds.service.ts';
 import { assignKennel } from '../kennels/kennel-moves.service.ts';
 import { alertLostReportMatches } from '../lost-reports/lost-report-alerts.ts';
@@ -30,7 +31,7 @@ export const INTAKE_TITLES: Record<IntakeType, string> = {
 function openStay(
   context: RequestContext,
   animalId: string,
-  { kennelId, isDeadOnArrival, intakeDate = getToday(context), ...facts }: ArrivalInput,
+  { kennelId, isDeadOnArrival, seizure, intakeDate = getToday(context), ...facts }: ArrivalInput,
   previousStatus: AnimalStatus | null,
 ): Stay {
   assertIntakeDate(context, intakeDate, findLatestStay(context, animalId));
@@ -48,19 +49,37 @@ function openStay(
   alertLostReportMatches(context, animal);
 
   if (isDeadOnArrival) {
+    if (seizure) recordSeizure(context, stay, { ...seizure, hasCourtHold: false });
     recordUnsignedOutcome(context, { animalId, type: 'dead_on_arrival', date: intakeDate });
     return getRecord(context, stays, stay.id);
   }
   if (kennelId) assignKennel(context, animalId, kennelId);
   applyStrayHold(context, stay);
   startStayWorkflow(context, stay);
+  if (seizure) recordSeizure(context, stay, seizure);
   return stay;
 }
 
 export function recordIntake(context: RequestContext, input: IntakeInput, litterId?: string): Animal {
-  const { intakeType, intakeDate, sourcePersonId, foundLocation, kennelId, isDeadOnArrival, ...profile } =
-    input;
-  const arrival = { intakeType, intakeDate, sourcePersonId, foundLocation, kennelId, isDeadOnArrival };
+  const {
+    intakeType,
+    intakeDate,
+    sourcePersonId,
+    foundLocation,
+    kennelId,
+    isDeadOnArrival,
+    seizure,
+    ...profile
+  } = input;
+  const arrival = {
+    intakeType,
+    intakeDate,
+    sourcePersonId,
+    foundLocation,
+    kennelId,
+    isDeadOnArrival,
+    seizure,
+  };
   const latestIntakeDate = intakeDate ?? getToday(context);
   const { id } = insertAnimal(context, profile, { status: 'in_care', latestIntakeDate, litterId });
   openStay(context, id, arrival, null);

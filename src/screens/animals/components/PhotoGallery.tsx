@@ -35,7 +35,7 @@ export function PhotoGallery({ animal, bottomInset = 0, onAddPhoto }: PhotoGalle
           <Button
             label={t('animals.detail.addPhoto')}
             icon="camera-outline"
-            variant="neutral"
+            variant="text"
             size="small"
             onPress={onAddPhoto}
           />

@@ -8,12 +8,12 @@ import {
   useProfileForm,
 } from '@/components/shared/animals/profile-form';
 import { NameField, SexField } from '@/components/shared/animals/IdentityFields';
+import { Banner } from '@/components/shared/Banner';
 import { MicrochipField } from '@/components/shared/fields/MicrochipField';
 import { PhotosField } from '@/components/shared/fields/PhotosField';
 import { SpeciesField } from '@/components/shared/fields/SpeciesField';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { Banner } from '@/components/shared/Banner';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMicrochipMatches } from '@/hooks/useMicrochipMatches';

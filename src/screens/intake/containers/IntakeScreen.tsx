@@ -27,6 +27,7 @@ import {
 import { useIntakeKennel } from '../useIntakeKennel';
 import { useSaveIntake } from '../useSaveIntake';
 import { MicrochipNotice } from './MicrochipNotice';
+import { SeizureFields } from './SeizureFields';
 
 export function IntakeScreen() {
   const params = useRouteParams<'Intake'>();
@@ -42,7 +43,7 @@ export function IntakeScreen() {
 
   const form = useAppForm(
     intakeFormSchema,
-    createIntakeFormValues(useFormat().getToday(), params?.microchip),
+    createIntakeFormValues(useFormat().getToday(), params?.microchip, params?.caseId),
   );
   const { control, setValue } = form;
   const members = useFieldArray({ control, name: 'members' });
@@ -143,6 +144,7 @@ export function IntakeScreen() {
       onSubmit={form.handleSubmit(saveIntake)}
     >
       <FormProvider {...form}>
+        {params?.caseId ? <SeizureFields caseId={params.caseId} /> : null}
         {returningAnimalId ? (
           <QueryBoundary query={returningQuery} skeleton={<DetailSkeleton />}>
             {renderReintake}
