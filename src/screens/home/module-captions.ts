@@ -13,6 +13,7 @@ const FIGURE_NAMES: ByRoute<keyof ModuleFigures> = {
   Medical: 'todayVetVisitCount',
   Calendar: 'todayEventCount',
   Licences: 'expiringLicenceCount',
+  Officer: 'openCaseCount',
   Accounting: 'unpaidInvoiceCount',
   Inventory: 'lowStockCount',
   Reports: 'liveReleasePercent',

@@ -15,6 +15,8 @@ export const moduleFiguresSchema = z
     todayVetVisitCount: z.int(),
     todayEventCount: z.int(),
     expiringLicenceCount: z.int(),
+    openCallCount: z.int(),
+    openCaseCount: z.int(),
     unpaidInvoiceCount: z.int(),
     lowStockCount: z.int(),
     liveReleasePercent: z.int(),

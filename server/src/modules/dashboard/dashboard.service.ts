@@ -59,7 +59,7 @@ export function getDashboard(context: RequestContext): Dashboard {
     agenda: listAgendaEntries(context),
     alerts: listNotifications(context, { isRead: false, kinds: ALERT_KINDS, limit: ALERT_LIMIT }).items,
     unreadCount: countUnreadNotifications(context),
-    figures: getModuleFigures(context, ['pendingOutcomeCount', 'unpaidInvoiceCount']),
+    figures: getModuleFigures(context, ['pendingOutcomeCount', 'unpaidInvoiceCount', 'openCallCount']),
     setup: hasPermission(context, 'organisation:configure')
       ? listSetupItems(context, { hasKennels, hasAnimals: animalCounts.hasAnimals })
       : undefined,

@@ -4,6 +4,8 @@ import type { TenantTable } from '../../db/records.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { listCalendarDays } from '../calendar/calendar.service.ts';
+import { calls } from '../calls/calls.tables.ts';
+import { cases } from '../cases/cases.tables.ts';
 import { feedListings } from '../feeds/feeds.tables.ts';
 import { files, folders } from '../files/files.tables.ts';
 import { inventoryItems } from '../inventory/inventory.tables.ts';
@@ -110,6 +112,14 @@ const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   expiringLicenceCount: {
     permission: 'licences:read',
     getValue: countExpiringLicences,
+  },
+  openCallCount: {
+    permission: 'cases:read',
+    getValue: (context) => countRows(context, calls, eq(calls.status, 'open')),
+  },
+  openCaseCount: {
+    permission: 'cases:read',
+    getValue: (context) => countRows(context, cases, eq(cases.status, 'open')),
   },
   unpaidInvoiceCount: {
     permission: 'accounting:read',

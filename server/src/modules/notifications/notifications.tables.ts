@@ -13,6 +13,7 @@ export const NOTIFICATION_KINDS = [
   'medication_due',
   'event_reminder',
   'lost_report_match',
+  'call_assigned',
   'low_stock',
   'feed_failed',
   'delivery_failed',

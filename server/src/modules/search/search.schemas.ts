@@ -5,7 +5,7 @@ import { animalStatusSchema } from '../animals/animal-enums.ts';
 import { animalReferenceSchema } from '../animals/animal-reference.ts';
 
 /** Each value is also a RecordLink type. */
-export const searchTypeSchema = z.enum(['animal', 'person']).meta({ id: 'SearchType' });
+export const searchTypeSchema = z.enum(['animal', 'person', 'case']).meta({ id: 'SearchType' });
 
 const searchResultSchema = z
   .object({

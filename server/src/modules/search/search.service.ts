@@ -1,6 +1,7 @@
 import type { RequestContext } from '../../context.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { listAnimals } from '../animals/animal-list.service.ts';
+import { listCases } from '../cases/case-views.service.ts';
 import { listPeople } from '../people/people.service.ts';
 import { assertPermission, hasPermission, type Permission } from '../users/permissions.ts';
 import {
@@ -52,9 +53,23 @@ function findPeople(context: RequestContext, query: SourceQuery): Page<SearchRes
   };
 }
 
+function findCases(context: RequestContext, query: SourceQuery): Page<SearchResult> {
+  const { items, nextCursor } = listCases(context, query);
+  return {
+    nextCursor,
+    items: items.map(({ id, title, number, location }) => ({
+      id,
+      type: 'case',
+      title,
+      details: omitEmpty([number, location]),
+    })),
+  };
+}
+
 const SEARCH_SOURCES: Record<SearchType, SearchSource> = {
   animal: { permission: 'animals:read', findMatches: findAnimals },
   person: { permission: 'people:read', findMatches: findPeople },
+  case: { permission: 'cases:read', findMatches: findCases },
 };
 
 export function searchRecords(context: RequestContext, { type, ...query }: SearchQuery): SearchResults {

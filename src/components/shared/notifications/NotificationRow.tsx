@@ -13,6 +13,7 @@ const KIND_STYLES: Record<InboxNotification['kind'], { icon: IconName; tone: Ton
   vaccination_due: { icon: 'shield-checkmark-outline', tone: 'warning' },
   medication_due: { icon: 'medical-outline', tone: 'tertiary' },
   event_reminder: { icon: 'calendar-outline', tone: 'info' },
+  call_assigned: { icon: 'call-outline', tone: 'info' },
   lost_report_match: { icon: 'search-outline', tone: 'tertiary' },
   low_stock: { icon: 'cube-outline', tone: 'warning' },
   feed_failed: { icon: 'globe-outline', tone: 'danger' },

@@ -40,13 +40,22 @@ export function TodaysTasksSection({ tasks: { items, dueCount, scope } }: Pick<D
 export function AttentionSection({ alerts, figures }: Pick<Dashboard, 'alerts' | 'figures'>) {
   const navigation = useAppNavigation();
   const { hasPermission } = usePermissions();
-  const { pendingOutcomeCount = 0, unpaidInvoiceCount = 0 } = figures;
+  const { pendingOutcomeCount = 0, unpaidInvoiceCount = 0, openCallCount = 0 } = figures;
   const hasPendingOutcomes = pendingOutcomeCount > 0 && hasPermission('placements:write');
-  if (alerts.length === 0 && !hasPendingOutcomes && unpaidInvoiceCount === 0) return null;
+  if (alerts.length === 0 && !hasPendingOutcomes && unpaidInvoiceCount === 0 && openCallCount === 0)
+    return null;
 
   return (
     <Section title={t('home.needsAttention')}>
       <ListGroup>
+        {openCallCount > 0 && (
+          <ListRow
+            title={t('home.figures.openCallCount', { count: openCallCount })}
+            subtitle={t('home.openCallsMessage')}
+            leading={<IconTile icon="shield-outline" tone="info" />}
+            onPress={() => navigation.navigate('Officer')}
+          />
+        )}
         {alerts.map((alert) => (
           <NotificationRow key={alert.id} notification={alert} />
         ))}
