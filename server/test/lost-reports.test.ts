@@ -108,6 +108,16 @@ describe('likely matches', () => {
     expect((await getMatches(client, report.id)).animals).toMatchObject([{ animal: { displayName: 'Rex' } }]);
   });
 
+  it('finds an animal by its microchip when the report has the wrong date', async () => {
+    const client = await createTestClient();
+    const { id } = await createStray(client, { microchip: '222222222', intakeDate: '2026-05-01' });
+    const report = await createReport(client, { microchip: '222222222' });
+
+    expect((await getMatches(client, report.id)).animals).toMatchObject([
+      { animal: { id }, intakeDate: '2026-05-01' },
+    ]);
+  });
+
   it('pairs a lost report with a found report in both directions', async () => {
     const client = await createTestClient();
     const lost = await createReport(client, GREY_HUSKY);

@@ -1,6 +1,6 @@
 import type { RequestContext } from '../../src/context.ts';
-import { addPersonRole, createPerson, listPeople } from '../../src/modules/people/people.service.ts';
 import { normaliseText } from '../../src/lib/text.ts';
+import { addPersonRole, createPerson, listPeople } from '../../src/modules/people/people.service.ts';
 import { FAMILY_NAMES, GIVEN_NAMES, STREET_NAMES } from '../sample-names.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 

@@ -59,7 +59,6 @@ export const drugLogEntries = sqliteTable(
     tenantForeignKey(table, table.euthanasiaRecordId, euthanasiaRecords),
     tenantForeignKey(table, table.recordedById, users),
     uniqueIndex('drug_log_entries_line').on(table.bottleId, table.lineNumber),
-    index('drug_log_entries_date').on(table.orgId, table.date),
     index('drug_log_entries_euthanasia')
       .on(table.euthanasiaRecordId)
       .where(sql`euthanasia_record_id is not null`),

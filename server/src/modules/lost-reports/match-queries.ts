@@ -1,11 +1,18 @@
-import { and, eq, inArray, isNull, ne, notInArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { addDays } from '../../lib/dates.ts';
 import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
-import { animals, stays, type Animal } from '../animals/animals.tables.ts';
+import { animals, hasCurrentStatus, stays, type Animal } from '../animals/animals.tables.ts';
 import { findOpenStay } from '../animals/stays.service.ts';
 import { lostReports, type LostReport } from './lost-reports.tables.ts';
-import { createMatchRanking, toMatch, type Match } from './match-ranking.ts';
+import {
+  createMatchRanking,
+  DATE_TOLERANCE_DAYS,
+  MAX_MATCH_COUNT,
+  toMatch,
+  type Match,
+} from './match-ranking.ts';
 
 const MICROCHIP_MATCH: Match = { strength: 'microchip', reasons: ['microchip'] };
 
@@ -56,22 +63,23 @@ export function rankCounterpartReports(context: OrgContext, report: LostReport) 
     : rankOpenReports(context, createMatchRanking(report, lostReports, 'earlier'), 'lost');
 }
 
-/** Returns the animals that fit `report`, best first. An animal without an open stay fits by microchip only. */
-export function rankAnimalsForReport(context: OrgContext, report: LostReport) {
-  const { species, microchip, name, breed, colour, sex } = animals;
+function rankCurrentAnimals(context: OrgContext, report: LostReport) {
+  const { species, microchip, name, breed, colour, sex, latestIntakeDate } = animals;
   const ranking = createMatchRanking(
     report,
-    { species, microchip, name, breed, colour, sex, area: stays.foundLocation, date: stays.intakeDate },
+    { species, microchip, name, breed, colour, sex, area: stays.foundLocation, date: latestIntakeDate },
     'later',
   );
-  const currentMatches = context.db
-    .select({ animal: candidateAnimalColumns, intakeDate: stays.intakeDate, ranking: ranking.selection })
+  return context.db
+    .select({ animal: candidateAnimalColumns, intakeDate: latestIntakeDate, ranking: ranking.selection })
     .from(animals)
     .innerJoin(stays, and(eq(stays.animalId, animals.id), isOpenStay))
     .where(
       and(
         eq(animals.orgId, context.orgId),
         inArray(animals.status, CURRENT_STATUSES),
+        gte(latestIntakeDate, addDays(report.date, -DATE_TOLERANCE_DAYS)),
+        eq(species, report.species),
         ne(stays.intakeType, 'born'),
         ranking.condition,
       ),
@@ -80,21 +88,30 @@ export function rankAnimalsForReport(context: OrgContext, report: LostReport) {
     .limit(ranking.limit)
     .all()
     .map(({ animal, intakeDate, ranking }) => ({ animal, intakeDate, ...toMatch(ranking) }));
-  if (!report.microchip) return currentMatches;
+}
 
-  const microchipMatches = context.db
-    .select(candidateAnimalColumns)
+function listMicrochipMatches(context: OrgContext, microchip: string) {
+  return context.db
+    .select({
+      animal: candidateAnimalColumns,
+      intakeDate: sql<string | null>`iif(${hasCurrentStatus}, ${animals.latestIntakeDate}, null)`,
+    })
     .from(animals)
     .where(
-      and(
-        eq(animals.orgId, context.orgId),
-        eq(animals.microchip, report.microchip),
-        notInArray(animals.status, [...CURRENT_STATUSES]),
-        isNull(animals.archivedAt),
-      ),
+      and(eq(animals.orgId, context.orgId), eq(animals.microchip, microchip), isNull(animals.archivedAt)),
     )
-    .limit(ranking.limit)
+    .limit(MAX_MATCH_COUNT)
     .all()
-    .map((animal) => ({ animal, intakeDate: null, ...MICROCHIP_MATCH }));
-  return [...microchipMatches, ...currentMatches];
+    .map((row) => ({ ...row, ...MICROCHIP_MATCH }));
+}
+
+/** Returns the animals that fit `report`, best first. The same microchip fits regardless of status, species and date. */
+export function rankAnimalsForReport(context: OrgContext, report: LostReport) {
+  const rankedMatches = rankCurrentAnimals(context, report);
+  const rankedIds = new Set(rankedMatches.map(({ animal }) => animal.id));
+  const microchipMatches = report.microchip ? listMicrochipMatches(context, report.microchip) : [];
+  return [...microchipMatches.filter(({ animal }) => !rankedIds.has(animal.id)), ...rankedMatches].slice(
+    0,
+    MAX_MATCH_COUNT,
+  );
 }

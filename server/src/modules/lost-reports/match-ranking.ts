@@ -31,11 +31,11 @@ const REASON_WEIGHTS: Record<MatchReason, number> = {
 const MISMATCH_PENALTIES = { sex: 25, colour: 20, breed: 15 };
 const MIN_MATCH_SCORE = 30;
 const MIN_STRONG_SCORE = 65;
-const MAX_MATCH_COUNT = 10;
+export const MAX_MATCH_COUNT = 10;
 const MAX_KEYWORD_COUNT = 8;
 
 /** An owner may notice a loss up to this many days after the animal was picked up. */
-const DATE_TOLERANCE_DAYS = 3;
+export const DATE_TOLERANCE_DAYS = 3;
 const NEARBY_DATE_DAYS = 14;
 
 const STOP_WORDS = new Set(
