@@ -54,6 +54,7 @@ export const people = {
     found_report: 'Found report',
     invoice: 'Invoice',
     donation: 'Donation',
+    case: 'Officer case',
   },
   recordFilters: {
     outcome: 'Outcomes {{count, number}}',
@@ -64,6 +65,7 @@ export const people = {
     found_report: 'Found {{count, number}}',
     invoice: 'Invoices {{count, number}}',
     donation: 'Donations {{count, number}}',
+    case: 'Cases {{count, number}}',
   },
   recordStatuses: {
     pending: 'To sign',

@@ -21,7 +21,7 @@ export const fileSchema = z
 export const fileListItemSchema = z
   .object({
     ...fileSchema.shape,
-    /** The name of the folder, animal or person that holds the file. */
+    /** The name of the folder, animal, person or case that holds the file. */
     ownerName: z.string().nullable(),
     uploadedByName: z.string().nullable(),
     isEditable: z.boolean(),
@@ -32,6 +32,7 @@ export const fileListItemSchema = z
 export const fileOwnerSchema = z.object({
   animalId: idSchema.optional(),
   personId: idSchema.optional(),
+  caseId: idSchema.optional(),
   folderId: idSchema.optional(),
 });
 

@@ -6,9 +6,10 @@ import { createKeyset } from '../../http/pagination.ts';
 import type { Download } from '../../http/route.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { cases } from '../cases/cases.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
-import { hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
+import { assertPermission, hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getThumbnailKey, type FileContent } from './file-content.ts';
 import type { FileOwner, FileVariant, ListFilesQuery } from './files.schemas.ts';
@@ -25,6 +26,7 @@ export function insertFile(
 ): StoredFile {
   if (attributes.animalId) getRecord(context, animals, attributes.animalId);
   if (attributes.personId) getRecord(context, people, attributes.personId);
+  if (attributes.caseId) getRecord(context, cases, attributes.caseId);
   const file = insertRecord(context, files, { ...content, ...attributes, uploadedById: context.userId });
   if (file.kind !== 'photo') indexRecord(context, files, file.id, [file.name]);
   return file;
@@ -50,6 +52,17 @@ export function createAttachment(context: OrgContext, content: FileContent, owne
   }
   const readPermission = owner.folderId ? getFolderPermission(context, owner.folderId) : 'files:readStaff';
   return insertFile(context, content, { ...owner, kind: 'attachment', readPermission });
+}
+
+/** Creates a file that only users with `cases:read` can list, download or change. */
+export function createCaseAttachment(
+  context: RequestContext,
+  content: FileContent,
+  owner: FileOwner,
+): StoredFile {
+  assertPermission(context, 'cases:write');
+  if (owner.folderId) throw new ValidationError({ folderId: 'Choose a folder or a case, not both' });
+  return insertFile(context, content, { ...owner, kind: 'attachment', readPermission: 'cases:read' });
 }
 
 export function findFile(context: OrgContext, key: string): StoredFile | undefined {
@@ -94,7 +107,7 @@ export function listFiles(context: RequestContext, query: ListFilesQuery) {
       file: files,
       ownerName: sql<
         string | null
-      >`coalesce(${folders.name}, ${animalReferenceColumns.displayName}, ${people.name})`,
+      >`coalesce(${folders.name}, ${animalReferenceColumns.displayName}, ${people.name}, ${cases.number})`,
       uploadedByName: users.name,
       cursor: keyset.cursor,
     })
@@ -102,6 +115,7 @@ export function listFiles(context: RequestContext, query: ListFilesQuery) {
     .leftJoin(folders, eq(folders.id, files.folderId))
     .leftJoin(animals, eq(animals.id, files.animalId))
     .leftJoin(people, eq(people.id, files.personId))
+    .leftJoin(cases, eq(cases.id, files.caseId))
     .leftJoin(users, eq(users.id, files.uploadedById))
     .where(
       and(
@@ -110,6 +124,7 @@ export function listFiles(context: RequestContext, query: ListFilesQuery) {
         inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]),
         query.animalId ? eq(files.animalId, query.animalId) : undefined,
         query.personId ? eq(files.personId, query.personId) : undefined,
+        query.caseId ? eq(files.caseId, query.caseId) : undefined,
         query.folderId ? eq(files.folderId, query.folderId) : undefined,
         matchesSearch(context, files, query.search),
         keyset.condition,

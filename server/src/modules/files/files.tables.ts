@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { cases } from '../cases/cases.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { PERMISSIONS } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
@@ -36,6 +37,7 @@ export const files = sqliteTable(
     readPermission: text({ enum: PERMISSIONS }).notNull(),
     animalId: text(),
     personId: text(),
+    caseId: text(),
     folderId: text(),
     uploadedById: text(),
   },
@@ -43,6 +45,7 @@ export const files = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
     tenantForeignKey(table, table.personId, people),
+    tenantForeignKey(table, table.caseId, cases),
     tenantForeignKey(table, table.folderId, folders),
     tenantForeignKey(table, table.uploadedById, users),
     uniqueIndex('files_key').on(table.key),
@@ -53,6 +56,9 @@ export const files = sqliteTable(
     index('files_person')
       .on(table.orgId, table.personId, table.createdAt, table.id)
       .where(sql`person_id is not null`),
+    index('files_case')
+      .on(table.orgId, table.caseId, table.createdAt, table.id)
+      .where(sql`case_id is not null`),
     index('files_folder')
       .on(table.orgId, table.folderId, table.createdAt, table.id)
       .where(sql`folder_id is not null`),

@@ -13,6 +13,7 @@ export const PERSON_RECORD_KINDS = [
   'found_report',
   'invoice',
   'donation',
+  'case',
 ] as const;
 
 const personRecordKindSchema = z.enum(PERSON_RECORD_KINDS).meta({ id: 'PersonRecordKind' });

@@ -4,6 +4,7 @@ import type { TenantTable } from '../../db/records.ts';
 import type { RecordLink } from '../../http/record-link.ts';
 import { getToday } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
+import { caseOffenders, cases } from '../cases/cases.tables.ts';
 import { donations } from '../donations/donations.tables.ts';
 import { invoices } from '../invoices/invoices.tables.ts';
 import { licences } from '../licences/licences.tables.ts';
@@ -124,10 +125,28 @@ function listAccountingSources(context: RequestContext, personId: string): Recor
   ];
 }
 
+function getCaseSource(context: RequestContext, personId: string): RecordSource {
+  const caseIds = context.db
+    .select({ caseId: caseOffenders.caseId })
+    .from(caseOffenders)
+    .where(eq(caseOffenders.personId, personId));
+  return {
+    kind: 'case',
+    permissions: ['cases:read'],
+    table: cases,
+    condition: inArray(cases.id, caseIds),
+    linkType: 'case',
+    date: cases.openedDate,
+    status: cases.status,
+    label: cases.number,
+  };
+}
+
 export function listReadableSources(context: RequestContext, personId: string): RecordSource[] {
   return [
     ...listStaySources(personId),
     ...listOwnershipSources(context, personId),
     ...listAccountingSources(context, personId),
+    getCaseSource(context, personId),
   ].filter((source) => source.permissions.some((permission) => hasPermission(context, permission)));
 }

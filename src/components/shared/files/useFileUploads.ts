@@ -10,7 +10,8 @@ import { createUploadOptions } from '@/services/api/uploads';
 import type { PickedDocument } from '@/services/device/documents';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
 
-export type FileOwner = { folderId: string } | { animalId: string } | { personId: string };
+export type FileOwner =
+  { folderId: string } | { animalId: string } | { personId: string } | { caseId: string };
 
 export interface Upload {
   /** Also the idempotency key, so a retry cannot store the file twice. */

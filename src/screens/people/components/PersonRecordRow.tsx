@@ -14,6 +14,7 @@ const KIND_ICONS: Partial<Record<PersonRecordKind, { icon: IconName; tone: Tone 
   lost_report: { icon: 'search-outline', tone: 'tertiary' },
   found_report: { icon: 'location-outline', tone: 'tertiary' },
   invoice: { icon: 'receipt-outline', tone: 'info' },
+  case: { icon: 'shield-outline', tone: 'danger' },
   donation: { icon: 'gift-outline', tone: 'warning' },
 };
 
