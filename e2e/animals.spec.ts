@@ -114,7 +114,32 @@ test('a litter of three is taken in from one form and found by search', async ({
   await expect(getControl(page, /A-000\d/)).toHaveText([/^Sage/]);
 });
 
-test('an admin adds kennels and cannot go below the number in use', async ({ page }) => {
+test('the profile, photos and intake facts can be corrected', async ({ page }) => {
+  const admin = await createOrganisation();
+  const { id } = await createAnimal(admin, { name: 'Biscuit' });
+  await openApp(page, admin, `/animals/${id}`);
+  const fileChooser = page.waitForEvent('filechooser');
+
+  await getControl(page, 'Add a photo').click();
+  await getControl(page, 'Gallery').click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await getControl(page, 'Photo 1').waitFor();
+  await fillField(page, 'Age', '2 years');
+  await getControl(page, 'Escape risk', 'checkbox').click();
+  await getControl(page, 'Save').click();
+  await getControl(page, /^Edit the intake of/).click();
+  await getControl(page, 'Seized', 'radio').click();
+  await getControl(page, 'Save').click();
+
+  await expect(getVisibleText(page, 'Intake corrected')).toBeVisible();
+  await expect(getVisibleText(page, 'A-0001 · Dog · about 2 years')).toBeVisible();
+  expect(await admin.get(`/animals/${id}`)).toMatchObject({
+    warnings: ['Escape risk'],
+    photoKeys: [expect.any(String)],
+  });
+});
+
+test('an admin adds and edits kennels, and cannot go below the number in use', async ({ page }) => {
   const admin = await createOrganisation();
   await openApp(page, admin, '/kennels');
   await getControl(page, 'Set up kennels').click();
@@ -122,6 +147,10 @@ test('an admin adds kennels and cannot go below the number in use', async ({ pag
   await fillField(page, 'Number of kennels', '3');
   await fillField(page, 'Ward', 'Dog ward');
   await getControl(page, 'Add').click();
+  await getControl(page, 'Edit kennel K1').click();
+  await fillField(page, 'Capacity', '2');
+  await getControl(page, 'Save').click();
+  await expect(getVisibleText(page, 'Holds 2')).toBeVisible();
   await getControl(page, 'Change the number of kennels in Dog ward').click();
   await createAnimal(admin, { kennelId: (await admin.get('/kennels')).items[2].id });
 
