@@ -6,7 +6,7 @@ export const admin = {
       title: 'Organisation details',
       subtitle: 'Name, logo, address, units and stray hold',
     },
-    Users: { title: 'Users and roles', subtitle: 'Invite your team and set what each can do' },
+    Users: { title: 'Users and roles', subtitle: 'Your team and what each can do' },
     TaxSettings: { title: 'Tax', subtitle: 'Tax ID, rate and receipt wording' },
     Subscription: { title: 'Subscription', subtitle: 'Your plan and its status' },
     KennelSetup: { title: 'Kennels', subtitle: 'Number, codes, wards and capacity' },

@@ -35,7 +35,7 @@ function toActivityEntry(entry: AuditEntry, userName: string | null) {
 }
 
 export function listActivity(context: OrgContext, query: ListActivityQuery) {
-  const keyset = createKeyset(query, 'desc', [auditEntries.id]);
+  const keyset = createKeyset(query, 'desc', [auditEntries.createdAt, auditEntries.id]);
   const searchWords = normaliseText(query.search ?? '')
     .split(' ')
     .filter(Boolean);

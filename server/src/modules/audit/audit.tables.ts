@@ -23,7 +23,7 @@ export const auditEntries = sqliteTable(
   },
   (table) => [
     tenantForeignKey(table, table.userId, users),
-    index('audit_entries_org').on(table.orgId, table.id, table.userId, table.searchTerms),
+    index('audit_entries_org').on(table.orgId, table.createdAt, table.id, table.userId, table.searchTerms),
   ],
 );
 
