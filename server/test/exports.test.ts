@@ -112,6 +112,16 @@ describe('GET /export/archive', () => {
     );
   });
 
+  it('does not merge an exported animal with one that has the same short ID and description', async () => {
+    const client = await createTestClient();
+    const otherClient = await createTestClient({ server: client.server });
+    await Promise.all([createAnimal(client), createAnimal(otherClient)]);
+
+    await importFile(otherClient, (await downloadArchive(client))['animals-with-stays.csv']);
+
+    expect((await otherClient.get('/animals', { search: 'A-0001' })).body.items).toHaveLength(2);
+  });
+
   it('adds nothing when imported into the same organisation', async () => {
     const client = await createTestClient();
     await createAnimal(client);

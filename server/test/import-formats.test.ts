@@ -227,6 +227,10 @@ describe('POST /imports', () => {
       createContent: () => createStayCsv('X1,"Rex,Dog', 'X2,Tom,Cat'),
     },
     { expectedText: 'could not read this workbook', createContent: () => 'PK\x03\x04 truncated' },
+    {
+      expectedText: 'old or password-protected',
+      createContent: () => Buffer.from('d0cf11e0a1b11ae1', 'hex'),
+    },
     { expectedText: '200,000 rows', createContent: () => `Name\n${'Rex\n'.repeat(200_001)}` },
     { expectedText: '500 columns', createContent: () => 'Name,'.repeat(501) },
     { expectedText: '20 MB', createContent: () => Buffer.alloc(20 * 1024 * 1024 + 1) },

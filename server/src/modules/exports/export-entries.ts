@@ -12,9 +12,10 @@ import type { ZipEntry } from './zip-stream.ts';
 const ROWS_PER_CHUNK = 250;
 const MAX_FILE_NAME_LENGTH = 60;
 
-/** Uses column names and values that the importer knows. */
+/** Uses names and values that the importer knows. Short IDs repeat across organisations, so the ID includes part of the UUID. */
 const ANIMAL_STAYS_QUERY = `
-  select short_id "Animal ID", external_id "Previous ID", name "Name", species "Species", breed "Breed", colour "Colour",
+  select short_id || ' (' || substr(animals.id, -8) || ')' "Animal ID",
+    external_id "Previous ID", name "Name", species "Species", breed "Breed", colour "Colour",
     sex "Sex", sterilised "Sterilised", size "Size", estimated_birth_date "Birth date", microchip "Microchip",
     description "Description", staff_notes "Staff notes", intake_date "Intake date", intake_type "Intake type",
     found_location "Found location", outcome_date "Outcome date", outcome_type "Outcome type"

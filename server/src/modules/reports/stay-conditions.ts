@@ -19,6 +19,11 @@ export function hasSpecies(animalId: SQLWrapper, species: Species | undefined): 
   );
 }
 
+/** Voided and dead-on-arrival stays are in no figure. */
+export function isReportedStay(species: Species | undefined): SQL {
+  return sql`${and(isNull(stays.voidedAt), sql`${stays.outcomeType} is not 'dead_on_arrival'`, hasSpecies(stays.animalId, species))}`;
+}
+
 function listSpanConditions(latestIntakeDate: string, earliestOutcomeDate: string): SQL[] {
   // The unary plus makes SQLite use the outcome index, because most of the history precedes `latestIntakeDate`.
   return [isNull(stays.outcomeDate), gte(stays.outcomeDate, earliestOutcomeDate)].map(
@@ -30,34 +35,26 @@ function hasOutcomeIn({ startDate, endDate }: Period): SQL {
   return between(stays.outcomeDate, startDate, endDate);
 }
 
-/** 'present' is every stay that has a day in the period. */
-const MEASURE_CONDITIONS: Record<StayMeasure | 'present', (period: Period) => (SQL | undefined)[]> = {
+const MEASURE_CONDITIONS: Record<StayMeasure, (period: Period) => (SQL | undefined)[]> = {
   opening: ({ startDate }) => listSpanConditions(addDays(startDate, -1), startDate),
   intakes: ({ startDate, endDate }) => [between(stays.intakeDate, startDate, endDate)],
   outcomes: (period) => [hasOutcomeIn(period)],
   live_outcomes: (period) => [and(hasOutcomeIn(period), hasLiveOutcome)],
   other_outcomes: (period) => [and(hasOutcomeIn(period), not(hasLiveOutcome))],
   closing: ({ endDate }) => listSpanConditions(endDate, addDays(endDate, 1)),
-  present: ({ startDate, endDate }) => listSpanConditions(endDate, startDate),
 };
 
 /**
- * Returns disjoint conditions that together match the stays of `measure`, without voided and dead-on-arrival stays.
+ * Returns disjoint conditions that together match the stays of `measure`.
  * Each is one range of a covering index, which their disjunction is not, so an aggregate queries them separately.
  */
 export function listMeasureConditions(
   context: OrgContext,
-  measure: keyof typeof MEASURE_CONDITIONS,
+  measure: StayMeasure,
   query: ReportQuery,
 ): (SQL | undefined)[] {
   return MEASURE_CONDITIONS[measure](query).map((condition) =>
-    and(
-      eq(stays.orgId, context.orgId),
-      condition,
-      isNull(stays.voidedAt),
-      sql`${stays.outcomeType} is not 'dead_on_arrival'`,
-      hasSpecies(stays.animalId, query.species),
-    ),
+    and(eq(stays.orgId, context.orgId), condition, isReportedStay(query.species)),
   );
 }
 
@@ -67,12 +64,4 @@ export function matchesMeasure(
   query: ReportQuery,
 ): SQL | undefined {
   return or(...listMeasureConditions(context, measure, query));
-}
-
-/** Selects the ids of the stays that have a day in the period of `query`. */
-export function selectPresentStayIds(context: OrgContext, query: ReportQuery): SQL {
-  const selects = listMeasureConditions(context, 'present', query).map(
-    (condition) => sql`select ${stays.id} from ${stays} where ${condition}`,
-  );
-  return sql.join(selects, sql` union all `);
 }

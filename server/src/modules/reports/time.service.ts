@@ -1,4 +1,18 @@
-import { and, count, countDistinct, eq, gte, isNotNull, lt, lte, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  countDistinct,
+  eq,
+  gte,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  not,
+  notInArray,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getToday, toInstantRange } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
@@ -7,13 +21,23 @@ import { stepPeriods, workflowSteps } from '../workflow/workflow.tables.ts';
 import { listReportStays } from './report-stays.service.ts';
 import type { ReportQuery, TimeReport } from './reports.schemas.ts';
 import { calculateRatio, countWhere } from './statistics.ts';
-import { hasSpecies, selectPresentStayIds } from './stay-conditions.ts';
+import { hasSpecies, isReportedStay } from './stay-conditions.ts';
 
 const LONGEST_STAY_COUNT = 10;
 
 /** Averages, per stay, the time in each step over the periods that ended within `query`. */
 function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport['steps'] {
   const { startsAt, endsAt } = toInstantRange(query.startDate, query.endDate, context.organisation.timezone);
+  const excludedStayIds = context.db
+    .select({ id: stays.id })
+    .from(stays)
+    .where(
+      and(
+        eq(stays.orgId, context.orgId),
+        or(isNull(stays.outcomeDate), gte(stays.outcomeDate, query.startDate)),
+        not(isReportedStay(query.species)),
+      ),
+    );
   const durations = context.db
     .select({
       stepId: stepPeriods.stepId,
@@ -28,8 +52,7 @@ function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport[
         eq(stepPeriods.orgId, context.orgId),
         gte(stepPeriods.leftAt, startsAt),
         lt(stepPeriods.leftAt, endsAt),
-        // The unary plus keeps SQLite on the covering index of `leftAt`.
-        sql`+${stepPeriods.stayId} in (${selectPresentStayIds(context, query)})`,
+        notInArray(stepPeriods.stayId, excludedStayIds),
       ),
     )
     .groupBy(stepPeriods.stepId)

@@ -31,5 +31,5 @@ export function listTargets(field: ChoiceField): ChoiceTarget[] {
 
 /** Returns the form in which values are compared. Text without letters or digits stays distinct from an empty cell. */
 export function toValueKey(text: string): string {
-  return normaliseText(text.replace(/^(\d+)\.0$/, '$1')).replaceAll(' ', '') || text;
+  return normaliseText(text.replace(/\.0$/, '')).replaceAll(' ', '') || text;
 }

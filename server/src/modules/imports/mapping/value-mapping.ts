@@ -1,4 +1,5 @@
 import type { ValueMapping } from '../imports.schemas.ts';
+import { memoiseByText } from '../memoise.ts';
 import type { SheetRow } from '../sheets/read-sheet.ts';
 import type { FieldReader } from './field-reader.ts';
 import {
@@ -13,23 +14,30 @@ import { splitSynonyms, VALUE_SYNONYMS } from './synonyms.ts';
 /** Bounds the response when a free-text column is mapped to a choice field by mistake. */
 const MAX_LISTED_VALUE_COUNT = 100;
 
-function toLookupKey(field: string, text: string): string {
-  return `${field}:${toValueKey(text)}`;
+function createLookupKeyBuilder(): (field: string, text: string) => string {
+  const getValueKey = memoiseByText(toValueKey);
+  return (field, text) => `${field}:${getValueKey(text)}`;
 }
 
-const TARGETS_BY_SYNONYM = new Map(
-  Object.entries(VALUE_SYNONYMS).flatMap(([field, synonymsByTarget]) =>
-    Object.entries(synonymsByTarget).flatMap(([target, synonyms]) =>
-      [target, ...splitSynonyms(synonyms)].map((synonym) => [
-        toLookupKey(field, synonym),
-        target as ChoiceTarget,
-      ]),
+function indexSynonyms(): Map<string, ChoiceTarget> {
+  const toLookupKey = createLookupKeyBuilder();
+  return new Map(
+    Object.entries(VALUE_SYNONYMS).flatMap(([field, synonymsByTarget]) =>
+      Object.entries(synonymsByTarget).flatMap(([target, synonyms]) =>
+        [target, ...splitSynonyms(synonyms)].map((synonym) => [
+          toLookupKey(field, synonym),
+          target as ChoiceTarget,
+        ]),
+      ),
     ),
-  ),
-);
+  );
+}
+
+const TARGETS_BY_SYNONYM = indexSynonyms();
 
 /** Returns a function that finds the target of a source value in `overrides`, then in the synonym table. */
 export function createTargetResolver(overrides: ValueMapping[]) {
+  const toLookupKey = createLookupKeyBuilder();
   const overriddenTargets = new Map(
     overrides.map(({ field, source, target }) => [toLookupKey(field, source), target]),
   );
@@ -41,14 +49,14 @@ export function createTargetResolver(overrides: ValueMapping[]) {
     const key = toLookupKey(field, text);
     const target = overriddenTargets.has(key)
       ? overriddenTargets.get(key)
-      : (TARGETS_BY_SYNONYM.get(toLookupKey(field, header + toValueKey(text))) ??
-        TARGETS_BY_SYNONYM.get(key));
+      : (TARGETS_BY_SYNONYM.get(toLookupKey(field, `${header} ${text}`)) ?? TARGETS_BY_SYNONYM.get(key));
     return (target ?? null) as ChoiceTarget<Field> | null;
   };
 }
 
 /** Collects the distinct source values of every choice field, with their targets and row counts. */
 export function createValueCollector(recordType: RecordType, reader: FieldReader, overrides: ValueMapping[]) {
+  const toLookupKey = createLookupKeyBuilder();
   const resolveTarget = createTargetResolver(overrides);
   const fields = listChoiceFields(recordType);
   const valuesByKey = new Map<string, ValueMapping & { rowCount: number }>();

@@ -1,12 +1,14 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../../context.ts';
 import { definePreparedQuery } from '../../../db/connection.ts';
-import { formatShortId } from '../../animals/animals.service.ts';
 import { animals, stays, type Animal, type Stay } from '../../animals/animals.tables.ts';
 import { importFingerprints } from '../fingerprints.tables.ts';
 import type { AnimalGroup } from './animal-groups.ts';
 
-export interface StoredAnimal extends Pick<Animal, 'id' | 'name' | 'species'> {
+/** The short ID and the end of the UUID: "A-0042 (1B9D6BCD)". */
+const EXPORTED_ID = /^A-(\d+) \((\w{8})\)$/;
+
+export interface StoredAnimal extends Pick<Animal, 'id' | 'species'> {
   /** Includes voided stays. */
   stays: Stay[];
 }
@@ -14,7 +16,7 @@ export interface StoredAnimal extends Pick<Animal, 'id' | 'name' | 'species'> {
 function defineAnimalQuery(condition: SQL) {
   return definePreparedQuery((db) =>
     db
-      .select({ id: animals.id, name: animals.name, species: animals.species })
+      .select({ id: animals.id, species: animals.species })
       .from(animals)
       .where(and(eq(animals.orgId, sql.placeholder('orgId')), condition))
       .prepare(),
@@ -47,33 +49,18 @@ function findAnimalBy(
   return animal && { ...animal, stays: getStaysQuery(context.db).all({ animalId: animal.id }) };
 }
 
-/** Finds an animal from this organisation's own export. Every organisation has the same short IDs, so a row must agree too. */
-function findExportedAnimal(
-  context: OrgContext,
-  shortId: string,
-  rows: AnimalGroup['rows'],
-): StoredAnimal | undefined {
-  const sequenceNumber = Number(shortId.replace(/\D/g, ''));
-  const animal =
-    formatShortId(sequenceNumber) === shortId
-      ? findAnimalBy(context, 'sequenceNumber', sequenceNumber)
-      : undefined;
-  const hasMatchingRow = rows.some(
-    ({ value: { profile, intakeDate } }) =>
-      profile.name === animal?.name &&
-      profile.species === animal.species &&
-      animal.stays.some((stay) => stay.intakeDate === intakeDate),
-  );
-  return hasMatchingRow ? animal : undefined;
+/** Finds an animal by the ID that this organisation's own export gave it. */
+function findExportedAnimal(context: OrgContext, externalId: string): StoredAnimal | undefined {
+  const [, sequenceNumber, idSuffix] = EXPORTED_ID.exec(externalId) ?? [];
+  if (!idSuffix) return undefined;
+  const animal = findAnimalBy(context, 'sequenceNumber', Number(sequenceNumber));
+  return animal?.id.endsWith(idSuffix.toLowerCase()) ? animal : undefined;
 }
 
-export function findStoredAnimal(
-  context: OrgContext,
-  { identity, rows }: AnimalGroup,
-): StoredAnimal | undefined {
+export function findStoredAnimal(context: OrgContext, { identity }: AnimalGroup): StoredAnimal | undefined {
   if ('fingerprint' in identity) return findAnimalBy(context, 'fingerprint', identity.fingerprint);
   return (
     findAnimalBy(context, 'externalId', identity.externalId) ??
-    findExportedAnimal(context, identity.externalId, rows)
+    findExportedAnimal(context, identity.externalId)
   );
 }

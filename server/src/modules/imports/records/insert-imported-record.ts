@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../../context.ts';
 import { definePreparedQuery } from '../../../db/connection.ts';
 import type { RecordValues, TenantTable } from '../../../db/records.ts';
 import { getNow } from '../../../lib/dates.ts';
 import { getRecordLabel, writeAuditEntry } from '../../audit/audit.service.ts';
+
+/** Returns a version 7 UUID. Consecutive ids share index pages, so a slice writes far fewer pages than with random ids. */
+function generateOrderedId(): string {
+  const timestamp = Date.now().toString(16).padStart(12, '0');
+  return `${timestamp.slice(0, 8)}-${timestamp.slice(8)}-7${randomUUID().slice(15)}`;
+}
 
 function defineInsertQuery(table: SQLiteTable, fieldNames: string[]) {
   const placeholders = Object.fromEntries(fieldNames.map((name) => [name, sql.placeholder(name)]));
@@ -22,7 +28,7 @@ export function insertImportedRecord<Table extends TenantTable>(
 ): string {
   const now = getNow(context);
   const entity = getTableName(table);
-  const row = { ...values, id: randomUUID(), orgId: context.orgId, createdAt: now, updatedAt: now };
+  const row = { id: generateOrderedId(), orgId: context.orgId, createdAt: now, updatedAt: now, ...values };
   const fieldNames = Object.keys(row);
   const queryKey = [entity, ...fieldNames].join();
   const getQuery = insertQueries.get(queryKey) ?? defineInsertQuery(table, fieldNames);

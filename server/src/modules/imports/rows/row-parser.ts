@@ -3,6 +3,7 @@ import { createFieldReader } from '../mapping/field-reader.ts';
 import type { ChoiceField, ChoiceTarget, ImportField } from '../mapping/import-fields.ts';
 import { parseDate } from '../mapping/parse-date.ts';
 import { createTargetResolver } from '../mapping/value-mapping.ts';
+import { memoiseByText } from '../memoise.ts';
 import type { SheetRow } from '../sheets/read-sheet.ts';
 
 const MAX_NOTES_LENGTH = 10_000;
@@ -44,6 +45,7 @@ export function isScientificNotation(text: string): boolean {
 /** Returns a function that gives typed access to one row. Its readers throw RowRejection or append to `notes`. */
 export function createRowParserFactory(headers: string[], mapping: ImportMapping, today: string) {
   const reader = createFieldReader(mapping.recordType, headers, mapping.columns);
+  const getDate = memoiseByText((text) => parseDate(text, mapping.dateOrder));
   const resolveTarget = createTargetResolver(mapping.values);
 
   return function createRowParser(row: SheetRow) {
@@ -82,7 +84,7 @@ export function createRowParserFactory(headers: string[], mapping: ImportMapping
       readCell: (field: ImportField) => reader.listCells(row, field)[0],
       readText: (field: ImportField) => reader.getText(row, field),
       /** Returns null when the cell is empty or not a date. */
-      readDate: (field: ImportField) => parseDate(reader.getText(row, field), mapping.dateOrder),
+      readDate: (field: ImportField) => getDate(reader.getText(row, field)),
       /** Joins all cells of `field` on one line. */
       readJoinedText(field: ImportField, separator: string, maxLength: number): string {
         const texts = reader.listCells(row, field).map(({ text }) => text.replace(/\s+/g, ' '));

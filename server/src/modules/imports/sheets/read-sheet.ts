@@ -14,7 +14,8 @@ import {
 } from './sheet-limits.ts';
 import { convertXlsxToText, type SheetText } from './xlsx.ts';
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
+const XLSX_SIGNATURE = '504b0304';
+const LEGACY_EXCEL_SIGNATURE = 'd0cf11e0';
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 64 * 1024;
 const MIN_RECOGNISED_HEADER_COUNT = 2;
@@ -33,8 +34,13 @@ export interface Sheet {
 }
 
 async function readText(content: Buffer): Promise<SheetText> {
-  if (content.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE)
-    return convertXlsxToText(content);
+  const signature = content.toString('hex', 0, 4);
+  if (signature === XLSX_SIGNATURE) return convertXlsxToText(content);
+  if (signature === LEGACY_EXCEL_SIGNATURE) {
+    throw new UnreadableFileError(
+      'This is an old or password-protected Excel file. Save it as CSV or as .xlsx without a password.',
+    );
+  }
   return { text: legacyHookDecode(content, isUtf8(content) ? 'utf-8' : 'windows-1252'), sheetName: null };
 }
 
