@@ -3,7 +3,7 @@ import { labels } from './labels';
 export const imports = {
   title: 'Import',
   introTitle: 'Bring your records with you',
-  introMessage: 'Choose a spreadsheet of animals or of people. You check everything before it is saved.',
+  introMessage: 'Choose a spreadsheet of animals or people, and check it before it is saved.',
   chooseFile: 'Choose a file',
   readingFile: 'Reading your file',
   fileTooLarge: 'The file is larger than the 20 MB limit.',
@@ -79,7 +79,7 @@ export const imports = {
     confirm: 'Import',
   },
   progress: {
-    running: { title: 'Importing', message: 'You can leave this screen. The import carries on.' },
+    running: { title: 'Importing', message: 'It carries on if you leave this screen.' },
     completed: { title: 'Import finished', message: 'Every row is accounted for below.' },
     failed: {
       title: 'The import was interrupted',

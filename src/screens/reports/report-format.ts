@@ -14,11 +14,16 @@ export function formatDays(dayCount: number | null, maxDecimals = 1): string {
     : t('common.dayCount', { count: Number(dayCount.toFixed(maxDecimals)) });
 }
 
-export function describeCountChange(change: number | null): string | undefined {
-  if (change === null) return undefined;
-  const amount = Math.round(Math.abs(change));
-  if (amount === 0) return t('reports.noChange');
-  return t(change > 0 ? 'reports.more' : 'reports.fewer', { amount });
+export function describeCountChange(change: number): string {
+  if (change === 0) return t('reports.noChange');
+  return t(change > 0 ? 'reports.more' : 'reports.fewer', { amount: Math.abs(change) });
+}
+
+export function describeStayChange(dayChange: number | null): string | undefined {
+  if (dayChange === null) return undefined;
+  const count = Math.round(Math.abs(dayChange));
+  if (count === 0) return t('reports.noChange');
+  return t(dayChange > 0 ? 'reports.longer' : 'reports.shorter', { duration: formatDays(count) });
 }
 
 export function getRateChangeBadge(change: number): BadgeProps {

@@ -6,7 +6,7 @@ import type { ColorName } from '@/theme/colors';
 import { AppText } from '../AppText';
 
 const MIN_BAR_HEIGHT = 2;
-const GROUP_CLASS = 'min-w-11 grow items-center justify-end gap-1 px-1';
+const GROUP_CLASS = 'min-w-11 grow items-center justify-end gap-1 px-0.5';
 
 export interface BarSeries {
   label: string;

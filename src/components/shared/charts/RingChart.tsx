@@ -4,7 +4,7 @@ import { useColors } from '@/context/ColorContext';
 import type { ColorName } from '@/theme/colors';
 import { AppText } from '../AppText';
 
-const LARGE_RING_SIZE = 100;
+const LARGE_RING_SIZE = 108;
 
 interface RingChartProps {
   /** From 0 to 1. */
@@ -17,7 +17,7 @@ interface RingChartProps {
 
 export function RingChart({ fraction, label, size = LARGE_RING_SIZE, color = 'primary' }: RingChartProps) {
   const colors = useColors();
-  const strokeWidth = size * 0.11;
+  const strokeWidth = size * 0.1;
   const centre = size / 2;
   const ringProps = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * ringProps.r;

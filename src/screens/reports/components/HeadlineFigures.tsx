@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 import type { OverviewReport } from '@/services/api';
 import type { StaySelection } from '../report-filters';
-import { describeCountChange, formatDays } from '../report-format';
+import { describeCountChange, describeStayChange, formatDays } from '../report-format';
 import { RateCard } from './RateCard';
 
 interface HeadlineFiguresProps {
@@ -60,7 +60,7 @@ export function HeadlineFigures({ report: { summary, change }, onOpenStays }: He
         <StatTile
           label={t('reports.averageStay')}
           value={formatDays(summary.averageStayDays, 0)}
-          note={describeCountChange(change.averageStayDays)}
+          note={describeStayChange(change.averageStayDays)}
           onPress={() => onOpenStays({ measure: 'outcomes' })}
         />
       </Grid>

@@ -5,7 +5,7 @@ import { Card } from '@/components/shared/Card';
 import { RingChart } from '@/components/shared/charts/RingChart';
 import { formatRate, getRateChangeBadge } from '../report-format';
 
-const COMPACT_RING_SIZE = 56;
+const COMPACT_RING_SIZE = 60;
 
 interface RateCardProps {
   title: string;

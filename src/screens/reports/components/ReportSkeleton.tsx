@@ -8,7 +8,7 @@ export function ReportSkeleton() {
   return (
     <Skeleton>
       <Card className="flex-row items-center gap-4">
-        <View className="h-[100px] w-[100px] rounded-full border-[11px] border-neutral-tint" />
+        <View className="h-[108px] w-[108px] rounded-full border-[11px] border-neutral-tint" />
         <View className="flex-1 gap-3">
           <SkeletonBlock className="h-4 w-3/4" />
           <SkeletonBlock className="h-3 w-1/2" />

@@ -1,4 +1,5 @@
 import { AppText } from '@/components/shared/AppText';
+import { Badge } from '@/components/shared/Badge';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
@@ -35,11 +36,15 @@ export function ReportDonationsScreen() {
               subtitle={joinDetails(donation.number, formatDate(donation.date))}
               leading={<IconTile icon="gift-outline" tone="tertiary" />}
               trailing={
-                <AppText weight="bold">
-                  {donation.kind === 'in_kind'
-                    ? t('reports.donations.inKind')
-                    : formatMoney(donation.amountCents)}
-                </AppText>
+                donation.voidedAt ? (
+                  <Badge label={t('reports.donations.voided')} />
+                ) : (
+                  <AppText weight="bold">
+                    {donation.kind === 'in_kind'
+                      ? t('reports.donations.inKind')
+                      : formatMoney(donation.amountCents)}
+                  </AppText>
+                )
               }
               onPress={() => navigation.navigate('Donation', { donationId: donation.id })}
             />

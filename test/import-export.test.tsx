@@ -1,0 +1,79 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as DocumentPicker from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { createOrganisation } from '../dev/test-api';
+import { SAMPLE_IMPORT_CSV, uploadImport } from '../dev/test-imports';
+import { deviceFiles } from './support/mocks/expo-file-system';
+import { pressControl, renderApp } from './support/render-app';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+async function chooseFile(text: string, size = text.length) {
+  const asset = {
+    uri: 'file:///cache/picked.csv',
+    name: 'picked.csv',
+    mimeType: 'text/csv',
+    size,
+    lastModified: 0,
+  };
+  deviceFiles.set(asset.uri, new TextEncoder().encode(text));
+  jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  await pressControl('Choose a file');
+}
+
+it('imports people from a file on the device', async () => {
+  await renderApp(await createOrganisation(), 'imports');
+  await chooseFile('Name,Email\nAda Okafor,ada@mail.example');
+
+  for (const label of ['Continue', 'Import 1 row', 'Import', 'See people']) await pressControl(label);
+
+  expect(await screen.findByText('Ada Okafor')).toBeOnTheScreen();
+});
+
+it('refuses a file over 20 MB before uploading it', async () => {
+  await renderApp(await createOrganisation(), 'imports');
+
+  await chooseFile('Name\nAda Okafor', 21 * 1024 * 1024);
+
+  expect(await screen.findByText('The file is larger than the 20 MB limit.')).toBeOnTheScreen();
+});
+
+it('shows why the server cannot read a file', async () => {
+  await renderApp(await createOrganisation(), 'imports');
+
+  await chooseFile('Name,Email');
+
+  expect(await screen.findByText('The file has column names but no rows below them.')).toBeOnTheScreen();
+});
+
+it('does not continue until the order of day and month is chosen', async () => {
+  const admin = await createOrganisation();
+  await renderApp(admin, `imports/${(await uploadImport(admin, SAMPLE_IMPORT_CSV)).id}`);
+  await pressControl('Continue');
+  await screen.findByText('Which date is 03/04/2025?');
+
+  await pressControl('Continue');
+
+  expect(await screen.findByText('Choose how to read the dates first.')).toBeOnTheScreen();
+});
+
+it('downloads the export to disk and opens the share sheet', async () => {
+  await renderApp(await createOrganisation(), 'export');
+
+  await pressControl('Download everything');
+
+  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
+  const [uri = ''] = jest.mocked(Sharing.shareAsync).mock.lastCall ?? [];
+  expect(uri).toMatch(/tailstead-export-.+\.zip$/);
+  expect(new TextDecoder().decode(deviceFiles.get(uri))).toContain('records/animals.csv');
+});
+
+it('reports an export download that failed', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('ENOSPC'));
+  await renderApp(await createOrganisation(), 'export');
+
+  await pressControl('Download everything');
+
+  expect(await screen.findByText(/^The download did not finish/)).toBeOnTheScreen();
+});
