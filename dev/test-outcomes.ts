@@ -1,10 +1,10 @@
 import type { TestAccount } from './test-api';
 
-/** In fractions of the pad's width. */
+/** In fractions of the pad's width and height. */
 export const SIGNATURE_STROKE = Array.from({ length: 48 }, (_, index) => {
-  const height = index < 12 ? 0.11 : 0.05;
+  const height = index < 12 ? 0.3 : 0.13;
   const angle = (index * Math.PI) / 6;
-  return { x: 0.14 + index * 0.014 + Math.sin(angle) * 0.06, y: 0.34 - height * (1 - Math.cos(angle)) };
+  return { x: 0.14 + index * 0.014 + Math.sin(angle) * 0.06, y: 0.76 - height * (1 - Math.cos(angle)) };
 });
 
 /** Creates Marble, an adoptable cat in kennel C2, and the person Sam Rivera. */

@@ -73,7 +73,9 @@ test('acceptance 4: nine taps and a signature adopt the animal, free its kennel 
   expect((await admin.get(`/kennels/${kennel.id}`)).occupants).toEqual([]);
 });
 
-test('a vertical stroke draws its whole length and scrolls nothing on a short screen', async ({ page }) => {
+test('a vertical stroke from the edge draws its whole length and scrolls nothing on a short screen', async ({
+  page,
+}) => {
   const admin = await createOrganisation();
   await page.setViewportSize({ width: 360, height: 640 });
   await openApp(page, admin, `/outcomes/${(await startOutcome(admin)).id}/sign`);
@@ -82,7 +84,7 @@ test('a vertical stroke draws its whole length and scrolls nothing on a short sc
 
   await drawSignature(
     page,
-    Array.from({ length: 16 }, (_, index) => ({ x: 0.5, y: 0.31 - index * 0.02 })),
+    Array.from({ length: 16 }, (_, index) => ({ x: 0.5, y: 0.95 - index * 0.06 })),
   );
 
   const strokeBox = await getControl(page, 'Signature pad', 'img').locator('path').boundingBox();
@@ -169,5 +171,22 @@ test('a new default template is used for the next contract', async ({ page }) =>
 
   await page.goto(`/outcomes/${(await startOutcome(admin, { type: 'return_to_owner' })).id}/sign`);
   await expect(getVisibleText(page, 'I collected Marble.')).toBeVisible();
+});
+
+test('a desktop signer sees no sidebar and signs with the mouse', async ({ page }) => {
+  const admin = await createOrganisation();
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openApp(page, admin, `/outcomes/${(await startOutcome(admin, { type: 'rescue' })).id}`);
+  await expect(page.getByRole('navigation')).toBeVisible();
+  await getControl(page, 'Sign now').click();
+  await getControl(page, 'Continue to signature').click();
   await expect(page.getByRole('navigation')).toHaveCount(0);
+
+  await fillField(page, 'Your full name', 'Ольга Петрова');
+  const pad = getControl(page, 'Signature pad', 'img');
+  await pad.dragTo(pad, { sourcePosition: { x: 40, y: 100 }, targetPosition: { x: 300, y: 40 } });
+  await getControl(page, 'I agree to sign electronically.', 'checkbox').click();
+  await getControl(page, 'Sign and complete transfer').click();
+
+  await expect(getVisibleText(page, 'Marble has a rescue place')).toBeVisible();
 });

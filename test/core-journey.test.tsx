@@ -28,7 +28,7 @@ async function signContract(stroke = SIGNATURE_STROKE) {
   const pad = await screen.findByLabelText('Signature pad');
   fireEvent(pad, 'layout', { nativeEvent: { layout: PAD } });
   stroke.forEach(({ x, y }, index) => {
-    const [locationX, locationY] = [x * PAD.width, y * PAD.width];
+    const [locationX, locationY] = [x * PAD.width, y * PAD.height];
     const nativeEvent = { locationX, locationY, pageX: PAD.x + locationX, pageY: PAD.y + locationY };
     fireEvent(pad, index === 0 ? 'responderGrant' : 'responderMove', { nativeEvent });
   });

@@ -10,7 +10,7 @@ export async function drawSignature(page: Page, stroke = SIGNATURE_STROKE) {
   for (const [index, { x, y }] of stroke.entries()) {
     await session.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: box.x + x * box.width, y: box.y + y * box.width }],
+      touchPoints: [{ x: box.x + x * box.width, y: box.y + y * box.height }],
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

@@ -56,6 +56,12 @@ describe('renderPdf', () => {
 });
 
 describe('splitIntoRuns', () => {
+  it('keeps an English label before a long Arabic value', () => {
+    const runs = splitIntoRuns('Owner: محمد عبد الله, شارع النيل القاهرة');
+
+    expect(runs.map((run) => run.script)).toEqual(['latin', 'arabic']);
+  });
+
   it('orders the runs of an Arabic line from right to left', () => {
     const runs = splitIntoRuns('أوافق على تبني Bo اليوم');
 

@@ -21,15 +21,15 @@ interface StayPattern {
 const STAY_PATTERNS: StayPattern[] = [
   {
     type: 'adoption',
-    count: 96,
+    count: 86,
     dayRange: [8, 38],
     intakeTypes: ['stray', 'stray', 'stray', 'surrender', 'surrender', 'transfer_in'],
   },
-  { type: 'return_to_owner', count: 30, dayRange: [0, 5], intakeTypes: ['stray'] },
-  { type: 'rescue', count: 16, dayRange: [8, 45], intakeTypes: ['stray', 'surrender', 'seized'] },
-  { type: 'return_to_field', count: 13, dayRange: [7, 9], intakeTypes: ['stray'] },
-  { type: 'died_in_care', count: 6, dayRange: [1, 12], intakeTypes: ['stray', 'seized'] },
-  { type: 'lost_in_care', count: 1, dayRange: [6, 12], intakeTypes: ['stray'] },
+  { type: 'return_to_owner', count: 26, dayRange: [0, 5], intakeTypes: ['stray'] },
+  { type: 'rescue', count: 13, dayRange: [8, 45], intakeTypes: ['stray', 'surrender', 'seized'] },
+  { type: 'return_to_field', count: 21, dayRange: [7, 9], intakeTypes: ['stray'] },
+  { type: 'died_in_care', count: 9, dayRange: [1, 12], intakeTypes: ['stray', 'seized'] },
+  { type: 'lost_in_care', count: 2, dayRange: [6, 12], intakeTypes: ['stray'] },
   { type: 'dead_on_arrival', count: 3, dayRange: [0, 0], intakeTypes: ['stray'] },
 ];
 

@@ -14,7 +14,7 @@ const FONT_PATHS = {
 
 // Decoding a font's layout tables takes longer than rendering a document, so parsed fonts are shared.
 const parsedFonts = new Map<string, Font>();
-// The CJK font is 10 MB, so it is retained only until the garbage collector needs the memory.
+// The CJK font is 10 MB, so the garbage collector may release it between documents.
 let cjkFontReference: WeakRef<Font> | undefined;
 
 function loadFont(fontPath: string): Font {

@@ -7,8 +7,8 @@ export interface TextRun {
 
 export const CJK_CHARACTERS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3001-\u3020\u30fb\u30fc\uff01-\uffee`;
 
-const ARABIC_PHRASE = String.raw`[\p{sc=Arabic}،؛؟](?:[ .:!]*[\p{scx=Arabic}])*`;
-const ARABIC_PHRASE_WITH_EDGES = String.raw`[ .:!]*${ARABIC_PHRASE}[ .:!]*`;
+const ARABIC_PHRASE = String.raw`[\p{sc=Arabic}،؛؟](?:[ .,:!]*[\p{scx=Arabic}])*`;
+const ARABIC_PHRASE_WITH_EDGES = String.raw`[ .,:!]*${ARABIC_PHRASE}[ .,:!]*`;
 
 function createRunPattern(arabicPattern: string): RegExp {
   return new RegExp(`(${arabicPattern}|[${CJK_CHARACTERS}]+)`, 'u');
@@ -16,11 +16,14 @@ function createRunPattern(arabicPattern: string): RegExp {
 
 const LEFT_TO_RIGHT_RUN_PATTERN = createRunPattern(ARABIC_PHRASE);
 const RIGHT_TO_LEFT_RUN_PATTERN = createRunPattern(ARABIC_PHRASE_WITH_EDGES);
+const MIN_RIGHT_TO_LEFT_FRACTION = 0.75;
 const CJK_PATTERN = new RegExp(`^[${CJK_CHARACTERS}]`, 'u');
 
-function isRightToLeft(text: string): boolean {
-  const arabicCount = text.match(/\p{sc=Arabic}/gu)?.length ?? 0;
-  return arabicCount > 0 && arabicCount > (text.match(/\p{L}/gu)?.length ?? 0) * 0.75;
+/** The first letter alone does not decide, because an English line can start with an Arabic name. */
+function isRightToLeft(line: string): boolean {
+  if (!/^\P{L}*\p{sc=Arabic}/u.test(line)) return false;
+  const countMatches = (pattern: RegExp) => line.match(pattern)?.length ?? 0;
+  return countMatches(/\p{sc=Arabic}/gu) > countMatches(/\p{L}/gu) * MIN_RIGHT_TO_LEFT_FRACTION;
 }
 
 /** pdfkit omits a character that the font lacks, which would change the text without a trace. */

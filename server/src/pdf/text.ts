@@ -68,7 +68,7 @@ export function wrapText(document: PdfDocument, text: string, width: number, sty
   return text
     .normalize('NFC')
     .split(/\r?\n/)
-    .map((paragraph) => paragraph.replace(/\s/g, ' ').replace(/\p{Emoji_Presentation}|\p{VS}|\p{C}/gu, ''))
+    .map((paragraph) => paragraph.replace(/\s/g, ' ').replace(/ ?\p{Emoji_Presentation}|\p{VS}|\p{C}/gu, ''))
     .flatMap((paragraph) => wrapParagraph(document, paragraph, width, style));
 }
 

@@ -56,6 +56,8 @@ export function SignaturePad({ strokes, height, error, onStrokeEnd }: SignatureP
     <View
       accessible
       role="img"
+      // Chrome moves a touch to the nearest focusable element, which near an edge would be another control.
+      tabIndex={-1}
       aria-label={joinDetails(t('signing.padLabel'), error)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}

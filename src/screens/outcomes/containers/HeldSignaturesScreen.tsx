@@ -65,7 +65,7 @@ function HeldSignatureCard({ held }: { held: HeldSignature }) {
             tone="danger"
             icon="alert-circle-outline"
             title={t('signing.held.refused')}
-            message={refusal.message}
+            message={Object.values(refusal.fieldErrors ?? {}).join('\n') || refusal.message}
             action={holdAction}
           />
         ) : (

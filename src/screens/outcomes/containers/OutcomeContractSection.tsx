@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { ContractCard, type ContractProps } from '../components/ContractCard';
 import { useContractDownload } from '../useContractDownload';
@@ -14,7 +15,7 @@ import { useContractDownload } from '../useContractDownload';
 export function OutcomeContractSection({ outcome, contract }: ContractProps) {
   const { formatDateTime } = useFormat();
   const { downloadContract, isDownloading } = useContractDownload(contract);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(useLayout().isWide);
   return (
     <Section title={t('outcomes.detail.contract')}>
       {contract.signedAt ? (

@@ -78,7 +78,6 @@ export function OutcomeList({ view, counts }: OutcomeListProps) {
     <PaginatedList
       query={query}
       header={renderHeader()}
-      columnCount={1}
       getGroupTitle={GROUP_TITLE_GETTERS[view]}
       renderItem={(outcome) => (
         <ListGroup>

@@ -44,7 +44,6 @@ export function OutcomesScreen() {
   return (
     <ScreenScaffold
       title={t('outcomes.title')}
-      isNarrow
       isScrollable={false}
       primaryAction={startAction}
       headerContent={
