@@ -10,6 +10,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { Animal, Hold } from '@/services/api';
+import { HoldBanners } from './HoldBanners';
 
 interface EuthanasiaConfirmationSheetProps {
   animal: Animal;
@@ -17,18 +18,6 @@ interface EuthanasiaConfirmationSheetProps {
   hasPossibleOwner: boolean;
   onConfirm: () => void;
   onClose: () => void;
-}
-
-export function HoldBanners({ holds }: { holds: Hold[] }) {
-  return holds.map((hold) => (
-    <Banner
-      key={hold.id}
-      tone="warning"
-      icon="time-outline"
-      title={t(`holds.kinds.${hold.kind}`)}
-      message={hold.reason}
-    />
-  ));
 }
 
 export function EuthanasiaConfirmationSheet({

@@ -24,7 +24,8 @@ import {
   type ErrorBody,
   type Hold,
 } from '@/services/api';
-import { EuthanasiaConfirmationSheet, HoldBanners } from '../components/EuthanasiaConfirmationSheet';
+import { EuthanasiaConfirmationSheet } from '../components/EuthanasiaConfirmationSheet';
+import { HoldBanners } from '../components/HoldBanners';
 import { euthanasiaFormSchema, toEuthanasiaFormValues } from '../euthanasia-form';
 import { DrugUseSection } from './DrugUseSection';
 import { EuthanasiaFields } from './EuthanasiaFields';

@@ -11,6 +11,7 @@ import { ListSkeleton } from '@/components/shared/Skeleton';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
@@ -23,6 +24,7 @@ import { PersonHistorySection } from './PersonHistorySection';
 export function PersonScreen() {
   const { personId } = useRouteParams<'Person'>();
   const navigation = useAppNavigation();
+  const { isWide } = useLayout();
   const { canWrite } = usePermissions();
   const [activeSheet, setActiveSheet] = useState<'menu' | 'flag'>();
   const closeSheet = () => setActiveSheet(undefined);
@@ -80,6 +82,9 @@ export function PersonScreen() {
     ];
   }
 
+  const attachments = (
+    <AttachmentsSection owner={{ personId }} emptyMessage={t('files.noPersonFilesMessage')} />
+  );
   const profile = (
     <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
       {(person) => (
@@ -115,11 +120,16 @@ export function PersonScreen() {
         profile
       ) : (
         <SplitColumns
-          first={profile}
+          first={
+            <>
+              {profile}
+              {isWide && attachments}
+            </>
+          }
           second={
             <>
               <PersonHistorySection personId={personId} />
-              <AttachmentsSection owner={{ personId }} emptyMessage={t('files.noPersonFilesMessage')} />
+              {!isWide && attachments}
             </>
           }
         />
