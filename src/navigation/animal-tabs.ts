@@ -8,6 +8,7 @@ import { AnimalHoldsSection } from '@/screens/holds/containers/AnimalHoldsSectio
 import { AnimalLicenceTab } from '@/screens/licences/containers/AnimalLicenceTab';
 import { AnimalLostReportsCard } from '@/screens/lost-reports/containers/AnimalLostReportsCard';
 import { AnimalMedicalTab } from '@/screens/medical/containers/AnimalMedicalTab';
+import { AnimalCasesSection } from '@/screens/officer/containers/AnimalCasesSection';
 import { AnimalOutcomesTab } from '@/screens/outcomes/containers/AnimalOutcomesTab';
 import { AnimalPlacementCard } from '@/screens/outcomes/containers/AnimalPlacementCard';
 import { AnimalJourneyCard } from '@/screens/tasks/containers/AnimalJourneyCard';
@@ -56,4 +57,5 @@ export const ANIMAL_PROFILE_SECTIONS: AnimalSection[] = [
     permission: 'holds:read',
     isRelevant: (status) => status !== 'deceased',
   },
+  { name: 'cases', component: AnimalCasesSection, permission: 'cases:read' },
 ];

@@ -5,6 +5,9 @@ import type { Position } from '@/services/api';
 /** Without a GPS signal `getCurrentPositionAsync` can stay pending indefinitely. */
 const POSITION_TIMEOUT_MS = 20_000;
 
+/** In a browser, expo-location accepts a cached position of any age unless `maximumAge` is passed. */
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+
 export type LocationFailure = 'denied' | 'unavailable';
 
 export interface IncidentLocation {
@@ -19,7 +22,7 @@ export async function getDevicePosition(): Promise<Position | LocationFailure> {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) return 'denied';
     const result = await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      Location.getCurrentPositionAsync(POSITION_OPTIONS),
       new Promise<null>((resolve) => {
         timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
       }),
@@ -33,9 +36,9 @@ export async function getDevicePosition(): Promise<Position | LocationFailure> {
 }
 
 /** Opens the platform's maps app at `position`, or searches it for `location`. Rejects when no app handles the link. */
-export function openMapsApp({ location, position }: IncidentLocation): Promise<unknown> {
+export async function openMapsApp({ location, position }: IncidentLocation): Promise<void> {
   const query = position ? `${position.latitude},${position.longitude}` : encodeURIComponent(location);
-  return Linking.openURL(
+  await Linking.openURL(
     Platform.select({
       ios: `https://maps.apple.com/?q=${query}`,
       android: `geo:0,0?q=${query}`,

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
@@ -11,6 +11,13 @@ import { listCaseOffenders } from './case-offenders.service.ts';
 import type { ListCasesQuery } from './cases.schemas.ts';
 import { caseAnimals, caseOffenders, cases, type Case } from './cases.tables.ts';
 import { officerColumns } from './officers.ts';
+
+/** Every index holds the rowid, so the scan in number order tests this without reading rows. */
+function isLinkedToAnimal(animalId: string): SQL {
+  return sql`${cases}.rowid in (
+    select linked.rowid from ${caseAnimals} join ${cases} linked on linked.id = ${caseAnimals.caseId}
+    where ${eq(caseAnimals.animalId, animalId)})`;
+}
 
 export function listCases(context: OrgContext, query: ListCasesQuery) {
   const keyset = createKeyset(query, 'desc', [cases.sequenceNumber]);
@@ -28,6 +35,7 @@ export function listCases(context: OrgContext, query: ListCasesQuery) {
       and(
         eq(cases.orgId, context.orgId),
         query.status && eq(cases.status, query.status),
+        query.animalId ? isLinkedToAnimal(query.animalId) : undefined,
         matchesSearch(context, cases, query.search),
         keyset.condition,
       ),

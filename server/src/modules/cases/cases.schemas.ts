@@ -3,6 +3,7 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   dateSchema,
   freeText,
+  idSchema,
   namedReferenceSchema,
   notesSchema,
   recordFields,
@@ -73,6 +74,7 @@ export const closeCaseSchema = z.object({
 export const listCasesQuerySchema = pageQuerySchema.extend({
   search: freeText().optional(),
   status: caseStatusSchema.optional(),
+  animalId: idSchema.optional(),
 });
 
 export const caseNoteSchema = z

@@ -97,6 +97,7 @@ export const caseAnimals = sqliteTable(
     tenantForeignKey(table, table.caseId, cases),
     tenantForeignKey(table, table.animalId, animals),
     uniqueIndex('case_animals_case').on(table.caseId, table.animalId),
+    index('case_animals_animal').on(table.animalId),
   ],
 );
 

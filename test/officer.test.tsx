@@ -1,0 +1,126 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+import { createColleague, createOrganisation } from '../dev/test-api';
+import { fillField, pressControl, renderApp, setNetworkAvailable } from './support/render-app';
+
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: 40.94, longitude: -123.63, altitude: 180 },
+  })),
+}));
+
+const POSITION = { latitude: 40.94, longitude: -123.63 };
+const TRIP = { date: '2026-01-05', startOdometer: 1000, purpose: 'Patrol' };
+
+async function createOfficer() {
+  return createColleague(await createOrganisation(), 'officer');
+}
+
+it("logs a call with the device's position and no typing", async () => {
+  const officer = await createOfficer();
+  await renderApp(officer, 'officer/calls/new');
+  await pressControl('Stray', 'radio');
+  await pressControl('Use my location');
+  await screen.findByText('Position added');
+
+  await pressControl('Save call');
+
+  await screen.findByText('Pinned location');
+  expect((await officer.get('/calls')).items).toMatchObject([{ position: POSITION }]);
+});
+
+it.each([
+  [
+    'Location access is off',
+    () => (Location.requestForegroundPermissionsAsync as jest.Mock).mockResolvedValueOnce({ granted: false }),
+  ],
+  [
+    'We could not find your position',
+    () =>
+      jest
+        .mocked(Location.getCurrentPositionAsync)
+        .mockRejectedValueOnce(new Error('Location services are disabled')),
+  ],
+])('saves a typed location after "%s"', async (expectedMessage, mockFailure) => {
+  mockFailure();
+  await renderApp(await createOfficer(), 'officer/calls/new');
+  await pressControl('Stray', 'radio');
+  await pressControl('Use my location');
+  await screen.findByText(expectedMessage);
+  await fillField('Location', 'Mill & Main');
+  await pressControl('Save call');
+
+  await pressControl('Open in Maps');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.OS === 'ios' ? 'https://maps.apple.com/?q=Mill%20%26%20Main' : 'geo:0,0?q=Mill%20%26%20Main',
+  );
+});
+
+it('shows the map on iOS, and only the link on Android without a Google Maps key', async () => {
+  const officer = await createOfficer();
+  const call = await officer.post('/calls', { type: 'stray', location: 'Park', position: POSITION });
+  await renderApp(officer, `officer/calls/${call.id}`);
+
+  await pressControl('Open in Maps');
+
+  expect(screen.queryAllByRole('img', { name: 'Map of Park' })).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringContaining('q=40.94,-123.63'));
+});
+
+it("proposes the chosen vehicle's last reading until one is typed", async () => {
+  const officer = await createOfficer();
+  await officer.post('/mileage-entries', { ...TRIP, vehicle: 'Truck', endOdometer: 7000 });
+  await officer.post('/mileage-entries', { ...TRIP, vehicle: 'Van', endOdometer: 1025, date: '2026-01-06' });
+  await renderApp(officer, 'officer/mileage/new');
+  await screen.findByDisplayValue('1025');
+
+  await pressControl('Truck', 'radio');
+  await screen.findByDisplayValue('7000');
+  await fillField('Start reading', '1030');
+  await pressControl('Van', 'radio');
+
+  expect(screen.getByLabelText('Start reading')).toHaveDisplayValue('1030');
+});
+
+it('keeps a note that could not be saved without a connection', async () => {
+  const officer = await createOfficer();
+  const { id } = await officer.post('/cases', { type: 'cruelty', title: 'Chained dog' });
+  await renderApp(officer, `officer/cases/${id}`);
+  await pressControl('Add note');
+  await fillField('Note', 'Water bowl empty');
+  setNetworkAvailable(false);
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('No connection, not saved')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Water bowl empty', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('opens the share sheet with the case report', async () => {
+  const officer = await createOfficer();
+  const { id } = await officer.post('/cases', { type: 'cruelty', title: 'Chained dog' });
+  await renderApp(officer, `officer/cases/${id}`);
+
+  await pressControl('Case report');
+
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringContaining('CASE-0001.pdf'),
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+});
+
+it('shows "Not allowed" to staff who follow a link to the calls', async () => {
+  await renderApp(await createColleague(await createOrganisation(), 'staff'), 'officer');
+
+  expect(
+    await screen.findByText('Your role cannot open this. An admin can change your role.'),
+  ).toBeOnTheScreen();
+});
