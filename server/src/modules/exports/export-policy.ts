@@ -51,6 +51,7 @@ export const EXPORTED_TABLES = [
   'vaccinations',
   'vet_offices',
   'vet_visits',
+  'watched_videos',
   'weights',
   'workflow_steps',
 ];

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 20;
+const SLICE_DURATION_MS = 12;
 
 /** Uses a timer because a request needs several turns of the event loop, and setImmediate would grant only one. */
 export function yieldToEventLoop(): Promise<void> {
