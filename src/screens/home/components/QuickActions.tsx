@@ -6,10 +6,10 @@ import { t } from '@/i18n';
 
 interface QuickActionsProps {
   onSearch: () => void;
-  intakeAction: ButtonAction | undefined;
+  mainAction: ButtonAction | undefined;
 }
 
-export function QuickActions({ onSearch, intakeAction }: QuickActionsProps) {
+export function QuickActions({ onSearch, mainAction }: QuickActionsProps) {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <Pressable
@@ -21,7 +21,7 @@ export function QuickActions({ onSearch, intakeAction }: QuickActionsProps) {
         <Icon name="search-outline" size={20} />
         <AppText color="textMuted">{t('common.search')}</AppText>
       </Pressable>
-      {intakeAction && <Button {...intakeAction} variant="secondary" size="small" />}
+      {mainAction && <Button {...mainAction} variant="secondary" size="small" />}
     </View>
   );
 }

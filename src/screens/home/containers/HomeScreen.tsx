@@ -9,7 +9,6 @@ import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
-import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
@@ -20,6 +19,7 @@ import { CompactModuleTile } from '../components/ModuleTiles';
 import { QuickActions } from '../components/QuickActions';
 import { RoundsCard } from '../components/RoundsCard';
 import { useHeaderCounts } from '../useHeaderCounts';
+import { useMainAction } from '../useMainAction';
 import { useModules } from '../useModules';
 import { AgendaSection, AttentionSection, TodaysTasksSection } from './DashboardSections';
 import { SetupSection } from './SetupSection';
@@ -81,7 +81,7 @@ function DashboardColumns({ dashboard }: { dashboard: Dashboard }) {
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
-  const intakeAction = useIntakeAction();
+  const mainAction = useMainAction();
   const { getToday, getCurrentTime } = useFormat();
   const query = useApiQuery({ ...getDashboardOptions(), refetchInterval: REFRESH_INTERVAL_MS });
   const counts = useHeaderCounts(query.data);
@@ -97,7 +97,7 @@ export function HomeScreen() {
 
   // On a desktop, search and the inbox are in the top bar.
   const headerProps = isDesktop
-    ? { actions: [scanAction], primaryAction: intakeAction }
+    ? { actions: [scanAction], primaryAction: mainAction }
     : { actions: [scanAction, inboxAction], headerContent: <HeaderCounts counts={counts} /> };
 
   return (
@@ -109,7 +109,7 @@ export function HomeScreen() {
       {isDesktop ? (
         <HeaderCounts counts={counts} />
       ) : (
-        <QuickActions intakeAction={intakeAction} onSearch={() => navigation.navigate('Search')} />
+        <QuickActions mainAction={mainAction} onSearch={() => navigation.navigate('Search')} />
       )}
       <QueryBoundary query={query}>{(dashboard) => <DashboardColumns dashboard={dashboard} />}</QueryBoundary>
     </ScreenScaffold>
