@@ -16,6 +16,7 @@ import { petfinderSite } from './integrations/listing-feeds/petfinder.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createGatewaySmsSender } from './integrations/sms-sender.ts';
 import { backUpBeforeMigration } from './jobs/backup/create-backup.ts';
+import { clearOrphanedFiles } from './jobs/orphaned-files.ts';
 import { createScheduler } from './jobs/scheduler.ts';
 import { systemClock } from './lib/clock.ts';
 import { getDataPaths } from './lib/data-paths.ts';
@@ -70,6 +71,8 @@ await runCommand(async () => {
   await once(server, 'listening').catch((cause: unknown) => {
     throw new Error(`Cannot listen on PORT ${config.PORT}`, { cause });
   });
+  // After `listen`, which fails for a second process with the same settings, and before the first request is read.
+  clearOrphanedFiles(dependencies, config.DATA_DIRECTORY);
   const scheduler = createScheduler(dependencies, {
     backup: { ...backupOptions, timeUtc: config.BACKUP_TIME_UTC },
   });

@@ -8,7 +8,7 @@ import type { RejectedRow } from './import-tally.ts';
 import { imports, type Import } from './imports.tables.ts';
 import { processInSlices } from './slices.ts';
 
-function getRejectedRowsKey({ sourceKey }: Import): string {
+export function getRejectedRowsKey({ sourceKey }: Pick<Import, 'sourceKey'>): string {
   return `${sourceKey}-rejected`;
 }
 
