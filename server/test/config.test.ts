@@ -16,7 +16,19 @@ it('treats an empty variable as unset', () => {
   expect(config.SMTP_URL).toBeUndefined();
 });
 
+it('names every required setting that is missing', () => {
+  expect(() => parseConfig({})).toThrow(
+    'Invalid configuration:\n  DATA_DIRECTORY: Required\n  PUBLIC_URL: Required\n  ENCRYPTION_KEY: Required',
+  );
+});
+
 it.each([
+  ['PORT', { PORT: '70000' }],
+  ['PUBLIC_URL', { PUBLIC_URL: 'shelter.example' }],
+  ['TRUSTED_PROXY_COUNT', { TRUSTED_PROXY_COUNT: 'true' }],
+  ['LOG_LEVEL', { LOG_LEVEL: 'verbose' }],
+  ['SMS_GATEWAY_TOKEN', { SMS_GATEWAY_TOKEN: 'two words' }],
+  ['ADOPT_A_PET_FTP_URL', { ADOPT_A_PET_FTP_URL: 'feeds.example' }],
   ['MAIL_FROM', { SMTP_URL: 'smtp://mail.example' }],
   ['SMTP_URL', { SMTP_URL: 'mail.example:25', MAIL_FROM: 'no-reply@shelter.example' }],
   ['SMS_GATEWAY_URL', { SMS_GATEWAY_URL: 'https://user:password@sms.example' }],

@@ -1,18 +1,13 @@
-import { existsSync } from 'node:fs';
 import { pino } from 'pino';
 import { getBackupOptions, parseStorageConfig } from '../config.ts';
-import { openDatabase } from '../db/connection.ts';
 import { createBackup } from '../jobs/backup/create-backup.ts';
 import { systemClock } from '../lib/clock.ts';
-import { getDataPaths } from '../lib/data-paths.ts';
+import { openExistingDatabase } from './existing-database.ts';
 import { runCommand } from './run-command.ts';
 
 await runCommand(async () => {
   const options = getBackupOptions(parseStorageConfig(process.env));
-  const { databasePath } = getDataPaths(options.dataDirectory);
-  if (!existsSync(databasePath)) throw new Error(`DATA_DIRECTORY contains no database: ${databasePath}`);
-
-  const db = openDatabase(databasePath);
+  const db = openExistingDatabase(options.dataDirectory);
   const dependencies = { db, clock: systemClock, logger: pino({ enabled: false }) };
   const { backupPath, damagedKeys } = await createBackup(dependencies, options, 'manual');
   db.$client.close();
