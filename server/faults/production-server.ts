@@ -1,0 +1,62 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import net, { type AddressInfo } from 'node:net';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { findFreePort } from '../bench/server-process.ts';
+import { startLoopbackSmtpServer } from '../dev/fakes/loopback-smtp-server.ts';
+
+const ERROR_LOG_LINE = /^\{"level":[56]0/;
+
+async function listenOnLoopback(server: net.Server): Promise<string> {
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  return `127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** Returns production settings in which every external service is a loopback server in this process. */
+export async function createLoopbackEnvironment(dataDirectory: string) {
+  const smtpServer = await startLoopbackSmtpServer([]);
+  const smsAddress = await listenOnLoopback(http.createServer((_request, response) => response.end()));
+  const ftpAddress = await listenOnLoopback(net.createServer((socket) => socket.end('421 Unavailable\r\n')));
+  const port = await findFreePort();
+  return {
+    DATA_DIRECTORY: dataDirectory,
+    PORT: String(port),
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    ENCRYPTION_KEY: randomBytes(32).toString('hex'),
+    SMTP_URL: smtpServer.url,
+    MAIL_FROM: 'no-reply@faults.example',
+    SMS_GATEWAY_URL: `http://${smsAddress}`,
+    PETFINDER_FTP_URL: `ftp://${ftpAddress}`,
+    ADOPT_A_PET_FTP_URL: `ftp://${ftpAddress}`,
+  };
+}
+
+/** Starts the compiled production entry point, and resolves when it listens. */
+export async function startProductionServer(environment: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, [path.resolve(import.meta.dirname, '../dist/main.js')], {
+    env: environment,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const sendKillSignal = () => child.kill('SIGKILL');
+  process.once('exit', sendKillSignal);
+  const exit = once(child, 'exit').then(([exitCode]) => {
+    process.off('exit', sendKillSignal);
+    if (!child.killed) throw new Error(`The server exited by itself with code ${exitCode}`);
+  });
+
+  await new Promise<void>((resolve) => {
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.includes('Server listening')) resolve();
+      if (ERROR_LOG_LINE.test(line)) console.error(line);
+    });
+  });
+  return {
+    killProcess(): Promise<void> {
+      sendKillSignal();
+      return exit;
+    },
+  };
+}
