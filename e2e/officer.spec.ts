@@ -63,7 +63,7 @@ test('a trip is corrected, exported and removed', async ({ page }) => {
 test('a call logged with a position becomes a case', async ({ page, context }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 40.94, longitude: -123.63 });
-  await openApp(page, await createOfficer(), '/officer');
+  await openApp(page, await createOfficer());
   await getControl(page, 'Log call').click();
   await getControl(page, 'Cruelty or neglect', 'radio').click();
   await getControl(page, 'Use my location').click();
@@ -98,6 +98,25 @@ test('a call joins an open case and is resolved', async ({ page }) => {
   });
 });
 
+test('a call is found by search and edited', async ({ page }) => {
+  const officer = await createOfficer();
+  const { id, receivedAt } = await officer.post('/calls', { type: 'stray', location: '12 Mill Road' });
+  await officer.post('/calls', { type: 'bite', location: 'Park' });
+  await openApp(page, officer, '/officer');
+  await fillField(page, 'Location, caller or phone', 'mill');
+  await expect(getControl(page, /12 Mill Road/)).toBeVisible();
+  await expect(getControl(page, /^Bite/)).toHaveCount(0);
+  await expect(getControl(page, 'Location, caller or phone', 'searchbox')).toBeFocused();
+  await getControl(page, /12 Mill Road/).click();
+  await getControl(page, 'Edit call').click();
+  await getControl(page, 'Urgent', 'radio').click();
+
+  await getControl(page, 'Save').click();
+
+  await expect(getVisibleText(page, 'Saved')).toBeVisible();
+  expect(await officer.get(`/calls/${id}`)).toMatchObject({ priority: 'urgent', receivedAt });
+});
+
 test('an animal taken in from a case has a court hold', async ({ page }) => {
   const officer = await openNewCase(page);
   await getControl(page, 'Take in animal').click();
@@ -117,7 +136,10 @@ test('a case takes an offender, a note and a file, and is closed', async ({ page
   await getControl(page, 'Add note').click();
   await fillField(page, 'Note', 'Water bowl empty');
   await getControl(page, 'Save').click();
-  await expect(getControl(page, /^Edit the note/)).toBeVisible();
+  await getControl(page, /^Edit the note/).click();
+  await fillField(page, 'Note', 'Water bowl frozen');
+  await getControl(page, 'Save').click();
+  await expect(getVisibleText(page, /Edited$/)).toBeVisible();
   await getControl(page, 'Photos and files', 'tab').click();
   await uploadDocument(page, 'Warrant.pdf');
   await expect(getControl(page, /^Warrant\.pdf.*Today/)).toBeVisible();

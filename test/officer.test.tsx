@@ -88,6 +88,17 @@ it("proposes the chosen vehicle's last reading until one is typed", async () => 
   expect(screen.getByLabelText('Start reading')).toHaveDisplayValue('1030');
 });
 
+it('refuses an ambiguous reading by name, without comparing it to the other', async () => {
+  await renderApp(await createOfficer(), 'officer/mileage/new');
+  await fillField('Start reading', '12,50');
+  await fillField('End reading', '20');
+
+  await pressControl('Save trip');
+
+  expect(await screen.findByText('“12,50” is not a whole number')).toBeOnTheScreen();
+  expect(screen.queryByText(/^The end reading must/)).toBeNull();
+});
+
 it('keeps a note that could not be saved without a connection', async () => {
   const officer = await createOfficer();
   const { id } = await officer.post('/cases', { type: 'cruelty', title: 'Chained dog' });

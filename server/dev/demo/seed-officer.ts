@@ -17,6 +17,7 @@ import { getCurrentAnimalId } from './demo-lookups.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
 const MILEAGE_DAY_COUNT = 180;
+const CASE_VISIT_DISTANCE = 14;
 const TRIP_PURPOSES = ['Patrol', 'Stray pick-up', 'Welfare check', 'Licence check'];
 
 function listVisitDays({ notes }: DemoCase): number[] {
@@ -65,7 +66,7 @@ function createDemoMileage(
     const visitedCase = casesByVisitDay.get(daysAgo);
     if (!visitedCase && random.nextBoolean(0.5)) continue;
     const startOdometer = odometer;
-    odometer += random.nextInteger(8, 64);
+    odometer += visitedCase ? CASE_VISIT_DISTANCE : random.nextInteger(8, 64);
     createMileageEntry(getContext('officer', { daysAgo, time: '16:30' }), {
       date: getDate(-daysAgo),
       startOdometer,

@@ -25,6 +25,7 @@ export const calls = {
   resolve: 'Resolve',
   resolveCall: 'Resolve call',
   actionTaken: 'Action taken',
+  actionDetails: 'In your own words',
   commonActions: {
     pickedUp: 'Animal picked up',
     returned: 'Returned to owner',

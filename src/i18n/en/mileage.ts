@@ -13,6 +13,7 @@ export const mileage = {
   mine: 'My trips',
   startOdometer: 'Start reading',
   endOdometer: 'End reading',
+  endBeforeStart: 'The end reading must be at least the start reading',
   distance: 'Distance',
   distances: { mi: '{{value, number}} mi', km: '{{value, number}} km' },
   units: { mi: 'mi', km: 'km' },

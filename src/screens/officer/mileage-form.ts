@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { t } from '@/i18n';
 import {
   createNumberSchema,
   createOptionalChoiceSchema,
@@ -8,15 +9,20 @@ import {
 import { toNumberInput } from '@/lib/numbers';
 import type { CaseReference, MileageEntry } from '@/services/api';
 
-export const mileageFormSchema = z.object({
-  vehicle: textSchema,
-  startOdometer: createNumberSchema(0),
-  endOdometer: createNumberSchema(0),
-  purpose: requiredTextSchema,
-  destination: textSchema,
-  date: requiredTextSchema,
-  caseId: createOptionalChoiceSchema<CaseReference>().transform((officerCase) => officerCase?.id ?? null),
-});
+export const mileageFormSchema = z
+  .object({
+    vehicle: textSchema,
+    startOdometer: createNumberSchema(0),
+    endOdometer: createNumberSchema(0),
+    purpose: requiredTextSchema,
+    destination: textSchema,
+    date: requiredTextSchema,
+    caseId: createOptionalChoiceSchema<CaseReference>().transform((officerCase) => officerCase?.id ?? null),
+  })
+  .refine(({ startOdometer, endOdometer }) => endOdometer >= startOdometer, {
+    path: ['endOdometer'],
+    error: t('mileage.endBeforeStart'),
+  });
 
 export function toMileageFormValues(entry: Partial<MileageEntry>): z.input<typeof mileageFormSchema> {
   return {

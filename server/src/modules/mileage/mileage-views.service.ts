@@ -77,7 +77,7 @@ export function getMileageSuggestions(context: RequestContext) {
     .select({ driverId, vehicle, purpose, endOdometer })
     .from(mileageEntries)
     .where(matchesMileageFilter(context))
-    .orderBy(desc(mileageEntries.date), desc(mileageEntries.createdAt))
+    .orderBy(desc(mileageEntries.date), desc(endOdometer))
     .limit(RECENT_ENTRY_LIMIT)
     .all()
     .filter((entry) => entry.vehicle !== '' || entry.driverId === context.userId);

@@ -3,6 +3,7 @@ import { OfficerKitList } from '@/components/shared/inventory/OfficerKitList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
@@ -15,6 +16,7 @@ export function OfficerScreen() {
   const params = useRouteParams<'Officer'>();
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
+  const { isDesktop } = useLayout();
   const tabOptions = toOptions(t('officer.tabs', { returnObjects: true }));
   const activeTab = tabOptions.find(({ value }) => value === params?.tab)?.value ?? 'calls';
 
@@ -31,14 +33,14 @@ export function OfficerScreen() {
     ? { ...addActions[activeTab], icon: 'add' }
     : undefined;
   // A floating button would cover the kit's Restock buttons.
-  const isKit = activeTab === 'kit';
+  const isActionInHeader = activeTab === 'kit' && !isDesktop;
 
   return (
     <ScreenScaffold
       title={t('officer.title')}
       isScrollable={false}
-      primaryAction={isKit ? undefined : addAction}
-      actions={isKit && addAction ? [addAction] : []}
+      primaryAction={isActionInHeader ? undefined : addAction}
+      actions={isActionInHeader && addAction ? [addAction] : []}
       headerContent={
         <SegmentedControl
           options={tabOptions}
@@ -50,7 +52,7 @@ export function OfficerScreen() {
       {activeTab === 'calls' && <CallsTab />}
       {activeTab === 'cases' && <CasesTab />}
       {activeTab === 'mileage' && <MileageTab />}
-      {isKit && <OfficerKitList />}
+      {activeTab === 'kit' && <OfficerKitList />}
     </ScreenScaffold>
   );
 }

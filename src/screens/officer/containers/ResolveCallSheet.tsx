@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { SuggestionField } from '@/components/shared/fields/SuggestionField';
+import { ChipsField } from '@/components/shared/fields/ChipsField';
+import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSave } from '@/hooks/useSave';
@@ -18,6 +19,7 @@ export function ResolveCallSheet({ call, onClose }: { call: Call; onClose: () =>
     successMessage: t('calls.callResolved'),
     onSuccess: onClose,
   });
+  const commonActions = Object.values(t('calls.commonActions', { returnObjects: true }));
 
   return (
     <FormSheet
@@ -31,12 +33,13 @@ export function ResolveCallSheet({ call, onClose }: { call: Call; onClose: () =>
       )}
       onClose={onClose}
     >
-      <SuggestionField
+      <ChipsField
         control={form.control}
         name="actionTaken"
         label={t('calls.actionTaken')}
-        suggestions={Object.values(t('calls.commonActions', { returnObjects: true }))}
+        options={commonActions.map((label) => ({ value: label, label }))}
       />
+      <TextField control={form.control} name="actionTaken" label={t('calls.actionDetails')} multiline />
     </FormSheet>
   );
 }
