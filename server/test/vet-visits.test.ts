@@ -89,6 +89,15 @@ describe('vet visits', () => {
       { vetOffice: { name: 'Riverside Clinic' } },
     ]);
   });
+
+  it('cancels the visits planned for after an outcome that is entered late', async () => {
+    const { client, animal, visit } = await setUpVisit({ startsAt: FUTURE_INSTANT });
+    client.server.clock.advance({ days: 4 });
+
+    await adoptAnimal(client, animal.id, { date: '2026-06-11' });
+
+    expect((await client.get(`/vet-visits/${visit.id}`)).body.status).toBe('cancelled');
+  });
 });
 
 describe('procedures', () => {

@@ -220,6 +220,41 @@ describe('closing a stay', () => {
     await getSuccessBody(client.post(`/stays/${stay.id}/void`, { reason: 'Wrong animal' }));
     expect(await listOpenTaskTitles(client)).toEqual(CHECK_IN_TITLES);
   });
+
+  it('cancels the check-ins of an adopted animal that is brought back dead', async () => {
+    const client = await createTestClient();
+    const { animal } = await adoptAnimal(client, (await createAnimal(client)).id);
+
+    await getSuccessBody(
+      client.post(`/animals/${animal.id}/stays`, { intakeType: 'stray', isDeadOnArrival: true }),
+    );
+
+    expect(await listOpenTaskTitles(client, { animalId: animal.id })).toEqual([]);
+  });
+
+  it('cancels a task made before the stay began, and voiding the outcome reopens it', async () => {
+    const client = await createTestClient();
+    const { id: animalId } = await getSuccessBody(client.post('/owned-animals', { species: 'dog' }));
+    await createTask(client, { animalId, title: 'Welfare check' });
+    await getSuccessBody(client.post(`/animals/${animalId}/stays`, { intakeType: 'seized' }));
+
+    const outcome = await completeOutcome(client, animalId, { type: 'died_in_care' });
+    expect(await listOpenTaskTitles(client, { animalId })).toEqual([]);
+
+    await getSuccessBody(client.post(`/outcomes/${outcome.id}/void`, { reason: 'Wrong animal' }));
+    expect(await listOpenTaskTitles(client, { animalId })).toContain('Welfare check');
+  });
+
+  it('marks the notifications of its cancelled tasks as read', async () => {
+    const client = await createTestClient();
+    const volunteer = createColleague(client, 'volunteer');
+    const { id: animalId } = await createAnimal(client);
+    await createTask(client, { animalId, assigneeId: volunteer.user.id });
+
+    await completeOutcome(client, animalId, { type: 'died_in_care' });
+
+    expect((await volunteer.get('/notifications')).body.items).toMatchObject([{ isRead: true }]);
+  });
 });
 
 describe('workflow set-up', () => {

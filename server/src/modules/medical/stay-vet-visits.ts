@@ -1,23 +1,22 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { updateRecord } from '../../db/records.ts';
+import { getRecord, updateRecord } from '../../db/records.ts';
 import { getNow } from '../../lib/dates.ts';
-import type { Stay } from '../animals/animals.tables.ts';
+import { stays, type Stay } from '../animals/animals.tables.ts';
 import { vetVisits } from './medical.tables.ts';
 
+/** Keeps a planned visit whose time passed during the stay, because its results may still be entered. */
 export function cancelStayVetVisits(context: OrgContext, stay: Pick<Stay, 'id' | 'animalId'>): void {
-  const upcomingVisits = context.db
+  const { outcomeDate } = getRecord(context, stays, stay.id);
+  const isAfterOutcome = outcomeDate
+    ? or(gt(vetVisits.startsAt, getNow(context)), gt(vetVisits.date, outcomeDate))
+    : undefined;
+  const plannedVisits = context.db
     .select({ id: vetVisits.id })
     .from(vetVisits)
-    .where(
-      and(
-        eq(vetVisits.animalId, stay.animalId),
-        eq(vetVisits.status, 'planned'),
-        gt(vetVisits.startsAt, getNow(context)),
-      ),
-    )
+    .where(and(eq(vetVisits.animalId, stay.animalId), eq(vetVisits.status, 'planned'), isAfterOutcome))
     .all();
-  for (const { id } of upcomingVisits) {
+  for (const { id } of plannedVisits) {
     updateRecord(context, vetVisits, id, { status: 'cancelled', cancelledByStayId: stay.id });
   }
 }

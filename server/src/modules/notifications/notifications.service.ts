@@ -64,11 +64,16 @@ export function markAllNotificationsRead(context: RequestContext): void {
   markRead(context, and(isInInbox(context), isUnread));
 }
 
-/** Marks every user's notification with `replacementKey` as read, once its subject needs no more attention. */
-export function resolveNotifications(context: OrgContext, replacementKey: string): void {
+/** Marks every user's notifications with `replacementKeys` as read, once their subjects need no more attention. */
+export function resolveNotifications(context: OrgContext, ...replacementKeys: string[]): void {
+  if (replacementKeys.length === 0) return;
   const userIds = context.db.select({ id: users.id }).from(users).where(eq(users.orgId, context.orgId));
   markRead(
     context,
-    and(inArray(notifications.userId, userIds), eq(notifications.replacementKey, replacementKey), isUnread),
+    and(
+      inArray(notifications.userId, userIds),
+      inArray(notifications.replacementKey, replacementKeys),
+      isUnread,
+    ),
   );
 }

@@ -3,7 +3,9 @@ import { getRecord, updateRecord } from '../../db/records.ts';
 import { addDays, getNow, getToday, toInstant } from '../../lib/dates.ts';
 import { animals, stays, type Stay } from '../animals/animals.tables.ts';
 import { endStayHolds, restoreStayHolds } from '../holds/active-holds.ts';
+import { resolveNotifications } from '../notifications/notifications.service.ts';
 import { hasOpenStatus } from '../tasks/task-conditions.ts';
+import { getTaskNotificationKey } from '../tasks/task-notifications.ts';
 import {
   getReopenedValues,
   insertWorkflowTasks,
@@ -55,8 +57,10 @@ function buildStepTasks(
 }
 
 function cancelOpenTasks(context: OrgContext, candidates: Task[], cancelledByStayId: string | null): void {
-  for (const task of candidates.filter(hasOpenStatus))
+  const openTasks = candidates.filter(hasOpenStatus);
+  for (const task of openTasks)
     updateRecord(context, tasks, task.id, { status: 'cancelled', cancelledByStayId });
+  resolveNotifications(context, ...openTasks.map(getTaskNotificationKey));
 }
 
 function reopenTasks(context: OrgContext, candidates: Task[], cancelledByStayId: string): void {
@@ -64,26 +68,33 @@ function reopenTasks(context: OrgContext, candidates: Task[], cancelledByStayId:
     updateRecord(context, tasks, task.id, { ...getReopenedValues(context, task), status: 'open' });
 }
 
-function listStayTasks(context: OrgContext, stay: Stay): Task[] {
-  return listAnimalTasks(context, stay.animalId).filter((task) => task.stayId === stay.id);
-}
-
-function listEarlierStayTasks(context: OrgContext, stay: Stay): Task[] {
-  return listAnimalTasks(context, stay.animalId).filter((task) => task.stayId && task.stayId !== stay.id);
+/** Splits the animal's tasks into those of `stay`, those of earlier stays and those made between stays. */
+function groupAnimalTasks(context: OrgContext, stay: Stay) {
+  const animalTasks = listAnimalTasks(context, stay.animalId);
+  return {
+    stayTasks: animalTasks.filter((task) => task.stayId === stay.id),
+    earlierTasks: animalTasks.filter((task) => task.stayId !== null && task.stayId !== stay.id),
+    unlinkedTasks: animalTasks.filter((task) => task.stayId === null),
+  };
 }
 
 /** Creates the tasks of a new stay, cancels the check-ins of an earlier adoption and records the first step. */
 export function startStayWorkflow(context: OrgContext, stay: Stay): void {
-  if (stay.previousStatus) cancelOpenTasks(context, listEarlierStayTasks(context, stay), stay.id);
+  if (stay.previousStatus) cancelOpenTasks(context, groupAnimalTasks(context, stay).earlierTasks, stay.id);
   insertWorkflowTasks(context, buildStepTasks(context, stay, listStaySteps(context), stay.intakeDate));
   refreshStayStep(context, stay, estimateInstant(context, stay.intakeDate));
 }
 
-/** Cancels the stay's open tasks and ends its holds and step. Call it after the stay is closed or voided. */
+/** Cancels the animal's open tasks and ends the stay's holds and step. Call it after the stay is closed or voided. */
 export function stopStayWorkflow(context: OrgContext, { id }: Pick<Stay, 'id'>): void {
   const stay = getRecord(context, stays, id);
-  cancelOpenTasks(context, listStayTasks(context, stay), stay.id);
-  if (stay.voidedAt) reopenTasks(context, listEarlierStayTasks(context, stay), stay.id);
+  const { stayTasks, earlierTasks, unlinkedTasks } = groupAnimalTasks(context, stay);
+  if (stay.voidedAt) {
+    cancelOpenTasks(context, stayTasks, stay.id);
+    reopenTasks(context, earlierTasks, stay.id);
+  } else {
+    cancelOpenTasks(context, [...stayTasks, ...earlierTasks, ...unlinkedTasks], stay.id);
+  }
   endStayHolds(context, stay);
   closeStepPeriod(context, stay, estimateInstant(context, stay.outcomeDate));
 }
@@ -91,9 +102,9 @@ export function stopStayWorkflow(context: OrgContext, { id }: Pick<Stay, 'id'>):
 /** Reverses `stopStayWorkflow` and `createFollowUpTasks`. Call it after a voided outcome reopens the stay. */
 export function resumeStayWorkflow(context: OrgContext, { id }: Pick<Stay, 'id'>): void {
   const stay = getRecord(context, stays, id);
-  const stayTasks = listStayTasks(context, stay);
+  const { stayTasks, unlinkedTasks } = groupAnimalTasks(context, stay);
   cancelOpenTasks(context, stayTasks, null);
-  reopenTasks(context, stayTasks, stay.id);
+  reopenTasks(context, [...stayTasks, ...unlinkedTasks], stay.id);
   restoreStayHolds(context, stay);
   reopenStepPeriod(context, stay);
   refreshStayStep(context, stay);
