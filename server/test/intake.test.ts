@@ -109,6 +109,19 @@ describe('POST /animals', () => {
     });
     expect((await client.get('/tasks')).body.items).toEqual([]);
   });
+
+  it.each([
+    ['surrender', ['owner']],
+    ['transfer_in', ['rescue_partner']],
+    ['stray', []],
+  ])('tags the source person of a %s intake with %j', async (intakeType, expectedRoles) => {
+    const client = await createTestClient();
+    const person = await createPerson(client);
+
+    await createAnimal(client, { intakeType, sourcePersonId: person.id });
+
+    expect((await client.get(`/people/${person.id}`)).body.roles).toEqual(expectedRoles);
+  });
 });
 
 describe('POST /litters', () => {
@@ -239,4 +252,21 @@ describe('PATCH /stays/:id', () => {
 
     expect(response.body.fieldErrors).toHaveProperty('intakeDate');
   });
+
+  it.each(['2026-05-10', '2026-06-08'])(
+    'runs the stray hold from the corrected date when the intake was dated %s',
+    async (intakeDate) => {
+      const client = await createTestClient();
+      await enableStrayHold(client);
+      const { id, latestStay } = await createAnimal(client, { ...STRAY_DOG, intakeDate });
+
+      await client.patch(`/stays/${latestStay.id}`, {
+        intakeDate: '2026-06-10',
+        updatedAt: latestStay.updatedAt,
+      });
+
+      const { items } = (await client.get(`/animals/${id}/holds`)).body;
+      expect(items).toContainEqual(expect.objectContaining({ status: 'active', endDate: '2026-06-13' }));
+    },
+  );
 });

@@ -91,15 +91,17 @@ export function createHold(context: OrgContext, animalId: string, input: CreateH
   return hold;
 }
 
-/** Places the organisation's automatic hold on a stray intake. Call it before `startStayWorkflow`. */
+/** Places the organisation's automatic hold on a stray intake, or extends it. Call it before `startStayWorkflow`. */
 export function applyStrayHold(context: OrgContext, stay: Stay): void {
-  if (stay.intakeType !== 'stray' || !context.organisation.strayHoldDays) return;
-  if (listActiveHolds(context, stay.animalId).some((hold) => hold.kind === 'stray')) return;
-  insertHold(context, stay.animalId, {
-    kind: 'stray',
-    reason: 'Time for an owner to come forward',
-    startDate: stay.intakeDate,
-  });
+  const endDate = getStandardEndDate(context.organisation, 'stray', stay.intakeDate);
+  if (stay.intakeType !== 'stray' || !endDate) return;
+  const activeHold = listActiveHolds(context, stay.animalId).find((hold) => hold.kind === 'stray');
+  if (!activeHold) {
+    const reason = 'Time for an owner to come forward';
+    insertHold(context, stay.animalId, { kind: 'stray', reason, startDate: stay.intakeDate, endDate });
+  } else if (activeHold.endDate && activeHold.endDate < endDate) {
+    updateHold(context, activeHold.id, { endDate, updatedAt: activeHold.updatedAt });
+  }
 }
 
 export function updateHold(

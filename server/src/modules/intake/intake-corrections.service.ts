@@ -11,7 +11,7 @@ import { applyStrayHold } from '../holds/holds.service.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { refreshStayStep } from '../workflow/step-periods.service.ts';
-import { INTAKE_TITLES } from './intake.service.ts';
+import { INTAKE_TITLES, tagSourcePerson } from './intake.service.ts';
 
 /** Includes fosters, which do not close the stay. */
 function findFirstOutcomeDate(context: OrgContext, stay: Stay): string | null {
@@ -49,7 +49,9 @@ export function correctIntake(
 
   const stay = updateRecord(context, stays, stayId, changes);
   refreshLatestIntakeDate(context, stay.animalId);
-  if (stay.intakeType !== previous.intakeType && !stay.outcomeDate) {
+  tagSourcePerson(context, stay);
+  const canExtendHold = stay.intakeType !== previous.intakeType || stay.intakeDate > previous.intakeDate;
+  if (canExtendHold && !stay.outcomeDate) {
     applyStrayHold(context, stay);
     refreshStayStep(context, stay);
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { RequestContext } from '../../context.ts';
+import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord, insertRecord } from '../../db/records.ts';
 import { getToday } from '../../lib/dates.ts';
 import type { AnimalStatus, IntakeType } from '../animals/animal-enums.ts';
@@ -13,7 +13,8 @@ import { applyStrayHold } from '../holds/holds.service.ts';
 import { assignKennel } from '../kennels/kennel-moves.service.ts';
 import { alertLostReportMatches } from '../lost-reports/lost-report-alerts.ts';
 import { recordUnsignedOutcome } from '../outcomes/unsigned-outcomes.service.ts';
-import { people } from '../people/people.tables.ts';
+import { addPersonRole } from '../people/people.service.ts';
+import { people, type PersonRole } from '../people/people.tables.ts';
 import { startStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import type { ArrivalInput, IntakeInput, LitterIntakeInput, ReintakeInput } from './intake.schemas.ts';
 
@@ -26,6 +27,16 @@ export const INTAKE_TITLES: Record<IntakeType, string> = {
   adoption_return: 'Came back after adoption',
   other: 'Taken into care',
 };
+
+const SOURCE_PERSON_ROLES: Partial<Record<IntakeType, PersonRole>> = {
+  surrender: 'owner',
+  transfer_in: 'rescue_partner',
+};
+
+export function tagSourcePerson(context: OrgContext, { intakeType, sourcePersonId }: Stay): void {
+  const role = SOURCE_PERSON_ROLES[intakeType];
+  if (sourcePersonId && role) addPersonRole(context, sourcePersonId, role);
+}
 
 /** Opens a stay for an animal that is already `in_care`, and starts everything that follows an arrival. */
 function openStay(
@@ -46,6 +57,7 @@ function openStay(
     date: intakeDate,
     readPermission: 'animals:read',
   });
+  tagSourcePerson(context, stay);
   alertLostReportMatches(context, animal);
 
   if (isDeadOnArrival) {
