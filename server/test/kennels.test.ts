@@ -34,6 +34,24 @@ describe('GET /kennels', () => {
 
     expect(await listCodes(client, '/kennels', query)).toEqual(expectedCodes);
   });
+
+  it('orders wards naturally, as the board and the rounds do', async () => {
+    const client = await createTestClient();
+    for (const ward of ['Room 10', 'Room 2', 'annex'])
+      await createAnimal(client, { kennelId: (await createKennel(client, { ward })).id });
+    const expectedWards = ['annex', 'Room 2', 'Room 10'];
+
+    const [list, board, summary, round] = await Promise.all(
+      ['/kennels', '/kennels/board', '/rounds/summary', '/rounds/animals'].map((path) =>
+        getSuccessBody(client.get(path)),
+      ),
+    );
+
+    expect(list.items).toMatchObject(expectedWards.map((ward) => ({ ward })));
+    expect(board.wards).toMatchObject(expectedWards.map((name) => ({ name })));
+    expect(summary.wards).toMatchObject(expectedWards.map((name) => ({ name })));
+    expect(round.items).toMatchObject(expectedWards.map((ward) => ({ wardKey: `in:${ward}` })));
+  });
 });
 
 describe('GET /kennels/board', () => {

@@ -4,7 +4,7 @@ import { getRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import type { Download } from '../../http/route.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
-import { isActiveKennel } from '../kennels/kennels.service.ts';
+import { isActiveKennel, isInWard } from '../kennels/kennels.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { renderKennelCardsPdf } from './kennel-cards-pdf.ts';
 
@@ -29,7 +29,7 @@ export function downloadWardCards(context: OrgContext, ward: string): Promise<Do
     .select({ animal: animals })
     .from(kennels)
     .innerJoin(animals, eq(animals.kennelId, kennels.id))
-    .where(and(isActiveKennel(context), eq(kennels.ward, ward)))
+    .where(and(isActiveKennel(context), isInWard(ward)))
     .orderBy(kennels.sortKey, animals.sequenceNumber)
     .limit(MAX_CARD_COUNT + 1)
     .all()

@@ -7,10 +7,8 @@ import { animals } from '../animals/animals.tables.ts';
 import { hasActiveHold } from '../holds/hold-conditions.ts';
 import { isOnMedication } from '../medications/medication-state.ts';
 import type { BoardOccupant, BoardWard, KennelBoard } from './kennel-board.schemas.ts';
-import { isActiveKennel } from './kennels.service.ts';
+import { boardOrder, isActiveKennel } from './kennels.service.ts';
 import { kennels } from './kennels.tables.ts';
-
-const naturalOrder = new Intl.Collator('en', { numeric: true });
 
 // Both queries read tuples: at 2,400 kennels, Drizzle's row mapping costs as much as the queries do.
 type OccupantRow = [
@@ -58,7 +56,7 @@ export function getKennelBoard(context: OrgContext): KennelBoard {
     .select({ id: kennels.id, code: kennels.code, capacity: kennels.capacity, wardName: kennels.ward })
     .from(kennels)
     .where(isActiveKennel(context))
-    .orderBy(kennels.ward, kennels.sortKey);
+    .orderBy(...boardOrder);
   const rows = context.db.values<KennelRow>(query);
 
   const wardsByName = new Map<string, BoardWard>();
@@ -70,9 +68,7 @@ export function getKennelBoard(context: OrgContext): KennelBoard {
     wardsByName.set(wardName, ward);
   }
 
-  const wards = [...wardsByName.values()].sort((first, second) =>
-    naturalOrder.compare(first.name, second.name),
-  );
+  const wards = [...wardsByName.values()];
   return {
     kennelCount: rows.length,
     occupiedCount: rows.length - wards.reduce((total, ward) => total + ward.freeCount, 0),

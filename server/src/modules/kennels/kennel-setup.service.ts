@@ -14,7 +14,7 @@ import {
   type KennelCountInput,
   type UpdateKennelInput,
 } from './kennels.schemas.ts';
-import { getKennel, isActiveKennel, isEmptyKennel } from './kennels.service.ts';
+import { getKennel, isActiveKennel, isEmptyKennel, isInWard } from './kennels.service.ts';
 import { kennels, type Kennel } from './kennels.tables.ts';
 
 const DEFAULT_CODE_PREFIX = 'K';
@@ -45,13 +45,17 @@ function assertCodeIsAvailable(context: OrgContext, code: string, kennelId?: str
   }
 }
 
+function getSortKeys({ code, ward = '' }: { code: string; ward?: string }) {
+  return { sortKey: toSortKey(code), wardSortKey: toSortKey(ward) };
+}
+
 export function indexKennel(context: OrgContext, kennel: Pick<Kennel, 'id' | 'code' | 'ward'>): void {
   indexRecord(context, kennels, kennel.id, [kennel.code, kennel.ward]);
 }
 
 export function createKennel(context: OrgContext, input: CreateKennelInput): Kennel {
   assertCodeIsAvailable(context, input.code);
-  const kennel = insertRecord(context, kennels, { ...input, sortKey: toSortKey(input.code) });
+  const kennel = insertRecord(context, kennels, { ...input, ...getSortKeys(input) });
   indexKennel(context, kennel);
   return kennel;
 }
@@ -69,7 +73,10 @@ export function updateKennel(
     const occupants = formatCount(previous.occupants.length, 'animal');
     throw new ValidationError({ capacity: `${occupants} are in this kennel. Move some out first` });
   }
-  const kennel = updateRecord(context, kennels, id, { ...changes, sortKey: toSortKey(code) });
+  const kennel = updateRecord(context, kennels, id, {
+    ...changes,
+    ...getSortKeys({ ...previous, ...changes }),
+  });
   indexKennel(context, kennel);
   return kennel;
 }
@@ -86,7 +93,7 @@ function listWardKennels(context: OrgContext, ward: string) {
   return context.db
     .select({ kennel: kennels, isEmpty: sql`${isEmptyKennel}`.mapWith(Boolean) })
     .from(kennels)
-    .where(and(isActiveKennel(context), eq(kennels.ward, ward)))
+    .where(and(isActiveKennel(context), isInWard(ward)))
     .orderBy(kennels.sortKey)
     .all();
 }

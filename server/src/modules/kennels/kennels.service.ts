@@ -3,6 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
+import { toSortKey } from '../../lib/text.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { matchesSearch } from '../search-index/search-index.service.ts';
@@ -13,12 +14,17 @@ const NEARBY_KENNEL_COUNT = 3;
 
 const occupantCount = sql<number>`(select count(*) from animals where animals.kennel_id = kennels.id)`;
 const hasSpace = sql`${occupantCount} < ${kennels.capacity}`;
-const boardOrder = [asc(kennels.ward), asc(kennels.sortKey)];
+
+export const boardOrder = [asc(kennels.wardSortKey), asc(kennels.ward), asc(kennels.sortKey)];
 
 export const isEmptyKennel = sql`${occupantCount} = 0`;
 
 export function isActiveKennel(context: OrgContext): SQL | undefined {
   return and(eq(kennels.orgId, context.orgId), isNull(kennels.archivedAt));
+}
+
+export function isInWard(ward: string): SQL | undefined {
+  return and(eq(kennels.wardSortKey, toSortKey(ward)), eq(kennels.ward, ward));
 }
 
 /** Returns the kennel with `id`. An archived kennel throws NotFoundError. */
@@ -58,7 +64,7 @@ export function getKennel(context: OrgContext, id: string): KennelWithOccupants 
 }
 
 export function listKennels(context: OrgContext, query: ListKennelsQuery) {
-  const keyset = createKeyset(query, 'asc', [kennels.ward, kennels.sortKey, kennels.id]);
+  const keyset = createKeyset(query, 'asc', [kennels.wardSortKey, kennels.ward, kennels.sortKey, kennels.id]);
   const spaceCondition = query.hasSpace ? hasSpace : not(hasSpace);
   const rows = context.db
     .select({ kennel: kennels, cursor: keyset.cursor })
@@ -100,10 +106,8 @@ export function listNearbyKennels(context: OrgContext, id: string): KennelWithOc
   const selectFree = (condition: SQL | undefined, orderBy: SQL[]) =>
     selectKennels(context, and(ne(kennels.id, id), condition, hasSpace), orderBy, NEARBY_KENNEL_COUNT);
 
-  const following = selectFree(and(eq(kennels.ward, ward), gt(kennels.sortKey, sortKey)), boardOrder);
-  const preceding = selectFree(and(eq(kennels.ward, ward), lte(kennels.sortKey, sortKey)), [
-    desc(kennels.sortKey),
-  ]);
+  const following = selectFree(and(isInWard(ward), gt(kennels.sortKey, sortKey)), boardOrder);
+  const preceding = selectFree(and(isInWard(ward), lte(kennels.sortKey, sortKey)), [desc(kennels.sortKey)]);
   const precedingCount = Math.max(1, NEARBY_KENNEL_COUNT - following.length);
   const neighbours = [...preceding.slice(0, precedingCount).reverse(), ...following];
 

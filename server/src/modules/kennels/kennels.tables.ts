@@ -11,6 +11,8 @@ export const kennels = sqliteTable(
     /** `toSortKey(code)`. */
     sortKey: text().notNull(),
     ward: text().notNull().default(''),
+    /** `toSortKey(ward)`. */
+    wardSortKey: text().notNull().default(''),
     capacity: integer().notNull().default(1),
     /** The species that intake proposes this kennel for; null means any. It does not restrict moves. */
     species: text({ enum: SPECIES }),
@@ -21,7 +23,7 @@ export const kennels = sqliteTable(
     uniqueIndex('kennels_code')
       .on(table.orgId, table.sortKey)
       .where(sql`archived_at is null`),
-    index('kennels_board').on(table.orgId, table.ward, table.sortKey, table.id),
+    index('kennels_board').on(table.orgId, table.wardSortKey, table.ward, table.sortKey, table.id),
   ],
 );
 

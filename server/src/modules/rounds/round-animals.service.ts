@@ -12,7 +12,7 @@ import { formatInstant } from '../medications/dose-schedule.ts';
 import { users } from '../users/users.tables.ts';
 import { listRoundEntries } from './round-checks.service.ts';
 import { listAnimalIdsWithDoses, listRoundDoses } from './round-doses.ts';
-import { wardKeyColumn } from './round-summary.service.ts';
+import { wardKeyColumn, wardOrderColumns } from './round-summary.service.ts';
 import { getRound, type Round } from './round.ts';
 import { isInRounds } from './rounds-progress.ts';
 import type { ListRoundAnimalsQuery, RoundAnimal } from './rounds.schemas.ts';
@@ -56,7 +56,7 @@ function loadRecentNotes(context: OrgContext, round: Round, animalIds: string[])
 export function listRoundAnimals(context: OrgContext, query: ListRoundAnimalsQuery): Page<RoundAnimal> {
   const round = getRound(context, query.period);
   const keyset = createKeyset(query, 'asc', [
-    wardKeyColumn,
+    ...wardOrderColumns,
     sql`coalesce(${kennels.sortKey}, '')`,
     animals.sequenceNumber,
   ]);

@@ -7,8 +7,11 @@ import { getRound, type RoundPeriod } from './round.ts';
 import { countAnimalsWithCare, countDoneAnimals, isInRounds } from './rounds-progress.ts';
 import type { RoundSummary } from './rounds.schemas.ts';
 
-/** Identifies and orders the wards in a query that left-joins `kennels`. Animals without a kennel sort last. */
+/** Identifies the wards in a query that left-joins `kennels`. */
 export const wardKeyColumn = sql<string>`coalesce('in:' || ${kennels.ward}, 'none')`;
+
+/** Orders the wards in the same query. Animals without a kennel sort last. */
+export const wardOrderColumns = [sql`coalesce('in:' || ${kennels.wardSortKey}, 'none')`, wardKeyColumn];
 
 function getNextCareKind(ward: { animalCount: number; fedCount: number; doneCount: number }) {
   if (ward.fedCount < ward.animalCount) return 'fed';
@@ -28,8 +31,8 @@ export function getRoundSummary(context: OrgContext, period?: RoundPeriod): Roun
     .from(animals)
     .leftJoin(kennels, eq(kennels.id, animals.kennelId))
     .where(isInRounds(context))
-    .groupBy(wardKeyColumn)
-    .orderBy(wardKeyColumn)
+    .groupBy(...wardOrderColumns)
+    .orderBy(...wardOrderColumns)
     .all();
   return {
     period: round.period,
