@@ -23,6 +23,16 @@ it.each(['bi', 'bis'])(
   },
 );
 
+it.each([
+  ['Mary Jane', 'mary-jane'],
+  ['Mary-Jane', 'mary jane'],
+])('finds %j by %j', async (name, search) => {
+  const client = await createTestClient();
+  const { id } = await createAnimal(client, { name });
+
+  expect((await client.get('/animals', { search })).body.items).toMatchObject([{ id }]);
+});
+
 it.each(['qq', '"*', 'near AND -'])('returns no record for %j', async (search) => {
   const client = await createTestClient();
   await createAnimal(client);

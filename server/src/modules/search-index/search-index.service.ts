@@ -29,6 +29,13 @@ function normaliseTerms(text: string): string {
   return normaliseText(text).replace(/(?<=\d) (?=\d)/g, '');
 }
 
+/** Also splits at a hyphen between words, so "Mary-Jane" finds "Mary Jane". */
+function splitSearchWords(search: string): string[] {
+  return normaliseTerms(search.replace(/(?<=\p{L}{2})\p{Pd}(?=\p{L}{2})/gu, ' '))
+    .split(' ')
+    .filter(Boolean);
+}
+
 /** Sets the `values` by which the record is found. Call it after every write that changes one of them. */
 export function indexRecord(
   context: OrgContext,
@@ -68,7 +75,7 @@ export function planSearch(
   search: string | undefined,
 ): { condition: SQL | undefined; matchCount: number } {
   if (!search?.trim()) return { condition: undefined, matchCount: Infinity };
-  const words = normaliseTerms(search).split(' ').filter(Boolean);
+  const words = splitSearchWords(search);
   const matches = words.length > 0 ? findMatches(context, table, words) : null;
   if (!matches?.matchCount) return { condition: sql`false`, matchCount: 0 };
 
