@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createAnimal } from './support/animals.ts';
 import { runJobsAt } from './support/calendar.ts';
 import { createListableAnimal, enableFeeds, runFeed } from './support/feeds.ts';
@@ -92,6 +92,19 @@ describe('feed runs', () => {
     const secondPage = await getSuccessBody(client.get('/feed-exclusions', { limit: 1, cursor: nextCursor }));
 
     expect(secondPage).toMatchObject({ items: [{ animal: { displayName: 'Otis' } }], nextCursor: null });
+  });
+
+  it('counts an animal as listed only once an upload has succeeded', async () => {
+    const client = await createTestClient();
+    await createListableAnimal(client);
+    vi.spyOn(client.server.listingFeeds.a, 'upload').mockRejectedValueOnce(new Error('Connection refused'));
+    const getListedCount = async () => (await client.get('/dashboard/module-figures')).body.listedAnimalCount;
+
+    await runFeed(client);
+    expect(await getListedCount()).toBe(0);
+
+    await runFeed(client);
+    expect(await getListedCount()).toBe(1);
   });
 });
 

@@ -1,12 +1,13 @@
-import { and, count, countDistinct, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import type { TenantTable } from '../../db/records.ts';
+import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { listCalendarDays } from '../calendar/calendar.service.ts';
 import { calls } from '../calls/calls.tables.ts';
 import { cases } from '../cases/cases.tables.ts';
-import { feedListings } from '../feeds/feeds.tables.ts';
+import { listFeedRuns } from '../feeds/feed-runs.service.ts';
 import { files, folders } from '../files/files.tables.ts';
 import { inventoryItems } from '../inventory/inventory.tables.ts';
 import { lowStockCondition } from '../inventory/low-stock.ts';
@@ -44,12 +45,12 @@ function countPeople(context: OrgContext): number {
   return countRows(context, people) - countRows(context, people, isNotNull(people.archivedAt));
 }
 
-function countListedAnimals(context: OrgContext): number | undefined {
-  return context.db
-    .select({ animalCount: countDistinct(feedListings.animalId) })
-    .from(feedListings)
-    .where(eq(feedListings.orgId, context.orgId))
-    .get()?.animalCount;
+/** Returns the largest count among the sites' last successful uploads. */
+function countListedAnimals(context: OrgContext): number {
+  const runs = FEED_TARGETS.flatMap(
+    (target) => listFeedRuns(context, { target, status: 'ok', limit: 1 }).items,
+  );
+  return Math.max(0, ...runs.map((run) => run.animalCount));
 }
 
 function countRemainingRounds(context: OrgContext): number | undefined {
