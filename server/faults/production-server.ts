@@ -23,6 +23,7 @@ export async function createLoopbackEnvironment(dataDirectory: string) {
   const port = await findFreePort();
   return {
     DATA_DIRECTORY: dataDirectory,
+    HOST: '127.0.0.1',
     PORT: String(port),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     ENCRYPTION_KEY: randomBytes(32).toString('hex'),

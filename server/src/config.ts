@@ -17,6 +17,7 @@ const storageSchema = z.object({
 
 const environmentSchema = storageSchema
   .extend({
+    HOST: z.union([z.ipv4(), z.ipv6()], 'Expected an IP address').optional(),
     PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
     ENCRYPTION_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'Expected 64 hexadecimal characters'),

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { accessSync, constants, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
+import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { pino } from 'pino';
 import { createApp } from './app.ts';
@@ -23,6 +24,7 @@ import { getDataPaths } from './lib/data-paths.ts';
 
 /** Shorter than the 10 seconds after which Docker sends SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 8000;
+const IDLE_CONNECTION_POLL_MS = 100;
 
 function ensureWritableDirectory(settingName: keyof Config, directory: string): void {
   try {
@@ -67,9 +69,9 @@ await runCommand(async () => {
   migrateDatabase(db);
 
   const appOptions = { trustedProxyCount: config.TRUSTED_PROXY_COUNT, webDirectory: config.WEB_DIRECTORY };
-  const server = createApp(dependencies, appOptions).listen(config.PORT);
+  const server = createApp(dependencies, appOptions).listen({ host: config.HOST, port: config.PORT });
   await once(server, 'listening').catch((cause: unknown) => {
-    throw new Error(`Cannot listen on PORT ${config.PORT}`, { cause });
+    throw new Error(`Cannot listen on HOST ${config.HOST ?? '(unset)'}, PORT ${config.PORT}`, { cause });
   });
   // After `listen`, which fails for a second process with the same settings, and before the first request is read.
   clearOrphanedFiles(dependencies, config.DATA_DIRECTORY);
@@ -80,10 +82,15 @@ await runCommand(async () => {
   const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   if (!dependencies.mailer) logger.warn('SMTP_URL is not set, so no email is sent');
   if (!dependencies.smsSender) logger.warn('SMS_GATEWAY_URL is not set, so no SMS is sent');
+  if (!existsSync(path.join(config.WEB_DIRECTORY, 'index.html'))) {
+    logger.warn('WEB_DIRECTORY contains no index.html, so only the API is served');
+  }
   logger.info({ port: config.PORT }, 'Server listening');
 
   await shutdownSignal;
   logger.info('Shutting down');
+  // `close` ends only the connections that are idle when it is called.
+  setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
   await Promise.race([
     Promise.all([once(server.close(), 'close'), scheduler.stop()]),
     delay(SHUTDOWN_TIMEOUT_MS),

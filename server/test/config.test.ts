@@ -23,6 +23,7 @@ it('names every required setting that is missing', () => {
 });
 
 it.each([
+  ['HOST', { HOST: '127.0.0.1:3000' }],
   ['PORT', { PORT: '70000' }],
   ['PUBLIC_URL', { PUBLIC_URL: 'shelter.example' }],
   ['TRUSTED_PROXY_COUNT', { TRUSTED_PROXY_COUNT: 'true' }],
