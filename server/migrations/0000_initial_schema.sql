@@ -134,7 +134,7 @@ CREATE TABLE `audit_entries` (
 	FOREIGN KEY (`user_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `audit_entries_org` ON `audit_entries` (`org_id`,`id`,`user_id`,`search_terms`);--> statement-breakpoint
+CREATE INDEX `audit_entries_org` ON `audit_entries` (`org_id`,`created_at`,`id`,`user_id`,`search_terms`);--> statement-breakpoint
 CREATE TABLE `backup_runs` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`trigger` text NOT NULL,
@@ -221,6 +221,7 @@ CREATE TABLE `case_animals` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `case_animals_case` ON `case_animals` (`case_id`,`animal_id`);--> statement-breakpoint
+CREATE INDEX `case_animals_animal` ON `case_animals` (`animal_id`);--> statement-breakpoint
 CREATE TABLE `case_notes` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
@@ -547,12 +548,14 @@ CREATE TABLE `files` (
 	`read_permission` text NOT NULL,
 	`animal_id` text,
 	`person_id` text,
+	`case_id` text,
 	`folder_id` text,
 	`uploaded_by_id` text,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`person_id`,`org_id`) REFERENCES `people`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`folder_id`,`org_id`) REFERENCES `folders`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`uploaded_by_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
@@ -561,6 +564,7 @@ CREATE UNIQUE INDEX `files_key` ON `files` (`key`);--> statement-breakpoint
 CREATE INDEX `files_created` ON `files` (`org_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `files_animal` ON `files` (`org_id`,`animal_id`,`created_at`,`id`) WHERE animal_id is not null;--> statement-breakpoint
 CREATE INDEX `files_person` ON `files` (`org_id`,`person_id`,`created_at`,`id`) WHERE person_id is not null;--> statement-breakpoint
+CREATE INDEX `files_case` ON `files` (`org_id`,`case_id`,`created_at`,`id`) WHERE case_id is not null;--> statement-breakpoint
 CREATE INDEX `files_folder` ON `files` (`org_id`,`folder_id`,`created_at`,`id`) WHERE folder_id is not null;--> statement-breakpoint
 CREATE TABLE `folders` (
 	`id` text NOT NULL,
@@ -733,6 +737,7 @@ CREATE TABLE `kennels` (
 	`code` text NOT NULL,
 	`sort_key` text NOT NULL,
 	`ward` text DEFAULT '' NOT NULL,
+	`ward_sort_key` text DEFAULT '' NOT NULL,
 	`capacity` integer DEFAULT 1 NOT NULL,
 	`species` text,
 	`archived_at` text,
@@ -741,7 +746,7 @@ CREATE TABLE `kennels` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `kennels_code` ON `kennels` (`org_id`,`sort_key`) WHERE archived_at is null;--> statement-breakpoint
-CREATE INDEX `kennels_board` ON `kennels` (`org_id`,`ward`,`sort_key`,`id`);--> statement-breakpoint
+CREATE INDEX `kennels_board` ON `kennels` (`org_id`,`ward_sort_key`,`ward`,`sort_key`,`id`);--> statement-breakpoint
 CREATE TABLE `licences` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
@@ -1228,6 +1233,19 @@ CREATE UNIQUE INDEX `tasks_sequence` ON `tasks` (`org_id`,`sequence_number`);-->
 CREATE INDEX `tasks_animal` ON `tasks` (`animal_id`,`org_id`,`due_at`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `tasks_kennel` ON `tasks` (`kennel_id`,`org_id`,`status`) WHERE kennel_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `tasks_previous` ON `tasks` (`previous_task_id`,`org_id`) WHERE previous_task_id is not null;--> statement-breakpoint
+CREATE TABLE `watched_videos` (
+	`id` text NOT NULL,
+	`org_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`user_id` text NOT NULL,
+	`video_id` text NOT NULL,
+	PRIMARY KEY(`id`, `org_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `watched_videos_user` ON `watched_videos` (`org_id`,`user_id`,`video_id`);--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,

@@ -57,6 +57,7 @@ import { registerSignupRoutes } from './modules/signup/signup.routes.ts';
 import { registerSubscriptionRoutes } from './modules/subscription/subscription.routes.ts';
 import { registerTaskRoutes } from './modules/tasks/tasks.routes.ts';
 import { registerTeamRoutes } from './modules/team/team.routes.ts';
+import { registerTrainingRoutes } from './modules/training/training.routes.ts';
 import { registerWorkflowRoutes } from './modules/workflow/workflow.routes.ts';
 
 export function listRoutes(): Route[] {
@@ -119,6 +120,7 @@ export function listRoutes(): Route[] {
   registerSubscriptionRoutes(api);
   registerTaskRoutes(api);
   registerTeamRoutes(api);
+  registerTrainingRoutes(api);
   registerWorkflowRoutes(api);
   return api.routes;
 }

@@ -29,6 +29,7 @@ import { roundsScreens, type RoundsRoutes } from '@/screens/rounds/routes';
 import { scannerScreens, type ScannerRoutes } from '@/screens/scanner/routes';
 import { searchScreens, type SearchRoutes } from '@/screens/search/routes';
 import { taskScreens, type TaskRoutes } from '@/screens/tasks/routes';
+import { trainingScreens, type TrainingRoutes } from '@/screens/training/routes';
 import { userScreens, type UserRoutes } from '@/screens/users/routes';
 import type { ScreenDefinitions } from './screen-definition';
 
@@ -63,6 +64,7 @@ export type AppRoutes = AccountingRoutes &
   ScannerRoutes &
   SearchRoutes &
   TaskRoutes &
+  TrainingRoutes &
   UserRoutes;
 
 export const screens: ScreenDefinitions<AppRoutes> = {
@@ -97,5 +99,6 @@ export const screens: ScreenDefinitions<AppRoutes> = {
   ...scannerScreens,
   ...searchScreens,
   ...taskScreens,
+  ...trainingScreens,
   ...userScreens,
 };

@@ -17,6 +17,7 @@ import { seedKennels } from './seed-kennels.ts';
 import { seedLicences } from './seed-licences.ts';
 import { seedLostReports } from './seed-lost-reports.ts';
 import { seedMedical } from './seed-medical.ts';
+import { seedOfficer } from './seed-officer.ts';
 import { seedOutcomes } from './seed-outcomes.ts';
 import { seedPeople } from './seed-people.ts';
 import { seedTasks } from './seed-tasks.ts';
@@ -41,6 +42,7 @@ export async function seedDemoShelter(dependencies: Dependencies): Promise<void>
   await seedLostReports(shelter);
   await seedLicences(shelter);
   await seedFiles(shelter);
+  await seedOfficer(shelter);
   seedAccounting(shelter);
   await seedCalendar(shelter);
   await seedFeeds(shelter);

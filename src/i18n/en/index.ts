@@ -45,6 +45,7 @@ import { search } from './search';
 import { signing } from './signing';
 import { subscription } from './subscription';
 import { tasks } from './tasks';
+import { training } from './training';
 import { users } from './users';
 import { workflow } from './workflow';
 
@@ -96,6 +97,7 @@ export const en = {
   signing,
   subscription,
   tasks,
+  training,
   users,
   workflow,
 };
