@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#0B7A63';
 const APPLICATION_ID = 'app.tailstead.mobile';
@@ -7,14 +8,31 @@ const CAMERA_PERMISSION =
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+/** Reminders are local notifications. The push entitlement that expo-notifications adds needs a paid Apple account. */
+const withoutPushEntitlement: ConfigPlugin = (expoConfig) =>
+  withEntitlementsPlist(expoConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
 const config: ExpoConfig = {
   name: 'Tailstead',
   slug: 'tailstead',
   scheme: 'tailstead',
   version: '1.0.0',
   icon: './assets/icon.png',
+  // Applies to phones, which in landscape are too short for a form and its keyboard.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Tailstead connects to your shelter’s server on this network.',
+      // The share sheet's "Save Image" terminates an app that lacks this key.
+      NSPhotoLibraryAddUsageDescription: 'Tailstead saves the pictures that you choose to your photos.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -26,7 +44,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The text is English, so the layout must not be mirrored on a right-to-left device.
+    ['expo-localization', { supportsRTL: false }],
     'expo-video',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -61,4 +80,4 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.SERVER_URL, hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
 };
 
-export default config;
+export default withoutPushEntitlement(config);

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ClockProvider } from '@/context/ClockContext';
 import { DialogProvider } from '@/context/DialogContext';
 import { SessionProvider } from '@/context/SessionContext';
 import { SnackbarProvider } from '@/context/SnackbarContext';
@@ -28,7 +29,9 @@ export function App() {
             <SnackbarProvider>
               <DialogProvider>
                 <SessionProvider>
-                  <RootNavigator />
+                  <ClockProvider>
+                    <RootNavigator />
+                  </ClockProvider>
                 </SessionProvider>
               </DialogProvider>
             </SnackbarProvider>

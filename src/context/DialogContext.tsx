@@ -1,10 +1,11 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { t } from '@/i18n';
+import { useScreenReaderLayer } from '@/services/device/screen-reader';
 
 interface DialogOptions {
   title: string;
@@ -19,6 +20,47 @@ interface DialogOptions {
 type RequestConfirmation = (options: DialogOptions) => Promise<boolean>;
 
 const DialogContext = createContext<RequestConfirmation | null>(null);
+
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onClose,
+}: DialogOptions & { onClose: (isConfirmed: boolean) => void }) {
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const { layerProps, titleRef } = useScreenReaderLayer();
+  return (
+    <Dialog
+      visible
+      onDismiss={() => onClose(false)}
+      // On iOS, Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
+      style={{ alignSelf: 'center', width: Math.min(420, windowWidth * 0.88) }}
+    >
+      <View {...layerProps} role="alertdialog" aria-label={title} className="gap-2 px-6 pb-5">
+        <AppText ref={titleRef} variant="heading">
+          {title}
+        </AppText>
+        {message ? (
+          <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0, maxHeight: windowHeight * 0.4 }}>
+            <AppText color="textMuted">{message}</AppText>
+          </ScrollView>
+        ) : null}
+        <View className="mt-3 gap-1">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onClose(true)}
+          />
+          {cancelLabel !== null && (
+            <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={() => onClose(false)} />
+          )}
+        </View>
+      </View>
+    </Dialog>
+  );
+}
 
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [dialog, setDialog] = useState<(DialogOptions & { resolve: (isConfirmed: boolean) => void }) | null>(
@@ -39,30 +81,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
       {children}
       {dialog && (
         <Portal>
-          <Dialog
-            visible
-            onDismiss={() => closeDialog(false)}
-            style={{ alignSelf: 'center', width: '88%', maxWidth: 420 }}
-          >
-            <View role="alertdialog" aria-label={dialog.title} className="gap-2 px-6 pb-5">
-              <AppText variant="heading">{dialog.title}</AppText>
-              {dialog.message ? <AppText color="textMuted">{dialog.message}</AppText> : null}
-              <View className="mt-3 gap-1">
-                <Button
-                  label={dialog.confirmLabel}
-                  variant={dialog.isDestructive ? 'danger' : 'primary'}
-                  onPress={() => closeDialog(true)}
-                />
-                {dialog.cancelLabel !== null && (
-                  <Button
-                    label={dialog.cancelLabel ?? t('common.cancel')}
-                    variant="text"
-                    onPress={() => closeDialog(false)}
-                  />
-                )}
-              </View>
-            </View>
-          </Dialog>
+          <ConfirmationDialog {...dialog} onClose={closeDialog} />
         </Portal>
       )}
     </DialogContext>

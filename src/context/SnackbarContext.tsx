@@ -1,7 +1,9 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useKeyboardHeight } from '@/services/device/keyboard';
+import { announceMessage } from '@/services/device/screen-reader';
 
 /** Keeps the snackbar above the tab bar or a screen's pinned footer. */
 const FOOTER_CLEARANCE = 80;
@@ -24,7 +26,10 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   const keyboardHeight = useKeyboardHeight();
+  const { width: windowWidth } = useWindowDimensions();
   const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
+    // iOS has no live regions, on which Paper's Snackbar relies.
+    if (Platform.OS === 'ios') announceMessage(text);
     setMessage((previous) => ({ id: (previous?.id ?? 0) + 1, text, action }));
   }, []);
 
@@ -38,14 +43,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
           action={message.action}
           duration={message.action ? 6000 : 3500}
           onDismiss={() => setMessage(null)}
-          wrapperStyle={{
-            bottom: FOOTER_CLEARANCE + keyboardHeight,
-            alignItems: 'center',
-            paddingHorizontal: 16,
-          }}
+          wrapperStyle={[
+            { bottom: FOOTER_CLEARANCE + keyboardHeight, alignItems: 'center' },
+            !message.action && { pointerEvents: 'none' },
+          ]}
           style={{
-            width: '100%',
-            maxWidth: 480,
+            width: Math.min(480, windowWidth - 32),
             borderRadius: 14,
             pointerEvents: message.action ? 'auto' : 'none',
           }}

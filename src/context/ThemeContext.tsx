@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import type { IconName } from '@/components/shared/Icon';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { setSystemAppearance } from '@/services/device/appearance';
 import { themes } from '@/theme/paper-theme';
 import { ColorScope } from './ColorContext';
 
@@ -34,6 +35,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       if (stored === 'light' || stored === 'dark') setPreference(stored);
     });
   }, []);
+
+  useEffect(() => setSystemAppearance(preference), [preference]);
 
   const value = useMemo<ThemeContextValue>(
     () => ({

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
+import { ClockContext } from '@/context/ClockContext';
 import { useSession } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import { addDays, toInstant, toLocalDateTime } from '@/lib/dates';
@@ -37,5 +38,7 @@ export type Formatters = ReturnType<typeof createFormatters>;
 /** Returns formatters for the organisation's timezone and currency in the user's locale. */
 export function useFormat(): Formatters {
   const { timezone, currency } = useSession().organisation;
+  // Re-renders the caller, whose output of `getToday` or `formatRelativeDate` would go stale at midnight.
+  use(ClockContext);
   return useMemo(() => createFormatters(timezone, currency), [timezone, currency]);
 }

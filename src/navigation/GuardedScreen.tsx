@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { Suspense } from 'react';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
@@ -7,9 +8,16 @@ import { t } from '@/i18n';
 import { canAccessScreen, type ScreenDefinition } from './screen-definition';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
+/** Returns the values of the parameters that `path` names, which identify the screen's record. */
+function getRecordKey(path: string, params: object = {}): string {
+  const segments = path.split('/');
+  return JSON.stringify(Object.entries(params).filter(([name]) => segments.includes(`:${name}`)));
+}
+
 /** Renders a screen if the user may open it, which a deep link does not guarantee. */
 export function GuardedScreen({ definition }: { definition: ScreenDefinition }) {
   const session = useOptionalSession();
+  const { params } = useRoute();
   const hasAccess = canAccessScreen(definition, session?.permissions ?? []);
 
   if (!hasAccess || (definition.isEditor && session?.subscription.isReadOnly)) {
@@ -30,7 +38,8 @@ export function GuardedScreen({ definition }: { definition: ScreenDefinition }) 
     </ScreenScaffold>
   );
   return (
-    <ScreenErrorBoundary>
+    // A link or notification for another record reuses the open route, whose form state must not carry over.
+    <ScreenErrorBoundary key={getRecordKey(definition.path, params)}>
       <Suspense fallback={loadingScreen}>
         <definition.component />
       </Suspense>

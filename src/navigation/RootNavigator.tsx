@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
@@ -55,13 +60,24 @@ export function RootNavigator() {
     setActiveRoute(navigationRef.getCurrentRoute()?.name as RouteName | undefined);
   const isFullScreen = activeRoute && screens[activeRoute]?.isFullScreen;
 
+  /** A link received on the sign-in screen opens as the only route, from which there would be no way back. */
+  function insertMissingTabs({ routeNames, routes }: NavigationState) {
+    if (!routeNames.includes('Tabs') || routes.some(({ name }) => name === 'Tabs')) return;
+    navigationRef.resetRoot({
+      routes: [{ name: 'Tabs' }, ...routes.map(({ key, name, params }) => ({ key, name, params }))],
+    });
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onStateChange={updateActiveRoute}
+      onStateChange={(state) => {
+        if (state) insertMissingTabs(state);
+        updateActiveRoute();
+      }}
       onReady={() => {
         updateActiveRoute();
         SplashScreen.hide();

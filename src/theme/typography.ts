@@ -4,6 +4,9 @@ export const fontFamilies = {
   bold: 'Figtree_700Bold',
 };
 
+/** The largest accessibility size of iOS scales text 3.6 times, at which single words no longer fit a phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const textVariants = {
   title: { fontSize: 28, lineHeight: 34, fontFamily: fontFamilies.bold },
   figure: { fontSize: 22, lineHeight: 28, fontFamily: fontFamilies.bold },

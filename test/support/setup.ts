@@ -13,12 +13,17 @@ console.error = (message, ...values) => {
   if (!/not wrapped in act|not configured to support act/.test(String(message))) logError(message, ...values);
 };
 
-// React Native's FormData reads a `{ uri, name, type }` part from the device's file system; Node's needs a Blob.
+// React Native's FormData reads a `{ uri, name, type }` part from the device's file system and percent-encodes
+// its name; Node's needs a Blob.
 const NodeFormData = globalThis.FormData;
 globalThis.FormData = class extends NodeFormData {
   append(name, value) {
     if (!value?.uri) return super.append(name, value);
     const { deviceFiles } = jest.requireMock('expo-file-system');
-    super.append(name, new Blob([deviceFiles.get(value.uri)], { type: value.type }), value.name);
+    super.append(
+      name,
+      new Blob([deviceFiles.get(value.uri)], { type: value.type }),
+      encodeURIComponent(value.name),
+    );
   }
 };

@@ -9,6 +9,15 @@ import { readJsonBody, readMultipartBody } from './request-body.ts';
 import { getSuccessStatus, type JsonRoute, type Route, type UntypedRouteInput } from './route.ts';
 import { parseInput } from './validation.ts';
 
+/** React Native's FormData percent-encodes a file name. A browser sends it as it is, also with a bare "%". */
+function decodeFileName(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
 function parseRouteInput(route: Route, context: Dependencies, request: Request): UntypedRouteInput {
   if (route.hasUpload && !request.file) throw new ValidationError({ file: 'Choose a file' });
   return {
@@ -16,7 +25,7 @@ function parseRouteInput(route: Route, context: Dependencies, request: Request):
     params: request.params,
     query: route.query && parseInput(route.query, request.query),
     body: route.body && parseInput(route.body, request.body ?? {}),
-    file: request.file && { name: request.file.originalname, content: request.file.buffer },
+    file: request.file && { name: decodeFileName(request.file.originalname), content: request.file.buffer },
   };
 }
 

@@ -1,9 +1,11 @@
+import clsx from 'clsx';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/context/ThemeContext';
+import { useScreenReaderLayer } from '@/services/device/screen-reader';
 import { Sidebar } from './Sidebar';
 import { TopBar } from './TopBar';
 
@@ -18,16 +20,26 @@ export function AppFrame({ hasNavigation, activeRoute, children }: AppFrameProps
   const { isWide, isDesktop } = useLayout();
   const { colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const { layerProps } = useScreenReaderLayer();
   return (
-    <View className="flex-1 flex-row" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View
+      {...layerProps}
+      className="flex-1 flex-row"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       <StatusBar style={isDesktop && colorScheme === 'light' ? 'dark' : 'light'} />
       {hasNavigation && isWide && <Sidebar activeRoute={activeRoute} isExpanded={isDesktop} />}
       <View className="min-w-0 flex-1">
-        {hasNavigation && isDesktop && <TopBar />}
+        {isDesktop && (hasNavigation ? <TopBar /> : <View style={{ height: insets.top }} />)}
         <View role="main" className="min-h-0 flex-1">
           {children}
         </View>
       </View>
+      {/* Keeps the status bar legible above the rail, and above content that scrolls under it. */}
+      <View
+        className={clsx('absolute left-0 right-0 top-0', isDesktop ? 'bg-surface' : 'bg-header')}
+        style={{ height: insets.top }}
+      />
     </View>
   );
 }

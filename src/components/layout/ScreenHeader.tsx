@@ -7,6 +7,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { IconButton, type IconAction } from '@/components/shared/IconButton';
 import { ColorScope, useColors } from '@/context/ColorContext';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
@@ -23,7 +24,7 @@ export interface ScreenHeaderProps {
   primaryAction?: IconAction;
   /** Content below the title, such as a SearchBar, a SegmentedControl or a HeaderProgress. */
   headerContent?: ReactNode;
-  /** Replaces the back button's default action. */
+  /** Replaces the default action of the back button and of Android's. */
   onBack?: () => void;
 }
 
@@ -31,6 +32,7 @@ function HeaderRow({ title, overline, subtitle, actions = [], primaryAction, onB
   const navigation = useAppNavigation();
   const routeName = useRoute().name;
   const { isDesktop } = useLayout();
+  useAndroidBackButton(onBack);
   const isTopLevel = isDesktop
     ? DESTINATIONS.some(({ route }) => route === routeName)
     : isTabRoute(routeName);

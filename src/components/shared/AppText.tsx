@@ -1,9 +1,11 @@
+import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import type { ColorName } from '@/theme/colors';
-import { fontFamilies, textVariants } from '@/theme/typography';
+import { fontFamilies, MAX_FONT_SCALE, textVariants } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: keyof typeof textVariants;
   color?: ColorName;
   /** Overrides the weight of `variant`. */
@@ -15,6 +17,10 @@ export function AppText({ variant = 'body', color = 'text', weight, style, ...te
   const colors = useColors();
   const weightStyle = weight && { fontFamily: fontFamilies[weight] };
   return (
-    <Text {...textProps} style={[textVariants[variant], { color: colors[color] }, weightStyle, style]} />
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[textVariants[variant], { color: colors[color] }, weightStyle, style]}
+    />
   );
 }

@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { canScanBarcodes, openCameraSettings } from '@/services/device/camera-support';
@@ -19,10 +20,16 @@ interface BarcodeViewfinderProps {
 
 /** Reads QR codes and microchip labels. `onScan` is called once for a code that stays in view. */
 export function BarcodeViewfinder({ instructions, onScan }: BarcodeViewfinderProps) {
-  const [permission] = useCameraPermissions({ get: false, request: canScanBarcodes });
+  const [permission, , refreshPermission] = useCameraPermissions({ get: false, request: canScanBarcodes });
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastText = useRef('');
+  const isDenied = permission?.granted === false;
+
+  // Android keeps the app running while the user grants access in Settings.
+  useEffect(() => {
+    if (isDenied) return focusManager.subscribe(() => void refreshPermission());
+  }, [isDenied, refreshPermission]);
 
   function reportScan(text: string) {
     if (text === lastText.current) return;
@@ -31,7 +38,6 @@ export function BarcodeViewfinder({ instructions, onScan }: BarcodeViewfinderPro
     onScan(text.trim());
   }
 
-  const isDenied = permission?.granted === false;
   if (!canScanBarcodes || hasFailed || isDenied) {
     return (
       <EmptyState

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import type { Option } from '@/lib/options';
-import { Chip } from './Chip';
+import { Chip, CHIP_HIT_SLOP } from './Chip';
 
 interface FilterChipsProps<Value> {
   options: Option<Value>[];
@@ -20,8 +20,8 @@ export function FilterChips<Value>({ options, value, onChange, children }: Filte
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -gutter, flexGrow: 0 }}
-      contentContainerStyle={{ paddingHorizontal: gutter, gap: 8 }}
+      style={{ marginHorizontal: -gutter, marginVertical: -CHIP_HIT_SLOP, flexGrow: 0 }}
+      contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: CHIP_HIT_SLOP, gap: 8 }}
     >
       {options.map((option) => (
         <Chip

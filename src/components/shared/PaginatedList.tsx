@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { LIST_KEYBOARD_DISMISS_MODE } from '@/services/device/keyboard';
 import { getVisibleData, QueryBoundary } from './QueryBoundary';
 import { BottomClearanceContext } from './ScreenScrollView';
 import { SectionHeader } from './Section';
@@ -66,6 +67,7 @@ export function PaginatedList<Item extends { id: string }>({
       // Anchoring would hide an item that a refresh adds at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={LIST_KEYBOARD_DISMISS_MODE}
       contentContainerStyle={{
         paddingHorizontal: gutter - ITEM_GAP / 2,
         paddingTop: 16,

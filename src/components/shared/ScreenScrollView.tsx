@@ -1,7 +1,8 @@
-import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useScrollToView } from '@/hooks/useScrollToView';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from '@/services/device/keyboard';
 
 /** Keeps a focused field and its message above the footer, which moves up with the keyboard. */
@@ -10,7 +11,7 @@ const FOCUSED_FIELD_CLEARANCE = 130;
 /** The height at the bottom of the screen that the safe area and a floating button cover. */
 export const BottomClearanceContext = createContext(0);
 
-/** Scrolls a descendant of the screen's scroll view into view. */
+/** Scrolls a descendant of the screen's or sheet's scroll view into view. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
 interface ScreenScrollViewProps {
@@ -30,15 +31,7 @@ export function ScreenScrollView({
   const { gutter } = useLayout();
   const refreshProps = useRefreshControl();
   const paddingBottom = use(BottomClearanceContext) + 24;
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-
-  const scrollToView = useCallback((view: View) => {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - 16) }),
-    );
-  }, []);
+  const { scrollViewRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
 
   return (
     <KeyboardAwareScrollView

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import { t } from '@/i18n';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
 
@@ -47,6 +48,7 @@ export function SearchBar({ placeholder, value, onSearch, action, autoFocus }: S
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="min-w-0 flex-1 self-stretch font-regular text-[16px] text-text web:outline-none"
       />
       {text ? (

@@ -1,15 +1,18 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import clsx from 'clsx';
-import { use, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { use, useLayoutEffect, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '@/context/SessionContext';
 import { useLayout } from '@/hooks/useLayout';
+import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { t } from '@/i18n';
-import { useKeyboardHeight } from '@/services/device/keyboard';
+import { getFocusedInput, useKeyboardHeight } from '@/services/device/keyboard';
+import { useScreenReaderLayer } from '@/services/device/screen-reader';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps {
   title: string;
@@ -40,6 +43,8 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = Math.min(760, useWindowDimensions().height - keyboardHeight - insets.top - 32);
+  const { translateY, dragProps } = useSheetMotion(isWide ? 0 : maxHeight, onClose);
+  const { layerProps, titleRef } = useScreenReaderLayer();
 
   return (
     <Modal
@@ -48,13 +53,15 @@ function SheetPanel({
       overlayAccessibilityLabel={t('common.dismiss')}
       style={{ justifyContent: isWide ? 'center' : 'flex-end', marginTop: 0, marginBottom: keyboardHeight }}
       contentContainerStyle={{
-        width: '100%',
-        maxWidth: isWide ? 520 : undefined,
+        // On iOS, Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
+        width: isWide ? 520 : '100%',
         alignSelf: 'center',
         borderRadius: 24,
+        transform: [{ translateY }],
       }}
     >
       <View
+        {...layerProps}
         role="dialog"
         aria-label={title}
         className={clsx('bg-surface', isWide ? 'rounded-sheet' : 'rounded-t-sheet')}
@@ -64,10 +71,18 @@ function SheetPanel({
           paddingBottom: isWide || keyboardHeight > 0 ? 0 : insets.bottom,
         }}
       >
-        <View className="flex-row items-center gap-3 py-3 pl-4 pr-2">
+        <View
+          {...(!isWide && dragProps)}
+          className="flex-row items-center gap-3 py-3 pl-4 pr-2 web:touch-none"
+        >
+          {!isWide && (
+            <View className="absolute left-0 right-0 top-1.5 items-center">
+              <View className="h-1 w-9 rounded-full bg-input-border" />
+            </View>
+          )}
           {leading}
           <View className="flex-1">
-            <AppText role="heading" variant="heading">
+            <AppText ref={titleRef} role="heading" variant="heading">
               {title}
             </AppText>
             {subtitle ? (
@@ -79,9 +94,7 @@ function SheetPanel({
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {headerContent ? <View className="gap-3 px-4 pb-3">{headerContent}</View> : null}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4">
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer ? <View className="flex-row gap-2.5 border-t border-border px-4 py-3">{footer}</View> : null}
       </View>
     </Modal>
@@ -95,6 +108,10 @@ function SheetPanel({
 export function Sheet(props: SheetProps) {
   const session = use(SessionContext);
   const navigation = use(NavigationContext);
+  // Typing would otherwise continue in a field behind the sheet. The portal's content mounts after this effect.
+  useLayoutEffect(() => {
+    getFocusedInput()?.blur();
+  }, []);
   if (!useIsFocused()) return null;
   return (
     <Portal>

@@ -10,7 +10,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}
-      control={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />}
+      // React Native's Switch does not read `aria-label`.
+      control={<Switch accessibilityLabel={rowProps.title} value={value} onValueChange={onChange} />}
     />
   );
 }

@@ -2,8 +2,15 @@
 export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
 
+/** With 'on-drag', react-native-web blurs the search field on any scroll, also one caused by new results. */
+export const LIST_KEYBOARD_DISMISS_MODE = 'none';
+
 export function useKeyboardHeight(): number {
   return 0;
+}
+
+export function getFocusedInput(): null {
+  return null;
 }
 
 export function focusNextField(): void {

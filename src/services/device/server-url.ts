@@ -1,11 +1,12 @@
 import Constants from 'expo-constants';
 
-/** Returns SERVER_URL from the build or, under `expo start`, the address of the computer that runs Expo. */
+/** Returns SERVER_URL from the build or, in development, the address of the computer that serves the bundle. */
 export function getServerUrl(): string {
   const configuredUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
-  if (typeof configuredUrl === 'string') return configuredUrl.replace(/\/+$/, '');
+  if (typeof configuredUrl === 'string' && configuredUrl) return configuredUrl.replace(/\/+$/, '');
 
-  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
-  if (!host) throw new Error('SERVER_URL must be set when the app is built');
-  return `http://${host}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
+  // @expo/metro-runtime sets `location` in every development bundle. `expoConfig.hostUri` exists only in Expo Go.
+  const hostname = globalThis.location?.hostname;
+  if (!hostname) throw new Error('SERVER_URL must be set for a release build');
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
 }

@@ -14,7 +14,7 @@ export function EntryIndicator({ entry }: { entry: CalendarEntry }) {
   if (entry.isCancelled) return <Badge label={t('calendar.cancelled')} />;
   if (!entry.hasReminder) return null;
   return (
-    <View role="img" aria-label={t('calendar.hasReminder')}>
+    <View accessible role="img" aria-label={t('calendar.hasReminder')}>
       <Icon name="notifications-outline" size={18} />
     </View>
   );

@@ -1,4 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -39,7 +41,8 @@ export function DateTimeInput({
   const [draftDate, setDraftDate] = useState<Date | null>(null);
   const { pattern, icon, formatValue, parseValue } = MODES[mode];
   const limits = {
-    minimumDate: minDate ? parseISO(minDate) : undefined,
+    // The picker throws when `minimumDate` is after `maximumDate`.
+    minimumDate: minDate && (!maxDate || minDate <= maxDate) ? parseISO(minDate) : undefined,
     maximumDate: maxDate ? parseISO(`${maxDate}T23:59`) : undefined,
   };
 
@@ -49,13 +52,18 @@ export function DateTimeInput({
   }
 
   function openPicker() {
-    const initialDate = value ? parseValue(value) : new Date();
+    const date = value ? parseValue(value) : new Date();
+    // The iOS picker shows the nearest permitted date without reporting it.
+    const initialDate = clamp(date, {
+      start: limits.minimumDate ?? minTime,
+      end: limits.maximumDate ?? maxTime,
+    });
     if (Platform.OS !== 'android') return setDraftDate(initialDate);
     DateTimePickerAndroid.open({
       ...limits,
       mode,
       value: initialDate,
-      onValueChange: (_event, date) => confirmDate(date),
+      onValueChange: (_event, pickedDate) => confirmDate(pickedDate),
     });
   }
 

@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '../Chip';
+import { Chip, CHIP_HIT_SLOP } from '../Chip';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_VISIBLE_SUGGESTION_COUNT = 8;
@@ -31,7 +31,8 @@ export function SuggestionField<Values extends FieldValues>({
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2"
+          style={{ marginVertical: -CHIP_HIT_SLOP }}
+          contentContainerStyle={{ paddingVertical: CHIP_HIT_SLOP, gap: 8 }}
         >
           {matches.map((suggestion) => (
             <Chip

@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import { focusNextField } from '@/services/device/keyboard';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { AppText } from '../AppText';
 import { FieldFrame, InputBox } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
@@ -68,6 +69,7 @@ export function TextField<Values extends FieldValues>({
             setIsFocused(false);
             onBlur();
           }}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           className={clsx(
             'min-w-0 flex-1 self-stretch px-3.5 py-3 font-regular text-[16px] text-text web:outline-none',

@@ -1,6 +1,7 @@
-import { use, useImperativeHandle, useRef } from 'react';
+import { use, useEffect, useImperativeHandle, useRef } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
+import { announceMessage } from '@/services/device/screen-reader';
 import { ScrollToViewContext } from '../ScreenScrollView';
 
 export interface FieldProps<Values extends FieldValues> {
@@ -31,8 +32,12 @@ export function useField<Values extends FieldValues, Value>({
     },
   }));
 
-  const setValue: (value: Value) => void = onChange;
   const error = fieldState.error?.message;
+  useEffect(() => {
+    if (error) announceMessage(`${label}: ${error}`);
+  }, [label, error]);
+
+  const setValue: (value: Value) => void = onChange;
   return {
     value: value as Value,
     setValue,

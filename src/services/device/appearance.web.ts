@@ -1,0 +1,2 @@
+/** react-native-web has no `Appearance.setColorScheme`. */
+export function setSystemAppearance(): void {}

@@ -1,0 +1,65 @@
+import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+import { AppState, Linking } from 'react-native';
+import { createOrganisation, TEST_PASSWORD } from '../dev/test-api';
+import { fillField, pressControl, renderApp } from './support/render-app';
+
+/** Calls the listeners that the app has added to a mocked React Native `emitter` during this test. */
+async function emitNativeEvent(emitter, event) {
+  await act(async () => {
+    for (const [, listener] of emitter.addEventListener.mock.calls) listener(event);
+  });
+}
+
+const openLink = (path) => emitNativeEvent(Linking, { url: `tailstead://${path}` });
+
+beforeEach(() => jest.clearAllMocks());
+
+it('opens a link received on the sign-in screen above the tabs', async () => {
+  const admin = await createOrganisation();
+  const person = await admin.post('/people', { name: 'Sam Rivera' });
+  await renderApp();
+  await fillField('Email', admin.session.user.email);
+  await fillField('Password', TEST_PASSWORD);
+  // React Navigation logs the deferred action as unhandled.
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+
+  await openLink(`people/${person.id}`);
+  consoleSpy.mockRestore();
+  await pressControl('Sign in');
+
+  await screen.findAllByText('Sam Rivera');
+  await pressControl('Back');
+  expect(await screen.findByRole('tab', { name: 'Animals' })).toBeOnTheScreen();
+});
+
+it('does not carry edits over to another record that a link opens', async () => {
+  const admin = await createOrganisation();
+  const firstPerson = await admin.post('/people', { name: 'Sam Rivera' });
+  const secondPerson = await admin.post('/people', { name: 'Dana Lee' });
+  await renderApp(admin, `people/${firstPerson.id}/edit`);
+  await fillField('Full name', 'Samira Rivera');
+
+  await openLink(`people/${secondPerson.id}/edit`);
+
+  expect(await screen.findByDisplayValue('Dana Lee')).toBeOnTheScreen();
+});
+
+it('shows the new date when the app returns from the background a day later', async () => {
+  const dateFormat = new Intl.DateTimeFormat('en-US', {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    timeZone: 'America/New_York',
+  });
+  await renderApp(await createOrganisation());
+  await screen.findByRole('tab', { name: 'Animals' });
+  const resumeTime = Date.now() + millisecondsInDay;
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(resumeTime);
+
+  await emitNativeEvent(AppState, 'background');
+  await emitNativeEvent(AppState, 'active');
+  nowSpy.mockRestore();
+
+  expect(screen.getByText(dateFormat.format(resumeTime))).toBeOnTheScreen();
+});
