@@ -53,7 +53,7 @@ test('signing', async ({ page }) => {
   await drawSignature(page);
   await saveScreenshot(page, 'outcomes/signing-signature');
 
-  const [adoption] = (await admin.get('/outcomes', { type: 'adoption' })).items;
+  const [adoption] = (await admin.get('/outcomes', { view: 'completed', type: 'adoption' })).items;
   await page.goto(`/outcomes/${adoption.id}/sign`);
   await saveScreenshot(page, 'outcomes/signing-complete-paid');
 });

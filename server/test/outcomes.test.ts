@@ -278,6 +278,31 @@ describe('a foster', () => {
       { person: { name: 'Alan Kim' }, fosterDayCount: 9 },
       { person: { name: 'Zoë Park' } },
     ]);
-    expect((await client.get('/outcomes')).body.items).toEqual([]);
+    expect((await client.get('/outcomes', { view: 'completed' })).body.items).toEqual([]);
+  });
+
+  it('that has ended refuses an outcome before its start, and is shortened by one within it', async () => {
+    const client = await createTestClient();
+    const { id: animalId } = await createAnimal(client, { intakeDate: '2026-05-01' });
+    const foster = await fosterAnimal(client, animalId, { date: '2026-06-01' });
+    await getSuccessBody(client.post(`/outcomes/${foster.id}/end`));
+    const recordDeath = (date: string) => client.post('/outcomes', { animalId, type: 'died_in_care', date });
+
+    expect((await recordDeath('2026-05-31')).body.fieldErrors).toHaveProperty('date');
+
+    await getSuccessBody(recordDeath('2026-06-08'));
+    expect((await getOutcome(client, foster.id)).endDate).toBe('2026-06-08');
+  });
+});
+
+describe('GET /outcomes', () => {
+  it('lists every status without a filter, and filters by animal and person', async () => {
+    const client = await createTestClient();
+    const pending = await startOutcome(client, (await createAdoptableAnimal(client)).id);
+    const { id, animal, person } = await adoptAnimal(client, (await createAnimal(client)).id);
+
+    expect((await client.get('/outcomes')).body.items).toMatchObject([{ id: pending.id }, { id }]);
+    expect((await client.get('/outcomes', { animalId: animal.id })).body.items).toMatchObject([{ id }]);
+    expect((await client.get('/outcomes', { personId: person.id })).body.items).toMatchObject([{ id }]);
   });
 });

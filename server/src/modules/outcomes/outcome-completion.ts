@@ -7,7 +7,7 @@ import { closeMatchedLostReports } from '../lost-reports/lost-report-status.ts';
 import { createFollowUpTasks, stopStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import {
   addOutcomeTimelineEntry,
-  findActiveFoster,
+  findLatestFoster,
   findPendingOutcome,
   getOutcomePersonName,
   listContractOutcomes,
@@ -50,12 +50,14 @@ export function stopStayActivity(context: OrgContext, stay: Pick<Stay, 'id' | 'a
 /** Applies `outcome` to its animal. The caller has checked the rules and holds the transaction. */
 export function completeOutcome(context: OrgContext, outcome: Outcome): Outcome {
   const { animalId, stayId, type, date } = outcome;
-  const activeFoster = findActiveFoster(context, stayId);
+  const foster = findLatestFoster(context, stayId);
   const vacatedKennelId = getRecord(context, animals, animalId).kennelId;
   const completed = updateRecord(context, outcomes, outcome.id, { status: 'completed', vacatedKennelId });
   const { status } = changeAnimalStatus(context, animalId, type, { date });
 
-  if (activeFoster) updateRecord(context, outcomes, activeFoster.id, { endDate: date });
+  // An outcome that is entered late can also precede the recorded end of a foster.
+  if (foster && (foster.endDate ?? date) >= date)
+    updateRecord(context, outcomes, foster.id, { endDate: date });
   if (type !== 'foster') stopStayActivity(context, { id: stayId, animalId });
   if (type === 'adoption') createFollowUpTasks(context, { id: stayId });
   if (type === 'return_to_owner') closeMatchedLostReports(context, animalId);

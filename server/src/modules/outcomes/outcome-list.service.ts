@@ -1,4 +1,4 @@
-import { and, count, countDistinct, eq, not, type SQL } from 'drizzle-orm';
+import { and, count, countDistinct, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
@@ -11,7 +11,7 @@ import { isFosterInProgress } from './outcome-records.ts';
 import type { ListOutcomesQuery } from './outcomes.schemas.ts';
 import { outcomes, type Outcome } from './outcomes.tables.ts';
 
-const VIEW_CONDITIONS: Record<ListOutcomesQuery['view'], SQL | undefined> = {
+const VIEW_CONDITIONS: Record<NonNullable<ListOutcomesQuery['view']>, SQL | undefined> = {
   pending: isPending,
   fostering: isActiveFoster,
   completed: and(eq(outcomes.status, 'completed'), not(isActiveFoster)),
@@ -35,13 +35,28 @@ export function getOutcomeSummary(context: OrgContext, outcome: Outcome) {
   };
 }
 
-/** Active fosters are ordered by carer, so that each home's animals are together; other views are latest first. */
+/** Active fosters are ordered by carer, so that each home's animals are together; others are latest first per status. */
+function createOutcomeKeyset(query: ListOutcomesQuery) {
+  if (query.view === 'fostering')
+    return createKeyset(query, 'asc', [people.sortKey, people.id, outcomes.date, outcomes.id]);
+  const leadingColumns = query.view ? [] : [outcomes.status];
+  return createKeyset(query, 'desc', [...leadingColumns, outcomes.date, outcomes.createdAt, outcomes.id]);
+}
+
+function matchesFilters(context: OrgContext, { view, type, animalId, personId }: ListOutcomesQuery) {
+  return and(
+    // The unary plus keeps SQLite off the sort indexes, so it looks up the few matching rows and sorts those.
+    animalId || personId ? sql`+${outcomes.orgId} = ${context.orgId}` : eq(outcomes.orgId, context.orgId),
+    view && VIEW_CONDITIONS[view],
+    type && eq(outcomes.type, type),
+    animalId ? eq(outcomes.animalId, animalId) : undefined,
+    personId ? eq(outcomes.personId, personId) : undefined,
+  );
+}
+
 export function listOutcomes(context: OrgContext, query: ListOutcomesQuery) {
   const today = getToday(context);
-  const keyset =
-    query.view === 'fostering'
-      ? createKeyset(query, 'asc', [people.sortKey, people.id, outcomes.date, outcomes.id])
-      : createKeyset(query, 'desc', [outcomes.date, outcomes.createdAt, outcomes.id]);
+  const keyset = createOutcomeKeyset(query);
   const rows = context.db
     .select({
       outcome: outcomes,
@@ -52,14 +67,7 @@ export function listOutcomes(context: OrgContext, query: ListOutcomesQuery) {
     .from(outcomes)
     .innerJoin(animals, eq(animals.id, outcomes.animalId))
     .leftJoin(people, eq(people.id, outcomes.personId))
-    .where(
-      and(
-        eq(outcomes.orgId, context.orgId),
-        VIEW_CONDITIONS[query.view],
-        query.type && eq(outcomes.type, query.type),
-        keyset.condition,
-      ),
-    )
+    .where(and(matchesFilters(context, query), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();

@@ -37,6 +37,13 @@ export function findActiveFoster(context: OrgContext, stayId: string): Outcome |
   return listStayOutcomes(context, stayId).find(isFosterInProgress);
 }
 
+/** Returns the stay's last signed foster, whether or not it has ended. */
+export function findLatestFoster(context: OrgContext, stayId: string): Outcome | undefined {
+  return listStayOutcomes(context, stayId).findLast(
+    ({ type, status }) => type === 'foster' && status === 'completed',
+  );
+}
+
 export function findPendingOutcome(context: OrgContext, stayId: string): Outcome | undefined {
   return listStayOutcomes(context, stayId).find((outcome) => outcome.status === 'pending');
 }

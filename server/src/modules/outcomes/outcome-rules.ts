@@ -8,13 +8,13 @@ import { assertOutcomeDate, getOpenStay } from '../animals/stays.service.ts';
 import { assertNoBlockingHold } from '../holds/active-holds.ts';
 import type { Person } from '../people/people.tables.ts';
 import { hasPermission } from '../users/permissions.ts';
-import { findActiveFoster, findPendingOutcome, getOutcomePersonName } from './outcome-records.ts';
+import { findLatestFoster, findPendingOutcome, getOutcomePersonName } from './outcome-records.ts';
 import { OUTCOME_LABELS, type OutcomeType } from './outcome-types.ts';
 
-/** Throws a field error for `date` when it is in the future, or precedes the intake or an active foster. */
+/** Throws a field error for `date` when it is in the future, or precedes the intake or a foster. */
 export function assertDateWithinStay(context: OrgContext, stay: Stay, date: string): void {
   assertOutcomeDate(context, stay, date);
-  const foster = findActiveFoster(context, stay.id);
+  const foster = findLatestFoster(context, stay.id);
   if (foster && date < foster.date) {
     const startDate = formatDate(context.organisation, foster.date);
     throw new ValidationError({ date: `Choose a date on or after the start of the foster, ${startDate}` });

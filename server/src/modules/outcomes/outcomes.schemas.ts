@@ -47,8 +47,10 @@ export const adoptionReturnSchema = z.object({
 });
 
 export const listOutcomesQuerySchema = pageQuerySchema.extend({
-  view: z.enum(['pending', 'fostering', 'completed', 'voided']).default('completed'),
+  view: z.enum(['pending', 'fostering', 'completed', 'voided']).optional(),
   type: outcomeTypeSchema.optional(),
+  animalId: idSchema.optional(),
+  personId: idSchema.optional(),
 });
 
 export const outcomeDefaultsQuerySchema = z.object({

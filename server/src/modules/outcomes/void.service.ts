@@ -10,10 +10,15 @@ import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { resumeAnimalCare } from '../care/stay-care.ts';
 import { contracts, type Contract } from '../contracts/contracts.tables.ts';
 import { assertNotCremated } from '../euthanasia/cremations.service.ts';
+import { applyStrayHold } from '../holds/holds.service.ts';
 import { voidOutcomeInvoice } from '../invoices/outcome-invoices.ts';
-import { restoreMatchedLostReports } from '../lost-reports/lost-report-status.ts';
+import {
+  listMatchedReports,
+  reopenLostReport,
+  restoreMatchedLostReports,
+} from '../lost-reports/lost-report-status.ts';
 import { people } from '../people/people.tables.ts';
-import { resumeStayWorkflow } from '../workflow/stay-workflow.service.ts';
+import { resumeStayWorkflow, startStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import { stopStayActivity } from './outcome-completion.ts';
 import { addOutcomeTimelineEntry, listContractOutcomes, listStayOutcomes } from './outcome-records.ts';
 import { OUTCOME_LABELS, SIGNER_ROLES } from './outcome-types.ts';
@@ -58,8 +63,18 @@ function voidUnusedContract(context: OrgContext, contractId: string, reason: str
   if (contract.isPersonRoleAdded) removeSignerRole(context, contract);
 }
 
+/** Reverses `stopStayActivity`. A dead-on-arrival stay had no hold or tasks, so it gets those of an intake. */
+function resumeStayActivity(context: OrgContext, { stayId, type }: Outcome): void {
+  const stay = getRecord(context, stays, stayId);
+  resumeStayWorkflow(context, stay);
+  resumeAnimalCare(context, stay);
+  if (type !== 'dead_on_arrival') return;
+  applyStrayHold(context, stay);
+  startStayWorkflow(context, stay);
+}
+
 export function voidOutcome(context: OrgContext, id: string, reason: string): Outcome {
-  const { animalId, stayId, type, endDate, contractId, createdAt } = getRecord(context, outcomes, id);
+  const { animalId, type, endDate, contractId, createdAt } = getRecord(context, outcomes, id);
   if (findLatestOutcome(context, animalId)?.id !== id) {
     throw new BusinessRuleError(
       'invalid_transition',
@@ -74,10 +89,7 @@ export function voidOutcome(context: OrgContext, id: string, reason: string): Ou
   });
   // An ended foster has already returned the animal to care.
   if (endDate === null) changeAnimalStatus(context, animalId, 'void_outcome');
-  if (type !== 'foster') {
-    resumeStayWorkflow(context, { id: stayId });
-    resumeAnimalCare(context, { id: stayId, animalId });
-  }
+  if (type !== 'foster') resumeStayActivity(context, outcome);
   if (type === 'return_to_owner') restoreMatchedLostReports(context, animalId, createdAt);
   if (contractId) voidUnusedContract(context, contractId, reason);
   addOutcomeTimelineEntry(context, outcome, { title: `${OUTCOME_LABELS[type]} voided`, detail: reason });
@@ -99,6 +111,7 @@ export function voidIntake(context: OrgContext, stayId: string, reason: string):
   if (refusal) throw new BusinessRuleError('invalid_transition', refusal);
   changeAnimalStatus(context, stay.animalId, 'void_intake', { reason });
   stopStayActivity(context, stay);
+  for (const report of listMatchedReports(context, stay.animalId)) reopenLostReport(context, report.id);
   addTimelineEntry(context, {
     animalId: stay.animalId,
     kind: 'intake',
