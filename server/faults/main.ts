@@ -5,12 +5,12 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { createLoopbackEnvironment, startProductionServer } from '../dev/production-server.ts';
 import { createRandom } from '../dev/random.ts';
 import { openDatabase, type Database } from '../src/db/connection.ts';
 import { listOrphanedKeys } from '../src/jobs/orphaned-files.ts';
 import { getDataPaths } from '../src/lib/data-paths.ts';
 import { assertConsistency, assertWritesStoredOnce } from './invariants.ts';
-import { createLoopbackEnvironment, startProductionServer } from './production-server.ts';
 import { createRetryingClient, WRITE_KINDS, type WriteKind } from './retrying-client.ts';
 import {
   adoptAnimal,

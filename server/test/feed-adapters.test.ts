@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { FTP_LOGIN } from '../dev/fakes/loopback-ftp-server.ts';
 import { adoptAPetSite } from '../src/integrations/listing-feeds/adopt-a-pet.ts';
 import { petfinderSite } from '../src/integrations/listing-feeds/petfinder.ts';
 import { listNotificationsOfKind, runJobsAt } from './support/calendar.ts';
@@ -10,7 +11,7 @@ import {
   runFeed,
   saveFeedAccount,
 } from './support/feeds.ts';
-import { FTP_LOGIN, startFtpServer, startUnresponsiveServer } from './support/loopback-servers.ts';
+import { startFtpServer, startUnresponsiveServer } from './support/loopback-servers.ts';
 import { getSuccessBody } from './support/test-client.ts';
 
 const PETFINDER_PATH = 'import/TX123.csv';

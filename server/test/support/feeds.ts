@@ -1,11 +1,11 @@
 import { pino } from 'pino';
+import { FTP_LOGIN } from '../../dev/fakes/loopback-ftp-server.ts';
 import { adoptAPetSite } from '../../src/integrations/listing-feeds/adopt-a-pet.ts';
 import { createFtpListingFeed } from '../../src/integrations/listing-feeds/ftp-listing-feed.ts';
 import type { FeedTarget } from '../../src/integrations/listing-feeds/listing-feed.ts';
 import { petfinderSite } from '../../src/integrations/listing-feeds/petfinder.ts';
 import { createAdoptableAnimal } from './animals.ts';
 import { uploadPhoto } from './files.ts';
-import { FTP_LOGIN } from './loopback-servers.ts';
 import { createTestClient, getSuccessBody, type TestClient } from './test-client.ts';
 import { createTestServer } from './test-server.ts';
 

@@ -1,15 +1,7 @@
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { FtpSrv } from 'ftp-srv';
-import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
-
-const FTP_SERVER_SIGNALS = ['SIGTERM', 'SIGINT', 'SIGQUIT'] as const;
-
-export const FTP_LOGIN = { username: 'shelter-login', password: 'ftp-secret' };
+import { startLoopbackFtpServer } from '../../dev/fakes/loopback-ftp-server.ts';
 
 /** Starts `server` on a free loopback port until the test finishes, and returns the port. */
 export async function listenOnLoopback(server: Server): Promise<number> {
@@ -30,47 +22,8 @@ export async function startUnresponsiveServer() {
   return { port: await listenOnLoopback(server), firstConnection: once(server, 'connection'), close };
 }
 
-/** The constructor of FtpSrv adds signal handlers that exit the process; this removes them again. */
-function createFtpServer(url: string): FtpSrv {
-  const existingListeners = FTP_SERVER_SIGNALS.flatMap((signal) => process.listeners(signal));
-  const ftpServer = new FtpSrv({
-    url,
-    pasv_url: '127.0.0.1',
-    pasv_min: 20_000,
-    log: pino({ enabled: false }),
-  });
-  for (const signal of FTP_SERVER_SIGNALS) {
-    for (const listener of process.listeners(signal)) {
-      if (!existingListeners.includes(listener)) process.off(signal, listener);
-    }
-  }
-  return ftpServer;
-}
-
-/** Starts an FTP server that accepts FTP_LOGIN and stores uploads in a temporary directory. */
 export async function startFtpServer() {
-  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'tailstead-ftp-'));
-  mkdirSync(path.join(rootDirectory, 'import'));
-  // ftp-srv does not report the port that it was assigned, so a free one is found first.
-  const portFinder = createServer();
-  const url = `ftp://127.0.0.1:${await listenOnLoopback(portFinder)}`;
-  await once(portFinder.close(), 'close');
-
-  const ftpServer = createFtpServer(url);
-  const loginAttempts: string[] = [];
-  ftpServer.on('login', ({ username, password }, resolve, reject) => {
-    loginAttempts.push(username);
-    if (username === FTP_LOGIN.username && password === FTP_LOGIN.password) resolve({ root: rootDirectory });
-    else reject(new Error('Login incorrect'));
-  });
-  await ftpServer.listen();
-  onTestFinished(async () => {
-    await ftpServer.close();
-    rmSync(rootDirectory, { recursive: true, force: true });
-  });
-  return {
-    url,
-    loginAttempts,
-    readUpload: (filePath: string) => readFileSync(path.join(rootDirectory, filePath), 'utf8'),
-  };
+  const ftpServer = await startLoopbackFtpServer();
+  onTestFinished(ftpServer.close);
+  return ftpServer;
 }

@@ -5,8 +5,8 @@ import http from 'node:http';
 import net, { type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { findFreePort } from '../bench/server-process.ts';
-import { startLoopbackSmtpServer } from '../dev/fakes/loopback-smtp-server.ts';
+import { startLoopbackSmtpServer } from './fakes/loopback-smtp-server.ts';
+import { findFreePort } from './free-port.ts';
 
 const ERROR_LOG_LINE = /^\{"level":[56]0/;
 
@@ -28,7 +28,7 @@ export async function createLoopbackEnvironment(dataDirectory: string) {
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     ENCRYPTION_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: smtpServer.url,
-    MAIL_FROM: 'no-reply@faults.example',
+    MAIL_FROM: 'no-reply@tailstead.example',
     SMS_GATEWAY_URL: `http://${smsAddress}`,
     PETFINDER_FTP_URL: `ftp://${ftpAddress}`,
     ADOPT_A_PET_FTP_URL: `ftp://${ftpAddress}`,
@@ -55,6 +55,7 @@ export async function startProductionServer(environment: NodeJS.ProcessEnv) {
     });
   });
   return {
+    processId: child.pid,
     killProcess(): Promise<void> {
       sendKillSignal();
       return exit;
