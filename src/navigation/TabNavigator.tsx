@@ -10,7 +10,7 @@ const tabScreens = Object.entries(screens).filter(([name]) => isTabRoute(name));
 export function TabNavigator() {
   return (
     <Tab.Navigator
-      initialRouteName={'Home' in screens ? 'Home' : 'More'}
+      initialRouteName="Home"
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
