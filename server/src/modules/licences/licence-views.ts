@@ -16,6 +16,7 @@ const isCurrentLicence = and(
   eq(licences.isRenewed, false),
   isNull(licences.voidedAt),
   ne(animals.status, 'deceased'),
+  isNull(animals.archivedAt),
 );
 
 function hasStatus(status: NonNullable<ListLicencesQuery['status']>, today: string): SQL {

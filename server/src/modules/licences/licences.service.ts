@@ -16,7 +16,7 @@ import { animals } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
-import { indexRecord } from '../search-index/search-index.service.ts';
+import { indexLicence } from './licence-index.ts';
 import { getRenewalExpiryDate } from './licence-views.ts';
 import type { CreateLicenceInput, RenewLicenceInput, UpdateLicenceInput } from './licences.schemas.ts';
 import { licences, type Licence } from './licences.tables.ts';
@@ -52,12 +52,6 @@ function validateLicence(context: OrgContext, licence: LicenceValues & { id?: st
     throw new ValidationError({ expiryDate: 'Choose a date on or after the issue date' });
   }
   assertNumberIsAvailable(context, licence);
-}
-
-function indexLicence(context: OrgContext, licence: Licence): void {
-  const { name, shortId, microchip } = getRecord(context, animals, licence.animalId);
-  const ownerName = licence.ownerId && getRecord(context, people, licence.ownerId).name;
-  indexRecord(context, licences, licence.id, [licence.number, name, shortId, microchip, ownerName]);
 }
 
 function insertLicence(context: OrgContext, values: LicenceValues): Licence {

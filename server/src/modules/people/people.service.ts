@@ -5,6 +5,7 @@ import { createKeyset } from '../../http/pagination.ts';
 import { getNow } from '../../lib/dates.ts';
 import { toE164 } from '../../lib/phone.ts';
 import { toSortKey } from '../../lib/text.ts';
+import { reindexLicences } from '../licences/licence-index.ts';
 import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
 import { assertPermission, hasPermission } from '../users/permissions.ts';
 import type {
@@ -127,6 +128,7 @@ export function updatePerson(
     roles: changes.roles && resolveRoles(context, previous.roles, changes.roles),
   });
   indexPerson(context, person);
+  reindexLicences(context, 'ownerId', id);
   return redactPerson(context, person);
 }
 
