@@ -63,4 +63,16 @@ describe('GET /people/:id/records', () => {
 
     expect(response.body.items).toMatchObject([{ status: 'active', link: { type: 'outcome' } }]);
   });
+
+  it('marks an adoption as returned once the adopter has brought the animal back', async () => {
+    const client = await createTestClient();
+    const { animal, person } = await adoptAnimal(client, (await createAnimal(client)).id);
+    const listAdoptions = async () =>
+      (await client.get(`/people/${person.id}/records`, { kind: 'outcome' })).body.items;
+    expect(await listAdoptions()).toMatchObject([{ status: null }]);
+
+    await getSuccessBody(client.post(`/animals/${animal.id}/adoption-returns`));
+
+    expect(await listAdoptions()).toMatchObject([{ status: 'returned' }]);
+  });
 });

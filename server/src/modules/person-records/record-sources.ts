@@ -30,6 +30,11 @@ export interface RecordSource {
   animalId?: SQLWrapper;
 }
 
+const isReturnedAdoption = sql`${outcomes.type} = 'adoption' and exists (
+  select 1 from ${stays} where ${stays.animalId} = ${outcomes.animalId} and ${stays.id} != ${outcomes.stayId}
+    and ${stays.sourcePersonId} = ${outcomes.personId} and ${stays.intakeDate} >= ${outcomes.date}
+    and ${stays.voidedAt} is null)`;
+
 function listStaySources(personId: string): RecordSource[] {
   const isLinkedOutcome = and(eq(outcomes.personId, personId), ne(outcomes.status, 'cancelled'));
   const outcomeSource = {
@@ -46,7 +51,7 @@ function listStaySources(personId: string): RecordSource[] {
       kind: 'outcome',
       condition: and(isLinkedOutcome, ne(outcomes.type, 'foster')),
       status: sql`case when ${outcomes.status} != 'completed' then ${outcomes.status}
-        when ${outcomes.endDate} is not null then 'returned' end`,
+        when ${isReturnedAdoption} then 'returned' end`,
     },
     {
       ...outcomeSource,
