@@ -255,6 +255,19 @@ describe('closing a stay', () => {
 
     expect((await volunteer.get('/notifications')).body.items).toMatchObject([{ isRead: true }]);
   });
+
+  it('keeps its care tasks from being reopened or repeated', async () => {
+    const client = await createTestClient();
+    const { id: animalId } = await createAnimal(client);
+    const { id } = await createTask(client, { animalId, recurrence: 'daily' });
+    await adoptAnimal(client, animalId);
+    const task = await getSuccessBody(client.get(`/tasks/${id}`));
+
+    expect((await patchTask(client, task, { status: 'open' })).body.code).toBe('stay_ended');
+
+    await getSuccessBody(patchTask(client, task, { status: 'done' }));
+    expect(await listOpenTaskTitles(client, { animalId })).toEqual(CHECK_IN_TITLES);
+  });
 });
 
 describe('workflow set-up', () => {

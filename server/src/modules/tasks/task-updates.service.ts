@@ -2,10 +2,12 @@ import type { RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, pickChangedFields, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ForbiddenError } from '../../http/errors.ts';
 import { getNow } from '../../lib/dates.ts';
+import { stays } from '../animals/animals.tables.ts';
 import { resolveNotifications } from '../notifications/notifications.service.ts';
 import { assertPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
+import { workflowSteps } from '../workflow/workflow.tables.ts';
 import { canUpdateTask, isEligibleToClaim } from './task-access.ts';
 import { hasOpenStatus } from './task-conditions.ts';
 import { getTaskNotificationKey, notifyTaskAssigned } from './task-notifications.ts';
@@ -38,6 +40,14 @@ function getDerivedValues(context: RequestContext, task: Task, changes: TaskChan
   };
 }
 
+/** Only the check-ins of an adoption can be open once their stay has ended. */
+function assertReopenable(context: RequestContext, { stayId, stepId }: Task): void {
+  const stay = stayId && getRecord(context, stays, stayId);
+  if (!stay || (!stay.outcomeDate && !stay.voidedAt)) return;
+  if (stepId && getRecord(context, workflowSteps, stepId).isFollowUpStep) return;
+  throw new BusinessRuleError('stay_ended', 'The animal’s stay has ended. Add a new task instead.');
+}
+
 export function updateTask(
   context: RequestContext,
   id: string,
@@ -58,7 +68,8 @@ export function updateTask(
     ...getDerivedValues(context, previous, changes),
     ...changes,
   });
-  if (changes.status === 'done') scheduleNextOccurrence(context, task);
+  if (!hasOpenStatus(previous) && hasOpenStatus(task)) assertReopenable(context, task);
+  if (hasOpenStatus(previous) && task.status === 'done') scheduleNextOccurrence(context, task);
   if (previous.status === 'done' && hasOpenStatus(task)) cancelNextOccurrence(context, task);
   for (const animalId of new Set([previous.animalId, task.animalId])) {
     if (animalId) refreshAnimalStep(context, animalId);
