@@ -8,6 +8,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Logo } from '@/components/shared/Logo';
 import { t } from '@/i18n';
 import { useDestinations, type Destination } from '@/navigation/destinations';
+import { findRouteDestination } from '@/navigation/route-areas';
 
 interface SidebarProps {
   activeRoute: string | undefined;
@@ -21,6 +22,12 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
   const destinations = useDestinations().filter(({ route, group }) =>
     isExpanded ? route !== 'More' : group === 'tabs',
   );
+  const activeDestination = activeRoute ? findRouteDestination(activeRoute) : undefined;
+  // The rail has only the tabs, where More stands for every other destination.
+  const highlightedRoute =
+    activeDestination && !isExpanded && activeDestination.group !== 'tabs'
+      ? 'More'
+      : activeDestination?.route;
 
   function openDestination({ route, group }: Destination) {
     navigation.dispatch(
@@ -48,7 +55,7 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
       <ScrollView contentContainerClassName="gap-0.5 px-2.5 pb-4" showsVerticalScrollIndicator={false}>
         {destinations.map((destination, index) => {
           const { route, group, icon } = destination;
-          const isActive = route === activeRoute;
+          const isActive = route === highlightedRoute;
           const color = isActive ? 'success' : 'text';
           return (
             <Fragment key={route}>

@@ -1,6 +1,9 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+
+/** True inside a cell of a multi-column list, where a card fills the height of its row. */
+export const CardStretchContext = createContext(false);
 
 interface CardProps {
   /** Makes the whole card one button. It must then contain no other control. */
@@ -13,9 +16,11 @@ interface CardProps {
 }
 
 export function Card({ onPress, accessibilityLabel, isPadded = true, className, children }: CardProps) {
+  const isStretched = use(CardStretchContext);
   const cardClass = clsx(
     'overflow-hidden rounded-card border border-border bg-surface',
     isPadded && 'p-3.5',
+    isStretched && 'grow',
     className,
   );
   if (!onPress) return <View className={cardClass}>{children}</View>;

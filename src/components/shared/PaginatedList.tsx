@@ -5,6 +5,7 @@ import { useLayout } from '@/hooks/useLayout';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { LIST_KEYBOARD_DISMISS_MODE } from '@/services/device/keyboard';
+import { CardStretchContext } from './Card';
 import { getVisibleData, QueryBoundary } from './QueryBoundary';
 import { BottomClearanceContext } from './ScreenScrollView';
 import { SectionHeader } from './Section';
@@ -48,9 +49,9 @@ export function PaginatedList<Item extends { id: string }>({
     const groupTitle = getGroupTitle?.(item);
     const startsGroup = !previousItem || getGroupTitle?.(previousItem) !== groupTitle;
     return (
-      <View style={cellStyle}>
+      <View className="grow" style={cellStyle}>
         {groupTitle && startsGroup ? <SectionHeader title={groupTitle} /> : null}
-        {renderItem(item)}
+        <CardStretchContext value={numColumns > 1}>{renderItem(item)}</CardStretchContext>
       </View>
     );
   }
