@@ -142,11 +142,11 @@ test('the profile, photos and intake facts can be corrected', async ({ page }) =
 test('an admin adds and edits kennels, and cannot go below the number in use', async ({ page }) => {
   const admin = await createOrganisation();
   await openApp(page, admin, '/kennels');
-  await getControl(page, 'Set up kennels').click();
   await getControl(page, 'Add kennels').click();
   await fillField(page, 'Number of kennels', '3');
   await fillField(page, 'Ward', 'Dog ward');
   await getControl(page, 'Add').click();
+  await getControl(page, 'Set up kennels').click();
   await getControl(page, 'Edit kennel K1').click();
   await fillField(page, 'Capacity', '2');
   await getControl(page, 'Save').click();

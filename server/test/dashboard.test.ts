@@ -5,7 +5,7 @@ import { updateOrganisation } from './support/organisations.ts';
 import { adoptAnimal, fosterAnimal, startOutcome } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
 import { createTask } from './support/tasks.ts';
-import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
+import { createColleague, createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
 
 function getDashboard(client: TestClient) {
   return getSuccessBody(client.get('/dashboard'));
@@ -97,6 +97,15 @@ describe('GET /dashboard', () => {
       { name: 'team', isDone: false },
       { name: 'firstIntake', isDone: true },
     ]);
+  });
+
+  it('completes the set-up of an organisation without kennels', async () => {
+    const client = await createTestClient();
+    await updateOrganisation(client, { address: '1 Main Street', strayHoldDays: 0 });
+    createColleague(client, 'staff');
+    await createAnimal(client);
+
+    expect((await getDashboard(client)).setup).toEqual([]);
   });
 
   it('has no set-up items once the checklist is dismissed', async () => {

@@ -109,6 +109,7 @@ export const animals = {
     photoPosition: '{{number}}/{{total}}',
     nextPhoto: 'Photo {{number}} of {{total}}. Show the next one',
     addPhoto: 'Add a photo',
+    location: 'Location',
     withUs: 'With us',
     lastStay: 'Last stay',
     inFoster: 'In foster',

@@ -11,9 +11,9 @@ export const rounds = {
   chipWithCount: '{{label}} {{total, number}}',
   doses: 'Doses',
   noKennel: 'No kennel',
-  unnamedWard: 'Kennels',
   inFosterHome: 'In a foster home',
   addNoteFor: 'Add a note or concern for {{name}}',
+  completeAll: { fed: 'Mark the rest fed', cleaned: 'Mark the rest cleaned' },
   completeWard: { fed: 'Mark the rest of {{ward}} fed', cleaned: 'Mark the rest of {{ward}} cleaned' },
   completeUnkennelled: {
     fed: 'Mark those without a kennel fed',

@@ -22,8 +22,7 @@ export const ACTION_SYMBOLS: Record<AnimalAction, { icon: IconName; tone: Tone }
 };
 
 /** The next steps of the journey, from least to most prominent. A status permits at most two of them. */
-const PINNED_ACTIONS: AnimalAction[] = [
-  'move_kennel',
+const NEXT_STEP_ACTIONS: AnimalAction[] = [
   'reintake',
   'cremation',
   'adoption_return',
@@ -39,8 +38,13 @@ export function isPrimaryAction(action: AnimalAction): boolean {
 
 /** Splits `actions` between the footer and the menu. Editing has its own button in the header. */
 export function groupActions(actions: AnimalAction[]) {
+  // Without kennels, an animal is housed by starting a foster.
+  const candidates: AnimalAction[] = [
+    actions.includes('move_kennel') ? 'move_kennel' : 'foster',
+    ...NEXT_STEP_ACTIONS,
+  ];
   return {
-    pinnedActions: PINNED_ACTIONS.filter((action) => actions.includes(action)),
-    menuActions: actions.filter((action) => action !== 'edit' && !PINNED_ACTIONS.includes(action)),
+    pinnedActions: candidates.filter((action) => actions.includes(action)),
+    menuActions: actions.filter((action) => action !== 'edit' && !candidates.includes(action)),
   };
 }

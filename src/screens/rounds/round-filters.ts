@@ -1,3 +1,4 @@
+import { formatWardName } from '@/components/shared/kennels/kennel-text';
 import { t } from '@/i18n';
 import type { Option } from '@/lib/options';
 import type { ListRoundAnimalsData, RoundSummary, RoundWard } from '@/services/api';
@@ -7,7 +8,7 @@ export const ALL_ANIMALS_FILTER = 'all';
 export const DOSES_FILTER = 'doses';
 
 export function getWardName(ward: RoundWard): string {
-  return ward.name === null ? t('rounds.noKennel') : ward.name || t('rounds.unnamedWard');
+  return ward.name === null ? t('rounds.noKennel') : formatWardName(ward.name);
 }
 
 function createFilterOption(value: string, label: string, remainingCount: number): Option<string> {

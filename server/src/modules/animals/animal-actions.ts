@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { RequestContext } from '../../context.ts';
 import { cremations } from '../euthanasia/euthanasia.tables.ts';
+import { hasKennels } from '../kennels/kennels.service.ts';
 import { hasPermission, type Permission } from '../users/permissions.ts';
 import { isOnSite } from './animal-enums.ts';
 import { isTransitionAllowed, type StatusEvent } from './animal-status.ts';
@@ -47,7 +48,11 @@ function isAwaitingCremation(animal: Animal, context: RequestContext): boolean {
 
 const ACTION_RULES: Record<AnimalAction, ActionRule> = {
   edit: { permission: 'animals:write', isAvailable: () => true },
-  move_kennel: { permission: 'animals:write', isAvailable: (animal) => isOnSite(animal.status) },
+  move_kennel: {
+    permission: 'animals:write',
+    isAvailable: (animal, context) =>
+      isOnSite(animal.status) && (animal.kennelId !== null || hasKennels(context)),
+  },
   add_task: { permission: 'tasks:write', isAvailable: () => true },
   mark_adoptable: createTransitionRule('animals:write', 'mark_adoptable'),
   unmark_adoptable: createTransitionRule('animals:write', 'unmark_adoptable'),

@@ -15,5 +15,6 @@ export function listSetupItems(
     { name: 'team', isDone: listActiveUsers(context).length > 1 },
     { name: 'firstIntake', isDone: hasAnimals },
   ];
-  return items.every((item) => item.isDone) ? [] : items;
+  // A foster-based rescue never adds kennels.
+  return items.every((item) => item.isDone || item.name === 'kennels') ? [] : items;
 }

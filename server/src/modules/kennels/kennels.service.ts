@@ -23,6 +23,12 @@ export function isActiveKennel(context: OrgContext): SQL | undefined {
   return and(eq(kennels.orgId, context.orgId), isNull(kennels.archivedAt));
 }
 
+export function hasKennels(context: OrgContext): boolean {
+  return (
+    context.db.select({ id: kennels.id }).from(kennels).where(isActiveKennel(context)).get() !== undefined
+  );
+}
+
 export function isInWard(ward: string): SQL | undefined {
   return and(eq(kennels.wardSortKey, toSortKey(ward)), eq(kennels.ward, ward));
 }

@@ -11,6 +11,8 @@ const sessionFields = {
   organisation: organisationSchema,
   subscription: subscriptionSchema,
   permissions: z.array(permissionSchema),
+  /** False for a foster-based rescue, which is not offered kennel fields and actions. */
+  hasKennels: z.boolean(),
 };
 
 export const sessionSchema = z.object(sessionFields).meta({ id: 'Session' });

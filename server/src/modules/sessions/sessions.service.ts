@@ -4,6 +4,7 @@ import { definePreparedQuery } from '../../db/connection.ts';
 import { ApiError, UnauthenticatedError } from '../../http/errors.ts';
 import { addMinutes, getNow } from '../../lib/dates.ts';
 import { generateToken, hashSha256 } from '../../lib/tokens.ts';
+import { hasKennels } from '../kennels/kennels.service.ts';
 import { getCurrentOrganisation, getOrganisation } from '../organisations/organisations.service.ts';
 import { organisations } from '../organisations/organisations.tables.ts';
 import { getSubscription } from '../subscription/subscription-status.ts';
@@ -61,6 +62,7 @@ export function describeSession(context: RequestContext) {
     organisation: getCurrentOrganisation(context),
     subscription: getSubscription(context),
     permissions: ROLE_PERMISSIONS[context.user.role],
+    hasKennels: hasKennels(context),
   };
 }
 

@@ -1,20 +1,13 @@
-import { ChipsField, MultiChipsField } from '@/components/shared/fields/ChipsField';
+import { ChipsField } from '@/components/shared/fields/ChipsField';
 import { SelectField } from '@/components/shared/fields/SelectField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { SectionHeader } from '@/components/shared/Section';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
-import { addDays } from '@/lib/dates';
-import { formatDate } from '@/lib/format';
 import { toOptions } from '@/lib/options';
 import type { RegionalOptions } from '@/services/api';
 import type { organisationFormSchema } from '../organisation-form';
-
-const REFERENCE_SUNDAY = '2023-01-01';
-const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
-  value,
-  label: formatDate(addDays(REFERENCE_SUNDAY, value), 'shortWeekday'),
-}));
+import { StrayHoldFields } from './StrayHoldFields';
 
 interface OrganisationFieldsProps {
   form: FormOf<typeof organisationFormSchema>;
@@ -36,20 +29,7 @@ export function OrganisationFields({ form: { control, getValues }, options }: Or
       <TextField control={control} name="email" label={t('admin.organisation.email')} kind="email" />
 
       <SectionHeader title={t('admin.organisation.strayHold')} />
-      <TextField
-        control={control}
-        name="strayHoldDays"
-        label={t('admin.organisation.strayHoldDays')}
-        hint={t('admin.organisation.strayHoldHint')}
-        unit={t('admin.organisation.strayHoldUnit')}
-        kind="integer"
-      />
-      <MultiChipsField
-        control={control}
-        name="strayHoldWeekdays"
-        label={t('admin.organisation.strayHoldWeekdays')}
-        options={WEEKDAY_OPTIONS}
-      />
+      <StrayHoldFields control={control} />
 
       <SectionHeader title={t('admin.organisation.region')} />
       <SelectField

@@ -9,12 +9,19 @@ import { KennelPickerSheet } from '@/components/shared/kennels/KennelPickerSheet
 import { OptionSheet } from '@/components/shared/OptionSheet';
 import type { TabsProps } from '@/components/shared/SegmentedControl';
 import { Sheet } from '@/components/shared/Sheet';
+import { useSession } from '@/context/SessionContext';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { SORT_OPTIONS, VIEW_OPTIONS, type FilterControlProps } from '../animal-filters';
 
 interface ChoiceProps<Value> extends TabsProps<Value> {
   title: string;
+}
+
+function useHasKennelFilter(): boolean {
+  const { hasKennels } = useSession();
+  const { hasPermission } = usePermissions();
+  return hasKennels && hasPermission('kennels:read');
 }
 
 function KennelMenu({ filters: { kennel }, onChange }: FilterControlProps) {
@@ -86,7 +93,7 @@ function ChoiceGroup<Value>({ title, options, value, onChange }: ChoiceProps<Val
 
 /** The filters of a desktop, as a row of menus. */
 export function AnimalFilterMenus({ filters, onChange }: FilterControlProps) {
-  const { hasPermission } = usePermissions();
+  const hasKennelFilter = useHasKennelFilter();
   return (
     <View className="flex-row gap-2">
       <ChoiceMenu
@@ -103,7 +110,7 @@ export function AnimalFilterMenus({ filters, onChange }: FilterControlProps) {
         value={filters.species}
         onChange={(species) => onChange({ species })}
       />
-      {hasPermission('kennels:read') && <KennelMenu filters={filters} onChange={onChange} />}
+      {hasKennelFilter && <KennelMenu filters={filters} onChange={onChange} />}
       <ChoiceMenu
         title={t('animals.filters.sort')}
         options={SORT_OPTIONS}
@@ -121,7 +128,7 @@ export function AnimalFilterSheet({
   onClear,
   onClose,
 }: FilterControlProps & { onClear: () => void; onClose: () => void }) {
-  const { hasPermission } = usePermissions();
+  const hasKennelFilter = useHasKennelFilter();
   return (
     <Sheet
       title={t('animals.filters.title')}
@@ -151,7 +158,7 @@ export function AnimalFilterSheet({
         value={filters.species}
         onChange={(species) => onChange({ species })}
       />
-      {hasPermission('kennels:read') && (
+      {hasKennelFilter && (
         <FieldFrame label={t('animals.fields.kennel')}>
           <KennelMenu filters={filters} onChange={onChange} />
         </FieldFrame>

@@ -10,17 +10,18 @@ import type { Animal } from '@/services/api';
 const EMPTY_VALUE = '—';
 
 export function AnimalStatTiles({ animal }: { animal: Animal }) {
-  const { weightUnit } = useSession().organisation;
+  const { organisation, hasKennels } = useSession();
   const { formatRelativeDate } = useFormat();
   const { latestStay, weightGrams } = animal;
   const tiles: { label: string; value: string }[] = [];
 
   if (hasOpenStay(animal.status)) {
-    const kennelCode = animal.status === 'fostered' ? t('animals.detail.inFoster') : animal.kennel?.code;
-    tiles.push(
-      { label: t('animals.fields.kennel'), value: kennelCode ?? EMPTY_VALUE },
-      { label: t('animals.detail.withUs'), value: formatTimeInCare(animal) },
-    );
+    if (animal.status === 'fostered') {
+      tiles.push({ label: t('animals.detail.location'), value: t('animals.detail.inFoster') });
+    } else if (hasKennels) {
+      tiles.push({ label: t('animals.fields.kennel'), value: animal.kennel?.code ?? EMPTY_VALUE });
+    }
+    tiles.push({ label: t('animals.detail.withUs'), value: formatTimeInCare(animal) });
   } else if (latestStay?.outcomeDate) {
     tiles.push(
       { label: t('animals.detail.stayEnded'), value: formatRelativeDate(latestStay.outcomeDate) },
@@ -30,7 +31,7 @@ export function AnimalStatTiles({ animal }: { animal: Animal }) {
   if (tiles.length === 0 && weightGrams === null) return null;
   tiles.push({
     label: t('animals.detail.weight'),
-    value: weightGrams ? formatWeight(weightGrams, weightUnit) : EMPTY_VALUE,
+    value: weightGrams ? formatWeight(weightGrams, organisation.weightUnit) : EMPTY_VALUE,
   });
 
   return (

@@ -1,14 +1,15 @@
+import { useState } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
+import { StrayHoldSheet } from '@/screens/admin/containers/StrayHoldSheet';
 import { updateOrganisationMutation, type SetupItem } from '@/services/api';
 import { SetupChecklist } from '../components/SetupChecklist';
 
 const ITEM_ROUTES = {
   details: 'OrganisationSettings',
   kennels: 'KennelSetup',
-  strayHold: 'OrganisationSettings',
   team: 'Users',
   firstIntake: 'Intake',
 } as const;
@@ -16,6 +17,7 @@ const ITEM_ROUTES = {
 export function SetupSection({ items }: { items: SetupItem[] }) {
   const navigation = useAppNavigation();
   const { organisation } = useSession();
+  const [isStrayHoldOpen, setIsStrayHoldOpen] = useState(false);
   const restoration = useSave(updateOrganisationMutation());
   const dismissal = useSave(updateOrganisationMutation(), {
     successMessage: t('home.setup.dismissed'),
@@ -23,13 +25,18 @@ export function SetupSection({ items }: { items: SetupItem[] }) {
   });
 
   return (
-    <SetupChecklist
-      items={items}
-      onOpenItem={(name) => navigation.navigate(ITEM_ROUTES[name])}
-      onImport={() => navigation.navigate('Import')}
-      onDismiss={() =>
-        dismissal.save({ body: { isSetupDismissed: true, updatedAt: organisation.updatedAt } })
-      }
-    />
+    <>
+      <SetupChecklist
+        items={items}
+        onOpenItem={(name) =>
+          name === 'strayHold' ? setIsStrayHoldOpen(true) : navigation.navigate(ITEM_ROUTES[name])
+        }
+        onImport={() => navigation.navigate('Import')}
+        onDismiss={() =>
+          dismissal.save({ body: { isSetupDismissed: true, updatedAt: organisation.updatedAt } })
+        }
+      />
+      {isStrayHoldOpen && <StrayHoldSheet onClose={() => setIsStrayHoldOpen(false)} />}
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { FieldFrame } from '@/components/shared/fields/FieldFrame';
 import { PickerButton } from '@/components/shared/fields/PickerButton';
 import { formatKennel } from '@/components/shared/kennels/kennel-text';
 import { KennelPickerSheet } from '@/components/shared/kennels/KennelPickerSheet';
+import { useSession } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import type { KennelReference } from '@/services/api';
 import { useIntakeForm } from '../intake-form';
@@ -12,6 +13,7 @@ import type { IntakeKennel } from '../useIntakeKennel';
 
 export function IntakeKennelField({ kennel, isProposed }: IntakeKennel) {
   const { control, setValue } = useIntakeForm();
+  const { hasKennels } = useSession();
   const isDeadOnArrival = useWatch({ control, name: 'isDeadOnArrival' });
   const [isOpen, setIsOpen] = useState(false);
   const label = t('animals.fields.kennel');
@@ -21,7 +23,7 @@ export function IntakeKennelField({ kennel, isProposed }: IntakeKennel) {
     setIsOpen(false);
   }
 
-  if (isDeadOnArrival) return null;
+  if (isDeadOnArrival || !hasKennels) return null;
   return (
     <FieldFrame label={label}>
       <PickerButton

@@ -11,6 +11,7 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { Grid } from '@/components/shared/Grid';
 import { IconButton } from '@/components/shared/IconButton';
 import { Section } from '@/components/shared/Section';
+import { useSession } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import {
   createLitterMember,
@@ -24,6 +25,7 @@ export type LitterMembers = UseFieldArrayReturn<IntakeFormValues, 'members'>;
 
 export function LitterMemberFields({ members: { fields, append, remove } }: { members: LitterMembers }) {
   const { control } = useIntakeForm();
+  const { hasKennels } = useSession();
   return (
     <Section title={t('intake.litterMembers')}>
       {fields.map((member, index) => (
@@ -45,7 +47,7 @@ export function LitterMemberFields({ members: { fields, append, remove } }: { me
           />
           <NameField control={control} name={`members.${index}.name`} />
           <SexField control={control} name={`members.${index}.sex`} />
-          <Grid columnCount={2}>
+          <Grid columnCount={hasKennels ? 2 : 1}>
             <TextField
               control={control}
               name={`members.${index}.colour`}

@@ -21,6 +21,7 @@ import { KennelTile } from '../components/KennelTile';
 import { PrintCardsSheet } from '../components/PrintCardsSheet';
 import { WardList } from '../components/WardList';
 import { BoardSheets, type BoardSheet } from './BoardSheets';
+import { NewKennelsSheet } from './NewKennelsSheet';
 
 const EMPTY_BOARD: KennelBoard = { kennelCount: 0, occupiedCount: 0, unassignedCount: 0, wards: [] };
 
@@ -29,6 +30,7 @@ export function KennelsScreen() {
   const { canWrite } = usePermissions();
   const [sheet, setSheet] = useState<BoardSheet | null>(null);
   const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const { startDownload, isDownloading } = useDownload();
   const query = useApiQuery(getKennelBoardOptions());
   const { kennelCount, occupiedCount, unassignedCount, wards } = query.data ?? EMPTY_BOARD;
@@ -107,11 +109,18 @@ export function KennelsScreen() {
             animals={['husky', 'calicoCat']}
             title={t('kennels.emptyTitle')}
             message={t(setupAction ? 'kennels.emptyMessage' : 'kennels.emptyReadOnlyMessage')}
-            action={setupAction}
+            action={
+              setupAction && {
+                icon: 'add',
+                label: t('kennels.setup.addKennels'),
+                onPress: () => setIsAddSheetOpen(true),
+              }
+            }
           />
         }
       />
       <BoardSheets sheet={sheet} onChange={setSheet} />
+      {isAddSheetOpen && <NewKennelsSheet wardNames={[]} onClose={() => setIsAddSheetOpen(false)} />}
       {isPrintSheetOpen && (
         <PrintCardsSheet wards={wards} onPrint={printCards} onClose={() => setIsPrintSheetOpen(false)} />
       )}

@@ -17,9 +17,10 @@ interface CompleteWardButtonProps {
   ward: RoundWard;
   kind: NonNullable<RoundWard['nextCareKind']>;
   period: RoundPeriod;
+  isOnlyWard: boolean;
 }
 
-export function CompleteWardButton({ ward, kind, period }: CompleteWardButtonProps) {
+export function CompleteWardButton({ ward, kind, period, isOnlyWard }: CompleteWardButtonProps) {
   const undo = useSave(setRoundChecksMutation());
   const { save, isSaving } = useSave(completeWardCareMutation(), {
     successMessage: ({ changedAnimalIds }) =>
@@ -35,13 +36,15 @@ export function CompleteWardButton({ ward, kind, period }: CompleteWardButtonPro
     void save({ body: { period, kind, wardKey: ward.key } });
   }
 
+  function getLabel(): string {
+    if (isOnlyWard && !ward.name) return t(`rounds.completeAll.${kind}`);
+    if (ward.name === null) return t(`rounds.completeUnkennelled.${kind}`);
+    return t(`rounds.completeWard.${kind}`, { ward: getWardName(ward) });
+  }
+
   return (
     <Button
-      label={
-        ward.name === null
-          ? t(`rounds.completeUnkennelled.${kind}`)
-          : t(`rounds.completeWard.${kind}`, { ward: getWardName(ward) })
-      }
+      label={getLabel()}
       icon="checkmark-done"
       variant="secondary"
       isFlexible

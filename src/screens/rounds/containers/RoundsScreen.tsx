@@ -76,7 +76,12 @@ export function RoundsScreen() {
       footer={
         summary &&
         bulkWard?.nextCareKind && (
-          <CompleteWardButton ward={bulkWard} kind={bulkWard.nextCareKind} period={summary.period} />
+          <CompleteWardButton
+            ward={bulkWard}
+            kind={bulkWard.nextCareKind}
+            period={summary.period}
+            isOnlyWard={summary.wards.length === 1}
+          />
         )
       }
     >
