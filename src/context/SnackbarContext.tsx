@@ -1,5 +1,5 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useKeyboardHeight } from '@/services/device/keyboard';
@@ -33,9 +33,18 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     setMessage((previous) => ({ id: (previous?.id ?? 0) + 1, text, action }));
   }, []);
 
+  /** Keeps a message, and its Undo, from following the user into the next screen or sheet. */
+  function dismissOnTouch() {
+    setMessage(null);
+    // False leaves the touch to the control beneath it.
+    return false;
+  }
+
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <View className="flex-1" onStartShouldSetResponderCapture={dismissOnTouch}>
+        {children}
+      </View>
       {message && (
         <Snackbar
           key={message.id}

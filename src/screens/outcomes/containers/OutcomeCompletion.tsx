@@ -36,6 +36,7 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
         />
         <View className="-mt-6 rounded-t-sheet bg-background pt-4">
           <View className="w-full max-w-[720px] gap-4 self-center" style={{ paddingHorizontal: gutter }}>
+            {contract.invoiceId ? <OutcomePaymentCard invoiceId={contract.invoiceId} /> : null}
             <ListGroup>
               <ListRow
                 title={t('signing.completion.contractSigned')}
@@ -78,7 +79,6 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
                 />
               )}
             </ListGroup>
-            {contract.invoiceId ? <OutcomePaymentCard invoiceId={contract.invoiceId} /> : null}
           </View>
         </View>
       </ScreenScrollView>

@@ -36,7 +36,8 @@ export function OutcomesScreen() {
     createViewOption('fostering', counts?.fosteredCount),
     createViewOption('completed'),
   ];
-  const view = viewOptions.find(({ value }) => value === requestedView)?.value ?? 'pending';
+  const defaultView = counts?.pendingCount === 0 ? 'completed' : 'pending';
+  const view = viewOptions.find(({ value }) => value === requestedView)?.value ?? defaultView;
   const startAction: IconAction | undefined = canWrite('outcomes:write')
     ? { icon: 'add', label: t('outcomes.startOutcome'), onPress: () => setIsChoosingType(true) }
     : undefined;
