@@ -60,6 +60,7 @@ export function TextField<Values extends FieldValues>({
           {...(inputProps.multiline ? { textAlignVertical: 'top' } : singleLineProps)}
           {...KEYBOARD_PRESETS[kind]}
           aria-label={label}
+          aria-invalid={isInvalid}
           {...inputProps}
           ref={inputRef}
           value={value}
