@@ -26,7 +26,7 @@ async function openFolder(role = 'admin') {
 async function pickDocument(size = PDF_BYTES.length) {
   const asset = {
     uri: 'file:///cache/picked',
-    name: 'Form.pdf',
+    name: 'Intake form.pdf',
     mimeType: 'application/pdf',
     size,
     lastModified: 0,
@@ -41,12 +41,12 @@ it('opens an uploaded document in the share sheet', async () => {
   await openFolder();
   await pickDocument();
 
-  await pressControl('Actions for Form.pdf');
+  await pressControl('Actions for Intake form.pdf');
   await pressControl('Share or save');
 
   await waitFor(() =>
     expect(Sharing.shareAsync).toHaveBeenCalledWith(
-      expect.stringMatching(/Form\.pdf$/),
+      expect.stringMatching(/Intake form\.pdf$/),
       expect.objectContaining({ mimeType: 'application/pdf' }),
     ),
   );
@@ -59,9 +59,9 @@ it('keeps an offline upload for a retry', async () => {
   await screen.findByText('No connection, not saved');
   setNetworkAvailable(true);
 
-  await pressControl('Try Form.pdf again');
+  await pressControl('Try Intake form.pdf again');
 
-  await screen.findByText('Form.pdf added');
+  await screen.findByText('Intake form.pdf added');
   expect((await admin.get('/files')).items).toHaveLength(1);
 });
 

@@ -20,7 +20,7 @@ async function openDogIntake(admin: TestAccount) {
 
 async function takePhoto() {
   await pressControl('Camera');
-  await pressControl('Take photo');
+  fireEvent.press(await screen.findByRole('button', { name: 'Take photo', disabled: false }));
   await screen.findByLabelText('Photo 1');
 }
 

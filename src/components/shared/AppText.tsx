@@ -12,13 +12,16 @@ interface AppTextProps extends TextProps {
   weight?: keyof typeof fontFamilies;
 }
 
+/** Like the platforms' own text styles, headings scale less than body text. */
+const MAX_SCALED_FONT_SIZE = 32;
+
 /** All text. Size, weight and colour come from props; `className` is for layout and alignment. */
 export function AppText({ variant = 'body', color = 'text', weight, style, ...textProps }: AppTextProps) {
   const colors = useColors();
   const weightStyle = weight && { fontFamily: fontFamilies[weight] };
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize)}
       {...textProps}
       style={[textVariants[variant], { color: colors[color] }, weightStyle, style]}
     />

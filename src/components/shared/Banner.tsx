@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 
+/** Status banners are pinned above a screen's content, which larger text would leave no space for. */
+const MAX_FONT_SCALE = 1.4;
+
 interface BannerProps {
   tone: Tone;
   icon: IconName;
@@ -23,11 +26,11 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
     >
       <Icon name={icon} color={tone} size={20} />
       <View className="flex-1 py-2.5">
-        <AppText variant="label" color={tone}>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="label" color={tone}>
           {title}
         </AppText>
         {message ? (
-          <AppText variant="caption" color={tone}>
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color={tone}>
             {message}
           </AppText>
         ) : null}
@@ -38,7 +41,13 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
           onPress={() => action.onPress()}
           className="min-h-11 min-w-11 max-w-[40%] items-center justify-center active:opacity-60"
         >
-          <AppText variant="label" weight="bold" color={tone} className="underline">
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="label"
+            weight="bold"
+            color={tone}
+            className="underline"
+          >
             {action.label}
           </AppText>
         </Pressable>

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { Pressable, View } from 'react-native';
 import type { Option } from '@/lib/options';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 
 export interface TabsProps<Value> {
@@ -11,8 +12,12 @@ export interface TabsProps<Value> {
 
 /** Switches between up to four views, as a screen's `headerContent`. */
 export function SegmentedControl<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
+  const { hasLargeText } = useLayout();
   return (
-    <View role="tablist" className="flex-row rounded-field bg-header-inset p-1">
+    <View
+      role="tablist"
+      className={clsx('flex-row rounded-field bg-header-inset p-1', hasLargeText && 'flex-wrap')}
+    >
       {options.map((option) => (
         <Pressable
           key={option.value}

@@ -117,6 +117,7 @@ export function DonorStatementsScreen() {
         }
         renderItem={(donor) => (
           <DonorRow
+            key={donor.id}
             donor={donor}
             year={year}
             isEmailed={emailedKeys.includes(getStatementKey(donor))}

@@ -7,6 +7,7 @@ import { Grid } from '@/components/shared/Grid';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
 import { SpeciesSilhouette } from '@/components/shared/SpeciesSilhouette';
 import { StoredImage } from '@/components/shared/StoredImage';
+import { useLayout } from '@/hooks/useLayout';
 import type { AnimalSummary } from '@/services/api';
 import { AnimalStateBadge } from './AnimalStateBadge';
 
@@ -16,10 +17,11 @@ export interface AnimalItemProps {
 }
 
 function AnimalCardText({ animal, maxLineCount }: { animal: AnimalSummary; maxLineCount: number }) {
+  const { hasLargeText } = useLayout();
   return (
     <>
-      <View className="flex-row items-center gap-2">
-        <AppText variant="rowTitle" numberOfLines={maxLineCount} className="flex-1">
+      <View className={hasLargeText ? 'items-start' : 'flex-row items-center justify-between gap-2'}>
+        <AppText variant="rowTitle" numberOfLines={maxLineCount} className="shrink">
           {animal.displayName}
         </AppText>
         <AnimalStateBadge animal={animal} />

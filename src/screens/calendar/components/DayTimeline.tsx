@@ -74,7 +74,7 @@ export function DayTimeline({ date, entries, onOpen }: DayTimelineProps) {
           className={clsx('min-h-9 flex-row gap-2 border-border py-1.5', rowIndex > 0 && 'border-t')}
         >
           <View className="w-16 pt-0.5">
-            <AppText variant="caption" color="textMuted">
+            <AppText maxFontSizeMultiplier={1.1} variant="caption" color="textMuted">
               {hour === CARRIED_OVER_HOUR ? t('calendar.earlier') : formatClockTime(toClockTime(hour))}
             </AppText>
             {hour === currentHour && (

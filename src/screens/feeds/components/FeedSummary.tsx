@@ -24,8 +24,8 @@ export function FeedSummary({ feed }: { feed: FeedStatus }) {
       <View className="flex-row items-center gap-3">
         <IconTile {...SITE_TILES[target]} size={44} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <AppText role="heading" variant="heading" className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <AppText role="heading" variant="heading" className="grow">
               {site}
             </AppText>
             {isEnabled ? (

@@ -1,8 +1,10 @@
+import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
 import { ProgressBar } from '@/components/shared/ProgressBar';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { RoundsProgress } from '@/services/api';
@@ -26,6 +28,15 @@ export function RoundsCard({ rounds, canRecord, onOpen }: RoundsCardProps) {
   const action = getActionLabel(rounds, canRecord);
   if (animalCount === 0 && dueDoseCount === 0) return null;
 
+  const { hasLargeText } = useLayout();
+  const openButton = (
+    <Button
+      label={action}
+      accessibilityLabel={t('home.rounds.actionLabel', { action })}
+      size="small"
+      onPress={onOpen}
+    />
+  );
   return (
     <Card isPadded={false} className="px-3.5 pb-3.5">
       <ListRow
@@ -41,16 +52,10 @@ export function RoundsCard({ rounds, canRecord, onOpen }: RoundsCardProps) {
             <IconTile icon="moon-outline" tone="tertiary" />
           )
         }
-        control={
-          <Button
-            label={action}
-            accessibilityLabel={t('home.rounds.actionLabel', { action })}
-            size="small"
-            onPress={onOpen}
-          />
-        }
+        control={!hasLargeText && openButton}
       />
       <ProgressBar value={doneCount} total={animalCount} />
+      {hasLargeText && <View className="mt-3">{openButton}</View>}
     </Card>
   );
 }

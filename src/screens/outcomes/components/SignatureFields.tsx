@@ -9,6 +9,8 @@ import { SignaturePad } from './SignaturePad';
 import { TextLink } from './TextLink';
 
 const PAD_WINDOW_FRACTION = 0.17;
+/** These fields do not scroll, so larger text would push the name field off a small phone. */
+const MAX_FONT_SCALE = 1.3;
 
 export function SignatureField<Values extends FieldValues>(props: FieldProps<Values>) {
   const { value: strokes, setValue, frameProps } = useField<Values, Stroke[]>(props);
@@ -50,10 +52,12 @@ export function ConsentField<Values extends FieldValues>(props: FieldProps<Value
           color={isChecked ? 'primary' : uncheckedColor}
           size={28}
         />
-        <AppText className="flex-1">{props.label}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} className="flex-1">
+          {props.label}
+        </AppText>
       </Pressable>
       {isInvalid && (
-        <AppText role="alert" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {frameProps.error}
         </AppText>
       )}
