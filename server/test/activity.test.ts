@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createAnimal } from './support/animals.ts';
 import { createPerson } from './support/people.ts';
 import { createColleague, createTestClient } from './support/test-client.ts';
 
@@ -16,6 +17,17 @@ it('records who changed which fields', async () => {
     changedFields: ['name'],
     link: { type: 'person', id },
   });
+});
+
+it('names and links the animal that a record belongs to', async () => {
+  const admin = await createTestClient();
+  const { id } = await createAnimal(admin, { name: 'Biscuit' });
+
+  const response = await admin.get('/activity', { search: 'stay' });
+
+  expect(response.body.items).toMatchObject([
+    { recordType: 'stay', animal: { displayName: 'Biscuit' }, link: { type: 'animal', id } },
+  ]);
 });
 
 it('records nothing for a refused write', async () => {

@@ -50,7 +50,7 @@ export const admin = {
     taxId: 'Tax ID',
     taxIdHint: 'Printed on invoices and donation receipts.',
     rate: 'Sales tax rate',
-    rateHint: 'Up to three decimals. Invoices that have left draft keep their rate.',
+    rateHint: 'Up to three decimals. Issued invoices keep their rate.',
     statement: 'Charitable status',
     statementPlaceholder: '{{name}} is a 501(c)(3) charitable organisation.',
     statementHint: 'Printed on donation receipts. Leave it empty if none applies.',
@@ -62,6 +62,7 @@ export const admin = {
     create: 'Added {{record}}',
     update: 'Changed {{record}}',
     delete: 'Deleted {{record}}',
+    animalChange: '{{change}} for {{name}}',
     namedRecord: '{{type}} “{{label}}”',
   },
 };

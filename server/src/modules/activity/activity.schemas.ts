@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { recordLinkSchema } from '../../http/record-link.ts';
 import { freeText, idSchema } from '../../http/schemas.ts';
+import { animalReferenceSchema } from '../animals/animal-reference.ts';
 import { AUDIT_ACTIONS } from '../audit/audit.tables.ts';
 
 export const activityEntrySchema = z
@@ -14,6 +15,8 @@ export const activityEntrySchema = z
     /** The kind of record, in words: "vet visit". */
     recordType: z.string(),
     label: z.string(),
+    /** The animal that the record belongs to. */
+    animal: animalReferenceSchema.nullable(),
     /** In words: "estimated birth date". Empty unless the action is an update. */
     changedFields: z.array(z.string()),
     link: recordLinkSchema.nullable(),

@@ -3,9 +3,11 @@ import type { OrgContext } from '../../context.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import type { RecordLink } from '../../http/record-link.ts';
 import { normaliseText } from '../../lib/text.ts';
+import type { AnimalReference } from '../animals/animal-reference.ts';
 import { describeEntity, describeField } from '../audit/audit-wording.ts';
 import { auditEntries, type AuditEntry } from '../audit/audit.tables.ts';
 import { users } from '../users/users.tables.ts';
+import { findAuditedAnimals } from './activity-animals.ts';
 import type { ListActivityQuery } from './activity.schemas.ts';
 
 const LINK_TYPES: Record<string, RecordLink['type']> = {
@@ -22,15 +24,22 @@ const LINK_TYPES: Record<string, RecordLink['type']> = {
   vet_visits: 'vet_visit',
 };
 
-function toActivityEntry(entry: AuditEntry, userName: string | null) {
+/** A record without a screen of its own links to its `animal`. */
+function getEntryLink(entry: AuditEntry, animal: AnimalReference | null): RecordLink | null {
   const linkType = entry.action === 'delete' ? undefined : LINK_TYPES[entry.entity];
+  if (linkType) return { type: linkType, id: entry.entityId };
+  return animal && { type: 'animal', id: animal.id };
+}
+
+function toActivityEntry(entry: AuditEntry, userName: string | null, animal: AnimalReference | null) {
   return {
     ...entry,
     id: String(entry.id),
     userName,
+    animal,
     recordType: describeEntity(entry.entity),
     changedFields: entry.action === 'update' ? [...new Set(entry.changedFields.flatMap(describeField))] : [],
-    link: linkType ? { type: linkType, id: entry.entityId } : null,
+    link: getEntryLink(entry, animal),
   };
 }
 
@@ -54,5 +63,11 @@ export function listActivity(context: OrgContext, query: ListActivityQuery) {
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, ({ entry, userName }) => toActivityEntry(entry, userName));
+  const animalsByEntityId = findAuditedAnimals(
+    context,
+    rows.map(({ entry }) => entry),
+  );
+  return keyset.toPage(rows, ({ entry, userName }) =>
+    toActivityEntry(entry, userName, animalsByEntityId.get(entry.entityId) ?? null),
+  );
 }

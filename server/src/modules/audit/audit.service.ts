@@ -6,7 +6,18 @@ import { normaliseText } from '../../lib/text.ts';
 import { describeEntity } from './audit-wording.ts';
 import { auditEntries, type AuditEntry } from './audit.tables.ts';
 
-const LABEL_FIELDS = ['name', 'title', 'shortId', 'number', 'code', 'drug', 'product'];
+const LABEL_FIELDS = [
+  'name',
+  'title',
+  'shortId',
+  'number',
+  'code',
+  'drug',
+  'product',
+  'vendor',
+  'location',
+  'purpose',
+];
 
 const getInsertQuery = definePreparedQuery((db) =>
   db

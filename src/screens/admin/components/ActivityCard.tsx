@@ -1,3 +1,4 @@
+import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
@@ -20,18 +21,19 @@ export function ActivityCard({
   onOpen: (link: RecordLink) => void;
 }) {
   const { formatTime } = useFormat();
-  const { action, recordType, label, link } = entry;
+  const { action, recordType, label, animal, link } = entry;
   const record = label ? t('admin.activity.namedRecord', { type: recordType, label }) : recordType;
+  const change = t(`admin.activity.${action}`, { record });
   return (
     <ListGroup>
       <ListRow
-        title={t(`admin.activity.${action}`, { record })}
+        title={animal ? t('admin.activity.animalChange', { change, name: animal.displayName }) : change}
         subtitle={joinDetails(
           entry.userName ?? t('admin.activity.automatic'),
           formatTime(entry.createdAt),
           entry.changedFields.join(', '),
         )}
-        leading={<IconTile {...ACTION_TILES[action]} />}
+        leading={animal ? <AnimalPhoto animal={animal} /> : <IconTile {...ACTION_TILES[action]} size={44} />}
         onPress={link ? () => onOpen(link) : undefined}
       />
     </ListGroup>
