@@ -4,7 +4,8 @@ import { FolderScreen } from './containers/FolderScreen';
 
 export type FileRoutes = {
   Files: undefined;
-  Folder: { folderId: string };
+  /** The menu of file sources is open while `action` is set. */
+  Folder: { folderId: string; action?: 'upload' };
 };
 
 export const fileScreens: ScreenDefinitions<FileRoutes> = {

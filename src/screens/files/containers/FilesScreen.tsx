@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { FileRow } from '@/components/shared/files/FileRow';
+import { FolderPickerSheet } from '@/components/shared/files/FolderPickerSheet';
 import type { IconAction } from '@/components/shared/IconButton';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SearchBar } from '@/components/shared/SearchBar';
-import { SectionHeader } from '@/components/shared/Section';
+import { Section, SectionHeader } from '@/components/shared/Section';
 import { ShowMoreButton } from '@/components/shared/ShowMoreButton';
 import { ListSkeleton } from '@/components/shared/Skeleton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -21,15 +22,26 @@ import { NewFolderSheet } from './FolderSheets';
 
 export function FilesScreen() {
   const navigation = useAppNavigation();
-  const { canWrite } = usePermissions();
+  const canEdit = usePermissions().canWrite('files:write');
   const [search, setSearch] = useState('');
-  const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+  const [activeSheet, setActiveSheet] = useState<'newFolder' | 'folderPicker'>();
   const foldersQuery = usePagedQuery(listFoldersInfiniteOptions());
   const filesQuery = usePagedQuery(listFilesInfiniteOptions({ query: { search } }));
 
-  const addAction: IconAction | undefined = canWrite('files:write')
-    ? { icon: 'add', label: t('files.newFolder'), onPress: () => setIsCreatingFolder(true) }
+  const closeSheet = () => setActiveSheet(undefined);
+  const newFolderAction: IconAction | undefined = canEdit
+    ? { icon: 'add', label: t('files.newFolder'), onPress: () => setActiveSheet('newFolder') }
     : undefined;
+  const addFileAction: IconAction = {
+    icon: 'add',
+    label: t('files.addFile'),
+    onPress: () => setActiveSheet('folderPicker'),
+  };
+
+  function startUpload(folderId: string) {
+    closeSheet();
+    navigation.navigate('Folder', { folderId, action: 'upload' });
+  }
 
   function renderFolders(folders: Folder[]) {
     if (folders.length === 0) {
@@ -39,12 +51,14 @@ export function FilesScreen() {
           animals={['redDog', 'greyCat']}
           title={t('files.noFoldersTitle')}
           message={t('files.emptyMessage')}
-          action={addAction}
+          action={newFolderAction}
         />
       );
     }
     return (
-      <FolderGrid folders={folders} onOpen={({ id }) => navigation.navigate('Folder', { folderId: id })} />
+      <Section title={t('files.folders')} action={newFolderAction}>
+        <FolderGrid folders={folders} onOpen={({ id }) => navigation.navigate('Folder', { folderId: id })} />
+      </Section>
     );
   }
 
@@ -52,7 +66,7 @@ export function FilesScreen() {
     <ScreenScaffold
       title={t('files.title')}
       isScrollable={false}
-      primaryAction={foldersQuery.data?.length === 0 ? undefined : addAction}
+      primaryAction={canEdit && foldersQuery.data?.length ? addFileAction : undefined}
       headerContent={
         <SearchBar placeholder={t('files.searchPlaceholder')} value={search} onSearch={setSearch} />
       }
@@ -82,7 +96,15 @@ export function FilesScreen() {
         )}
         emptyState={search ? <NoResults onClear={() => setSearch('')} /> : null}
       />
-      {isCreatingFolder && <NewFolderSheet onClose={() => setIsCreatingFolder(false)} />}
+      {activeSheet === 'newFolder' && <NewFolderSheet onClose={closeSheet} />}
+      {activeSheet === 'folderPicker' && (
+        <FolderPickerSheet
+          title={t('files.addFile')}
+          subtitle={t('files.chooseFolder')}
+          onSelect={startUpload}
+          onClose={closeSheet}
+        />
+      )}
     </ScreenScaffold>
   );
 }

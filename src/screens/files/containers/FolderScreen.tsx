@@ -9,6 +9,7 @@ import { PaginatedList } from '@/components/shared/PaginatedList';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -17,20 +18,20 @@ import { getFolderOptions, listFilesInfiniteOptions } from '@/services/api';
 import { EditFolderSheet } from './FolderSheets';
 
 export function FolderScreen() {
-  const { folderId } = useRouteParams<'Folder'>();
+  const { folderId, action } = useRouteParams<'Folder'>();
+  const navigation = useAppNavigation();
   const canEdit = usePermissions().canWrite('files:write');
-  const [activeSheet, setActiveSheet] = useState<'upload' | 'edit'>();
+  const [isEditing, setIsEditing] = useState(false);
   const folderQuery = useApiQuery(getFolderOptions({ path: { id: folderId } }));
   const filesQuery = usePagedQuery(listFilesInfiniteOptions({ query: { folderId } }));
 
-  const closeSheet = () => setActiveSheet(undefined);
   const editAction: IconAction = {
     icon: 'create-outline',
     label: t('files.editFolder'),
-    onPress: () => setActiveSheet('edit'),
+    onPress: () => setIsEditing(true),
   };
   const addAction: IconAction | undefined = canEdit
-    ? { icon: 'add', label: t('files.addFile'), onPress: () => setActiveSheet('upload') }
+    ? { icon: 'add', label: t('files.addFile'), onPress: () => navigation.setParams({ action: 'upload' }) }
     : undefined;
 
   return (
@@ -54,8 +55,8 @@ export function FolderScreen() {
                 />
                 <FileUploader
                   owner={{ folderId }}
-                  isMenuOpen={activeSheet === 'upload'}
-                  onCloseMenu={closeSheet}
+                  isMenuOpen={action === 'upload'}
+                  onCloseMenu={() => navigation.setParams({ action: undefined })}
                 />
               </>
             }
@@ -74,7 +75,7 @@ export function FolderScreen() {
               />
             }
           />
-          {activeSheet === 'edit' && <EditFolderSheet folder={folder} onClose={closeSheet} />}
+          {isEditing && <EditFolderSheet folder={folder} onClose={() => setIsEditing(false)} />}
         </ScreenScaffold>
       )}
     </QueryScreen>
