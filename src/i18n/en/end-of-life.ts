@@ -44,6 +44,7 @@ export const endOfLife = {
     provider: 'Provider',
     remainsReturned: 'Remains returned',
     recorded: 'Cremation recorded',
+    alreadyRecorded: '{{name}} already has a cremation record',
     void: 'Void this record',
     voidMessage: 'The record stays in the list, marked as voided.',
     voided: 'Cremation record voided',

@@ -1,4 +1,5 @@
 import { DateField } from '@/components/shared/fields/DateField';
+import { SuggestionField } from '@/components/shared/fields/SuggestionField';
 import { SwitchField } from '@/components/shared/fields/SwitchField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { ListGroup } from '@/components/shared/ListGroup';
@@ -7,12 +8,23 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import type { cremationFormSchema } from '../cremation-form';
 
-export function CremationFields({ form: { control } }: { form: FormOf<typeof cremationFormSchema> }) {
+interface CremationFieldsProps {
+  form: FormOf<typeof cremationFormSchema>;
+  recentProviders?: string[];
+}
+
+export function CremationFields({ form: { control }, recentProviders = [] }: CremationFieldsProps) {
   const { getToday } = useFormat();
   return (
     <>
       <DateField control={control} name="date" label={t('common.date')} maxDate={getToday()} />
-      <TextField control={control} name="provider" label={t('endOfLife.cremation.provider')} kind="name" />
+      <SuggestionField
+        control={control}
+        name="provider"
+        label={t('endOfLife.cremation.provider')}
+        kind="name"
+        suggestions={recentProviders}
+      />
       <ListGroup>
         <SwitchField
           control={control}

@@ -16,7 +16,6 @@ export function AnimalEndOfLifeCard({ animalId }: { animalId: string }) {
     useApiQuery({ ...listCremationsOptions(request), enabled: isDeceased }).data?.items ?? [];
   if (!isDeceased || records.length + cremations.length === 0) return null;
 
-  const icon = <IconTile icon="leaf-outline" tone="neutral" size={44} />;
   return (
     <Section title={t('endOfLife.title')}>
       <ListGroup>
@@ -25,7 +24,7 @@ export function AnimalEndOfLifeCard({ animalId }: { animalId: string }) {
             key={record.id}
             record={record}
             title={t('endOfLife.euthanasia.title')}
-            leading={icon}
+            leading={<IconTile icon="leaf-outline" tone="neutral" size={44} />}
           />
         ))}
         {cremations.map((cremation) => (
@@ -33,7 +32,7 @@ export function AnimalEndOfLifeCard({ animalId }: { animalId: string }) {
             key={cremation.id}
             cremation={cremation}
             title={t('endOfLife.cremation.title')}
-            leading={icon}
+            leading={<IconTile icon="flower-outline" tone="neutral" size={44} />}
             onPress={undefined}
           />
         ))}

@@ -18,7 +18,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { formatDate, joinDetails } from '@/lib/format';
-import { getEuthanasiaRecordOptions, type EuthanasiaRecord } from '@/services/api';
+import { getAnimalOptions, getEuthanasiaRecordOptions, type EuthanasiaRecord } from '@/services/api';
 import { formatDrugUse } from '../drug-quantities';
 import { EditEuthanasiaSheet } from './EditEuthanasiaSheet';
 
@@ -45,6 +45,12 @@ export function EuthanasiaRecordScreen() {
   const { canWrite } = usePermissions();
   const [isEditing, setIsEditing] = useState(false);
   const query = useApiQuery(getEuthanasiaRecordOptions({ path: { id: recordId } }));
+  const animalId = query.data?.animal.id ?? '';
+  const animalQuery = useApiQuery({
+    ...getAnimalOptions({ path: { id: animalId } }),
+    enabled: animalId !== '',
+  });
+  const canRecordCremation = canWrite('euthanasia:write') && animalQuery.data?.actions.includes('cremation');
   const title = t('endOfLife.euthanasia.title');
   const editAction: IconAction = {
     icon: 'create-outline',
@@ -73,6 +79,16 @@ export function EuthanasiaRecordScreen() {
         <ScreenScaffold
           title={title}
           actions={canWrite('euthanasia:write') && !record.voidedAt ? [editAction] : []}
+          footer={
+            canRecordCremation && (
+              <Button
+                label={t('endOfLife.cremation.record')}
+                variant="secondary"
+                isFlexible
+                onPress={() => navigation.navigate('NewCremation', { animalId })}
+              />
+            )
+          }
         >
           {record.voidedAt !== null && (
             <Banner
