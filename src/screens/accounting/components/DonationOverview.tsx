@@ -21,7 +21,7 @@ function GiftCard({ donation }: { donation: Donation }) {
   return (
     <Card isPadded={false} className="items-center gap-2 px-3.5 py-5">
       <IconTile
-        icon={kind === 'money' ? 'heart' : 'gift'}
+        icon={kind === 'money' ? 'gift' : 'cube'}
         tone={voidReason ? 'neutral' : 'tertiary'}
         size={56}
       />

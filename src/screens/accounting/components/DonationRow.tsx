@@ -8,7 +8,7 @@ import { LedgerRow } from './LedgerRow';
 export function DonationBadge({ donation }: { donation: DonationSummary }) {
   if (donation.voidedAt) return <Badge label={t('accounting.voided')} />;
   if (donation.method) return <Badge label={t(`accounting.methods.${donation.method}`)} tone="success" />;
-  return <Badge label={t('donations.kinds.in_kind')} tone="tertiary" icon="gift" />;
+  return <Badge label={t('donations.kinds.in_kind')} tone="tertiary" icon="cube" />;
 }
 
 interface DonationRowProps {
@@ -24,7 +24,7 @@ export function DonationRow({ donation, ...rowProps }: DonationRowProps) {
       {...rowProps}
       title={person?.name ?? t('donations.anonymous')}
       leading={
-        person ? <Avatar name={person.name} /> : <IconTile icon="heart-outline" tone="neutral" size={44} />
+        person ? <Avatar name={person.name} /> : <IconTile icon="gift-outline" tone="neutral" size={44} />
       }
       date={donation.date}
       reference={donation.number}

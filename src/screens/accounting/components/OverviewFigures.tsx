@@ -72,7 +72,7 @@ export function OverviewFigures({ overview, onChangeView }: OverviewFiguresProps
         onPress={() => onChangeView({ tab: 'invoices', status: 'sent' })}
       />
       <FigureCard
-        icon="heart-outline"
+        icon="gift-outline"
         tone="tertiary"
         label={t('accounting.tabs.donations')}
         cents={overview.donationCents}

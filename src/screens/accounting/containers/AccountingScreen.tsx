@@ -64,7 +64,7 @@ export function AccountingScreen() {
             },
             {
               ...addActions.donations,
-              icon: 'heart-outline',
+              icon: 'gift-outline',
               tone: 'tertiary',
               description: t('donations.newDescription'),
             },

@@ -73,7 +73,7 @@ export function DonationsTab({ onAdd }: AccountingTabProps) {
           <NoResults onClear={clearFilters} />
         ) : (
           <EmptyState
-            icon="heart"
+            icon="gift"
             animals={['goldenDog', 'calicoCat']}
             title={t('donations.emptyTitle')}
             message={t('donations.emptyMessage')}

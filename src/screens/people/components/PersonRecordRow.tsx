@@ -15,7 +15,7 @@ const KIND_ICONS: Partial<Record<PersonRecordKind, { icon: IconName; tone: Tone 
   found_report: { icon: 'location-outline', tone: 'tertiary' },
   invoice: { icon: 'receipt-outline', tone: 'info' },
   case: { icon: 'shield-outline', tone: 'danger' },
-  donation: { icon: 'gift-outline', tone: 'warning' },
+  donation: { icon: 'gift-outline', tone: 'tertiary' },
 };
 
 const STATUS_TONES: Partial<Record<NonNullable<PersonRecordStatus>, Tone>> = {

@@ -49,11 +49,13 @@ export function PersonScreen() {
     return [
       canWrite('accounting:write') && {
         icon: 'gift-outline',
+        tone: 'tertiary',
         label: t('people.recordDonation'),
         onPress: () => navigation.navigate('NewDonation', { personId }),
       },
       canWrite('accounting:write') && {
         icon: 'receipt-outline',
+        tone: 'info',
         label: t('people.newInvoice'),
         onPress: () => navigation.navigate('NewInvoice', { personId }),
       },
