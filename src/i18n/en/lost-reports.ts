@@ -21,7 +21,7 @@ export const lostReports = {
   photos: 'Photos',
   viewPhotos: 'View photos',
   species: 'Species',
-  names: { lost: 'Name', found: 'Name on the tag' },
+  names: { lost: 'Pet’s name', found: 'Name on the tag' },
   breed: 'Breed',
   colour: 'Colour',
   sex: 'Sex',

@@ -15,6 +15,12 @@ export const subscription = {
       'Your records are safe. You can read them, run reports and export everything, or start a plan to continue.',
   },
   choosePlan: 'Plan',
+  featuresTitle: 'In every plan',
+  features: {
+    team: { title: 'Your whole team', subtitle: 'Any number of staff, volunteers and animals' },
+    backups: { title: 'Nightly backups', subtitle: 'Records, photos, files and signed contracts' },
+    export: { title: 'Your records stay yours', subtitle: 'Read and export them even after you cancel' },
+  },
   startPlan: 'Start plan',
   switchPlan: 'Switch plan',
   planStarted: 'Plan started',

@@ -2,6 +2,7 @@ export const users = {
   title: 'Users and roles',
   user: 'User',
   addUser: 'Add user',
+  newUser: 'New user',
   name: 'Full name',
   email: 'Email',
   phone: 'Mobile number',

@@ -7,7 +7,7 @@ import { SignInScreen } from './containers/SignInScreen';
 export type AuthRoutes = {
   SignIn: undefined;
   CreateOrganisation: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { email?: string } | undefined;
   ChoosePassword: { token: string };
 };
 

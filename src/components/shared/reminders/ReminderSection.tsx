@@ -37,13 +37,13 @@ function ScheduleRow({ reminder: { remindMinutes, reminderDueAt, reminderStatus 
 
 /** Shows when a reminder goes out and how it reaches each recipient. */
 export function ReminderSection({ reminder, onEdit }: { reminder: Reminder; onEdit?: () => void }) {
-  const actionLabels =
+  const actionProps =
     reminder.remindMinutes === null
-      ? { label: t('common.add'), accessibilityLabel: t('reminders.add') }
+      ? { icon: 'add' as const, label: t('common.add'), accessibilityLabel: t('reminders.add') }
       : { label: t('common.edit'), accessibilityLabel: t('reminders.edit') };
 
   return (
-    <Section title={t('reminders.title')} action={onEdit && { ...actionLabels, onPress: onEdit }}>
+    <Section title={t('reminders.title')} action={onEdit && { ...actionProps, onPress: onEdit }}>
       <ListGroup>
         <ScheduleRow reminder={reminder} />
         {reminder.recipients.map(({ id, name, channels }) => (

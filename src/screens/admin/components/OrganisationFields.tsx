@@ -1,7 +1,7 @@
 import { ChipsField } from '@/components/shared/fields/ChipsField';
+import { FieldGroup } from '@/components/shared/fields/FieldGroup';
 import { SelectField } from '@/components/shared/fields/SelectField';
 import { TextField } from '@/components/shared/fields/TextField';
-import { SectionHeader } from '@/components/shared/Section';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
@@ -28,44 +28,46 @@ export function OrganisationFields({ form: { control, getValues }, options }: Or
       <TextField control={control} name="phone" label={t('admin.organisation.phone')} kind="phone" />
       <TextField control={control} name="email" label={t('admin.organisation.email')} kind="email" />
 
-      <SectionHeader title={t('admin.organisation.strayHold')} />
-      <StrayHoldFields control={control} />
+      <FieldGroup title={t('admin.organisation.strayHold')}>
+        <StrayHoldFields control={control} />
+      </FieldGroup>
 
-      <SectionHeader title={t('admin.organisation.region')} />
-      <SelectField
-        control={control}
-        name="countryCode"
-        label={t('admin.organisation.country')}
-        options={options.countries}
-      />
-      <SelectField
-        control={control}
-        name="timezone"
-        label={t('admin.organisation.timezone')}
-        hint={t('admin.organisation.timezoneHint')}
-        options={options.timezones}
-        // A device can report an alias that the list of canonical names lacks.
-        placeholder={getValues('timezone')}
-      />
-      <SelectField
-        control={control}
-        name="currency"
-        label={t('admin.organisation.currency')}
-        hint={t('admin.organisation.currencyHint')}
-        options={options.currencies}
-      />
-      <ChipsField
-        control={control}
-        name="weightUnit"
-        label={t('admin.organisation.weightUnit')}
-        options={toOptions(t('admin.organisation.weightUnits', { returnObjects: true }))}
-      />
-      <ChipsField
-        control={control}
-        name="distanceUnit"
-        label={t('admin.organisation.distanceUnit')}
-        options={toOptions(t('admin.organisation.distanceUnits', { returnObjects: true }))}
-      />
+      <FieldGroup title={t('admin.organisation.region')}>
+        <SelectField
+          control={control}
+          name="countryCode"
+          label={t('admin.organisation.country')}
+          options={options.countries}
+        />
+        <SelectField
+          control={control}
+          name="timezone"
+          label={t('admin.organisation.timezone')}
+          hint={t('admin.organisation.timezoneHint')}
+          options={options.timezones}
+          // A device can report an alias that the list of canonical names lacks.
+          placeholder={getValues('timezone')}
+        />
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('admin.organisation.currency')}
+          hint={t('admin.organisation.currencyHint')}
+          options={options.currencies}
+        />
+        <ChipsField
+          control={control}
+          name="weightUnit"
+          label={t('admin.organisation.weightUnit')}
+          options={toOptions(t('admin.organisation.weightUnits', { returnObjects: true }))}
+        />
+        <ChipsField
+          control={control}
+          name="distanceUnit"
+          label={t('admin.organisation.distanceUnit')}
+          options={toOptions(t('admin.organisation.distanceUnits', { returnObjects: true }))}
+        />
+      </FieldGroup>
     </>
   );
 }

@@ -13,6 +13,7 @@ import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
 import { cancelSubscriptionMutation, startPlanMutation } from '@/services/api';
+import { PlanFeatures } from '../components/PlanFeatures';
 import { PLAN_STATUS_TONES, PlanStatusBadge } from '../components/PlanStatusBadge';
 
 const PLAN_OPTIONS = toOptions(t('subscription.planNames', { returnObjects: true })).map((option) => ({
@@ -76,6 +77,7 @@ export function SubscriptionScreen() {
           ))}
         </ListGroup>
       </Section>
+      <PlanFeatures />
       {hasPlan && (
         <Button
           label={t('subscription.cancel')}

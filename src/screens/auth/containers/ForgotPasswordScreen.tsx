@@ -7,6 +7,7 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { emailSchema } from '@/lib/form-schemas';
@@ -17,7 +18,7 @@ const resetFormSchema = z.object({ email: emailSchema });
 export function ForgotPasswordScreen() {
   const navigation = useAppNavigation();
   const [requestedEmail, setRequestedEmail] = useState<string>();
-  const form = useAppForm(resetFormSchema, { email: '' });
+  const form = useAppForm(resetFormSchema, { email: useRouteParams<'ForgotPassword'>()?.email ?? '' });
   const { save, isSaving } = useSave(requestPasswordResetMutation(), {
     form,
     onSuccess: (_response, { body }) => setRequestedEmail(body.email),

@@ -51,7 +51,9 @@ export function SignInScreen() {
           label={t('auth.forgotPassword')}
           variant="text"
           size="small"
-          onPress={() => navigation.navigate('ForgotPassword')}
+          onPress={() =>
+            navigation.navigate('ForgotPassword', { email: form.getValues('email') || undefined })
+          }
         />
       </View>
       <Button label={t('auth.signIn')} isBusy={isSaving} onPress={submitForm} />

@@ -49,7 +49,7 @@ export function NewUserScreen() {
 
   return (
     <FormScreen
-      title={t('users.addUser')}
+      title={t('users.newUser')}
       form={form}
       submitLabel={t(isInvitation ? 'users.sendInvitation' : 'users.addUser')}
       isSaving={isSaving}

@@ -37,7 +37,9 @@ function UserForm({ user, isCurrentUser }: { user: ManagedUser; isCurrentUser: b
   const { save, isSaving } = useSave(updateUserMutation(), {
     form,
     successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
+    // An admin who gives up that role can no longer open the screens below this one.
+    onSuccess: ({ role }) =>
+      isCurrentUser && role !== 'admin' ? navigation.popTo('Tabs', { screen: 'Home' }) : navigation.goBack(),
   });
   const invitation = useSave(resendInvitationMutation(), {
     successMessage: t('users.invitationSent', { email: user.email }),
