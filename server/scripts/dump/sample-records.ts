@@ -1,0 +1,110 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { z } from 'zod';
+import { createApiClient, type ApiClient } from '../../bench/api-client.ts';
+import { benchmarkCases } from '../../bench/cases/index.ts';
+import { generateOrganisation } from '../../bench/generate-database.ts';
+import { createRandom } from '../../dev/random.ts';
+import { createApp } from '../../src/app.ts';
+import type { Dependencies, RequestContext } from '../../src/context.ts';
+import { runIdempotently } from '../../src/http/idempotency.ts';
+import { writeFileContent } from '../../src/modules/files/file-content.ts';
+import { files } from '../../src/modules/files/files.tables.ts';
+
+/** These operations write the tables and the kinds of stored file that the generated organisation lacks. */
+const OPERATION_IDS = [
+  'createEvent',
+  'createDrugBottle',
+  'createCremation',
+  'saveFeedAccount',
+  'saveBreedMapping',
+  'createFeedRun',
+  'getImport',
+  'signContract',
+];
+
+function getBenchmarkCase(operationId: string) {
+  const benchmarkCase = benchmarkCases.find((candidate) => candidate.operationId === operationId);
+  if (!benchmarkCase) throw new Error(`No benchmark case has operationId ${operationId}`);
+  return benchmarkCase;
+}
+
+function createUploadBody(fileName: string, content: Buffer | string): FormData {
+  const body = new FormData();
+  body.set('file', new Blob([content]), fileName);
+  return body;
+}
+
+/** The generator creates rows for documents without storing their content. */
+async function storeMissingContent(context: RequestContext): Promise<void> {
+  for (const { id } of context.db.select().from(files).where(eq(files.sha256, '')).all()) {
+    const content = await writeFileContent(context, { name: 'Notes.txt', content: Buffer.from(id) });
+    context.db.update(files).set(content).where(eq(files.id, id)).run();
+  }
+}
+
+async function createListedAnimal({ tools, measureSuccess }: ApiClient): Promise<void> {
+  const image = sharp({ create: { width: 64, height: 48, channels: 3, background: 'orange' } });
+  const body = createUploadBody('photo.jpg', await image.jpeg().toBuffer());
+  const { key } = await tools.sendRequest('uploadFile', { body }, z.object({ key: z.string() }));
+  const profile = {
+    name: 'Biscuit',
+    breed: 'Beagle',
+    description: "It's a good dog.\nLikes cats.",
+    photoKeys: [key],
+  };
+  const { id } = await tools.createRecord('createAnimal', {
+    body: {
+      ...profile,
+      species: 'dog',
+      sex: 'male',
+      size: 'medium',
+      estimatedBirthDate: '2022-03-01',
+      intakeType: 'surrender',
+    },
+  });
+  await measureSuccess('setAdoptability', { params: { id }, body: { isAdoptable: true } });
+}
+
+/** A row without an animal ID is stored with a fingerprint, and a row without a date is rejected. */
+async function importSampleSheet({ tools, measureSuccess }: ApiClient): Promise<void> {
+  const sheet = 'Name,Species,Intake Date,Intake Type\nRex,Dog,2026-01-15,Stray\nBo,Dog,,Stray';
+  const { id } = await tools.createRecord('createImport', { body: createUploadBody('animals.csv', sheet) });
+  const request = { params: { id }, body: {} };
+  await measureSuccess('commitImport', request);
+  await getBenchmarkCase('commitImport').waitForCompletion?.(tools, request);
+}
+
+async function sendSampleRequests(dependencies: Dependencies, context: RequestContext): Promise<void> {
+  const server = createApp(dependencies).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  const client = createApiClient(`http://127.0.0.1:${port}`, context, createRandom(1));
+  const { tools, measureSuccess } = client;
+
+  await measureSuccess('createUser', {
+    body: { name: 'Zoë O’Brien 李', email: 'invited@sample.example', role: 'volunteer' },
+  });
+  await createListedAnimal(client);
+  await importSampleSheet(client);
+  const { params } = await getBenchmarkCase('setVideoWatched').createRequest(tools);
+  await measureSuccess('setVideoWatched', { params, body: { isWatched: true } });
+  for (const operationId of OPERATION_IDS) {
+    const benchmarkCase = getBenchmarkCase(operationId);
+    const request = await benchmarkCase.createRequest(tools);
+    await measureSuccess(operationId, request);
+    await benchmarkCase.waitForCompletion?.(tools, request);
+  }
+  await once(server.close(), 'close');
+}
+
+/** Creates a small organisation with records of every kind. */
+export async function createSampleRecords(dependencies: Dependencies): Promise<void> {
+  const context = await generateOrganisation(dependencies, { name: 'sample', scale: 0.002, seed: 1 });
+  await storeMissingContent(context);
+  await sendSampleRequests(dependencies, context);
+  const request = { key: 'sample', path: '/people', body: {}, file: undefined };
+  await runIdempotently(context, request, async (saveResponse) => saveResponse({}));
+}

@@ -1,0 +1,118 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { eq } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import packageJson from '../package.json' with { type: 'json' };
+import { listColumnNames, listSchemaStatements, listTableNames } from '../scripts/dump/database-dump.ts';
+import { openDatabase, type Database } from '../src/db/connection.ts';
+import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../src/db/migrate.ts';
+import { createDiskFileStore } from '../src/integrations/file-store.ts';
+import { listOrphanedKeys } from '../src/jobs/orphaned-files.ts';
+import { hashSha256 } from '../src/lib/tokens.ts';
+import { animals } from '../src/modules/animals/animals.tables.ts';
+import { files } from '../src/modules/files/files.tables.ts';
+import { createSession } from '../src/modules/sessions/sessions.service.ts';
+import { users } from '../src/modules/users/users.tables.ts';
+import { createHttpClient, getSuccessBody } from './support/test-client.ts';
+import { createTestServer } from './support/test-server.ts';
+
+const DUMPS_DIRECTORY = path.join(import.meta.dirname, 'fixtures/dumps');
+const versions = readdirSync(DUMPS_DIRECTORY).filter((name) => !name.startsWith('.'));
+
+/** Returns a query per table that selects the columns which the table has now, in a stable order. */
+function listRowQueries(db: Database): string[] {
+  return listTableNames(db)
+    .filter((tableName) => tableName !== '__drizzle_migrations')
+    .map((tableName) => {
+      const columnList = listColumnNames(db, tableName)
+        .map((name) => `"${name}"`)
+        .join(', ');
+      return `select ${columnList} from "${tableName}" order by ${columnList}`;
+    });
+}
+
+it('has a dump of the current version', () => {
+  expect(versions).toContain(packageJson.version);
+});
+
+describe.each(versions)('the dump of version %s', (version) => {
+  const dumpText = readFileSync(path.join(DUMPS_DIRECTORY, version, 'database.sql'), 'utf8');
+  const filesDirectory = path.join(DUMPS_DIRECTORY, version, 'files');
+
+  function loadDump(): Database {
+    const db = openDatabase(':memory:');
+    onTestFinished(() => void db.$client.close());
+    db.$client.exec(dumpText);
+    return db;
+  }
+
+  async function serveMigratedDump() {
+    const db = loadDump();
+    migrateDatabase(db);
+    const server = await createTestServer({ db, fileStore: createDiskFileStore(filesDirectory) });
+    const [admin] = db.select().from(users).where(eq(users.role, 'admin')).all();
+    return { db, client: createHttpClient(server, createSession(server, admin).token) };
+  }
+
+  it('was created by migrations that have not changed since', () => {
+    const applied = loadDump()
+      .$client.prepare('select created_at, hash from __drizzle_migrations')
+      .raw()
+      .all();
+
+    const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).slice(
+      0,
+      applied.length,
+    );
+
+    expect(migrations.map(({ folderMillis, hash }) => [folderMillis, hash])).toEqual(applied);
+  });
+
+  it('migrates to the schema of a new database', async () => {
+    const db = loadDump();
+
+    migrateDatabase(db);
+
+    expect(listSchemaStatements(db)).toEqual(listSchemaStatements((await createTestServer()).db));
+    expect(db.$client.pragma('integrity_check', { simple: true })).toBe('ok');
+  });
+
+  it('keeps every value of every row', () => {
+    const db = loadDump();
+    const rowsByQuery = new Map(listRowQueries(db).map((query) => [query, db.$client.prepare(query).all()]));
+
+    migrateDatabase(db);
+
+    for (const [query, expectedRows] of rowsByQuery) {
+      expect(expectedRows, query).not.toEqual([]);
+      expect(db.$client.prepare(query).all(), query).toEqual(expectedRows);
+    }
+  });
+
+  it('serves every file with its recorded hash, and every thumbnail', async () => {
+    const { db, client } = await serveMigratedDump();
+    const fileRows = db.select().from(files).all();
+
+    expect(new Set(fileRows.map((file) => file.kind))).toEqual(new Set(['attachment', 'photo', 'contract']));
+    expect(listOrphanedKeys(db, filesDirectory)).toEqual([]);
+    for (const { key, sha256, isImage } of fileRows) {
+      expect(hashSha256(await getSuccessBody(client.get(`/files/${key}`).responseType('blob')))).toBe(sha256);
+      expect((await client.get(`/files/${key}`, { variant: 'thumbnail' })).ok).toBe(isImage);
+    }
+  });
+
+  it('finds and opens every animal', async () => {
+    const { db, client } = await serveMigratedDump();
+
+    for (const { id, shortId, name } of db.select().from(animals).all()) {
+      const { items } = await getSuccessBody(client.get('/animals', { search: shortId }));
+      expect(items).toContainEqual(expect.objectContaining({ id }));
+      expect(await getSuccessBody(client.get(`/animals/${id}`))).toMatchObject({ shortId, name });
+    }
+  });
+
+  it('contains no password hash and no link with a token', () => {
+    expect(dumpText).not.toMatch(/\$argon2|https:\/\/\S*[\w-]{43}/);
+  });
+});
