@@ -14,11 +14,11 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-field px-2.5 py-1"
       style={{ backgroundColor }}
     >
       {icon && <Icon name={icon} color={tone} size={13} />}
-      <AppText variant="badge" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
+      <AppText variant="badge" color={tone} numberOfLines={2} maxFontSizeMultiplier={1.5} className="shrink">
         {label}
       </AppText>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,6 +11,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A Badge or a value. A pressable row without one shows a chevron. */
   trailing?: ReactNode;
+  /** Replaces `trailing` for long titles: on a phone it sits below the title, which keeps the full width. */
+  badge?: ReactNode;
   /** A separate control at the end of the row, outside its pressable area. */
   control?: ReactNode;
   onPress?: () => void;
@@ -20,7 +23,18 @@ export interface ListRowProps {
 const CONTENT_CLASS = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
 
 /** One row of a ListGroup. */
-export function ListRow({ title, subtitle, leading, trailing, control, onPress, children }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  badge,
+  control,
+  onPress,
+  children,
+}: ListRowProps) {
+  const { isWide } = useLayout();
+  const chevron = onPress && !control && <Icon name="chevron-forward" size={18} />;
   const content = (
     <>
       {leading}
@@ -28,14 +42,19 @@ export function ListRow({ title, subtitle, leading, trailing, control, onPress, 
         <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children}
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            {subtitle ? (
+              <AppText variant="caption" color="textMuted" numberOfLines={3}>
+                {subtitle}
+              </AppText>
+            ) : null}
+            {children}
+          </View>
+          {!isWide && badge}
+        </View>
       </View>
-      {trailing ?? (onPress && !control && <Icon name="chevron-forward" size={18} />)}
+      {badge ? isWide && badge : (trailing ?? chevron)}
     </>
   );
   return (

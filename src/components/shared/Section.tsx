@@ -15,7 +15,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action, note }: SectionHeaderProps) {
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <AppText role="heading" variant="heading" className="flex-1">
+      <AppText role="heading" variant="heading" className="flex-1 py-2">
         {title}
       </AppText>
       {note ? (

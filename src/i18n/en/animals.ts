@@ -126,7 +126,6 @@ export const animals = {
     stays_one: 'Stay',
     stays_other: 'Stays',
     stayOpen: 'Since {{date}}',
-    stayClosed: '{{startDate}} to {{endDate}}',
     sourcePerson: 'Brought the animal in',
     outcome: 'Outcome',
     stayVoided: 'Voided',

@@ -29,7 +29,6 @@ export const outcomes = {
   animalsInFoster: 'Animals in foster',
   fosterHomes: 'Foster homes',
   since: 'Since {{date}}',
-  dateRange: '{{start}} to {{end}}',
   listed: 'Listed for adoption',
   summaryTitle: {
     adoption: 'Adoption of {{name}}',

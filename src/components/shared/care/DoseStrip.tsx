@@ -13,7 +13,7 @@ import { getDoseAppearance } from './dose-appearance';
 import { DoseSheet } from './DoseSheet';
 import { useDoseRecorder } from './useDoseRecorder';
 
-function describeDose({ dose, dueAt, isOverdue, instructions, record }: Dose, format: Formatters): string[] {
+function describeDose({ dose, dueAt, isOverdue, record }: Dose, format: Formatters): string[] {
   const formatInstant = (instant: string) =>
     format.toLocalDateTime(instant).date === format.getToday()
       ? format.formatTime(instant)
@@ -24,8 +24,8 @@ function describeDose({ dose, dueAt, isOverdue, instructions, record }: Dose, fo
   }
   const time = formatInstant(dueAt);
   return isOverdue
-    ? [joinDetails(dose, instructions), t('medications.dose.overdueSince', { time })]
-    : [joinDetails(dose, t('medications.dose.dueAt', { time })), instructions].filter(Boolean);
+    ? [dose, t('medications.dose.overdueSince', { time })]
+    : [joinDetails(dose, t('medications.dose.dueAt', { time }))];
 }
 
 /** One dose with its Give button. Pressing the text opens the other choices, or the record. */
@@ -40,44 +40,48 @@ export function DoseStrip({ dose }: { dose: Dose }) {
   const canGive = canRecord && !dose.isMissed;
 
   return (
-    <View
-      className="flex-row items-center gap-1.5 rounded-field pr-2"
-      style={{ backgroundColor: colors[`${tone}Tint`] }}
-    >
-      <Pressable
-        role="button"
-        onPress={() => setIsSheetOpen(true)}
-        className="min-h-[60px] flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-60"
-      >
-        <Icon name={icon} color={tone} size={20} />
-        <View className="flex-1">
-          <AppText weight="semibold" color={tone}>
-            {dose.drug}
-          </AppText>
-          <AppText variant="caption" color={tone}>
-            {describeDose(dose, format).join('\n')}
-          </AppText>
-        </View>
-        {canGive && <Icon name="ellipsis-vertical" color={tone} size={16} />}
-        {!canRecord && <Icon name="chevron-forward" color={tone} size={16} />}
-        {canRecord && dose.isMissed && (
-          <AppText variant="label" weight="bold" color={tone} className="underline">
-            {t('medications.dose.record')}
-          </AppText>
+    <View className="rounded-field" style={{ backgroundColor: colors[`${tone}Tint`] }}>
+      <View className="flex-row items-center gap-1.5 pr-2">
+        <Pressable
+          role="button"
+          onPress={() => setIsSheetOpen(true)}
+          className="min-h-[60px] flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-60"
+        >
+          <Icon name={icon} color={tone} size={20} />
+          <View className="flex-1">
+            <AppText weight="semibold" color={tone}>
+              {dose.drug}
+            </AppText>
+            <AppText variant="caption" color={tone}>
+              {describeDose(dose, format).join('\n')}
+            </AppText>
+          </View>
+          {canGive && <Icon name="ellipsis-vertical" color={tone} size={16} />}
+          {!canRecord && <Icon name="chevron-forward" color={tone} size={16} />}
+          {canRecord && dose.isMissed && (
+            <AppText variant="label" weight="bold" color={tone} className="underline">
+              {t('medications.dose.record')}
+            </AppText>
+          )}
+        </Pressable>
+        {canGive && (
+          <Button
+            label={t('medications.dose.give')}
+            accessibilityLabel={t('medications.dose.giveLabel', {
+              drug: dose.drug,
+              name: dose.animal.displayName,
+            })}
+            size="small"
+            isBusy={isSaving}
+            onPress={() => saveDose({ status: 'given' })}
+          />
         )}
-      </Pressable>
-      {canGive && (
-        <Button
-          label={t('medications.dose.give')}
-          accessibilityLabel={t('medications.dose.giveLabel', {
-            drug: dose.drug,
-            name: dose.animal.displayName,
-          })}
-          size="small"
-          isBusy={isSaving}
-          onPress={() => saveDose({ status: 'given' })}
-        />
-      )}
+      </View>
+      {dose.instructions && !dose.record ? (
+        <AppText variant="caption" color={tone} className="-mt-2 pb-2 pl-[42px] pr-3">
+          {dose.instructions}
+        </AppText>
+      ) : null}
       {isSheetOpen && <DoseSheet dose={dose} hasCourseLink onClose={() => setIsSheetOpen(false)} />}
     </View>
   );

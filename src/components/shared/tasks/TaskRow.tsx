@@ -53,7 +53,7 @@ export function TaskRow({ task, hasDueHeading, ...rowProps }: TaskRowProps & Par
               <IconTile icon={task.recurrence ? 'repeat' : 'clipboard-outline'} tone="info" />
             )
           }
-          trailing={<TaskTimingBadge task={task} hasDueHeading={hasDueHeading} />}
+          badge={<TaskTimingBadge task={task} hasDueHeading={hasDueHeading} />}
           onPress={() => navigation.push('Task', { taskId: task.id })}
           {...rowProps}
         />

@@ -1,5 +1,5 @@
 import { formatTimeInCare, hasOpenStay } from '@/components/shared/animals/animal-text';
-import { Grid } from '@/components/shared/Grid';
+import { View } from 'react-native';
 import { StatTile } from '@/components/shared/StatTile';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,7 +25,7 @@ export function AnimalStatTiles({ animal }: { animal: Animal }) {
   } else if (latestStay?.outcomeDate) {
     tiles.push(
       { label: t('animals.detail.stayEnded'), value: formatRelativeDate(latestStay.outcomeDate) },
-      { label: t('animals.detail.lastStay'), value: t('common.dayCount', { count: latestStay.dayCount }) },
+      { label: t('animals.detail.lastStay'), value: t('common.elapsedDays', { count: latestStay.dayCount }) },
     );
   }
   if (tiles.length === 0 && weightGrams === null) return null;
@@ -35,10 +35,13 @@ export function AnimalStatTiles({ animal }: { animal: Animal }) {
   });
 
   return (
-    <Grid columnCount={tiles.length}>
+    <View className="flex-row flex-wrap gap-2.5">
+      {/* A long value, such as a kennel code, widens its tile instead of breaking mid-word. */}
       {tiles.map((tile) => (
-        <StatTile key={tile.label} {...tile} />
+        <View key={tile.label} className="min-w-[28%] max-w-full grow">
+          <StatTile {...tile} />
+        </View>
       ))}
-    </Grid>
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { PersonLinkRow } from '@/components/shared/PersonLinkRow';
 import { t } from '@/i18n';
+import { formatDateRange } from '@/lib/date-ranges';
 import { formatDate, joinDetails } from '@/lib/format';
 import type { Stay } from '@/services/api';
 
@@ -14,8 +15,8 @@ function formatPeriod({ intakeDate, outcomeDate, voidedAt, dayCount }: Stay): st
   if (voidedAt) return startDate;
   if (!outcomeDate) return t('animals.detail.stayOpen', { date: startDate });
   return joinDetails(
-    t('animals.detail.stayClosed', { startDate, endDate: formatDate(outcomeDate) }),
-    t('common.dayCount', { count: dayCount }),
+    formatDateRange({ startDate: intakeDate, endDate: outcomeDate }),
+    t('common.elapsedDays', { count: dayCount }),
   );
 }
 

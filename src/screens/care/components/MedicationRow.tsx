@@ -16,7 +16,7 @@ export function MedicationRow({ medication, onPress }: { medication: Medication;
       title={drug}
       subtitle={joinDetails(dose, describeFrequency(everyHours))}
       leading={<IconTile icon="medical" tone={nextDueAt ? 'tertiary' : 'neutral'} />}
-      trailing={<MedicationBadge medication={medication} />}
+      badge={<MedicationBadge medication={medication} />}
       onPress={onPress}
     >
       {nextDueAt ? (

@@ -49,8 +49,8 @@ export function KennelTile({ kennel, onPress }: { kennel: BoardKennel; onPress?:
 
   const content = (
     <>
-      <View className="flex-row items-center gap-1 self-stretch">
-        <AppText variant="rowTitle" numberOfLines={1} className="flex-1">
+      <View className="grow flex-row flex-wrap content-start items-center justify-between gap-x-1 self-stretch">
+        <AppText variant="rowTitle" numberOfLines={3} className="max-w-full">
           {code}
         </AppText>
         <AppText variant="caption" color="textMuted">

@@ -3,7 +3,7 @@ import { use, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterChips } from '@/components/shared/FilterChips';
 import { Grid } from '@/components/shared/Grid';
-import { formatWardName } from '@/components/shared/kennels/kennel-text';
+import { formatWardName, hasLongCode } from '@/components/shared/kennels/kennel-text';
 import { getVisibleData, QueryBoundary, type QueryState } from '@/components/shared/QueryBoundary';
 import { BottomClearanceContext } from '@/components/shared/ScreenScrollView';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
@@ -34,11 +34,12 @@ function toBoardRows(ward: BoardWard, columnCount: number): BoardRow[] {
   return rows;
 }
 
-function useColumnCount(): number {
+function useColumnCount(board: KennelBoard | undefined): number {
   const { isWide } = useLayout();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = isWide ? Math.min(9, Math.floor(width / 155)) : 3;
-  return Math.max(2, Math.round(columnCount / Math.max(1, fontScale)));
+  const hasLongCodes = board?.wards.some((ward) => ward.kennels.some(hasLongCode));
+  return Math.max(2, Math.round(columnCount / Math.max(hasLongCodes ? 1.4 : 1, fontScale)));
 }
 
 function BoardSkeleton({ columnCount }: { columnCount: number }) {
@@ -65,11 +66,11 @@ interface WardListProps {
 /** A virtualised grid of kennels, grouped by ward. */
 export function WardList({ query, renderHeading, renderKennel, emptyState, banner }: WardListProps) {
   const { gutter } = useLayout();
-  const columnCount = useColumnCount();
   const refreshProps = useRefreshControl();
   const bottomClearance = use(BottomClearanceContext);
   const [wardName, setWardName] = useState<string>();
   const board = getVisibleData(query);
+  const columnCount = useColumnCount(board);
   const selectedWard = board?.wards.find((ward) => ward.name === wardName);
   const rows = useMemo(
     () =>

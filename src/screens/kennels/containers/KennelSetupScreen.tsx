@@ -53,7 +53,7 @@ export function KennelSetupScreen() {
         isPadded={false}
         className="grow px-3 py-2.5"
       >
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={3}>
           {kennel.code}
         </AppText>
         <AppText variant="caption" color="textMuted">

@@ -23,7 +23,7 @@ export function MedicalDueRow({ item, onPress }: { item: MedicalDueItem; onPress
     <ListRow
       title={item.title}
       leading={<AnimalPhoto animal={item.animal} size={48} />}
-      trailing={<Badge {...getDueBadge(item, format)} />}
+      badge={<Badge {...getDueBadge(item, format)} />}
       onPress={onPress}
     >
       <View className="flex-row gap-1">

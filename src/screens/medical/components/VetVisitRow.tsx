@@ -33,8 +33,8 @@ export function VetVisitRow({ visit, showsAnimal = false, onPress }: VetVisitRow
   const statusBadge = showsAnimal ? undefined : <VetVisitBadge status={status} />;
   return (
     <ListRow
-      title={joinDetails(showsAnimal && animal.displayName, reason)}
-      subtitle={`${format.formatDateTime(startsAt)}\n${vetOffice?.name ?? t('medical.visits.atShelter')}`}
+      title={reason}
+      subtitle={`${joinDetails(showsAnimal && animal.displayName, format.formatDateTime(startsAt))}\n${vetOffice?.name ?? t('medical.visits.atShelter')}`}
       leading={
         showsAnimal ? <AnimalPhoto animal={animal} size={52} /> : <IconTile {...MEDICAL_ICONS.vet_visit} />
       }

@@ -30,7 +30,7 @@ export function ContractCard({ outcome, contract, excerptLineCount = 4, onExpand
         title={formatContractSubject(outcome, contract.type)}
         subtitle={joinDetails(
           countCoveredAnimals(outcome) === 1 && outcome.animal.shortId,
-          formatDate(outcome.date, 'long'),
+          formatDate(outcome.date),
         )}
         leading={<AnimalPhoto animal={outcome.animal} size={48} />}
         trailing={

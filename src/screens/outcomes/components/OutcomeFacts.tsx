@@ -20,11 +20,11 @@ function listFacts(outcome: Outcome) {
     { label: t('outcomes.detail.ended'), value: endDate && formatDate(endDate, 'long') },
     {
       label: t('outcomes.detail.timeInFoster'),
-      value: fosterDayCount !== null && t('common.dayCount', { count: fosterDayCount }),
+      value: fosterDayCount !== null && t('common.elapsedDays', { count: fosterDayCount }),
     },
     {
       label: t('outcomes.detail.lengthOfStay'),
-      value: hasClosedStay && t('common.dayCount', { count: outcome.stayDayCount }),
+      value: hasClosedStay && t('common.elapsedDays', { count: outcome.stayDayCount }),
     },
     {
       label: t('outcomes.detail.returnDeadline'),

@@ -13,7 +13,7 @@ export function OutcomeRow({ outcome, onPress }: { outcome: OutcomeSummary; onPr
   const { animal, type, date, isActiveFoster } = outcome;
   const description = isActiveFoster ? t('outcomes.since', { date: formatDate(date) }) : outcome.person?.name;
   const badgeLabel = isActiveFoster
-    ? t('common.dayCount', { count: outcome.fosterDayCount ?? 0 })
+    ? t('common.elapsedDays', { count: outcome.fosterDayCount ?? 0 })
     : t(`labels.outcomeType.${type}`);
   return (
     <ListRow

@@ -13,8 +13,8 @@ import { ConsentField, SignatureField } from './SignatureFields';
 import { StepProgress } from './StepProgress';
 
 const MAX_NAME_LENGTH = 200;
-/** The height of this step without the excerpt of the contract. */
-const FIXED_CONTENT_HEIGHT = 660;
+/** The height of this step without the excerpt of the contract, with a title of two lines. */
+const FIXED_CONTENT_HEIGHT = 696;
 const EXCERPT_LINE_HEIGHT = 24;
 
 interface SignatureStepProps extends ContractProps {

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
 import { t } from '@/i18n';
+import { formatDateRange } from '@/lib/date-ranges';
 import { formatDate, joinDetails } from '@/lib/format';
 import { OUTCOME_SYMBOLS } from '@/lib/outcome-types';
 import type { OutcomeSummary, StayWithOutcomes } from '@/services/api';
@@ -18,9 +19,7 @@ interface StaySectionProps {
 }
 
 function describeOutcome({ date, endDate, person, voidReason }: OutcomeSummary): string {
-  const dates = endDate
-    ? t('outcomes.dateRange', { start: formatDate(date, 'short'), end: formatDate(endDate) })
-    : formatDate(date);
+  const dates = endDate ? formatDateRange({ startDate: date, endDate }) : formatDate(date);
   return joinDetails(dates, person?.name, voidReason);
 }
 
@@ -33,7 +32,7 @@ export function StaySection({ stay, onOpenOutcome, openStayAction }: StaySection
           ? t('outcomes.history.currentStay')
           : t('outcomes.history.pastStay', { month: formatDate(stay.intakeDate, 'monthYear') })
       }
-      note={stay.voidedAt ? undefined : t('common.dayCount', { count: stay.dayCount })}
+      note={stay.voidedAt ? undefined : t('common.elapsedDays', { count: stay.dayCount })}
     >
       <ListGroup>
         {stay.outcomes.map((outcome) => (

@@ -38,7 +38,7 @@ export function AnimalPlacementCard({ animalId }: { animalId: string }) {
           <ListRow
             title={t('outcomes.foster.with', { name: foster.person?.name })}
             subtitle={joinDetails(
-              t('common.dayCount', { count: foster.fosterDayCount ?? 0 }),
+              t('common.elapsedDays', { count: foster.fosterDayCount ?? 0 }),
               foster.isKeptListed && t('outcomes.listed'),
             )}
             leading={<IconTile {...OUTCOME_SYMBOLS.foster} />}

@@ -47,7 +47,7 @@ export function AnimalJourneyCard({ animalId }: { animalId: string }) {
             title={t('workflow.nextTask', { title: nextTask.title })}
             subtitle={joinDetails(formatDue(nextTask), formatOwner(nextTask))}
             leading={null}
-            trailing={
+            badge={
               nextTask.dueGroup === 'overdue' ? (
                 <Badge tone="danger" label={t('tasks.groups.overdue')} />
               ) : null
