@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -33,28 +34,31 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps) {
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const chevron = onPress && !control && <Icon name="chevron-forward" size={18} />;
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={hasLargeText ? undefined : 2}>
           {title}
         </AppText>
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             {subtitle ? (
-              <AppText variant="caption" color="textMuted" numberOfLines={3}>
+              <AppText variant="caption" color="textMuted" numberOfLines={hasLargeText ? undefined : 3}>
                 {subtitle}
               </AppText>
             ) : null}
             {children}
+            {hasLargeText && (badge || trailing) ? (
+              <View className="mt-1 items-start">{badge || trailing}</View>
+            ) : null}
           </View>
-          {!isWide && badge}
+          {!isWide && !hasLargeText && badge}
         </View>
       </View>
-      {badge ? isWide && badge : (trailing ?? chevron)}
+      {!hasLargeText && (badge ? isWide && badge : (trailing ?? chevron))}
     </>
   );
   return (

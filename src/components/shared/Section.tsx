@@ -1,5 +1,7 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -13,9 +15,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, note }: SectionHeaderProps) {
+  const { hasLargeText } = useLayout();
   return (
-    <View className="min-h-11 flex-row items-center gap-3">
-      <AppText role="heading" variant="heading" className="flex-1 py-2">
+    <View className={clsx('min-h-11 flex-row items-center gap-x-3', hasLargeText && 'flex-wrap')}>
+      <AppText role="heading" variant="heading" className={clsx('py-2', hasLargeText ? 'grow' : 'flex-1')}>
         {title}
       </AppText>
       {note ? (

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { use, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterChips } from '@/components/shared/FilterChips';
-import { Grid } from '@/components/shared/Grid';
+import { Grid, useScaledColumnCount } from '@/components/shared/Grid';
 import { formatWardName, hasLongCode } from '@/components/shared/kennels/kennel-text';
 import { getVisibleData, QueryBoundary, type QueryState } from '@/components/shared/QueryBoundary';
 import { BottomClearanceContext } from '@/components/shared/ScreenScrollView';
@@ -36,10 +36,10 @@ function toBoardRows(ward: BoardWard, columnCount: number): BoardRow[] {
 
 function useColumnCount(board: KennelBoard | undefined): number {
   const { isWide } = useLayout();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const columnCount = isWide ? Math.min(9, Math.floor(width / 155)) : 3;
   const hasLongCodes = board?.wards.some((ward) => ward.kennels.some(hasLongCode));
-  return Math.max(2, Math.round(columnCount / Math.max(hasLongCodes ? 1.4 : 1, fontScale)));
+  return hasLongCodes ? Math.round(columnCount / 1.4) : columnCount;
 }
 
 function BoardSkeleton({ columnCount }: { columnCount: number }) {
@@ -71,13 +71,14 @@ export function WardList({ query, renderHeading, renderKennel, emptyState, banne
   const [wardName, setWardName] = useState<string>();
   const board = getVisibleData(query);
   const columnCount = useColumnCount(board);
+  const kennelsPerRow = useScaledColumnCount(columnCount);
   const selectedWard = board?.wards.find((ward) => ward.name === wardName);
   const rows = useMemo(
     () =>
       (selectedWard ? [selectedWard] : (board?.wards ?? [])).flatMap((ward) =>
-        toBoardRows(ward, columnCount),
+        toBoardRows(ward, kennelsPerRow),
       ),
-    [board, selectedWard, columnCount],
+    [board, selectedWard, kennelsPerRow],
   );
 
   function renderRow({ item: { ward, kennels } }: { item: BoardRow }) {
