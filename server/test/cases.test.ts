@@ -159,6 +159,22 @@ describe('a seizure', () => {
     expect((await officer.get('/animals')).body.items).toEqual([]);
   });
 
+  it('follows its intake when that is corrected and then voided', async () => {
+    const admin = await createTestClient();
+    const { id: caseId } = await createCase(admin);
+    const { id } = await createAnimal(admin, { seizure: { caseId } });
+    const [stay] = (await admin.get(`/animals/${id}/stays`)).body.items;
+
+    await getSuccessBody(
+      admin.patch(`/stays/${stay.id}`, { updatedAt: stay.updatedAt, intakeDate: '2026-06-08' }),
+    );
+    expect((await getCase(admin, caseId)).animals).toMatchObject([{ intakeDate: '2026-06-08' }]);
+    await getSuccessBody(admin.post(`/stays/${stay.id}/void`, { reason: 'Entered twice' }));
+
+    expect((await getCase(admin, caseId)).animals).toEqual([]);
+    expect((await admin.get('/cases')).body.items).toMatchObject([{ animalCount: 0 }]);
+  });
+
   it('keeps its hold when the animal is removed from the case', async () => {
     const { officer, caseId } = await createOfficerWithCase();
     const { id } = await createAnimal(officer, { seizure: { caseId } });

@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
-import { animals, type Stay } from '../animals/animals.tables.ts';
+import { animals, stays, type Stay } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { listActiveHolds } from '../holds/active-holds.ts';
 import { selectActiveHoldKind } from '../holds/hold-conditions.ts';
@@ -57,11 +57,12 @@ export function listCaseAnimals(context: OrgContext, caseId: string) {
       microchip: animals.microchip,
       status: animals.status,
       holdKind: selectActiveHoldKind(getToday(context)),
-      intakeDate: caseAnimals.intakeDate,
+      intakeDate: stays.intakeDate,
     })
     .from(caseAnimals)
     .innerJoin(animals, eq(animals.id, caseAnimals.animalId))
-    .where(eq(caseAnimals.caseId, caseId))
+    .leftJoin(stays, and(eq(stays.id, caseAnimals.stayId), isNull(stays.voidedAt)))
+    .where(and(eq(caseAnimals.caseId, caseId), isNull(animals.archivedAt)))
     .orderBy(animals.sequenceNumber)
     .all();
 }
@@ -87,12 +88,12 @@ export function removeCaseAnimal(context: OrgContext, caseId: string, animalId: 
 /** Links the animal of a new `stay` to the case and, unless `hasCourtHold` is false, places an open-ended court hold. */
 export function recordSeizure(
   context: RequestContext,
-  { animalId, intakeDate }: Stay,
+  { id: stayId, animalId, intakeDate }: Stay,
   { caseId, hasCourtHold = true }: { caseId: string; hasCourtHold?: boolean },
 ): void {
   assertPermission(context, 'cases:write');
   assertCaseIsOpen(context, caseId);
-  updateRecord(context, caseAnimals, addCaseAnimal(context, caseId, animalId).id, { intakeDate });
+  updateRecord(context, caseAnimals, addCaseAnimal(context, caseId, animalId).id, { stayId });
   if (hasCourtHold && !listActiveHolds(context, animalId).some((hold) => hold.kind === 'court'))
     createHold(context, animalId, {
       kind: 'court',

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
+import { animals } from '../animals/animals.tables.ts';
 import { listCaseCalls } from '../calls/call-views.service.ts';
 import { getCaseDistance } from '../mileage/mileage-totals.service.ts';
 import { matchesSearch } from '../search-index/search-index.service.ts';
@@ -11,6 +12,10 @@ import { listCaseOffenders } from './case-offenders.service.ts';
 import type { ListCasesQuery } from './cases.schemas.ts';
 import { caseAnimals, caseOffenders, cases, type Case } from './cases.tables.ts';
 import { officerColumns } from './officers.ts';
+
+const animalCount = sql<number>`(
+  select count(*) from ${caseAnimals} join ${animals} on ${animals.id} = ${caseAnimals.animalId}
+  where ${caseAnimals.caseId} = ${cases.id} and ${animals.archivedAt} is null)`;
 
 /** Every index holds the rowid, so the scan in number order tests this without reading rows. */
 function isLinkedToAnimal(animalId: string): SQL {
@@ -25,7 +30,7 @@ export function listCases(context: OrgContext, query: ListCasesQuery) {
     .select({
       ...getTableColumns(cases),
       officer: officerColumns,
-      animalCount: context.db.$count(caseAnimals, eq(caseAnimals.caseId, cases.id)),
+      animalCount,
       offenderCount: context.db.$count(caseOffenders, eq(caseOffenders.caseId, cases.id)),
       cursor: keyset.cursor,
     })

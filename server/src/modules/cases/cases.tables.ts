@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
-import { animals } from '../animals/animals.tables.ts';
+import { animals, stays } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { users } from '../users/users.tables.ts';
 import { INCIDENT_TYPES, type Position } from './incident-fields.ts';
@@ -90,12 +90,13 @@ export const caseAnimals = sqliteTable(
     caseId: text().notNull(),
     animalId: text().notNull(),
     /** Set when the animal was taken in from the case. */
-    intakeDate: text(),
+    stayId: text(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.caseId, cases),
     tenantForeignKey(table, table.animalId, animals),
+    tenantForeignKey(table, table.stayId, stays),
     uniqueIndex('case_animals_case').on(table.caseId, table.animalId),
     index('case_animals_animal').on(table.animalId),
   ],
