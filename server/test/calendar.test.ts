@@ -88,14 +88,18 @@ describe('calendar', () => {
 
   it("counts an event on each date that it covers in the organisation's timezone", async () => {
     const client = await createTestClient({ timezone: 'America/New_York' });
-    await createEvent(client, { startsAt: '2026-06-13T02:00:00Z', endsAt: '2026-06-14T04:00:00Z' });
+    await createEvent(client, {
+      title: 'Fair',
+      startsAt: '2026-06-13T02:00:00Z',
+      endsAt: '2026-06-14T04:00:00Z',
+    });
     await createVetVisit(client, '2026-06-13T15:00:00Z');
 
     const { items } = await getSuccessBody(client.get('/calendar-days', JUNE));
 
     expect(items).toEqual([
-      { date: '2026-06-12', eventCount: 1, vetVisitCount: 0 },
-      { date: '2026-06-13', eventCount: 1, vetVisitCount: 1 },
+      { date: '2026-06-12', eventCount: 1, eventTitles: ['Fair'], vetVisitCount: 0 },
+      { date: '2026-06-13', eventCount: 1, eventTitles: ['Fair'], vetVisitCount: 1 },
     ]);
   });
 

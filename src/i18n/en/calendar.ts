@@ -10,6 +10,7 @@ export const calendar = {
   vetVisits: 'Vet visits',
   eventCount_one: '{{count, number}} event',
   eventCount_other: '{{count, number}} events',
+  moreEvents: '{{count, number}} more',
   visitCount_one: '{{count, number}} visit',
   visitCount_other: '{{count, number}} visits',
   followingWeek: 'The next 7 days',

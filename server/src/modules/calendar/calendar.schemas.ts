@@ -62,7 +62,13 @@ export const calendarEntrySchema = z
   .meta({ id: 'CalendarEntry' });
 
 export const calendarDaySchema = z
-  .object({ date: z.string(), eventCount: z.int(), vetVisitCount: z.int() })
+  .object({
+    date: z.string(),
+    eventCount: z.int(),
+    /** Of the date's earliest events only. */
+    eventTitles: z.array(z.string()),
+    vetVisitCount: z.int(),
+  })
   .meta({ id: 'CalendarDay' });
 
 export const calendarRangeSchema = z

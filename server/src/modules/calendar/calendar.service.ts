@@ -22,6 +22,7 @@ import { events } from './calendar.tables.ts';
 import { mergeEntryRows, selectEventRows, selectVetVisitRows, toCalendarEntry } from './entry-queries.ts';
 
 const AGENDA_ENTRY_LIMIT = 6;
+const DAY_TITLE_LIMIT = 2;
 /** A vet visit has no end time; it stays in the agenda this long after its start. */
 const VET_VISIT_MINUTES = 120;
 
@@ -72,11 +73,13 @@ export function listCalendarDays(context: OrgContext, { startDate, endDate }: Ca
   const { timezone } = context.organisation;
   const range = toEntryRange(context, { startDate, endDate });
   const eventSpans = context.db
-    .select({ startsAt: events.startsAt, endsAt: events.endsAt })
+    .select({ title: events.title, startsAt: events.startsAt, endsAt: events.endsAt })
     .from(events)
     .where(and(isEventInRange(range), eq(events.status, 'planned')))
+    .orderBy(events.startsAt)
     .all()
-    .map(({ startsAt, endsAt }) => ({
+    .map(({ title, startsAt, endsAt }) => ({
+      title,
       firstDate: toLocalDate(startsAt, timezone),
       // `endsAt` is exclusive: an event that ends at midnight does not cover the next date.
       lastDate: toLocalDate(addMinutes(endsAt, -1), timezone),
@@ -90,11 +93,13 @@ export function listCalendarDays(context: OrgContext, { startDate, endDate }: Ca
 
   const days: CalendarDay[] = [];
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-    const eventCount = eventSpans.filter(
+    const dayEvents = eventSpans.filter(
       ({ firstDate, lastDate }) => date === firstDate || (date > firstDate && date <= lastDate),
-    ).length;
+    );
+    const eventCount = dayEvents.length;
+    const eventTitles = dayEvents.slice(0, DAY_TITLE_LIMIT).map(({ title }) => title);
     const vetVisitCount = vetVisitCounts.find((row) => row.date === date)?.vetVisitCount ?? 0;
-    if (eventCount + vetVisitCount > 0) days.push({ date, eventCount, vetVisitCount });
+    if (eventCount + vetVisitCount > 0) days.push({ date, eventCount, eventTitles, vetVisitCount });
   }
   return days;
 }

@@ -18,7 +18,7 @@ export interface DaySelection {
 }
 
 /** react-native-calendars memoises its cells and passes them no custom props, so their data comes from a context. */
-export const DayCellContext = createContext<(DaySelection & { hasCountLabels: boolean }) | null>(null);
+export const DayCellContext = createContext<(DaySelection & { hasEntryLabels: boolean }) | null>(null);
 
 function listMarkers(day: CalendarDay | undefined) {
   const { eventCount = 0, vetVisitCount = 0 } = day ?? {};
@@ -38,6 +38,18 @@ function listMarkers(day: CalendarDay | undefined) {
   ].filter(({ count }) => count > 0);
 }
 
+/** Returns the titles of the first events, then the counts of the remaining events and of the vet visits. */
+function listEntryLabels({ eventTitles, eventCount, vetVisitCount }: CalendarDay) {
+  const remainingCount = eventCount - eventTitles.length;
+  const eventLabels =
+    remainingCount > 0 ? [...eventTitles, t('calendar.moreEvents', { count: remainingCount })] : eventTitles;
+  const visitLabels = vetVisitCount > 0 ? [t('calendar.visitCount', { count: vetVisitCount })] : [];
+  return [
+    ...eventLabels.map((label) => ({ label, tone: ENTRY_TONES.event })),
+    ...visitLabels.map((label) => ({ label, tone: ENTRY_TONES.vet_visit })),
+  ];
+}
+
 function getNumberColor(isSelected: boolean, isToday: boolean, isMuted: boolean): ColorName {
   if (isSelected) return 'onPrimary';
   if (isToday) return 'success';
@@ -46,11 +58,12 @@ function getNumberColor(isSelected: boolean, isToday: boolean, isMuted: boolean)
 
 export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boolean }) {
   const colors = useColors();
-  const { today, selectedDate, days, onSelect, hasCountLabels } = useRequiredContext(
+  const { today, selectedDate, days, onSelect, hasEntryLabels } = useRequiredContext(
     DayCellContext,
     'DayCellContext',
   );
-  const markers = listMarkers(days.find((day) => day.date === date));
+  const day = days.find((candidate) => candidate.date === date);
+  const markers = listMarkers(day);
   const isSelected = date === selectedDate;
   const isToday = date === today;
   const unselectedClass = isToday ? 'bg-success-tint' : 'bg-surface';
@@ -63,13 +76,13 @@ export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boo
       onPress={() => onSelect(date)}
       className={clsx(
         'w-full items-center gap-0.5 p-0.5 active:opacity-60',
-        hasCountLabels && 'min-h-[84px] border-t border-border pt-1',
+        hasEntryLabels && 'min-h-[84px] border-t border-border pt-1',
       )}
     >
       <View
         className={clsx(
           'items-center justify-center rounded-xl',
-          hasCountLabels ? 'h-8 w-8' : 'min-h-11 w-full max-w-11 pt-1',
+          hasEntryLabels ? 'h-8 w-8' : 'min-h-11 w-full max-w-11 pt-1',
           isSelected ? 'bg-primary' : unselectedClass,
         )}
       >
@@ -80,7 +93,7 @@ export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boo
         >
           {Number(date.slice(8))}
         </AppText>
-        {!hasCountLabels && (
+        {!hasEntryLabels && (
           <View className="h-2 flex-row items-center gap-0.5">
             {markers.map(({ tone, shapeClass }) => (
               <View
@@ -92,14 +105,15 @@ export function DayCell({ date, isMuted = false }: { date: string; isMuted?: boo
           </View>
         )}
       </View>
-      {hasCountLabels &&
-        markers.map(({ tone, label }) => (
+      {hasEntryLabels &&
+        day &&
+        listEntryLabels(day).map(({ tone, label }, index) => (
           <View
-            key={tone}
-            className="self-stretch rounded-md py-px"
+            key={index}
+            className="self-stretch rounded-md px-1.5 py-px"
             style={{ backgroundColor: colors[`${tone}Tint`] }}
           >
-            <AppText variant="badge" color={tone} numberOfLines={1} className="text-center">
+            <AppText variant="badge" color={tone} numberOfLines={1}>
               {label}
             </AppText>
           </View>

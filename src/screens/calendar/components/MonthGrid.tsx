@@ -43,14 +43,14 @@ function Legend() {
 
 export function MonthGrid({
   selection,
-  hasCountLabels,
+  hasEntryLabels,
 }: {
   selection: DaySelection;
-  hasCountLabels: boolean;
+  hasEntryLabels: boolean;
 }) {
   return (
     <Card isPadded={false} className="p-1.5">
-      <DayCellContext value={{ ...selection, hasCountLabels }}>
+      <DayCellContext value={{ ...selection, hasEntryLabels }}>
         <Calendar
           initialDate={getMonthStart(selection.selectedDate)}
           firstDay={FIRST_WEEKDAY}
@@ -60,7 +60,7 @@ export function MonthGrid({
           style={{ paddingLeft: 0, paddingRight: 0 }}
         />
       </DayCellContext>
-      {!hasCountLabels && <Legend />}
+      {!hasEntryLabels && <Legend />}
     </Card>
   );
 }

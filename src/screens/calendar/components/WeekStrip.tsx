@@ -15,7 +15,7 @@ export function WeekStrip({ selection }: { selection: DaySelection }) {
         previous={{ label: t('calendar.previousWeek'), date: addDays(selectedDate, -7) }}
         next={{ label: t('calendar.nextWeek'), date: addDays(selectedDate, 7) }}
       />
-      <DayCellContext value={{ ...selection, hasCountLabels: false }}>
+      <DayCellContext value={{ ...selection, hasEntryLabels: false }}>
         <View className="flex-row">
           {listWeekDates(selectedDate).map((date) => (
             <View key={date} className="flex-1">

@@ -17,8 +17,8 @@ import { MonthGrid } from '../components/MonthGrid';
 import { WeekStrip } from '../components/WeekStrip';
 import { DayListSection, DayTimelineSection, FollowingWeekSection } from './DaySections';
 
-/** The window width from which a day's cell has room for "12 events". */
-const COUNT_LABELS_MIN_WIDTH = 1280;
+/** The window width from which a day's cell has room for event titles. */
+const ENTRY_LABELS_MIN_WIDTH = 1280;
 
 export function CalendarScreen() {
   const navigation = useAppNavigation();
@@ -31,6 +31,7 @@ export function CalendarScreen() {
   const daysQuery = useApiQuery(listCalendarDaysOptions({ query: getGridRange(selectedDate) }));
 
   const isMonthView = view === 'month';
+  const hasEntryLabels = isMonthView && width >= ENTRY_LABELS_MIN_WIDTH;
   const selection = { today, selectedDate, days: daysQuery.data?.items ?? [], onSelect: setSelectedDate };
   const addEventAction: IconAction = {
     icon: 'add',
@@ -57,12 +58,10 @@ export function CalendarScreen() {
       }
     >
       <SplitColumns
+        isFirstWider={hasEntryLabels}
         first={
           isMonthView || isWide ? (
-            <MonthGrid
-              selection={selection}
-              hasCountLabels={isMonthView && width >= COUNT_LABELS_MIN_WIDTH}
-            />
+            <MonthGrid selection={selection} hasEntryLabels={hasEntryLabels} />
           ) : (
             <WeekStrip selection={selection} />
           )
