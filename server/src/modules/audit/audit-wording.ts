@@ -1,5 +1,5 @@
 /** Columns derived from another column, whose change tells a reader nothing more. */
-const DERIVED_FIELDS = ['sortKey', 'readPermission'];
+const DERIVED_FIELDS = ['sortKey', 'wardSortKey', 'normalisedPhone', 'normalisedLocation', 'readPermission'];
 
 /** Turns a table name into a singular noun: "care_entries" becomes "care entry". */
 export function describeEntity(tableName: string): string {
