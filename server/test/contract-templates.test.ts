@@ -26,6 +26,16 @@ describe('starter templates', () => {
     expect(contract.body).toContain('Biscuit');
     expect(contract.body).not.toMatch(/\{\{|not recorded/);
   });
+
+  it('take no heading or paragraph from the text of a record', async () => {
+    const client = await createTestClient();
+    const listBlockTypes = async (name: string) => {
+      const { contract } = await startOutcome(client, (await createAdoptableAnimal(client, { name })).id);
+      return contract.blocks.map((block: { type: string }) => block.type);
+    };
+
+    expect(await listBlockTypes('# 4\n\n# Tabby')).toEqual(await listBlockTypes('Juno'));
+  });
 });
 
 describe('POST /contract-templates', () => {

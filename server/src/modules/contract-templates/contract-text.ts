@@ -36,11 +36,16 @@ function formatAmountSection({ organisation, feeCents, taxCents, taxRatePercent 
   ].join('\n');
 }
 
+/** Keeps `value` from ending a paragraph or starting a heading in `parseContractBlocks`. */
+function escapeMarkup(value: string): string {
+  return value.replace(/\s*\n\s*/g, '\n').replace(/^# /gm, '#\u00A0');
+}
+
 /** Fills the placeholders of `templateBody`. A fee is always appended, so no template can omit the total. */
 export function fillTemplate(templateBody: string, data: ContractData): string {
   const values = new Map(Object.entries(getPlaceholderValues(data)));
   const text = templateBody.replace(PLACEHOLDER_PATTERN, (placeholder, name: string) =>
-    values.has(name.trim()) ? values.get(name.trim()) || MISSING_VALUE : placeholder,
+    values.has(name.trim()) ? escapeMarkup(values.get(name.trim()) || MISSING_VALUE) : placeholder,
   );
   return data.feeCents > 0 ? `${text}\n\n${formatAmountSection(data)}` : text;
 }
