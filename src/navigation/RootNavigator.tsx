@@ -12,15 +12,22 @@ import { AppFrame } from '@/components/layout/AppFrame';
 import { useColors } from '@/context/ColorContext';
 import { useOptionalSession, useSignInCount } from '@/context/SessionContext';
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
 import { BackgroundTasks } from './BackgroundTasks';
 import { isTabRoute } from './destinations';
 import { GuardedScreen } from './GuardedScreen';
 import { linking } from './linking';
+import { findRouteDestination } from './route-areas';
 import { screens } from './screens';
 import { TabNavigator } from './TabNavigator';
 import type { RouteName, StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator();
+
+function formatDocumentTitle(routeName: string | undefined): string {
+  const destination = routeName ? findRouteDestination(routeName) : undefined;
+  return joinDetails(destination && t(`navigation.destinations.${destination.route}`), t('common.appName'));
+}
 
 function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   const signInCount = useSignInCount();
@@ -73,7 +80,7 @@ export function RootNavigator() {
       ref={navigationRef}
       linking={linking}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ formatter: (_options, route) => formatDocumentTitle(route?.name) }}
       onStateChange={(state) => {
         if (state) insertMissingTabs(state);
         updateActiveRoute();

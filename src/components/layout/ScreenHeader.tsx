@@ -30,11 +30,14 @@ export interface ScreenHeaderProps {
 
 function HeaderRow({ title, overline, subtitle, actions = [], primaryAction, onBack }: ScreenHeaderProps) {
   const navigation = useAppNavigation();
-  const routeName = useRoute().name;
+  const { name: routeName, key: routeKey } = useRoute();
   const { isDesktop } = useLayout();
   useAndroidBackButton(onBack);
+  // The sidebar opens a destination directly above the tabs; one opened from another screen keeps Back.
+  const isNested =
+    !isTabRoute(routeName) && navigation.getState().routes.findIndex(({ key }) => key === routeKey) > 1;
   const isTopLevel = isDesktop
-    ? DESTINATIONS.some(({ route }) => route === routeName)
+    ? !isNested && DESTINATIONS.some(({ route }) => route === routeName)
     : isTabRoute(routeName);
   const hasBackButton = !isTopLevel && (onBack !== undefined || navigation.canGoBack());
   const isCompact = hasBackButton && !isDesktop;
@@ -74,9 +77,13 @@ function HeaderRow({ title, overline, subtitle, actions = [], primaryAction, onB
         ) : null}
       </View>
       <View className={clsx('flex-row items-center justify-end gap-2', isCompact && 'min-w-11')}>
-        {actions.map((action) => (
-          <IconButton key={action.label} {...action} variant="header" />
-        ))}
+        {actions.map((action) =>
+          isDesktop && action.icon !== 'ellipsis-horizontal' ? (
+            <Button key={action.label} {...action} variant="secondary" size="small" />
+          ) : (
+            <IconButton key={action.label} {...action} variant="header" />
+          ),
+        )}
         {isDesktop && primaryAction && <Button {...primaryAction} size="small" />}
       </View>
     </View>
@@ -114,7 +121,7 @@ export function DesktopHeader(props: ScreenHeaderProps) {
   return (
     <ColorScope colors={headerColors} className="gap-4 px-8 pt-7">
       <HeaderRow {...props} />
-      {props.headerContent ? <View className="max-w-[640px] gap-3">{props.headerContent}</View> : null}
+      {props.headerContent ? <View className="max-w-[656px] gap-3">{props.headerContent}</View> : null}
     </ColorScope>
   );
 }

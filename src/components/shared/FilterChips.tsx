@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import type { Option } from '@/lib/options';
-import { Chip, CHIP_HIT_SLOP } from './Chip';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
 interface FilterChipsProps<Value> {
   options: Option<Value>[];
@@ -12,17 +12,10 @@ interface FilterChipsProps<Value> {
   children?: ReactNode;
 }
 
-/** One line of chips that scrolls to the edges of the screen. */
 export function FilterChips<Value>({ options, value, onChange, children }: FilterChipsProps<Value>) {
   const { gutter } = useLayout();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -gutter, marginVertical: -CHIP_HIT_SLOP, flexGrow: 0 }}
-      contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: CHIP_HIT_SLOP, gap: 8 }}
-    >
+    <ChipRow parentPadding={gutter}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -33,6 +26,6 @@ export function FilterChips<Value>({ options, value, onChange, children }: Filte
         />
       ))}
       {children}
-    </ScrollView>
+    </ChipRow>
   );
 }

@@ -12,6 +12,8 @@ import { ScreenFooter } from './ScreenFooter';
 import { BottomClearanceContext, ScreenScrollView } from './ScreenScrollView';
 
 const FLOATING_BUTTON_CLEARANCE = 68;
+const MAX_NARROW_WIDTH = 720;
+const MAX_CONTENT_WIDTH = 1400;
 
 export interface ScreenScaffoldProps extends ScreenHeaderProps {
   /** Buttons pinned above the bottom inset and the keyboard, in a row. Give each `isFlexible`. */
@@ -39,28 +41,32 @@ export function ScreenScaffold({
   const hasTabBar = isTabRoute(useRoute().name) && !isWide;
   const bottomInset = hasTabBar || footer ? 0 : insets.bottom;
   const floatingAction = isDesktop ? undefined : headerProps.primaryAction;
-  const columnClass = clsx('w-full self-center', isNarrow ? 'max-w-[720px]' : 'max-w-[1400px]');
+  const maxWidth = isNarrow ? MAX_NARROW_WIDTH : MAX_CONTENT_WIDTH;
 
   return (
     <View className="flex-1 bg-background">
       {isDesktop ? (
-        <View className={columnClass}>
+        <View className="w-full self-center" style={{ maxWidth }}>
           <DesktopHeader {...headerProps} />
         </View>
       ) : (
         <BrandHeader {...headerProps} />
       )}
       <View className={clsx('flex-1 overflow-hidden bg-background', !isDesktop && '-mt-6 rounded-t-sheet')}>
-        <View className={clsx('flex-1', columnClass)}>
+        <View className="w-full self-center" style={{ maxWidth }}>
           <StatusBanners />
-          <BottomClearanceContext value={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)}>
-            {isScrollable ? (
-              <ScreenScrollView isRefreshable={isRefreshable}>{children}</ScreenScrollView>
-            ) : (
-              children
-            )}
-          </BottomClearanceContext>
         </View>
+        <BottomClearanceContext value={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)}>
+          {isScrollable ? (
+            <ScreenScrollView isRefreshable={isRefreshable} maxContentWidth={maxWidth}>
+              {children}
+            </ScreenScrollView>
+          ) : (
+            <View className="w-full flex-1 self-center" style={{ maxWidth }}>
+              {children}
+            </View>
+          )}
+        </BottomClearanceContext>
         {floatingAction && (
           <View
             className="absolute rounded-field"

@@ -18,6 +18,8 @@ interface ScreenScrollViewProps {
   isRefreshable: boolean;
   /** Set to false for content that reaches the edges, such as a photo header. */
   isPadded?: boolean;
+  /** Centres the content in a column. The margins beside it still scroll. */
+  maxContentWidth?: number;
   onScroll?: (offsetY: number) => void;
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ interface ScreenScrollViewProps {
 export function ScreenScrollView({
   isRefreshable,
   isPadded = true,
+  maxContentWidth,
   onScroll,
   children,
 }: ScreenScrollViewProps) {
@@ -47,7 +50,7 @@ export function ScreenScrollView({
         ref={contentRef}
         collapsable={false}
         style={[
-          { flexGrow: 1, paddingBottom },
+          { flexGrow: 1, paddingBottom, width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
           isPadded && { gap: 16, paddingTop: 16, paddingHorizontal: gutter },
         ]}
       >

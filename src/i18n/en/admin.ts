@@ -57,7 +57,7 @@ export const admin = {
   },
   activity: {
     searchPlaceholder: 'Record name or type',
-    everyone: 'Everyone',
+    teamMember: 'Team member',
     automatic: 'Automatic',
     create: 'Added {{record}}',
     update: 'Changed {{record}}',

@@ -1,6 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
-import { Chip, CHIP_HIT_SLOP } from '../Chip';
+import { View } from 'react-native';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_VISIBLE_SUGGESTION_COUNT = 8;
@@ -27,13 +28,7 @@ export function SuggestionField<Values extends FieldValues>({
     <View className="gap-2">
       <TextField autoCorrect={false} {...fieldProps} />
       {matches.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ marginVertical: -CHIP_HIT_SLOP }}
-          contentContainerStyle={{ paddingVertical: CHIP_HIT_SLOP, gap: 8 }}
-        >
+        <ChipRow>
           {matches.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -42,7 +37,7 @@ export function SuggestionField<Values extends FieldValues>({
               onPress={() => field.onChange(suggestion === field.value ? '' : suggestion)}
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
     </View>
   );

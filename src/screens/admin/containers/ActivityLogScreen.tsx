@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { NoResults } from '@/components/shared/EmptyState';
-import { FilterChips } from '@/components/shared/FilterChips';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SearchBar } from '@/components/shared/SearchBar';
@@ -19,10 +20,7 @@ export function ActivityLogScreen() {
   const [userId, setUserId] = useState<string>();
   const query = usePagedQuery(listActivityInfiniteOptions({ query: { search, userId } }));
   const members = useApiQuery(listTeamMembersOptions()).data?.items ?? [];
-  const userOptions = [
-    { value: undefined, label: t('admin.activity.everyone') },
-    ...members.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const userOptions = members.map(({ id, name }) => ({ value: id, label: name }));
 
   function clearFilters() {
     setSearch('');
@@ -40,7 +38,16 @@ export function ActivityLogScreen() {
     >
       <PaginatedList
         query={query}
-        header={<FilterChips options={userOptions} value={userId} onChange={setUserId} />}
+        header={
+          <View className="flex-row">
+            <OptionChip
+              label={t('admin.activity.teamMember')}
+              options={userOptions}
+              value={userId}
+              onChange={setUserId}
+            />
+          </View>
+        }
         getGroupTitle={(entry) => formatRelativeDate(toLocalDateTime(entry.createdAt).date)}
         renderItem={(entry) => <ActivityCard entry={entry} onOpen={openRecord} />}
         emptyState={<NoResults onClear={clearFilters} />}

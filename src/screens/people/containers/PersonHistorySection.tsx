@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { FilterChips } from '@/components/shared/FilterChips';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -7,7 +8,6 @@ import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { listPersonRecordsInfiniteOptions, type PersonRecord, type PersonRecordKind } from '@/services/api';
-import { HistoryFilter } from '../components/HistoryFilter';
 import { PersonRecordRow } from '../components/PersonRecordRow';
 
 const PAGE_SIZE = 8;
@@ -35,7 +35,7 @@ export function PersonHistorySection({ personId }: { personId: string }) {
   return (
     <Section title={t('people.history')}>
       {(kindOptions.length > 1 || selectedKind !== undefined) && (
-        <HistoryFilter
+        <FilterChips
           options={[{ value: undefined, label: t('common.all') }, ...kindOptions]}
           value={selectedKind}
           onChange={setSelectedKind}

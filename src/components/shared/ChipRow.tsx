@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
+import { CHIP_HIT_SLOP } from './Chip';
+
+interface ChipRowProps {
+  /** The parent's horizontal padding, into which the scrolling line extends. */
+  parentPadding?: number;
+  children: ReactNode;
+}
+
+/** One scrolling line of chips on a phone. On a wide window they wrap, because a mouse cannot swipe. */
+export function ChipRow({ parentPadding = 0, children }: ChipRowProps) {
+  const { isWide } = useLayout();
+  if (isWide) return <View className="shrink flex-row flex-wrap gap-2">{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -parentPadding, marginVertical: -CHIP_HIT_SLOP, flexGrow: 0 }}
+      contentContainerStyle={{ paddingHorizontal: parentPadding, paddingVertical: CHIP_HIT_SLOP, gap: 8 }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
