@@ -171,4 +171,19 @@ describe('POST /stays/:id/void', () => {
 
     expect((await client.get(`/lost-reports/${report.id}`)).body.status).toBe('open');
   });
+
+  it('leaves an archived animal to which no record can be added', async () => {
+    const client = await createTestClient();
+    const { id: animalId, latestStay } = await createAnimal(client);
+    await getSuccessBody(client.post(`/stays/${latestStay.id}/void`, VOID_BODY));
+    const requestBodies = {
+      '/tasks': { animalId, title: 'Bath', dueAt: '2026-06-11T12:00:00Z' },
+      '/vet-visits': { animalId, reason: 'Exam', startsAt: '2026-06-11T12:00:00Z' },
+      [`/animals/${animalId}/holds`]: { kind: 'medical', reason: 'Cough' },
+      [`/animals/${animalId}/vaccinations`]: { product: 'Rabies', date: '2026-06-10' },
+    };
+
+    for (const [path, body] of Object.entries(requestBodies))
+      expect((await client.post(path, body)).body.code, path).toBe('animal_archived');
+  });
 });

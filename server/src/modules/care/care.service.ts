@@ -6,6 +6,7 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { toEndOfDay } from '../tasks/task-schedule.ts';
 import { createTask } from '../tasks/tasks.service.ts';
 import { listActiveUsers } from '../users/users.service.ts';
@@ -57,7 +58,7 @@ export function listCareEntries(context: OrgContext, animalId: string, query: Li
 }
 
 export function createCareEntry(context: RequestContext, animalId: string, input: CreateCareEntryInput) {
-  const animal = getRecord(context, animals, animalId);
+  const animal = getUnarchivedAnimal(context, animalId);
   const entry = insertRecord(context, careEntries, { ...input, animalId, userId: context.userId });
   if (entry.kind === 'concern') escalateConcern(context, animal, entry.notes);
   return addUserName(context, entry);

@@ -7,6 +7,7 @@ import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
 import { animals, type Stay } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
 import { describeHoldDuration, HOLD_LABELS, listActiveHolds } from './active-holds.ts';
 import { getStandardEndDate } from './hold-periods.ts';
@@ -84,7 +85,7 @@ function insertHold(context: OrgContext, animalId: string, input: CreateHoldInpu
 }
 
 export function createHold(context: OrgContext, animalId: string, input: CreateHoldInput): Hold {
-  if (getRecord(context, animals, animalId).status === 'deceased')
+  if (getUnarchivedAnimal(context, animalId).status === 'deceased')
     throw new BusinessRuleError('animal_deceased', 'A hold cannot be placed on an animal that has died.');
   const hold = insertHold(context, animalId, input);
   refreshAnimalStep(context, animalId);

@@ -14,6 +14,7 @@ import { formatDate } from '../../lib/format.ts';
 import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
 import { indexLicence } from './licence-index.ts';
@@ -77,7 +78,7 @@ function getUnvoidedLicence(context: OrgContext, id: string): Licence {
 }
 
 export function createLicence(context: RequestContext, input: CreateLicenceInput): Licence {
-  const animal = getRecord(context, animals, input.animalId);
+  const animal = getUnarchivedAnimal(context, input.animalId);
   if (animal.status === 'deceased') {
     throw new BusinessRuleError(
       'animal_deceased',

@@ -2,8 +2,8 @@ import { and, eq, gte, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
-import { animals } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { lostReports, type LostReport } from './lost-reports.tables.ts';
 
 function assertReportStatus(report: LostReport, allowedStatuses: LostReport['status'][]): void {
@@ -29,7 +29,7 @@ function addMatchTimelineEntry(
 
 export function matchLostReport(context: OrgContext, id: string, animalId: string): LostReport {
   const report = getRecord(context, lostReports, id);
-  getRecord(context, animals, animalId);
+  getUnarchivedAnimal(context, animalId);
   assertReportStatus(report, ['open']);
   addMatchTimelineEntry(context, report, animalId, `Matched to a ${report.kind} report`);
   return updateRecord(context, lostReports, id, { status: 'matched', matchedAnimalId: animalId });

@@ -6,6 +6,7 @@ import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { getNow } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { addMedicalTimelineEntry } from './medical-timeline.ts';
 import { procedures, vetVisits, type Procedure } from './medical.tables.ts';
 import type { CreateProcedureInput, UpdateProcedureInput } from './procedures.schemas.ts';
@@ -64,7 +65,7 @@ export function createProcedure(
   animalId: string,
   input: CreateProcedureInput,
 ): Procedure {
-  getRecord(context, animals, animalId);
+  getUnarchivedAnimal(context, animalId);
   if (input.vetVisitId) assertVisitAcceptsProcedure(context, input.vetVisitId, animalId);
   assertNotInFuture(context, 'date', input.date);
   const procedure = insertRecord(context, procedures, { ...input, animalId });

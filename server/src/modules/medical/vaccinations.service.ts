@@ -6,6 +6,7 @@ import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { addDays, getNow, getToday } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { DUE_SOON_DAYS, isSuperseded } from './due-vaccinations.ts';
 import { addMedicalTimelineEntry } from './medical-timeline.ts';
 import { vaccinations, type Vaccination } from './medical.tables.ts';
@@ -60,7 +61,7 @@ export function listVaccinations(context: OrgContext, animalId: string, query: P
 }
 
 export function createVaccination(context: RequestContext, animalId: string, input: CreateVaccinationInput) {
-  getRecord(context, animals, animalId);
+  getUnarchivedAnimal(context, animalId);
   assertNotInFuture(context, 'date', input.date);
   const vaccination = insertRecord(context, vaccinations, {
     ...input,

@@ -6,6 +6,7 @@ import { createKeyset } from '../../http/pagination.ts';
 import { getNow, getToday, toLocalDate } from '../../lib/dates.ts';
 import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { addMedicalTimelineEntry } from './medical-timeline.ts';
 import { procedures, vetOffices, vetVisits, type VetVisit } from './medical.tables.ts';
 import type {
@@ -92,7 +93,7 @@ export function getVetVisit(context: OrgContext, id: string): VetVisitDetail {
 }
 
 export function createVetVisit(context: OrgContext, input: CreateVetVisitInput): VetVisitDetail {
-  getRecord(context, animals, input.animalId);
+  getUnarchivedAnimal(context, input.animalId);
   if (input.vetOfficeId) getRecord(context, vetOffices, input.vetOfficeId);
   const visit = insertRecord(context, vetVisits, {
     ...input,

@@ -5,6 +5,7 @@ import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { getNow } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { weights, type Weight } from './medical.tables.ts';
 import type { CreateWeightInput, UpdateWeightInput } from './weights.schemas.ts';
 
@@ -29,7 +30,7 @@ export function listWeights(context: OrgContext, animalId: string, query: PageQu
 }
 
 export function createWeight(context: OrgContext, animalId: string, input: CreateWeightInput): Weight {
-  getRecord(context, animals, animalId);
+  getUnarchivedAnimal(context, animalId);
   assertNotInFuture(context, 'date', input.date);
   return insertRecord(context, weights, { ...input, animalId });
 }

@@ -3,8 +3,8 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { getToday } from '../../lib/dates.ts';
-import { animals } from '../animals/animals.tables.ts';
 import { findOpenStay } from '../animals/stays.service.ts';
+import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { users } from '../users/users.tables.ts';
 import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
@@ -18,7 +18,7 @@ import { tasks, type Task } from './tasks.tables.ts';
 
 /** Throws unless every record that `input` names exists and its assignee is active. */
 export function assertTaskReferences(context: OrgContext, input: Partial<CreateTaskInput>): void {
-  if (input.animalId) getRecord(context, animals, input.animalId);
+  if (input.animalId) getUnarchivedAnimal(context, input.animalId);
   if (input.stepId) getRecord(context, workflowSteps, input.stepId);
   if (input.assigneeId && !getRecord(context, users, input.assigneeId).isActive)
     throw new ValidationError({ assigneeId: 'Choose someone whose account is active' });
