@@ -29,6 +29,7 @@ describe('authentication', () => {
       [
         "createOrganisation",
         "downloadListingPhoto",
+        "downloadTrainingVideo",
         "getHealth",
         "redeemAccountLink",
         "requestPasswordReset",
@@ -65,17 +66,18 @@ describe('roles', () => {
   it('lets a volunteer use only these write routes', () => {
     expect(listOperationIds(writeRoutes.filter((route) => isPermitted('volunteer', route))))
       .toMatchInlineSnapshot(`
-      [
-        "changePassword",
-        "claimTask",
-        "markAllNotificationsRead",
-        "markNotificationRead",
-        "signOut",
-        "signOutEverywhere",
-        "updateProfile",
-        "updateTask",
-      ]
-    `);
+        [
+          "changePassword",
+          "claimTask",
+          "markAllNotificationsRead",
+          "markNotificationRead",
+          "setVideoWatched",
+          "signOut",
+          "signOutEverywhere",
+          "updateProfile",
+          "updateTask",
+        ]
+      `);
   });
 });
 
@@ -105,17 +107,18 @@ describe('a past-due subscription', () => {
   it('exempts only these write routes', () => {
     expect(listOperationIds(writeRoutes.filter((route) => route.isAllowedWhenReadOnly)))
       .toMatchInlineSnapshot(`
-      [
-        "cancelSubscription",
-        "changePassword",
-        "markAllNotificationsRead",
-        "markNotificationRead",
-        "setUserPassword",
-        "signOut",
-        "signOutEverywhere",
-        "startPlan",
-        "updateUser",
-      ]
-    `);
+        [
+          "cancelSubscription",
+          "changePassword",
+          "markAllNotificationsRead",
+          "markNotificationRead",
+          "setUserPassword",
+          "setVideoWatched",
+          "signOut",
+          "signOutEverywhere",
+          "startPlan",
+          "updateUser",
+        ]
+      `);
   });
 });
