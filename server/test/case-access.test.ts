@@ -93,3 +93,19 @@ it("hides a call's notification from a user who is no longer an officer", async 
 
   expect((await officer.get('/notifications')).body.items).toEqual([]);
 });
+
+it.each([{ isActive: false }, { role: 'staff' }])(
+  "unassigns an officer's open calls and cases after %o",
+  async (changes) => {
+    const admin = await createTestClient();
+    const officer = createColleague(admin, 'officer');
+    const { id, updatedAt } = officer.user;
+    await createCall(officer);
+    await createCase(officer);
+
+    await getSuccessBody(admin.patch(`/users/${id}`, { updatedAt, ...changes }));
+
+    expect((await admin.get('/calls')).body.items).toMatchObject([{ officer: null }]);
+    expect((await admin.get('/cases')).body.items).toMatchObject([{ officer: null }]);
+  },
+);
