@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { t } from '@/i18n';
+import { useModalKeyboard } from '@/services/device/modal-keyboard';
 import { useScreenReaderLayer } from '@/services/device/screen-reader';
 
 interface DialogOptions {
@@ -31,6 +32,7 @@ function ConfirmationDialog({
 }: DialogOptions & { onClose: (isConfirmed: boolean) => void }) {
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const { layerProps, titleRef } = useScreenReaderLayer();
+  const panelRef = useModalKeyboard(() => onClose(false));
   return (
     <Dialog
       visible
@@ -38,7 +40,7 @@ function ConfirmationDialog({
       // On iOS, Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
       style={{ alignSelf: 'center', width: Math.min(420, windowWidth * 0.88) }}
     >
-      <View {...layerProps} role="alertdialog" aria-label={title} className="gap-2 px-6 pb-5">
+      <View {...layerProps} ref={panelRef} role="alertdialog" aria-label={title} className="gap-2 px-6 pb-5">
         <AppText ref={titleRef} variant="heading">
           {title}
         </AppText>

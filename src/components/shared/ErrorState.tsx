@@ -1,8 +1,14 @@
+import { use } from 'react';
 import { t } from '@/i18n';
 import { getErrorBody, getErrorMessage, isConnectionError } from '@/services/api/errors';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
+import { SectionContext } from './Section';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const isInSection = use(SectionContext);
   const code = getErrorBody(error)?.code;
   if (code === 'forbidden') {
     return (
@@ -11,6 +17,17 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   }
   if (code === 'not_found')
     return <EmptyState icon="help" title={t('common.notFound')} message={getErrorMessage(error)} />;
+  if (isInSection) {
+    return (
+      <ListGroup>
+        <ListRow
+          title={t('common.loadFailed')}
+          subtitle={getErrorMessage(error)}
+          control={<Button label={t('common.tryAgain')} variant="secondary" size="small" onPress={onRetry} />}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <EmptyState
       isCompact

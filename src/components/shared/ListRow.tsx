@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
-import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -12,7 +11,7 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A Badge or a value. A pressable row without one shows a chevron. */
   trailing?: ReactNode;
-  /** Replaces `trailing` for long titles: on a phone it sits below the title, which keeps the full width. */
+  /** Like `trailing`, but on a phone it moves below a long title, which then has the full width. */
   badge?: ReactNode;
   /** A separate control at the end of the row, outside its pressable area. */
   control?: ReactNode;
@@ -21,6 +20,7 @@ export interface ListRowProps {
   children?: ReactNode;
 }
 
+const MAX_SHORT_TITLE_LENGTH = 24;
 const CONTENT_CLASS = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
 
 /** One row of a ListGroup. */
@@ -35,6 +35,7 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const { isWide, hasLargeText } = useLayout();
+  const isBadgeBelowTitle = !isWide && title.length > MAX_SHORT_TITLE_LENGTH;
   const chevron = onPress && !control && <Icon name="chevron-forward" size={18} />;
   const content = (
     <>
@@ -55,10 +56,10 @@ export function ListRow({
               <View className="mt-1 items-start">{badge || trailing}</View>
             ) : null}
           </View>
-          {!isWide && !hasLargeText && badge}
+          {isBadgeBelowTitle && !hasLargeText && badge}
         </View>
       </View>
-      {!hasLargeText && (badge ? isWide && badge : (trailing ?? chevron))}
+      {!hasLargeText && (badge ? !isBadgeBelowTitle && badge : (trailing ?? chevron))}
     </>
   );
   return (

@@ -1,10 +1,13 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
+
+/** True inside a Section, where a state such as a load error takes one row. */
+export const SectionContext = createContext(false);
 
 interface SectionHeaderProps {
   title: string;
@@ -47,7 +50,9 @@ export function Section({ children, ...headerProps }: SectionHeaderProps & { chi
   return (
     <View className="-mt-1.5">
       <SectionHeader {...headerProps} />
-      <View className="gap-2.5">{children}</View>
+      <View className="gap-2.5">
+        <SectionContext value>{children}</SectionContext>
+      </View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ export const auth = {
   signIn: 'Sign in',
   createOrganisationLink: 'Create an organisation',
   createOrganisationTitle: 'New organisation',
+  welcome: 'Welcome to Tailstead',
   createOrganisationIntro: 'You will be its first admin, and can add your team afterwards.',
   createOrganisation: 'Create organisation',
   organisationName: 'Shelter or rescue name',

@@ -59,6 +59,8 @@ export const signing = {
     kennelFree: 'Kennel {{code}} is free',
     kennelSpaceFree: 'A space in kennel {{code}} is free',
     cleaningTaskAdded: 'Cleaning task added',
+    careContinues: 'Care carries on',
+    careContinuesMessage: 'Tasks, doses and boosters stay on schedule',
     checkIns: 'Check-ins scheduled',
     checkInTime: 'After {{last}}',
     checkInTimes: 'After {{earlier}} and {{last}}',

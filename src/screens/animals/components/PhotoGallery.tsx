@@ -48,6 +48,10 @@ export function PhotoGallery({ animal, bottomInset = 0, onAddPhoto }: PhotoGalle
       className="flex-1 bg-neutral-tint"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
+      {/* Remains visible when no photo can be loaded. */}
+      <View className="absolute inset-0 items-center justify-center">
+        <SpeciesSilhouette species={animal.species} size={96} />
+      </View>
       <ScrollView
         ref={scrollViewRef}
         horizontal

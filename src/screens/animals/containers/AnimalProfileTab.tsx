@@ -26,8 +26,8 @@ export function AnimalProfileTab({ animal, onEdit }: { animal: Animal; onEdit?: 
     <>
       <AnimalNotice animal={animal} onEdit={onEdit} />
       <AnimalStatTiles animal={animal} />
-      <PermittedSections animal={animal} sections={ANIMAL_PROGRESS_CARDS} />
       {!isWide && <TraitBadges animal={animal} />}
+      <PermittedSections animal={animal} sections={ANIMAL_PROGRESS_CARDS} />
       {!isWide && <AnimalFacts animal={animal} />}
       <PermittedSections animal={animal} sections={ANIMAL_PROFILE_SECTIONS} />
       {animal.litterId ? <LittermatesSection animalId={animal.id} litterId={animal.litterId} /> : null}

@@ -1,9 +1,12 @@
+import { Image } from 'expo-image';
 import { getCalendars, getLocales } from 'expo-localization';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { AppText } from '@/components/shared/AppText';
 import { PasswordField } from '@/components/shared/fields/PasswordField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
+import { ILLUSTRATIONS } from '@/components/shared/illustrations';
 import { useSessionActions } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSave } from '@/hooks/useSave';
@@ -49,7 +52,13 @@ export function CreateOrganisationScreen() {
       isSaving={isSaving}
       onSubmit={form.handleSubmit((values) => save({ body: { ...values, ...getRegionalSettings() } }))}
     >
-      <AppText color="textMuted">{t('auth.createOrganisationIntro')}</AppText>
+      <View className="flex-row items-end overflow-hidden rounded-card bg-success-tint pr-1">
+        <View className="flex-1 gap-0.5 self-center py-4 pl-4">
+          <AppText variant="heading">{t('auth.welcome')}</AppText>
+          <AppText color="textMuted">{t('auth.createOrganisationIntro')}</AppText>
+        </View>
+        <Image source={ILLUSTRATIONS.goldenDog} accessibilityLabel="" style={{ width: 100, height: 100 }} />
+      </View>
       <TextField
         control={form.control}
         name="organisationName"

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { formatDate } from '@/lib/format';
+import { formatDateRange } from '@/lib/date-ranges';
 import { formatHoldDuration } from '@/lib/holds';
 import type { Hold } from '@/services/api';
 
@@ -63,7 +63,7 @@ export function EndedHoldRow({ hold }: { hold: Hold }) {
   return (
     <ListRow
       title={t(`holds.kinds.${hold.kind}`)}
-      subtitle={`${formatDate(hold.startDate, 'short')} – ${formatDate(lastDate)}`}
+      subtitle={formatDateRange({ startDate: hold.startDate, endDate: lastDate })}
       trailing={<Badge label={t(`holds.statuses.${hold.status}`)} />}
     >
       <AppText variant="caption" color="textMuted">

@@ -112,7 +112,8 @@ function VetVisitContent({ visit }: { visit: VetVisitDetail }) {
             {isEditable && visit.canCancel && (
               <Button
                 label={t('medical.visits.cancel')}
-                variant="danger"
+                icon="close-circle-outline"
+                variant="text"
                 size="small"
                 isBusy={isSaving}
                 onPress={cancelVisit}

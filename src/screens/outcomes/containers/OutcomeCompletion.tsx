@@ -71,6 +71,20 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
                   leading={<IconTile icon="grid-outline" />}
                 />
               )}
+              {outcome.isActiveFoster && (
+                <ListRow
+                  title={t('signing.completion.careContinues')}
+                  subtitle={t('signing.completion.careContinuesMessage')}
+                  leading={<IconTile icon="medkit-outline" />}
+                />
+              )}
+              {outcome.isActiveFoster && outcome.isKeptListed && (
+                <ListRow
+                  title={t('outcomes.listed')}
+                  subtitle={t('outcomes.form.keepListedHint')}
+                  leading={<IconTile icon="globe-outline" />}
+                />
+              )}
               {checkInDayOffsets.length > 0 && (
                 <ListRow
                   title={t('signing.completion.checkIns')}

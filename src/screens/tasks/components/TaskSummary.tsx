@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
+import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { Badge } from '@/components/shared/Badge';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ListGroup } from '@/components/shared/ListGroup';
+import { RecordHeading } from '@/components/shared/RecordHeading';
 import { useFormat } from '@/hooks/useFormat';
 import { useTaskFormat } from '@/hooks/useTaskFormat';
 import { t } from '@/i18n';
@@ -23,18 +24,21 @@ export function TaskSummary({ task }: { task: Task }) {
 
   return (
     <ListGroup>
-      <View className="gap-2 py-3.5">
-        <AppText role="heading" variant="figure">
-          {task.title}
-        </AppText>
-        <View className="flex-row flex-wrap gap-1.5">
-          <Badge tone={STATUS_TONES[task.status]} label={t(`tasks.statuses.${task.status}`)} />
-          {task.dueGroup === 'overdue' && (
-            <Badge tone="danger" icon="alarm" label={t('tasks.groups.overdue')} />
-          )}
-          {task.recurrence && <Badge icon="repeat" label={t(`tasks.recurrences.${task.recurrence}`)} />}
-        </View>
-      </View>
+      <RecordHeading
+        icon={task.recurrence ? 'repeat' : 'clipboard-outline'}
+        tone="info"
+        kindLabel={t(task.recurrence ? `tasks.recurrences.${task.recurrence}` : 'tasks.task')}
+        title={task.title}
+        badge={
+          <View className="flex-row gap-1.5">
+            {task.dueGroup === 'overdue' && (
+              <Badge tone="danger" icon="alarm" label={t('tasks.groups.overdue')} />
+            )}
+            <Badge tone={STATUS_TONES[task.status]} label={t(`tasks.statuses.${task.status}`)} />
+          </View>
+        }
+      />
+      {task.animal && <AnimalLinkRow animal={task.animal} />}
       <DetailRow label={t('tasks.due')} value={formatDue(task)} />
       {task.completedAt ? (
         <DetailRow label={t('tasks.completed')} value={formatDateTime(task.completedAt)} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
@@ -55,11 +54,6 @@ function TaskDetail({ task }: { task: Task }) {
 
   const details = (
     <>
-      {task.animal && (
-        <ListGroup>
-          <AnimalLinkRow animal={task.animal} />
-        </ListGroup>
-      )}
       <Section
         title={t('common.notes')}
         action={
