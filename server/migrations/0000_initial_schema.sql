@@ -213,11 +213,12 @@ CREATE TABLE `case_animals` (
 	`updated_at` text NOT NULL,
 	`case_id` text NOT NULL,
 	`animal_id` text NOT NULL,
-	`intake_date` text,
+	`stay_id` text,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`stay_id`,`org_id`) REFERENCES `stays`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `case_animals_case` ON `case_animals` (`case_id`,`animal_id`);--> statement-breakpoint
