@@ -22,6 +22,8 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
   const destinations = useDestinations().filter(({ route, group }) =>
     isExpanded ? route !== 'More' : group === 'tabs',
   );
+  const pinnedDestinations = destinations.filter(({ group }) => group === 'organisation');
+  const scrollingDestinations = destinations.filter(({ group }) => group !== 'organisation');
   const activeDestination = activeRoute ? findRouteDestination(activeRoute) : undefined;
   // The rail has only the tabs, where More stands for every other destination.
   const highlightedRoute =
@@ -41,6 +43,35 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
     );
   }
 
+  function renderLink(destination: Destination) {
+    const { route, icon } = destination;
+    const isActive = route === highlightedRoute;
+    const color = isActive ? 'success' : 'text';
+    return (
+      <Pressable
+        key={route}
+        role="link"
+        aria-current={isActive ? 'page' : undefined}
+        onPress={() => openDestination(destination)}
+        className={clsx(
+          'items-center rounded-field active:opacity-70',
+          // In a browser the rows become shorter, so that every destination fits a laptop's window.
+          isExpanded ? 'min-h-11 flex-row gap-3 px-3 web:max-h-11 web:min-h-[34px] web:grow' : 'gap-1 py-2.5',
+          isActive ? 'bg-success-tint' : 'bg-surface hover:bg-background',
+        )}
+      >
+        <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
+        <AppText
+          variant={isExpanded ? 'body' : 'badge'}
+          weight={isActive ? 'semibold' : 'regular'}
+          color={color}
+        >
+          {t(`navigation.destinations.${route}`)}
+        </AppText>
+      </Pressable>
+    );
+  }
+
   return (
     <View
       role="navigation"
@@ -52,40 +83,22 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
         <Logo size={36} />
         {isExpanded && <AppText variant="heading">{t('common.appName')}</AppText>}
       </View>
-      <ScrollView contentContainerClassName="gap-0.5 px-2.5 pb-4" showsVerticalScrollIndicator={false}>
-        {destinations.map((destination, index) => {
-          const { route, group, icon } = destination;
-          const isActive = route === highlightedRoute;
-          const color = isActive ? 'success' : 'text';
-          return (
-            <Fragment key={route}>
-              {group !== 'tabs' && group !== destinations[index - 1]?.group && (
+      <ScrollView contentContainerClassName="grow px-2.5 pb-2">
+        {scrollingDestinations.map((destination, index) => (
+          <Fragment key={destination.route}>
+            {destination.group !== 'tabs' &&
+              destination.group !== scrollingDestinations[index - 1]?.group && (
                 <AppText variant="caption" color="textMuted" className="px-3 pb-1 pt-3">
-                  {t(`navigation.groups.${group}`)}
+                  {t(`navigation.groups.${destination.group}`)}
                 </AppText>
               )}
-              <Pressable
-                role="link"
-                onPress={() => openDestination(destination)}
-                className={clsx(
-                  'items-center rounded-field active:opacity-70',
-                  isExpanded ? 'min-h-11 flex-row gap-3 px-3' : 'gap-1 py-2.5',
-                  isActive ? 'bg-success-tint' : 'bg-surface hover:bg-background',
-                )}
-              >
-                <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
-                <AppText
-                  variant={isExpanded ? 'body' : 'badge'}
-                  weight={isActive ? 'semibold' : 'regular'}
-                  color={color}
-                >
-                  {t(`navigation.destinations.${route}`)}
-                </AppText>
-              </Pressable>
-            </Fragment>
-          );
-        })}
+            {renderLink(destination)}
+          </Fragment>
+        ))}
       </ScrollView>
+      {pinnedDestinations.length > 0 && (
+        <View className="border-t border-border px-2.5 py-2">{pinnedDestinations.map(renderLink)}</View>
+      )}
     </View>
   );
 }

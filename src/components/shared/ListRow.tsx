@@ -11,7 +11,7 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A Badge or a value. A pressable row without one shows a chevron. */
   trailing?: ReactNode;
-  /** Like `trailing`, but on a phone it moves below a long title, which then has the full width. */
+  /** Like `trailing`, but on a phone or tablet it moves below a long title, which then has the full width. */
   badge?: ReactNode;
   /** A separate control at the end of the row, outside its pressable area. */
   control?: ReactNode;
@@ -34,8 +34,8 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps) {
-  const { isWide, hasLargeText } = useLayout();
-  const isBadgeBelowTitle = !isWide && title.length > MAX_SHORT_TITLE_LENGTH;
+  const { isDesktop, hasLargeText } = useLayout();
+  const isBadgeBelowTitle = !isDesktop && title.length > MAX_SHORT_TITLE_LENGTH;
   const chevron = onPress && !control && <Icon name="chevron-forward" size={18} />;
   const content = (
     <>

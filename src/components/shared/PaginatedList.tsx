@@ -27,6 +27,22 @@ interface PaginatedListProps<Item> {
   getGroupTitle?: (item: Item) => string;
 }
 
+/** An item, or the heading of a group, which spans every column. */
+type ListCell<Item> = { key: string; item: Item } | { key: string; groupTitle: string };
+
+function createCells<Item extends { id: string }>(
+  items: Item[],
+  getGroupTitle?: (item: Item) => string,
+): ListCell<Item>[] {
+  const groupTitles = items.map((item) => getGroupTitle?.(item));
+  return items.flatMap((item, index) => {
+    const groupTitle = groupTitles[index];
+    const itemCell = { key: item.id, item };
+    if (!groupTitle || groupTitle === groupTitles[index - 1]) return [itemCell];
+    return [{ key: `heading-${item.id}`, groupTitle }, itemCell];
+  });
+}
+
 /** A virtualised list that fills a screen and loads the next page on scroll. */
 export function PaginatedList<Item extends { id: string }>({
   query,
@@ -40,18 +56,21 @@ export function PaginatedList<Item extends { id: string }>({
   const { gutter, isWide } = useLayout();
   const refreshProps = useRefreshControl();
   const bottomClearance = use(BottomClearanceContext);
-  const items = getVisibleData(query) ?? [];
+  const cells = createCells(getVisibleData(query) ?? [], getGroupTitle);
   const numColumns = columnCount ?? (isWide && !getGroupTitle ? 2 : 1);
   const cellStyle = { paddingHorizontal: ITEM_GAP / 2, paddingBottom: ITEM_GAP };
 
-  function renderCell({ item, index }: { item: Item; index: number }) {
-    const previousItem = items[index - 1];
-    const groupTitle = getGroupTitle?.(item);
-    const startsGroup = !previousItem || getGroupTitle?.(previousItem) !== groupTitle;
+  function renderCell({ item: cell }: { item: ListCell<Item> }) {
+    if ('groupTitle' in cell) {
+      return (
+        <View style={{ paddingHorizontal: ITEM_GAP / 2 }}>
+          <SectionHeader title={cell.groupTitle} />
+        </View>
+      );
+    }
     return (
       <View className="grow" style={cellStyle}>
-        {groupTitle && startsGroup ? <SectionHeader title={groupTitle} /> : null}
-        <CardStretchContext value={numColumns > 1}>{renderItem(item)}</CardStretchContext>
+        <CardStretchContext value={numColumns > 1}>{renderItem(cell.item)}</CardStretchContext>
       </View>
     );
   }
@@ -60,9 +79,13 @@ export function PaginatedList<Item extends { id: string }>({
     <FlashList
       {...refreshProps}
       key={numColumns}
-      data={items}
+      data={cells}
       numColumns={numColumns}
-      keyExtractor={(item) => item.id}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => ('groupTitle' in cell ? 'heading' : 'item')}
+      overrideItemLayout={(layout, cell) => {
+        layout.span = 'groupTitle' in cell ? numColumns : 1;
+      }}
       renderItem={renderCell}
       onEndReached={query.fetchNextPage}
       // Anchoring would hide an item that a refresh adds at the top.

@@ -1,12 +1,6 @@
 import { z } from 'zod';
-import {
-  allowEmpty,
-  createNumberSchema,
-  emailSchema,
-  requiredTextSchema,
-  textSchema,
-} from '@/lib/form-schemas';
-import { toNumberInput } from '@/lib/numbers';
+import { strayHoldFormSchema, toStrayHoldFormValues } from '@/components/shared/holds/stray-hold-form';
+import { allowEmpty, emailSchema, requiredTextSchema, textSchema } from '@/lib/form-schemas';
 import type { Organisation } from '@/services/api';
 
 export const organisationFormSchema = z.object({
@@ -15,8 +9,7 @@ export const organisationFormSchema = z.object({
   address: textSchema,
   phone: textSchema,
   email: allowEmpty(emailSchema),
-  strayHoldDays: allowEmpty(createNumberSchema(0)),
-  strayHoldWeekdays: z.array(z.number()),
+  ...strayHoldFormSchema.shape,
   countryCode: z.string(),
   timezone: z.string(),
   currency: z.string(),
@@ -28,6 +21,6 @@ export function toOrganisationFormValues(organisation: Organisation): z.input<ty
   return {
     ...organisation,
     email: organisation.email ?? '',
-    strayHoldDays: toNumberInput(organisation.strayHoldDays),
+    ...toStrayHoldFormValues(organisation),
   };
 }

@@ -2,12 +2,12 @@ import { ChipsField } from '@/components/shared/fields/ChipsField';
 import { FieldGroup } from '@/components/shared/fields/FieldGroup';
 import { SelectField } from '@/components/shared/fields/SelectField';
 import { TextField } from '@/components/shared/fields/TextField';
+import { StrayHoldFields } from '@/components/shared/holds/StrayHoldFields';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
 import type { RegionalOptions } from '@/services/api';
 import type { organisationFormSchema } from '../organisation-form';
-import { StrayHoldFields } from './StrayHoldFields';
 
 interface OrganisationFieldsProps {
   form: FormOf<typeof organisationFormSchema>;
@@ -29,7 +29,7 @@ export function OrganisationFields({ form: { control, getValues }, options }: Or
       <TextField control={control} name="email" label={t('admin.organisation.email')} kind="email" />
 
       <FieldGroup title={t('admin.organisation.strayHold')}>
-        <StrayHoldFields control={control} />
+        <StrayHoldFields control={control} dayCountName="strayHoldDays" weekdaysName="strayHoldWeekdays" />
       </FieldGroup>
 
       <FieldGroup title={t('admin.organisation.region')}>

@@ -3,9 +3,9 @@ import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { StrayHoldSheet } from '@/screens/admin/containers/StrayHoldSheet';
 import { updateOrganisationMutation, type SetupItem } from '@/services/api';
 import { SetupChecklist } from '../components/SetupChecklist';
+import { StrayHoldSheet } from './StrayHoldSheet';
 
 const ITEM_ROUTES = {
   details: 'OrganisationSettings',

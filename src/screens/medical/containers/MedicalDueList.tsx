@@ -7,6 +7,7 @@ import { PaginatedList } from '@/components/shared/PaginatedList';
 import { StatTile } from '@/components/shared/StatTile';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
@@ -23,6 +24,7 @@ import { VaccinationSheet } from './VaccinationSheet';
 
 export function MedicalDueList() {
   const navigation = useAppNavigation();
+  const { isDesktop } = useLayout();
   const { canWrite } = usePermissions();
   const [kind, setKind] = useState<MedicalDueKind>();
   const [dueVaccination, setDueVaccination] = useState<MedicalDueItem>();
@@ -65,6 +67,7 @@ export function MedicalDueList() {
             </>
           )
         }
+        columnCount={isDesktop ? 2 : 1}
         getGroupTitle={({ group }) => t(`medical.due.group.${group}`)}
         renderItem={(item) => (
           <ListGroup>

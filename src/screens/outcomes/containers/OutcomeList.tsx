@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { StatTile } from '@/components/shared/StatTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { formatDate, formatNumber } from '@/lib/format';
@@ -35,6 +36,7 @@ interface OutcomeListProps {
 
 export function OutcomeList({ view, counts }: OutcomeListProps) {
   const navigation = useAppNavigation();
+  const { isDesktop } = useLayout();
   const [type, setType] = useState<OutcomeType>();
   const [showsVoided, setShowsVoided] = useState(false);
   const query = usePagedQuery(
@@ -78,6 +80,7 @@ export function OutcomeList({ view, counts }: OutcomeListProps) {
     <PaginatedList
       query={query}
       header={renderHeader()}
+      columnCount={isDesktop ? 2 : 1}
       getGroupTitle={GROUP_TITLE_GETTERS[view]}
       renderItem={(outcome) => (
         <ListGroup>

@@ -1,14 +1,14 @@
 import { FormSheet } from '@/components/shared/FormSheet';
+import { strayHoldFormSchema, toStrayHoldFormValues } from '@/components/shared/holds/stray-hold-form';
+import { StrayHoldFields } from '@/components/shared/holds/StrayHoldFields';
 import { useSession } from '@/context/SessionContext';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { updateOrganisationMutation } from '@/services/api';
-import { StrayHoldFields } from '../components/StrayHoldFields';
-import { organisationFormSchema, toOrganisationFormValues } from '../organisation-form';
 
 export function StrayHoldSheet({ onClose }: { onClose: () => void }) {
-  const form = useRecordForm(organisationFormSchema, useSession().organisation, toOrganisationFormValues);
+  const form = useRecordForm(strayHoldFormSchema, useSession().organisation, toStrayHoldFormValues);
   const { save, isSaving } = useSave(updateOrganisationMutation(), {
     form,
     successMessage: t('common.saved'),
@@ -23,7 +23,7 @@ export function StrayHoldSheet({ onClose }: { onClose: () => void }) {
       onSubmit={form.handleSubmit((values) => save({ body: form.getChanges(values) }))}
       onClose={onClose}
     >
-      <StrayHoldFields control={form.control} />
+      <StrayHoldFields control={form.control} dayCountName="strayHoldDays" weekdaysName="strayHoldWeekdays" />
     </FormSheet>
   );
 }

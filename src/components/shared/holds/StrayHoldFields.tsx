@@ -1,10 +1,10 @@
-import { MultiChipsField } from '@/components/shared/fields/ChipsField';
-import { TextField } from '@/components/shared/fields/TextField';
-import type { FormOf } from '@/hooks/useAppForm';
+import type { FieldValues, Path } from 'react-hook-form';
 import { t } from '@/i18n';
 import { addDays } from '@/lib/dates';
 import { formatDate } from '@/lib/format';
-import type { organisationFormSchema } from '../organisation-form';
+import { MultiChipsField } from '../fields/ChipsField';
+import { TextField } from '../fields/TextField';
+import type { FieldProps } from '../fields/useField';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
@@ -12,12 +12,21 @@ const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
   label: formatDate(addDays(REFERENCE_SUNDAY, value), 'shortWeekday'),
 }));
 
-export function StrayHoldFields({ control }: Pick<FormOf<typeof organisationFormSchema>, 'control'>) {
+interface StrayHoldFieldsProps<Values extends FieldValues> extends Pick<FieldProps<Values>, 'control'> {
+  dayCountName: Path<Values>;
+  weekdaysName: Path<Values>;
+}
+
+export function StrayHoldFields<Values extends FieldValues>({
+  control,
+  dayCountName,
+  weekdaysName,
+}: StrayHoldFieldsProps<Values>) {
   return (
     <>
       <TextField
         control={control}
-        name="strayHoldDays"
+        name={dayCountName}
         label={t('admin.organisation.strayHoldDays')}
         hint={t('admin.organisation.strayHoldHint')}
         unit={t('admin.organisation.strayHoldUnit')}
@@ -25,7 +34,7 @@ export function StrayHoldFields({ control }: Pick<FormOf<typeof organisationForm
       />
       <MultiChipsField
         control={control}
-        name="strayHoldWeekdays"
+        name={weekdaysName}
         label={t('admin.organisation.strayHoldWeekdays')}
         options={WEEKDAY_OPTIONS}
       />
