@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { lazy, type ComponentType } from 'react';
 import type { Permission } from '@/services/api';
 
 export interface ScreenDefinition {
@@ -15,6 +15,14 @@ export interface ScreenDefinition {
 }
 
 export type ScreenDefinitions<Routes> = Record<keyof Routes, ScreenDefinition>;
+
+/** Returns a component that calls `importModule` on its first render and shows the export `exportName`. */
+export function createLazyScreen<Name extends string>(
+  importModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
+  exportName: Name,
+): ComponentType {
+  return lazy<ComponentType>(async () => ({ default: (await importModule())[exportName] }));
+}
 
 export function canAccessScreen({ access }: ScreenDefinition, permissions: Permission[]): boolean {
   if (access === 'signedOut' || access === 'public') return true;

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type AdminRoutes = {
   Admin: undefined;
@@ -13,36 +12,31 @@ export const adminScreens: ScreenDefinitions<AdminRoutes> = {
   Admin: {
     path: 'admin',
     access: 'organisation:configure',
-    component: lazy(async () => ({ default: (await import('./containers/AdminScreen')).AdminScreen })),
+    component: createLazyScreen(() => import('./containers/AdminScreen'), 'AdminScreen'),
   },
   OrganisationSettings: {
     path: 'admin/organisation',
     access: 'organisation:configure',
     isEditor: true,
-    component: lazy(async () => ({
-      default: (await import('./containers/OrganisationSettingsScreen')).OrganisationSettingsScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/OrganisationSettingsScreen'),
+      'OrganisationSettingsScreen',
+    ),
   },
   TaxSettings: {
     path: 'admin/tax',
     access: 'organisation:configure',
     isEditor: true,
-    component: lazy(async () => ({
-      default: (await import('./containers/TaxSettingsScreen')).TaxSettingsScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/TaxSettingsScreen'), 'TaxSettingsScreen'),
   },
   Subscription: {
     path: 'admin/subscription',
     access: 'subscription:manage',
-    component: lazy(async () => ({
-      default: (await import('./containers/SubscriptionScreen')).SubscriptionScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/SubscriptionScreen'), 'SubscriptionScreen'),
   },
   ActivityLog: {
     path: 'admin/activity',
     access: 'audit:read',
-    component: lazy(async () => ({
-      default: (await import('./containers/ActivityLogScreen')).ActivityLogScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/ActivityLogScreen'), 'ActivityLogScreen'),
   },
 };

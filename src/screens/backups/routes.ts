@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type BackupsRoutes = {
   Backups: undefined;
@@ -8,7 +7,7 @@ export type BackupsRoutes = {
 export const backupsScreens: ScreenDefinitions<BackupsRoutes> = {
   Backups: {
     path: 'admin/backups',
-    component: lazy(async () => ({ default: (await import('./containers/BackupsScreen')).BackupsScreen })),
+    component: createLazyScreen(() => import('./containers/BackupsScreen'), 'BackupsScreen'),
     access: 'organisation:configure',
   },
 };

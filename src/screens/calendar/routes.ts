@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type CalendarRoutes = {
   Calendar: undefined;
@@ -11,25 +10,23 @@ export type CalendarRoutes = {
 export const calendarScreens: ScreenDefinitions<CalendarRoutes> = {
   Calendar: {
     path: 'calendar',
-    component: lazy(async () => ({ default: (await import('./containers/CalendarScreen')).CalendarScreen })),
+    component: createLazyScreen(() => import('./containers/CalendarScreen'), 'CalendarScreen'),
     access: 'calendar:read',
   },
   NewEvent: {
     path: 'events/new',
-    component: lazy(async () => ({ default: (await import('./containers/NewEventScreen')).NewEventScreen })),
+    component: createLazyScreen(() => import('./containers/NewEventScreen'), 'NewEventScreen'),
     access: 'calendar:write',
     isEditor: true,
   },
   Event: {
     path: 'events/:eventId',
-    component: lazy(async () => ({ default: (await import('./containers/EventScreen')).EventScreen })),
+    component: createLazyScreen(() => import('./containers/EventScreen'), 'EventScreen'),
     access: 'calendar:read',
   },
   EditEvent: {
     path: 'events/:eventId/edit',
-    component: lazy(async () => ({
-      default: (await import('./containers/EditEventScreen')).EditEventScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/EditEventScreen'), 'EditEventScreen'),
     access: 'calendar:write',
     isEditor: true,
   },

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type ContractTemplateRoutes = {
   ContractTemplates: undefined;
@@ -11,24 +10,27 @@ export type ContractTemplateRoutes = {
 export const contractTemplateScreens: ScreenDefinitions<ContractTemplateRoutes> = {
   ContractTemplates: {
     path: 'admin/contract-templates',
-    component: lazy(async () => ({
-      default: (await import('./containers/ContractTemplatesScreen')).ContractTemplatesScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/ContractTemplatesScreen'),
+      'ContractTemplatesScreen',
+    ),
     access: 'templates:configure',
   },
   NewContractTemplate: {
     path: 'admin/contract-templates/:sourceTemplateId/copy',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewContractTemplateScreen')).NewContractTemplateScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/NewContractTemplateScreen'),
+      'NewContractTemplateScreen',
+    ),
     access: 'templates:configure',
     isEditor: true,
   },
   EditContractTemplate: {
     path: 'admin/contract-templates/:templateId',
-    component: lazy(async () => ({
-      default: (await import('./containers/EditContractTemplateScreen')).EditContractTemplateScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/EditContractTemplateScreen'),
+      'EditContractTemplateScreen',
+    ),
     access: 'templates:configure',
     isEditor: true,
   },

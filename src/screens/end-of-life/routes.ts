@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type EndOfLifeRoutes = {
   EndOfLife: undefined;
@@ -14,54 +13,43 @@ export type EndOfLifeRoutes = {
 export const endOfLifeScreens: ScreenDefinitions<EndOfLifeRoutes> = {
   EndOfLife: {
     path: 'end-of-life',
-    component: lazy(async () => ({
-      default: (await import('./containers/EndOfLifeScreen')).EndOfLifeScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/EndOfLifeScreen'), 'EndOfLifeScreen'),
     access: 'euthanasia:write',
   },
   NewEuthanasia: {
     path: 'animals/:animalId/euthanasia',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewEuthanasiaScreen')).NewEuthanasiaScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/NewEuthanasiaScreen'), 'NewEuthanasiaScreen'),
     access: 'euthanasia:write',
     isEditor: true,
   },
   EuthanasiaRecord: {
     path: 'end-of-life/euthanasia/:recordId',
-    component: lazy(async () => ({
-      default: (await import('./containers/EuthanasiaRecordScreen')).EuthanasiaRecordScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/EuthanasiaRecordScreen'),
+      'EuthanasiaRecordScreen',
+    ),
     access: 'euthanasia:write',
   },
   NewCremation: {
     path: 'animals/:animalId/cremation',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewCremationScreen')).NewCremationScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/NewCremationScreen'), 'NewCremationScreen'),
     access: 'euthanasia:write',
     isEditor: true,
   },
   NewDrugBottle: {
     path: 'end-of-life/bottles/new',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewDrugBottleScreen')).NewDrugBottleScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/NewDrugBottleScreen'), 'NewDrugBottleScreen'),
     access: 'euthanasia:write',
     isEditor: true,
   },
   DrugBottle: {
     path: 'end-of-life/bottles/:bottleId',
-    component: lazy(async () => ({
-      default: (await import('./containers/DrugBottleScreen')).DrugBottleScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/DrugBottleScreen'), 'DrugBottleScreen'),
     access: 'drugLog:read',
   },
   NewDrugLogEntry: {
     path: 'end-of-life/bottles/:bottleId/new-entry',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewDrugLogEntryScreen')).NewDrugLogEntryScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/NewDrugLogEntryScreen'), 'NewDrugLogEntryScreen'),
     access: 'euthanasia:write',
     isEditor: true,
   },

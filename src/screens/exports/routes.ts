@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type ExportsRoutes = {
   Export: undefined;
@@ -8,7 +7,7 @@ export type ExportsRoutes = {
 export const exportsScreens: ScreenDefinitions<ExportsRoutes> = {
   Export: {
     path: 'export',
-    component: lazy(async () => ({ default: (await import('./containers/ExportScreen')).ExportScreen })),
+    component: createLazyScreen(() => import('./containers/ExportScreen'), 'ExportScreen'),
     access: 'data:export',
   },
 };

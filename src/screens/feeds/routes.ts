@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import type { FeedTarget } from '@/services/api';
 
 export type FeedsRoutes = {
@@ -10,16 +9,12 @@ export type FeedsRoutes = {
 export const feedsScreens: ScreenDefinitions<FeedsRoutes> = {
   ListingFeeds: {
     path: 'listing-sites',
-    component: lazy(async () => ({
-      default: (await import('./containers/ListingFeedsScreen')).ListingFeedsScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/ListingFeedsScreen'), 'ListingFeedsScreen'),
     access: 'feeds:run',
   },
   FeedBreeds: {
     path: 'listing-sites/breeds',
-    component: lazy(async () => ({
-      default: (await import('./containers/FeedBreedsScreen')).FeedBreedsScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/FeedBreedsScreen'), 'FeedBreedsScreen'),
     access: 'feeds:configure',
     isEditor: true,
   },

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type ImportsRoutes = {
   Import: undefined;
@@ -9,15 +8,13 @@ export type ImportsRoutes = {
 export const importsScreens: ScreenDefinitions<ImportsRoutes> = {
   Import: {
     path: 'imports',
-    component: lazy(async () => ({ default: (await import('./containers/ImportScreen')).ImportScreen })),
+    component: createLazyScreen(() => import('./containers/ImportScreen'), 'ImportScreen'),
     access: 'data:import',
     isEditor: true,
   },
   ImportDetail: {
     path: 'imports/:importId',
-    component: lazy(async () => ({
-      default: (await import('./containers/ImportDetailScreen')).ImportDetailScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/ImportDetailScreen'), 'ImportDetailScreen'),
     access: 'data:import',
     isEditor: true,
   },

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import type { InventoryFilter } from '@/services/api';
 
 export type InventoryRoutes = {
@@ -13,31 +12,29 @@ export type InventoryRoutes = {
 export const inventoryScreens: ScreenDefinitions<InventoryRoutes> = {
   Inventory: {
     path: 'inventory',
-    component: lazy(async () => ({
-      default: (await import('./containers/InventoryScreen')).InventoryScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/InventoryScreen'), 'InventoryScreen'),
     access: 'inventory:read',
   },
   NewInventoryItem: {
     path: 'inventory/new',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewInventoryItemScreen')).NewInventoryItemScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/NewInventoryItemScreen'),
+      'NewInventoryItemScreen',
+    ),
     access: ['inventory:write', 'officerKit:write'],
     isEditor: true,
   },
   InventoryItem: {
     path: 'inventory/:itemId',
-    component: lazy(async () => ({
-      default: (await import('./containers/InventoryItemScreen')).InventoryItemScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/InventoryItemScreen'), 'InventoryItemScreen'),
     access: 'inventory:read',
   },
   EditInventoryItem: {
     path: 'inventory/:itemId/edit',
-    component: lazy(async () => ({
-      default: (await import('./containers/EditInventoryItemScreen')).EditInventoryItemScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/EditInventoryItemScreen'),
+      'EditInventoryItemScreen',
+    ),
     access: ['inventory:write', 'officerKit:write'],
     isEditor: true,
   },

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import { KennelsScreen } from './containers/KennelsScreen';
 
 export type KennelRoutes = {
@@ -11,9 +10,7 @@ export const kennelScreens: ScreenDefinitions<KennelRoutes> = {
   Kennels: { path: 'kennels', component: KennelsScreen, access: 'kennels:read' },
   KennelSetup: {
     path: 'kennels/setup',
-    component: lazy(async () => ({
-      default: (await import('./containers/KennelSetupScreen')).KennelSetupScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/KennelSetupScreen'), 'KennelSetupScreen'),
     access: 'kennels:configure',
     isEditor: true,
   },

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import { EditVetVisitScreen } from './containers/EditVetVisitScreen';
 import { MedicalScreen } from './containers/MedicalScreen';
 import { NewVetVisitScreen } from './containers/NewVetVisitScreen';
@@ -17,9 +16,10 @@ export const medicalScreens: ScreenDefinitions<MedicalRoutes> = {
   Medical: { path: 'medical', component: MedicalScreen, access: 'medical:read' },
   MedicalProtocols: {
     path: 'medical/schedules',
-    component: lazy(async () => ({
-      default: (await import('./containers/MedicalProtocolsScreen')).MedicalProtocolsScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/MedicalProtocolsScreen'),
+      'MedicalProtocolsScreen',
+    ),
     access: 'medical:read',
   },
   NewVetVisit: {

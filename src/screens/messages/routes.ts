@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type MessagesRoutes = {
   MessageLog: undefined;
@@ -8,9 +7,7 @@ export type MessagesRoutes = {
 export const messagesScreens: ScreenDefinitions<MessagesRoutes> = {
   MessageLog: {
     path: 'admin/messages',
-    component: lazy(async () => ({
-      default: (await import('./containers/MessageLogScreen')).MessageLogScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/MessageLogScreen'), 'MessageLogScreen'),
     access: 'organisation:configure',
   },
 };

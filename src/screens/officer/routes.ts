@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type OfficerRoutes = {
   Officer: { tab?: string } | undefined;
@@ -20,50 +19,49 @@ export const officerScreens: ScreenDefinitions<OfficerRoutes> = {
   Officer: {
     ...READER,
     path: 'officer',
-    component: lazy(async () => ({ default: (await import('./containers/OfficerScreen')).OfficerScreen })),
+    component: createLazyScreen(() => import('./containers/OfficerScreen'), 'OfficerScreen'),
   },
   NewCall: {
     ...EDITOR,
     path: 'officer/calls/new',
-    component: lazy(async () => ({ default: (await import('./containers/NewCallScreen')).NewCallScreen })),
+    component: createLazyScreen(() => import('./containers/NewCallScreen'), 'NewCallScreen'),
   },
   Call: {
     ...READER,
     path: 'officer/calls/:callId',
-    component: lazy(async () => ({ default: (await import('./containers/CallScreen')).CallScreen })),
+    component: createLazyScreen(() => import('./containers/CallScreen'), 'CallScreen'),
   },
   EditCall: {
     ...EDITOR,
     path: 'officer/calls/:callId/edit',
-    component: lazy(async () => ({ default: (await import('./containers/EditCallScreen')).EditCallScreen })),
+    component: createLazyScreen(() => import('./containers/EditCallScreen'), 'EditCallScreen'),
   },
   NewCase: {
     ...EDITOR,
     path: 'officer/cases/new',
-    component: lazy(async () => ({ default: (await import('./containers/NewCaseScreen')).NewCaseScreen })),
+    component: createLazyScreen(() => import('./containers/NewCaseScreen'), 'NewCaseScreen'),
   },
   Case: {
     ...READER,
     path: 'officer/cases/:caseId',
-    component: lazy(async () => ({ default: (await import('./containers/CaseScreen')).CaseScreen })),
+    component: createLazyScreen(() => import('./containers/CaseScreen'), 'CaseScreen'),
   },
   EditCase: {
     ...EDITOR,
     path: 'officer/cases/:caseId/edit',
-    component: lazy(async () => ({ default: (await import('./containers/EditCaseScreen')).EditCaseScreen })),
+    component: createLazyScreen(() => import('./containers/EditCaseScreen'), 'EditCaseScreen'),
   },
   NewMileageEntry: {
     ...EDITOR,
     path: 'officer/mileage/new',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewMileageEntryScreen')).NewMileageEntryScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/NewMileageEntryScreen'), 'NewMileageEntryScreen'),
   },
   EditMileageEntry: {
     ...EDITOR,
     path: 'officer/mileage/:entryId/edit',
-    component: lazy(async () => ({
-      default: (await import('./containers/EditMileageEntryScreen')).EditMileageEntryScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/EditMileageEntryScreen'),
+      'EditMileageEntryScreen',
+    ),
   },
 };

@@ -1,6 +1,5 @@
-import { lazy } from 'react';
 import type { DateRange } from '@/lib/date-ranges';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import type { ReportFilters, StaySelection } from './report-filters';
 
 export type ReportsRoutes = {
@@ -14,35 +13,27 @@ export type ReportsRoutes = {
 export const reportsScreens: ScreenDefinitions<ReportsRoutes> = {
   Reports: {
     path: 'reports',
-    component: lazy(async () => ({ default: (await import('./containers/ReportsScreen')).ReportsScreen })),
+    component: createLazyScreen(() => import('./containers/ReportsScreen'), 'ReportsScreen'),
     access: 'reports:animals',
   },
   ReportStays: {
     path: 'reports/stays/:measure/:startDate/:endDate',
-    component: lazy(async () => ({
-      default: (await import('./containers/ReportStaysScreen')).ReportStaysScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/ReportStaysScreen'), 'ReportStaysScreen'),
     access: 'reports:animals',
   },
   ReportDonations: {
     path: 'reports/donations/:startDate/:endDate',
-    component: lazy(async () => ({
-      default: (await import('./containers/ReportDonationsScreen')).ReportDonationsScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/ReportDonationsScreen'), 'ReportDonationsScreen'),
     access: 'reports:financial',
   },
   TimeReport: {
     path: 'reports/time',
-    component: lazy(async () => ({
-      default: (await import('./containers/TimeReportScreen')).TimeReportScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/TimeReportScreen'), 'TimeReportScreen'),
     access: 'reports:animals',
   },
   SacReport: {
     path: 'reports/shelter-animals-count',
-    component: lazy(async () => ({
-      default: (await import('./containers/SacReportScreen')).SacReportScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/SacReportScreen'), 'SacReportScreen'),
     access: 'reports:animals',
   },
 };

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import { AnimalTasksScreen } from './containers/AnimalTasksScreen';
 import { EditTaskScreen } from './containers/EditTaskScreen';
 import { NewTaskScreen } from './containers/NewTaskScreen';
@@ -25,24 +24,21 @@ export const taskScreens: ScreenDefinitions<TaskRoutes> = {
   AnimalTasks: { path: 'animals/:animalId/tasks', component: AnimalTasksScreen, access: 'tasks:read' },
   WorkflowSetup: {
     path: 'admin/workflow',
-    component: lazy(async () => ({
-      default: (await import('./containers/WorkflowSetupScreen')).WorkflowSetupScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/WorkflowSetupScreen'), 'WorkflowSetupScreen'),
     access: 'workflow:configure',
   },
   NewTaskTemplate: {
     path: 'admin/workflow/steps/:stepId/new-task',
-    component: lazy(async () => ({
-      default: (await import('./containers/NewTaskTemplateScreen')).NewTaskTemplateScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/NewTaskTemplateScreen'), 'NewTaskTemplateScreen'),
     access: 'workflow:configure',
     isEditor: true,
   },
   EditTaskTemplate: {
     path: 'admin/workflow/tasks/:templateId',
-    component: lazy(async () => ({
-      default: (await import('./containers/EditTaskTemplateScreen')).EditTaskTemplateScreen,
-    })),
+    component: createLazyScreen(
+      () => import('./containers/EditTaskTemplateScreen'),
+      'EditTaskTemplateScreen',
+    ),
     access: 'workflow:configure',
     isEditor: true,
   },

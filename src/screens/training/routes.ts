@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type TrainingRoutes = {
   Training: undefined;
@@ -9,14 +8,12 @@ export type TrainingRoutes = {
 export const trainingScreens: ScreenDefinitions<TrainingRoutes> = {
   Training: {
     path: 'training',
-    component: lazy(async () => ({ default: (await import('./containers/TrainingScreen')).TrainingScreen })),
+    component: createLazyScreen(() => import('./containers/TrainingScreen'), 'TrainingScreen'),
     access: 'account:manage',
   },
   TrainingVideo: {
     path: 'training/:videoId',
-    component: lazy(async () => ({
-      default: (await import('./containers/TrainingVideoScreen')).TrainingVideoScreen,
-    })),
+    component: createLazyScreen(() => import('./containers/TrainingVideoScreen'), 'TrainingVideoScreen'),
     access: 'account:manage',
   },
 };

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 
 export type UserRoutes = {
   Users: undefined;
@@ -11,17 +10,17 @@ export const userScreens: ScreenDefinitions<UserRoutes> = {
   Users: {
     path: 'admin/users',
     access: 'users:manage',
-    component: lazy(async () => ({ default: (await import('./containers/UsersScreen')).UsersScreen })),
+    component: createLazyScreen(() => import('./containers/UsersScreen'), 'UsersScreen'),
   },
   NewUser: {
     path: 'admin/users/new',
     access: 'users:manage',
     isEditor: true,
-    component: lazy(async () => ({ default: (await import('./containers/NewUserScreen')).NewUserScreen })),
+    component: createLazyScreen(() => import('./containers/NewUserScreen'), 'NewUserScreen'),
   },
   User: {
     path: 'admin/users/:userId',
     access: 'users:manage',
-    component: lazy(async () => ({ default: (await import('./containers/UserScreen')).UserScreen })),
+    component: createLazyScreen(() => import('./containers/UserScreen'), 'UserScreen'),
   },
 };
