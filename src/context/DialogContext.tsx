@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { useModalKeyboard } from '@/services/device/modal-keyboard';
 import { useScreenReaderLayer } from '@/services/device/screen-reader';
 
-interface DialogOptions {
+export interface DialogOptions {
   title: string;
   message?: string;
   confirmLabel: string;

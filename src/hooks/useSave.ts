@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
+import { useConfirmation, type DialogOptions } from '@/context/DialogContext';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { t } from '@/i18n';
 import type { ErrorBody } from '@/services/api';
@@ -12,6 +13,8 @@ import { useSaveErrorReporter } from './useSaveErrorReporter';
 interface SaveOptions<Data, Variables> {
   /** The form being saved. It receives the server's field errors and is marked saved on success. */
   form?: FormHandle;
+  /** A dialog that the user must confirm before the request is sent. */
+  confirmation?: DialogOptions;
   successMessage?: string | ((data: Data, variables: Variables) => string);
   /** Adds Undo to the success message. */
   onUndo?: (data: Data, variables: Variables) => unknown;
@@ -27,10 +30,11 @@ interface SaveOptions<Data, Variables> {
  */
 export function useSave<Data, MutationError, Variables extends { headers?: unknown }>(
   mutationOptions: UseMutationOptions<Data, MutationError, Variables>,
-  { form, successMessage, onUndo, onSuccess, onRefusal }: SaveOptions<Data, Variables> = {},
+  { form, confirmation, successMessage, onUndo, onSuccess, onRefusal }: SaveOptions<Data, Variables> = {},
 ) {
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
+  const requestConfirmation = useConfirmation();
   const reportSaveError = useSaveErrorReporter();
   const mutation = useMutation(mutationOptions);
   const submissions = useRef(new Map<string, { idempotencyKey: string; isInProgress: boolean }>());
@@ -46,6 +50,8 @@ export function useSave<Data, MutationError, Variables extends { headers?: unkno
   }
 
   async function save(variables: Variables): Promise<Data | undefined> {
+    if (confirmation && !(await requestConfirmation(confirmation))) return undefined;
+
     // A form keeps its key until it is saved, even if it is edited between attempts.
     const submissionId = form ? 'form' : JSON.stringify(variables);
     const submission = submissions.current.get(submissionId) ?? {

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { IconAction } from '@/components/shared/IconButton';
-import { useConfirmation } from '@/context/DialogContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -17,7 +16,6 @@ import { TRANSFER_TIMEOUT_MS } from '@/services/api/http-client';
 export function useImportActions(id: string) {
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const path = { id };
 
   const cacheImport = (record: ImportDetail) => queryClient.setQueryData(getImportQueryKey({ path }), record);
@@ -25,23 +23,21 @@ export function useImportActions(id: string) {
     onSuccess: cacheImport,
   });
   const commit = useSave(commitImportMutation(), { onSuccess: cacheImport });
-  const discard = useSave(discardImportMutation(), { onSuccess: () => navigation.popTo('Import') });
-
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
+  const discard = useSave(discardImportMutation(), {
+    confirmation: {
       title: t('imports.discardTitle'),
       message: t('imports.discardMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
-    });
-    if (isConfirmed) await discard.save({ path });
-  }
+    },
+    onSuccess: () => navigation.popTo('Import'),
+  });
 
   const discardAction: IconAction = {
     icon: 'trash-outline',
     label: t('imports.discard'),
     isBusy: discard.isSaving,
-    onPress: confirmDiscard,
+    onPress: () => discard.save({ path }),
   };
   return {
     changeMapping: (mapping: ImportMappingInput) => preview.save({ path, body: { mapping } }),

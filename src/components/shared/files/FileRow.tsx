@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useConfirmation } from '@/context/DialogContext';
 import { useDownload } from '@/hooks/useDownload';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -26,11 +25,18 @@ interface FileRowProps {
 /** A ListRow that opens a file and has a menu to share, rename, move or delete it. Key it by file in a recycling list. */
 export function FileRow({ file, showsOwner = false }: FileRowProps) {
   const { formatRelativeDate, formatDateTime, toLocalDateTime } = useFormat();
-  const requestConfirmation = useConfirmation();
   const canEdit = usePermissions().canWrite('files:write') && file.isEditable === true;
   const [activeSheet, setActiveSheet] = useState<'menu' | 'preview' | 'rename' | 'move'>();
   const { startDownload, isDownloading } = useDownload();
-  const deletion = useSave(deleteFileMutation(), { successMessage: t('files.deleted') });
+  const deletion = useSave(deleteFileMutation(), {
+    confirmation: {
+      title: t('files.deleteTitle', { name: file.name }),
+      message: t('files.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    successMessage: t('files.deleted'),
+  });
 
   const path = { key: file.key };
   const closeSheet = () => setActiveSheet(undefined);
@@ -44,16 +50,6 @@ export function FileRow({ file, showsOwner = false }: FileRowProps) {
   function openFile() {
     if (file.isImage) setActiveSheet('preview');
     else if (!isDownloading) shareAction.onPress();
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('files.deleteTitle', { name: file.name }),
-      message: t('files.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.save({ path });
   }
 
   return (
@@ -100,7 +96,7 @@ export function FileRow({ file, showsOwner = false }: FileRowProps) {
               icon: 'trash-outline',
               tone: 'danger',
               label: t('common.delete'),
-              onPress: confirmDeletion,
+              onPress: () => deletion.save({ path }),
             },
           ]}
         />

@@ -7,7 +7,6 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { RadioRow } from '@/components/shared/RadioRow';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
-import { useConfirmation } from '@/context/DialogContext';
 import { useSession } from '@/context/SessionContext';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -23,22 +22,19 @@ const PLAN_OPTIONS = toOptions(t('subscription.planNames', { returnObjects: true
 
 export function SubscriptionScreen() {
   const { plan, planStatus } = useSession().subscription;
-  const requestConfirmation = useConfirmation();
   const [selectedPlan, setSelectedPlan] = useState(plan);
   const planStart = useSave(startPlanMutation(), { successMessage: t('subscription.planStarted') });
-  const cancellation = useSave(cancelSubscriptionMutation(), { successMessage: t('subscription.cancelled') });
-  const hasPlan = planStatus === 'active' || planStatus === 'past_due';
-
-  async function cancelSubscription() {
-    const isConfirmed = await requestConfirmation({
+  const cancellation = useSave(cancelSubscriptionMutation(), {
+    confirmation: {
       title: t('subscription.cancelTitle'),
       message: t('subscription.cancelMessage'),
       confirmLabel: t('subscription.cancel'),
       cancelLabel: t('subscription.keep'),
       isDestructive: true,
-    });
-    if (isConfirmed) await cancellation.save({});
-  }
+    },
+    successMessage: t('subscription.cancelled'),
+  });
+  const hasPlan = planStatus === 'active' || planStatus === 'past_due';
 
   return (
     <ScreenScaffold
@@ -83,7 +79,7 @@ export function SubscriptionScreen() {
           label={t('subscription.cancel')}
           variant="danger"
           isBusy={cancellation.isSaving}
-          onPress={cancelSubscription}
+          onPress={() => cancellation.save({})}
         />
       )}
     </ScreenScaffold>

@@ -4,7 +4,6 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ReminderSection } from '@/components/shared/reminders/ReminderSection';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
-import { useConfirmation } from '@/context/DialogContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -25,7 +24,6 @@ function toStatusChange({ id, updatedAt }: CalendarEvent, status: CalendarEvent[
 
 function LoadedEventScreen({ event }: { event: CalendarEvent }) {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const canEdit = usePermissions().canWrite('calendar:write');
   const restoration = useSave(updateEventMutation(), { successMessage: t('calendar.eventRestored') });
   const cancellation = useSave(updateEventMutation(), {
@@ -33,22 +31,18 @@ function LoadedEventScreen({ event }: { event: CalendarEvent }) {
     onUndo: (cancelledEvent) => restoration.save(toStatusChange(cancelledEvent, 'planned')),
   });
   const deletion = useSave(deleteEventMutation(), {
+    confirmation: {
+      title: t('calendar.deleteTitle'),
+      message: t('calendar.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
     successMessage: t('calendar.eventDeleted'),
     onSuccess: () => navigation.goBack(),
   });
 
   const isCancelled = event.status === 'cancelled';
   const openEditor = () => navigation.navigate('EditEvent', { eventId: event.id });
-
-  async function deleteEvent() {
-    const isConfirmed = await requestConfirmation({
-      title: t('calendar.deleteTitle'),
-      message: t('calendar.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.save({ path: { id: event.id } });
-  }
 
   const footer = isCancelled ? (
     <Button
@@ -80,7 +74,7 @@ function LoadedEventScreen({ event }: { event: CalendarEvent }) {
                 icon: 'trash-outline',
                 label: t('calendar.deleteEvent'),
                 isBusy: deletion.isSaving,
-                onPress: deleteEvent,
+                onPress: () => deletion.save({ path: { id: event.id } }),
               },
             ]
           : []

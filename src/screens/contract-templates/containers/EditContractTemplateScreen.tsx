@@ -1,5 +1,4 @@
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useConfirmation } from '@/context/DialogContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -17,7 +16,6 @@ import { TemplateEditor } from './TemplateEditor';
 
 function EditTemplateForm({ template }: { template: ContractTemplate }) {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const form = useRecordForm(templateFormSchema, template, toTemplateFormValues);
   const saveOptions = { form, onSuccess: () => navigation.goBack() };
   const update = useSave(updateContractTemplateMutation(), {
@@ -26,19 +24,15 @@ function EditTemplateForm({ template }: { template: ContractTemplate }) {
   });
   const removal = useSave(archiveContractTemplateMutation(), {
     ...saveOptions,
-    successMessage: t('contractTemplates.removed'),
-  });
-  const path = { id: template.id };
-
-  async function removeTemplate() {
-    const isConfirmed = await requestConfirmation({
+    confirmation: {
       title: t('contractTemplates.removeTitle'),
       message: t('contractTemplates.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removal.save({ path });
-  }
+    },
+    successMessage: t('contractTemplates.removed'),
+  });
+  const path = { id: template.id };
 
   return (
     <TemplateEditor
@@ -51,7 +45,7 @@ function EditTemplateForm({ template }: { template: ContractTemplate }) {
                 icon: 'trash-outline',
                 label: t('contractTemplates.remove'),
                 isBusy: removal.isSaving,
-                onPress: removeTemplate,
+                onPress: () => removal.save({ path }),
               },
             ]
       }

@@ -6,7 +6,6 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
-import { useConfirmation } from '@/context/DialogContext';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -23,7 +22,6 @@ const accountFormSchema = z.object({
 
 export function FeedAccountSheet({ feed, onClose }: { feed: FeedStatus; onClose: () => void }) {
   const { target, accountStatus, hasHeaderRow } = feed;
-  const requestConfirmation = useConfirmation();
   const form = useAppForm(accountFormSchema, { shelterId: '', username: '', password: '', hasHeaderRow });
   const { save, isSaving } = useSave(saveFeedAccountMutation(), {
     form,
@@ -31,21 +29,17 @@ export function FeedAccountSheet({ feed, onClose }: { feed: FeedStatus; onClose:
     onSuccess: onClose,
   });
   const removal = useSave(deleteFeedAccountMutation(), {
+    confirmation: {
+      title: t('feeds.removeLoginTitle'),
+      message: t('feeds.removeLoginMessage', { site }),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    },
     successMessage: t('feeds.loginRemoved'),
     onSuccess: onClose,
   });
   const site = t(`feeds.site.${target}`);
   const { control } = form;
-
-  async function removeAccount() {
-    const isConfirmed = await requestConfirmation({
-      title: t('feeds.removeLoginTitle'),
-      message: t('feeds.removeLoginMessage', { site }),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.save({ query: { target } });
-  }
 
   return (
     <FormSheet
@@ -98,7 +92,7 @@ export function FeedAccountSheet({ feed, onClose }: { feed: FeedStatus; onClose:
           variant="danger"
           size="small"
           isBusy={removal.isSaving}
-          onPress={removeAccount}
+          onPress={() => removal.save({ query: { target } })}
         />
       )}
     </FormSheet>

@@ -8,7 +8,6 @@ import { Grid } from '@/components/shared/Grid';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Sheet } from '@/components/shared/Sheet';
 import { ListSkeleton } from '@/components/shared/Skeleton';
-import { useConfirmation } from '@/context/DialogContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
@@ -30,7 +29,6 @@ interface EditKennelProps<Record> {
 
 function EditKennelForm({ kennel, wardNames, onClose }: EditKennelProps<Kennel>) {
   const { id, code } = kennel;
-  const requestConfirmation = useConfirmation();
   const form = useRecordForm(kennelFormSchema, kennel, toKennelFormValues);
   const update = useSave(updateKennelMutation(), {
     form,
@@ -38,19 +36,15 @@ function EditKennelForm({ kennel, wardNames, onClose }: EditKennelProps<Kennel>)
     onSuccess: onClose,
   });
   const removal = useSave(archiveKennelMutation(), {
-    successMessage: t('kennels.setup.removed', { code }),
-    onSuccess: onClose,
-  });
-
-  async function removeKennel() {
-    const isConfirmed = await requestConfirmation({
+    confirmation: {
       title: t('kennels.setup.removeTitle', { code }),
       message: t('kennels.setup.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removal.save({ path: { id } });
-  }
+    },
+    successMessage: t('kennels.setup.removed', { code }),
+    onSuccess: onClose,
+  });
 
   return (
     <FormSheet
@@ -88,7 +82,7 @@ function EditKennelForm({ kennel, wardNames, onClose }: EditKennelProps<Kennel>)
           variant="danger"
           size="small"
           isBusy={removal.isSaving}
-          onPress={removeKennel}
+          onPress={() => removal.save({ path: { id } })}
         />
       )}
     </FormSheet>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Button } from '@/components/shared/Button';
-import { useConfirmation } from '@/context/DialogContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -12,22 +11,19 @@ export const BUTTON_ACTIONS: OutcomeAction[] = ['cancel', 'sign', 'end_foster', 
 /** One footer button for each of the outcome's actions that is in BUTTON_ACTIONS. */
 export function OutcomeButtons({ outcome }: { outcome: Outcome }) {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const [isEndingFoster, setIsEndingFoster] = useState(false);
-  const cancellation = useSave(cancelOutcomeMutation(), { successMessage: t('outcomes.cancellation.done') });
-  const { id, actions } = outcome;
-  const animalId = outcome.animal.id;
-
-  async function cancelOutcome() {
-    const isConfirmed = await requestConfirmation({
+  const cancellation = useSave(cancelOutcomeMutation(), {
+    confirmation: {
       title: t('outcomes.cancellation.title'),
       message: t('outcomes.cancellation.message'),
       confirmLabel: t('outcomes.cancellation.confirm'),
       cancelLabel: t('outcomes.cancellation.keep'),
       isDestructive: true,
-    });
-    if (isConfirmed) await cancellation.save({ path: { id } });
-  }
+    },
+    successMessage: t('outcomes.cancellation.done'),
+  });
+  const { id, actions } = outcome;
+  const animalId = outcome.animal.id;
 
   return (
     <>
@@ -37,7 +33,7 @@ export function OutcomeButtons({ outcome }: { outcome: Outcome }) {
           variant="danger"
           isBusy={cancellation.isSaving}
           isFlexible
-          onPress={cancelOutcome}
+          onPress={() => cancellation.save({ path: { id } })}
         />
       )}
       {actions.includes('sign') && (

@@ -6,7 +6,6 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { HoldRefusalSheet } from '@/components/shared/holds/HoldRefusalSheet';
 import { ListGroup } from '@/components/shared/ListGroup';
-import { useConfirmation } from '@/context/DialogContext';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,24 +27,22 @@ interface UnsignedOutcomeFormProps {
 
 export function UnsignedOutcomeForm({ type, defaults: { animal, intakeDate } }: UnsignedOutcomeFormProps) {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const { getToday } = useFormat();
   const [holdRefusal, setHoldRefusal] = useState<ErrorBody | null>(null);
   const form = useAppForm(unsignedOutcomeFormSchema, { date: getToday(), notes: '' });
   const { save, isSaving } = useSave(createOutcomeMutation(), {
     form,
+    confirmation: {
+      title: t(`outcomes.unsigned.${type}.confirmTitle`, { name: animal.displayName }),
+      message: t('outcomes.unsigned.confirmMessage'),
+      confirmLabel: t('outcomes.unsigned.confirm'),
+    },
     successMessage: t('outcomes.unsigned.recorded'),
     onRefusal: { active_hold: setHoldRefusal },
     onSuccess: () => navigation.goBack(),
   });
-  const submitForm = form.handleSubmit(async (values) => {
-    const isConfirmed = await requestConfirmation({
-      title: t(`outcomes.unsigned.${type}.confirmTitle`, { name: animal.displayName }),
-      message: t('outcomes.unsigned.confirmMessage'),
-      confirmLabel: t('outcomes.unsigned.confirm'),
-    });
-    if (isConfirmed) await save({ body: { ...values, type, animalId: animal.id } });
-  });
+
+  const submitForm = form.handleSubmit((values) => save({ body: { ...values, type, animalId: animal.id } }));
 
   return (
     <FormScreen

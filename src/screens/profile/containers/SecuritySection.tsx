@@ -3,7 +3,6 @@ import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
-import { useConfirmation } from '@/context/DialogContext';
 import { useSessionActions } from '@/context/SessionContext';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -12,19 +11,16 @@ import { ChangePasswordSheet } from './ChangePasswordSheet';
 
 export function SecuritySection() {
   const { signOut } = useSessionActions();
-  const requestConfirmation = useConfirmation();
   const [isChangingPassword, setIsChangingPassword] = useState(false);
-  const { save } = useSave(signOutEverywhereMutation(), { onSuccess: signOut });
-
-  async function signOutEverywhere() {
-    const isConfirmed = await requestConfirmation({
+  const { save } = useSave(signOutEverywhereMutation(), {
+    confirmation: {
       title: t('profile.signOutEverywhere'),
       message: t('profile.signOutEverywhereMessage'),
       confirmLabel: t('profile.signOut'),
       isDestructive: true,
-    });
-    if (isConfirmed) await save({});
-  }
+    },
+    onSuccess: signOut,
+  });
 
   return (
     <Section title={t('profile.security')}>
@@ -45,7 +41,7 @@ export function SecuritySection() {
           title={t('profile.signOutEverywhere')}
           subtitle={t('profile.signOutEverywhereHint')}
           leading={<IconTile icon="phone-portrait-outline" tone="danger" />}
-          onPress={signOutEverywhere}
+          onPress={() => save({})}
         />
       </ListGroup>
       {isChangingPassword && <ChangePasswordSheet onClose={() => setIsChangingPassword(false)} />}

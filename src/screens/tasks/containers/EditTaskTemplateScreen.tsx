@@ -1,6 +1,5 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useConfirmation } from '@/context/DialogContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -20,25 +19,20 @@ import { templateFormSchema, toTemplateFormValues } from '../template-form';
 
 function EditTemplateForm({ template, steps }: { template: TaskTemplate; steps: WorkflowStep[] }) {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const form = useRecordForm(templateFormSchema, template, toTemplateFormValues);
   const saveOptions = { form, onSuccess: () => navigation.goBack() };
   const update = useSave(updateTaskTemplateMutation(), { ...saveOptions, successMessage: t('common.saved') });
   const removal = useSave(deleteTaskTemplateMutation(), {
     ...saveOptions,
-    successMessage: t('workflow.setup.templateRemoved'),
-  });
-  const path = { id: template.id };
-
-  async function removeTemplate() {
-    const isConfirmed = await requestConfirmation({
+    confirmation: {
       title: t('workflow.setup.removeTemplateTitle', { title: template.title }),
       message: t('workflow.setup.removeTemplateMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removal.save({ path });
-  }
+    },
+    successMessage: t('workflow.setup.templateRemoved'),
+  });
+  const path = { id: template.id };
 
   return (
     <FormScreen
@@ -48,7 +42,7 @@ function EditTemplateForm({ template, steps }: { template: TaskTemplate; steps: 
           icon: 'trash-outline',
           label: t('tasks.removeTask'),
           isBusy: removal.isSaving,
-          onPress: removeTemplate,
+          onPress: () => removal.save({ path }),
         },
       ]}
       form={form}

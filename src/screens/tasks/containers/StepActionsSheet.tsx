@@ -1,5 +1,4 @@
 import { ActionSheet } from '@/components/shared/ActionSheet';
-import { useConfirmation } from '@/context/DialogContext';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { archiveWorkflowStepMutation, updateWorkflowStepMutation, type WorkflowStep } from '@/services/api';
@@ -12,9 +11,16 @@ interface StepActionsSheetProps {
 }
 
 export function StepActionsSheet({ step, steps, onRename, onClose }: StepActionsSheetProps) {
-  const requestConfirmation = useConfirmation();
   const update = useSave(updateWorkflowStepMutation(), { successMessage: t('common.saved') });
-  const removal = useSave(archiveWorkflowStepMutation(), { successMessage: t('workflow.setup.stepRemoved') });
+  const removal = useSave(archiveWorkflowStepMutation(), {
+    confirmation: {
+      title: t('workflow.setup.removeStepTitle', { step: step.name }),
+      message: t('workflow.setup.removeStepMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    },
+    successMessage: t('workflow.setup.stepRemoved'),
+  });
 
   const path = { id: step.id };
   const position = steps.findIndex(({ id }) => id === step.id);
@@ -23,16 +29,6 @@ export function StepActionsSheet({ step, steps, onRename, onClose }: StepActions
   const isOrdinaryStep = !step.isHoldStep && !step.isFollowUpStep;
   const updateStep = (changes: { position?: number; isHoldStep?: true }) =>
     update.save({ path, body: { ...changes, updatedAt: step.updatedAt } });
-
-  async function removeStep() {
-    const isConfirmed = await requestConfirmation({
-      title: t('workflow.setup.removeStepTitle', { step: step.name }),
-      message: t('workflow.setup.removeStepMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.save({ path });
-  }
 
   return (
     <ActionSheet
@@ -60,7 +56,7 @@ export function StepActionsSheet({ step, steps, onRename, onClose }: StepActions
           icon: 'trash-outline',
           tone: 'danger',
           label: t('workflow.setup.removeStep'),
-          onPress: removeStep,
+          onPress: () => removal.save({ path }),
         },
       ]}
     />
