@@ -4,7 +4,6 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { requiredTextSchema } from '@/lib/form-schemas';
@@ -19,10 +18,6 @@ export function EditCareEntrySheet({ entry, onClose }: { entry: CareEntry; onClo
   const { save, isSaving } = useSave(updateCareEntryMutation(), {
     form,
     successMessage: t('common.saved'),
-    onSuccess: onClose,
-  });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveCareEntryMutation(), {
-    successMessage: t('care.entryRemoved'),
     onSuccess: onClose,
   });
   const path = { id: entry.id };
@@ -45,10 +40,10 @@ export function EditCareEntrySheet({ entry, onClose }: { entry: CareEntry; onClo
       />
       <Button
         label={t('care.removeEntry')}
-        variant="danger"
-        size="small"
-        isBusy={isRemoving}
-        onPress={() => removeRecord({ path })}
+        mutation={archiveCareEntryMutation()}
+        recordId={entry.id}
+        successMessage={t('care.entryRemoved')}
+        onSuccess={onClose}
       />
     </FormSheet>
   );

@@ -10,7 +10,6 @@ import { Grid } from '@/components/shared/Grid';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { requiredTextSchema, textSchema } from '@/lib/form-schemas';
@@ -70,11 +69,6 @@ export function ProcedureSheet({ animalId, visit, record, onClose }: ProcedureSh
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveProcedureMutation(), {
-    successMessage: t('medical.procedures.removed'),
-    onSuccess: onClose,
-  });
-
   return (
     <FormSheet
       title={t(record ? 'medical.procedures.edit' : 'medical.procedures.add')}
@@ -109,10 +103,10 @@ export function ProcedureSheet({ animalId, visit, record, onClose }: ProcedureSh
       {record && (
         <Button
           label={t('medical.procedures.remove')}
-          variant="danger"
-          size="small"
-          isBusy={isRemoving}
-          onPress={() => removeRecord({ path: { id: record.id } })}
+          mutation={archiveProcedureMutation()}
+          recordId={record.id}
+          successMessage={t('medical.procedures.removed')}
+          onSuccess={onClose}
         />
       )}
     </FormSheet>

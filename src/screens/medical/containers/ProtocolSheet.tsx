@@ -4,7 +4,6 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
@@ -27,11 +26,6 @@ export function ProtocolSheet({ record, onClose }: EditorSheetProps<MedicalProto
   const update = useSave(updateMedicalProtocolMutation(), {
     form,
     successMessage: t('common.saved'),
-    onSuccess: onClose,
-  });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveMedicalProtocolMutation(), {
-    message: t('medical.protocols.removeMessage'),
-    successMessage: t('medical.protocols.removed'),
     onSuccess: onClose,
   });
   const { control } = form;
@@ -89,10 +83,11 @@ export function ProtocolSheet({ record, onClose }: EditorSheetProps<MedicalProto
       {record && (
         <Button
           label={t('medical.protocols.remove')}
-          variant="danger"
-          size="small"
-          isBusy={isRemoving}
-          onPress={() => removeRecord({ path: { id: record.id } })}
+          mutation={archiveMedicalProtocolMutation()}
+          recordId={record.id}
+          message={t('medical.protocols.removeMessage')}
+          successMessage={t('medical.protocols.removed')}
+          onSuccess={onClose}
         />
       )}
     </FormSheet>

@@ -15,7 +15,6 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import type { FormOf } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { allowEmpty, requiredTextSchema, textSchema } from '@/lib/form-schemas';
@@ -142,11 +141,6 @@ export function VaccinationSheet({ animal, record, initialProduct = '', onClose 
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveVaccinationMutation(), {
-    successMessage: t('medical.vaccinations.removed'),
-    onSuccess: onClose,
-  });
-
   return (
     <FormSheet
       title={t(record ? 'medical.vaccinations.edit' : 'medical.vaccinations.add')}
@@ -174,10 +168,10 @@ export function VaccinationSheet({ animal, record, initialProduct = '', onClose 
       {record && (
         <Button
           label={t('medical.vaccinations.remove')}
-          variant="danger"
-          size="small"
-          isBusy={isRemoving}
-          onPress={() => removeRecord({ path: { id: record.id } })}
+          mutation={archiveVaccinationMutation()}
+          recordId={record.id}
+          successMessage={t('medical.vaccinations.removed')}
+          onSuccess={onClose}
         />
       )}
     </FormSheet>

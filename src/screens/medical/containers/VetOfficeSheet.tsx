@@ -3,7 +3,6 @@ import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { allowEmpty, emailSchema, requiredTextSchema, textSchema } from '@/lib/form-schemas';
@@ -46,12 +45,6 @@ export function VetOfficeSheet({ record, initialName = '', onCreated, onClose }:
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveVetOfficeMutation(), {
-    message: t('medical.offices.removeMessage'),
-    successMessage: t('medical.offices.removed'),
-    onSuccess: onClose,
-  });
-
   return (
     <FormSheet
       title={t(record ? 'medical.offices.edit' : 'medical.offices.add')}
@@ -72,10 +65,11 @@ export function VetOfficeSheet({ record, initialName = '', onCreated, onClose }:
       {record && (
         <Button
           label={t('medical.offices.remove')}
-          variant="danger"
-          size="small"
-          isBusy={isRemoving}
-          onPress={() => removeRecord({ path: { id: record.id } })}
+          mutation={archiveVetOfficeMutation()}
+          recordId={record.id}
+          message={t('medical.offices.removeMessage')}
+          successMessage={t('medical.offices.removed')}
+          onSuccess={onClose}
         />
       )}
     </FormSheet>

@@ -7,7 +7,6 @@ import { Grid } from '@/components/shared/Grid';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { createNumberSchema, requiredTextSchema } from '@/lib/form-schemas';
@@ -50,11 +49,6 @@ export function WeightSheet({ animalId, record, onClose }: EditorSheetProps<Weig
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveWeightMutation(), {
-    successMessage: t('medical.weights.removed'),
-    onSuccess: onClose,
-  });
-
   return (
     <FormSheet
       title={t(record ? 'medical.weights.edit' : 'medical.weights.add')}
@@ -80,10 +74,10 @@ export function WeightSheet({ animalId, record, onClose }: EditorSheetProps<Weig
       {record && (
         <Button
           label={t('medical.weights.remove')}
-          variant="danger"
-          size="small"
-          isBusy={isRemoving}
-          onPress={() => removeRecord({ path: { id: record.id } })}
+          mutation={archiveWeightMutation()}
+          recordId={record.id}
+          successMessage={t('medical.weights.removed')}
+          onSuccess={onClose}
         />
       )}
     </FormSheet>

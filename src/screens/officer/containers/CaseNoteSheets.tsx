@@ -6,7 +6,6 @@ import { FormSheet } from '@/components/shared/FormSheet';
 import { useAppForm, type FormOf } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { requiredTextSchema } from '@/lib/form-schemas';
@@ -70,11 +69,6 @@ export function EditCaseNoteSheet({ note, onClose }: { note: CaseNote; onClose: 
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveCaseNoteMutation(), {
-    message: t('cases.removeNoteMessage'),
-    successMessage: t('cases.noteRemoved'),
-    onSuccess: onClose,
-  });
   return (
     <FormSheet
       title={t('cases.editNote')}
@@ -87,10 +81,11 @@ export function EditCaseNoteSheet({ note, onClose }: { note: CaseNote; onClose: 
       <Button
         icon="trash-outline"
         label={t('cases.removeNote')}
-        variant="danger"
-        size="small"
-        isBusy={isRemoving}
-        onPress={() => removeRecord({ path })}
+        mutation={archiveCaseNoteMutation()}
+        recordId={note.id}
+        message={t('cases.removeNoteMessage')}
+        successMessage={t('cases.noteRemoved')}
+        onSuccess={onClose}
       />
     </FormSheet>
   );

@@ -4,7 +4,6 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useRecordRemoval } from '@/hooks/useRecordRemoval';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -26,15 +25,6 @@ function EditMileageEntryForm({ entry }: { entry: MileageEntry }) {
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });
-  const { removeRecord, isRemoving } = useRecordRemoval(archiveMileageEntryMutation(), {
-    message: t('mileage.removeTripMessage'),
-    successMessage: t('mileage.tripRemoved'),
-    onSuccess() {
-      form.markSaved();
-      navigation.goBack();
-    },
-  });
-
   return (
     <FormScreen
       title={t('mileage.editTrip')}
@@ -47,9 +37,15 @@ function EditMileageEntryForm({ entry }: { entry: MileageEntry }) {
       <Button
         icon="trash-outline"
         label={t('mileage.removeTrip')}
-        variant="danger"
-        isBusy={isRemoving}
-        onPress={() => removeRecord({ path })}
+        size="regular"
+        mutation={archiveMileageEntryMutation()}
+        recordId={entry.id}
+        message={t('mileage.removeTripMessage')}
+        successMessage={t('mileage.tripRemoved')}
+        onSuccess={() => {
+          form.markSaved();
+          navigation.goBack();
+        }}
       />
     </FormScreen>
   );
