@@ -10,7 +10,7 @@ import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
 import type { FormHandle } from './useAppForm';
 import { useSaveErrorReporter } from './useSaveErrorReporter';
 
-interface SaveOptions<Data, Variables> {
+export interface SaveOptions<Data, Variables> {
   /** The form being saved. It receives the server's field errors and is marked saved on success. */
   form?: FormHandle;
   /** A dialog that the user must confirm before the request is sent. */

@@ -1,23 +1,17 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getDonationOptions, updateDonationMutation, type Donation } from '@/services/api';
 import { DonationFields } from '../components/DonationFields';
 import { donationFormSchema, toDonationBody, toDonationFormValues } from '../donation-form';
 
 function EditDonationForm({ donation }: { donation: Donation }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(donationFormSchema, donation, toDonationFormValues);
-  const { save, isSaving } = useSave(updateDonationMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateDonationMutation(), { form });
   const submitChanges = form.handleSubmit((values) => {
     const { updatedAt } = form.getChanges(values);
     return save({ path: { id: donation.id }, body: { ...toDonationBody(values), updatedAt } });

@@ -4,10 +4,9 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ReasonSheet } from '@/components/shared/ReasonSheet';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getExpenseOptions, updateExpenseMutation, voidExpenseMutation, type Expense } from '@/services/api';
 import { ExpenseFields } from '../components/ExpenseFields';
@@ -15,18 +14,12 @@ import { expenseFormSchema, toExpenseFormValues } from '../expense-form';
 
 function EditExpenseForm({ expense }: { expense: Expense }) {
   const path = { id: expense.id };
-  const navigation = useAppNavigation();
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
   const form = useRecordForm(expenseFormSchema, expense, toExpenseFormValues);
-  const { save, isSaving } = useSave(updateExpenseMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
-  const voiding = useSave(voidExpenseMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(updateExpenseMutation(), { form });
+  const voiding = useSaveAndGoBack(voidExpenseMutation(), {
     form,
     successMessage: t('expenses.expenseVoided'),
-    onSuccess: () => navigation.goBack(),
   });
   const submitChanges = form.handleSubmit((values) => {
     const { animal, ...changes } = form.getChanges(values);

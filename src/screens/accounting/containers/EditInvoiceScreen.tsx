@@ -1,23 +1,17 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getInvoiceOptions, updateInvoiceMutation, type Invoice } from '@/services/api';
 import { invoiceFormSchema, toInvoiceFormValues } from '../invoice-form';
 import { InvoiceFields } from './InvoiceFields';
 
 function EditInvoiceForm({ invoice }: { invoice: Invoice }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(invoiceFormSchema, invoice, toInvoiceFormValues);
-  const { save, isSaving } = useSave(updateInvoiceMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateInvoiceMutation(), { form });
   const submitChanges = form.handleSubmit((values) => {
     const { person, ...changes } = form.getChanges(values);
     return save({ path: { id: invoice.id }, body: { ...changes, personId: person?.id } });

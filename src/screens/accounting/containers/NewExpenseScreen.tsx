@@ -2,25 +2,22 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createExpenseMutation, getAnimalOptions, type AnimalReference } from '@/services/api';
 import { ExpenseFields } from '../components/ExpenseFields';
 import { expenseFormSchema, toExpenseFormValues } from '../expense-form';
 
 function NewExpenseForm({ initialAnimal }: { initialAnimal: AnimalReference | null }) {
-  const navigation = useAppNavigation();
   const form = useAppForm(
     expenseFormSchema,
     toExpenseFormValues({ animal: initialAnimal, date: useFormat().getToday() }),
   );
-  const { save, isSaving } = useSave(createExpenseMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createExpenseMutation(), {
     form,
     successMessage: t('expenses.expenseSaved'),
-    onSuccess: () => navigation.goBack(),
   });
 
   return (

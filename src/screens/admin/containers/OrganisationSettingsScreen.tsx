@@ -3,18 +3,18 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
-import { listRegionsOptions } from '@/services/api';
+import { listRegionsOptions, updateOrganisationMutation } from '@/services/api';
 import { OrganisationFields } from '../components/OrganisationFields';
 import { organisationFormSchema, toOrganisationFormValues } from '../organisation-form';
-import { useSaveOrganisation } from '../useSaveOrganisation';
 import { LogoField } from './LogoField';
 
 export function OrganisationSettingsScreen() {
   const title = t('admin.links.OrganisationSettings.title');
   const optionsQuery = useApiQuery(listRegionsOptions());
   const form = useRecordForm(organisationFormSchema, useSession().organisation, toOrganisationFormValues);
-  const { save, isSaving } = useSaveOrganisation(form);
+  const { save, isSaving } = useSaveAndGoBack(updateOrganisationMutation(), { form });
 
   return (
     <QueryScreen title={title} query={optionsQuery}>

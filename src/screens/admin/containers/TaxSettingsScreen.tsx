@@ -3,11 +3,11 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { useSession } from '@/context/SessionContext';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createNumberSchema, textSchema } from '@/lib/form-schemas';
 import { toNumberInput } from '@/lib/numbers';
-import type { Organisation } from '@/services/api';
-import { useSaveOrganisation } from '../useSaveOrganisation';
+import { updateOrganisationMutation, type Organisation } from '@/services/api';
 
 const taxFormSchema = z.object({
   taxId: textSchema,
@@ -22,7 +22,7 @@ function toTaxFormValues({ taxId, taxRatePercent, taxStatusStatement }: Organisa
 export function TaxSettingsScreen() {
   const { organisation } = useSession();
   const form = useRecordForm(taxFormSchema, organisation, toTaxFormValues);
-  const { save, isSaving } = useSaveOrganisation(form);
+  const { save, isSaving } = useSaveAndGoBack(updateOrganisationMutation(), { form });
 
   return (
     <FormScreen

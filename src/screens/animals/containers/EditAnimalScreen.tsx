@@ -15,11 +15,10 @@ import { SpeciesField } from '@/components/shared/fields/SpeciesField';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMicrochipMatches } from '@/hooks/useMicrochipMatches';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import type { FormPhoto } from '@/lib/form-photos';
 import { getAnimalOptions, updateAnimal, type Animal, type UpdateAnimalData } from '@/services/api';
@@ -51,12 +50,8 @@ function DuplicateMicrochipWarning({ animalId }: { animalId: string }) {
 }
 
 function EditAnimalForm({ animal }: { animal: Animal }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(profileFormSchema, animal, toProfileFormValues);
-  const { save, isSaving } = useSave(
-    { mutationFn: sendProfileUpdate },
-    { form, successMessage: t('common.saved'), onSuccess: () => navigation.goBack() },
-  );
+  const { save, isSaving } = useSaveAndGoBack({ mutationFn: sendProfileUpdate }, { form });
 
   return (
     <FormScreen

@@ -2,26 +2,20 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getEventOptions, updateEventMutation, type CalendarEvent } from '@/services/api';
 import { EventFields } from '../components/EventFields';
 import { eventFormSchema, toEventFormValues, toEventPeriod } from '../event-form';
 
 function EditEventForm({ event }: { event: CalendarEvent }) {
-  const navigation = useAppNavigation();
   const format = useFormat();
   const { user } = useSession();
   const form = useRecordForm(eventFormSchema, event, (record) => toEventFormValues(format, user.id, record));
-  const { save, isSaving } = useSave(updateEventMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateEventMutation(), { form });
 
   return (
     <FormScreen

@@ -3,25 +3,22 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createMedicationMutation, getAnimalOptions } from '@/services/api';
 import { MedicationFields } from '../components/MedicationFields';
 import { createMedicationFormValues, medicationFormSchema } from '../medication-form';
 
 export function NewMedicationScreen() {
-  const navigation = useAppNavigation();
   const format = useFormat();
   const path = { id: useRouteParams<'NewMedication'>().animalId };
   const { data: animal } = useApiQuery(getAnimalOptions({ path }));
   const form = useAppForm(medicationFormSchema, createMedicationFormValues(format));
-  const { save, isSaving } = useSave(createMedicationMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createMedicationMutation(), {
     form,
     successMessage: ({ drug }) => t('medications.form.added', { drug }),
-    onSuccess: () => navigation.goBack(),
   });
 
   return (

@@ -1,9 +1,8 @@
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import {
   archiveContractTemplateMutation,
@@ -15,15 +14,13 @@ import { templateFormSchema, toTemplateFormValues } from '../template-form';
 import { TemplateEditor } from './TemplateEditor';
 
 function EditTemplateForm({ template }: { template: ContractTemplate }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(templateFormSchema, template, toTemplateFormValues);
-  const saveOptions = { form, onSuccess: () => navigation.goBack() };
-  const update = useSave(updateContractTemplateMutation(), {
-    ...saveOptions,
+  const update = useSaveAndGoBack(updateContractTemplateMutation(), {
+    form,
     successMessage: t('contractTemplates.saved'),
   });
-  const removal = useSave(archiveContractTemplateMutation(), {
-    ...saveOptions,
+  const removal = useSaveAndGoBack(archiveContractTemplateMutation(), {
+    form,
     confirmation: {
       title: t('contractTemplates.removeTitle'),
       message: t('contractTemplates.removeMessage'),

@@ -1,9 +1,8 @@
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import {
   createContractTemplateMutation,
@@ -14,16 +13,14 @@ import { templateFormSchema, toTemplateFormValues } from '../template-form';
 import { TemplateEditor } from './TemplateEditor';
 
 function NewTemplateForm({ source }: { source: ContractTemplate }) {
-  const navigation = useAppNavigation();
   const form = useAppForm(templateFormSchema, {
     ...toTemplateFormValues(source),
     name: '',
     isDefault: false,
   });
-  const { save, isSaving } = useSave(createContractTemplateMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createContractTemplateMutation(), {
     form,
     successMessage: t('contractTemplates.saved'),
-    onSuccess: () => navigation.goBack(),
   });
   return (
     <TemplateEditor

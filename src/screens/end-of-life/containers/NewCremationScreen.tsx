@@ -6,10 +6,9 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createCremationMutation, getAnimalOptions, listCremationsOptions } from '@/services/api';
 import { CremationFields } from '../components/CremationFields';
@@ -18,15 +17,13 @@ import { AnimalEndOfLifeCard } from './AnimalEndOfLifeCard';
 
 export function NewCremationScreen() {
   const path = { id: useRouteParams<'NewCremation'>().animalId };
-  const navigation = useAppNavigation();
   const query = useApiQuery(getAnimalOptions({ path }));
   const recentCremations = useApiQuery(listCremationsOptions()).data?.items ?? [];
   const recentProviders = [...new Set(recentCremations.map(({ provider }) => provider))];
   const form = useAppForm(cremationFormSchema, toCremationFormValues({ date: useFormat().getToday() }));
-  const { save, isSaving } = useSave(createCremationMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createCremationMutation(), {
     form,
     successMessage: t('endOfLife.cremation.recorded'),
-    onSuccess: () => navigation.goBack(),
   });
   const title = t('endOfLife.cremation.record');
 

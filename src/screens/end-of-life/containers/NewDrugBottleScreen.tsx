@@ -4,9 +4,8 @@ import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { Grid } from '@/components/shared/Grid';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { allowEmpty, requiredTextSchema, textSchema } from '@/lib/form-schemas';
 import { createDrugBottleMutation } from '@/services/api';
@@ -24,7 +23,6 @@ const bottleFormSchema = z.object({
 });
 
 export function NewDrugBottleScreen() {
-  const navigation = useAppNavigation();
   const today = useFormat().getToday();
   const form = useAppForm(bottleFormSchema, {
     drug: '',
@@ -37,10 +35,9 @@ export function NewDrugBottleScreen() {
     supplier: '',
   });
   const { control } = form;
-  const { save, isSaving } = useSave(createDrugBottleMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createDrugBottleMutation(), {
     form,
     successMessage: ({ number }) => t('endOfLife.drugLog.bottleAdded', { number }),
-    onSuccess: () => navigation.goBack(),
   });
 
   return (

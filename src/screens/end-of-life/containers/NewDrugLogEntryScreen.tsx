@@ -12,10 +12,9 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createOptionalChoiceSchema, requiredTextSchema, textSchema } from '@/lib/form-schemas';
 import { convertToGrams } from '@/lib/weight';
@@ -45,7 +44,6 @@ const entryFormSchema = z.object({
 });
 
 function NewEntryForm({ bottle }: { bottle: DrugBottle }) {
-  const navigation = useAppNavigation();
   const { user, organisation } = useSession();
   const { getToday, getCurrentTime } = useFormat();
   const [initialTime] = useState(getCurrentTime);
@@ -63,10 +61,9 @@ function NewEntryForm({ bottle }: { bottle: DrugBottle }) {
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const { save, isSaving } = useSave(createDrugLogEntryMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createDrugLogEntryMutation(), {
     form,
     successMessage: t('endOfLife.drugLog.entryAdded'),
-    onSuccess: () => navigation.goBack(),
   });
   const saveEntry = form.handleSubmit(({ weight, ...fields }) => {
     const animalWeightGrams = weight ? convertToGrams(weight, organisation.weightUnit) : null;

@@ -1,23 +1,17 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getInventoryItemOptions, updateInventoryItemMutation, type InventoryItem } from '@/services/api';
 import { ItemFields } from '../components/ItemFields';
 import { itemFormSchema, toItemFormValues } from '../item-form';
 
 function EditItemForm({ item }: { item: InventoryItem }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(itemFormSchema, item, toItemFormValues);
-  const { save, isSaving } = useSave(updateInventoryItemMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateInventoryItemMutation(), { form });
 
   return (
     <FormScreen

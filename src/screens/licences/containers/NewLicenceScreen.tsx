@@ -3,10 +3,9 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { addDays } from '@/lib/dates';
 import { createLicenceMutation, getAnimalOptions, type AnimalReference } from '@/services/api';
@@ -16,7 +15,6 @@ import { licenceFormSchema } from '../licence-form';
 const DEFAULT_TERM_DAYS = 365;
 
 function NewLicenceForm({ animal }: { animal: AnimalReference | null }) {
-  const navigation = useAppNavigation();
   const today = useFormat().getToday();
   const form = useAppForm(licenceFormSchema, {
     animalId: animal,
@@ -26,10 +24,9 @@ function NewLicenceForm({ animal }: { animal: AnimalReference | null }) {
     expiryDate: addDays(today, DEFAULT_TERM_DAYS),
     notes: '',
   });
-  const { save, isSaving } = useSave(createLicenceMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createLicenceMutation(), {
     form,
     successMessage: ({ number }) => t('licences.licenceAdded', { number }),
-    onSuccess: () => navigation.goBack(),
   });
 
   return (

@@ -1,10 +1,9 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getLostReportOptions, updateLostReport, type LostReport } from '@/services/api';
 import { uploadPhotos } from '@/services/api/photo-uploads';
@@ -24,12 +23,8 @@ async function sendReportChanges({ id, photos, headers, ...changes }: ReportChan
 }
 
 function EditLostReportForm({ report }: { report: LostReport }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(reportFormSchema, report, toReportFormValues);
-  const { save, isSaving } = useSave(
-    { mutationFn: sendReportChanges },
-    { form, successMessage: t('common.saved'), onSuccess: () => navigation.goBack() },
-  );
+  const { save, isSaving } = useSaveAndGoBack({ mutationFn: sendReportChanges }, { form });
 
   return (
     <FormScreen

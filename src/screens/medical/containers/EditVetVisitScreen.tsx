@@ -3,25 +3,19 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getVetVisitOptions, updateVetVisitMutation, type VetVisit } from '@/services/api';
 import { toVetVisitBody, toVetVisitFormValues, vetVisitFormSchema } from '../vet-visit-form';
 import { VetVisitFields } from './VetVisitFields';
 
 function EditVetVisitForm({ visit }: { visit: VetVisit }) {
-  const navigation = useAppNavigation();
   const format = useFormat();
   const form = useRecordForm(vetVisitFormSchema, visit, (record) => toVetVisitFormValues(record, format));
-  const { save, isSaving } = useSave(updateVetVisitMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateVetVisitMutation(), { form });
 
   return (
     <FormScreen

@@ -2,25 +2,19 @@ import type { z } from 'zod';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getCallOptions, updateCallMutation, type Call } from '@/services/api';
 import { callFormSchema, toCallFormValues } from '../incident-form';
 import { CallFields } from './IncidentFields';
 
 function EditCallForm({ call }: { call: Call }) {
-  const navigation = useAppNavigation();
   const formatters = useFormat();
   const form = useRecordForm(callFormSchema, call, (record) => toCallFormValues(record, formatters));
-  const { save, isSaving } = useSave(updateCallMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateCallMutation(), { form });
 
   function saveChanges(values: z.output<typeof callFormSchema>) {
     const { date, time, ...changes } = form.getChanges(values);

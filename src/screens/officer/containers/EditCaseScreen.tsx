@@ -1,23 +1,17 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getCaseOptions, updateCaseMutation, type Case } from '@/services/api';
 import { caseFormSchema, toCaseFormValues } from '../incident-form';
 import { CaseFields } from './IncidentFields';
 
 function EditCaseForm({ officerCase }: { officerCase: Case }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(caseFormSchema, officerCase, toCaseFormValues);
-  const { save, isSaving } = useSave(updateCaseMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateCaseMutation(), { form });
 
   return (
     <FormScreen

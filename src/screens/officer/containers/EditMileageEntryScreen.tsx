@@ -5,7 +5,7 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import {
   archiveMileageEntryMutation,
@@ -20,11 +20,7 @@ function EditMileageEntryForm({ entry }: { entry: MileageEntry }) {
   const navigation = useAppNavigation();
   const path = { id: entry.id };
   const form = useRecordForm(mileageFormSchema, entry, toMileageFormValues);
-  const { save, isSaving } = useSave(updateMileageEntryMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateMileageEntryMutation(), { form });
   return (
     <FormScreen
       title={t('mileage.editTrip')}

@@ -3,10 +3,9 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import {
   createMileageEntryMutation,
@@ -20,7 +19,6 @@ import { useProposedOdometer } from '../useProposedOdometer';
 import { MileageFields } from './MileageFields';
 
 function NewMileageEntryForm({ officerCase }: { officerCase?: Case }) {
-  const navigation = useAppNavigation();
   const { distanceUnit } = useSession().organisation;
   const formatDistance = useDistanceFormat();
   const { data: suggestions } = useApiQuery(getMileageSuggestionsOptions());
@@ -33,10 +31,9 @@ function NewMileageEntryForm({ officerCase }: { officerCase?: Case }) {
     }),
   );
   useProposedOdometer(form, suggestions?.vehicles);
-  const { save, isSaving } = useSave(createMileageEntryMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createMileageEntryMutation(), {
     form,
     successMessage: (entry) => t('mileage.tripSaved', { distance: formatDistance(entry.distance) }),
-    onSuccess: () => navigation.goBack(),
   });
 
   return (

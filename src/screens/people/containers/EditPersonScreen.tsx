@@ -2,22 +2,16 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { personFormSchema, toPersonFormValues } from '@/components/shared/people/person-form';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getPersonOptions, updatePersonMutation, type Person } from '@/services/api';
 import { PersonFields } from '../components/PersonFields';
 
 function EditPersonForm({ person }: { person: Person }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(personFormSchema, person, toPersonFormValues);
-  const { save, isSaving } = useSave(updatePersonMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updatePersonMutation(), { form });
 
   return (
     <FormScreen

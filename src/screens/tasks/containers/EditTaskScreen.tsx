@@ -1,25 +1,19 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getTaskOptions, updateTaskMutation, type Task } from '@/services/api';
 import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
 import { TaskFields } from './TaskFields';
 
 function EditTaskForm({ task }: { task: Task }) {
-  const navigation = useAppNavigation();
   const formatters = useFormat();
   const form = useRecordForm(taskFormSchema, task, toTaskFormValues);
-  const { save, isSaving } = useSave(updateTaskMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(updateTaskMutation(), { form });
 
   const submitChanges = form.handleSubmit((values) => {
     const changes = form.getChanges(values);

@@ -1,10 +1,9 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import {
   deleteTaskTemplateMutation,
@@ -18,12 +17,10 @@ import { TemplateFields } from '../components/TemplateFields';
 import { templateFormSchema, toTemplateFormValues } from '../template-form';
 
 function EditTemplateForm({ template, steps }: { template: TaskTemplate; steps: WorkflowStep[] }) {
-  const navigation = useAppNavigation();
   const form = useRecordForm(templateFormSchema, template, toTemplateFormValues);
-  const saveOptions = { form, onSuccess: () => navigation.goBack() };
-  const update = useSave(updateTaskTemplateMutation(), { ...saveOptions, successMessage: t('common.saved') });
-  const removal = useSave(deleteTaskTemplateMutation(), {
-    ...saveOptions,
+  const update = useSaveAndGoBack(updateTaskTemplateMutation(), { form });
+  const removal = useSaveAndGoBack(deleteTaskTemplateMutation(), {
+    form,
     confirmation: {
       title: t('workflow.setup.removeTemplateTitle', { title: template.title }),
       message: t('workflow.setup.removeTemplateMessage'),

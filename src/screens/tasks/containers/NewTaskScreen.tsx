@@ -3,27 +3,24 @@ import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createTaskMutation, getAnimalOptions, type AnimalReference } from '@/services/api';
 import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
 import { TaskFields } from './TaskFields';
 
 function NewTaskForm({ animal }: { animal?: AnimalReference }) {
-  const navigation = useAppNavigation();
   const formatters = useFormat();
   const assigneeId = useSession().user.id;
   const form = useAppForm(
     taskFormSchema,
     toTaskFormValues({ animal, assigneeId, dueDate: formatters.getToday() }),
   );
-  const { save, isSaving } = useSave(createTaskMutation(), {
+  const { save, isSaving } = useSaveAndGoBack(createTaskMutation(), {
     form,
     successMessage: t('tasks.taskAdded'),
-    onSuccess: () => navigation.goBack(),
   });
 
   const submitTask = form.handleSubmit((values) =>

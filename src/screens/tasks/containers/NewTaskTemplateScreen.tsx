@@ -1,24 +1,18 @@
 import { FormScreen } from '@/components/shared/FormScreen';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
+import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createTaskTemplateMutation, getWorkflowOptions } from '@/services/api';
 import { TemplateFields } from '../components/TemplateFields';
 import { templateFormSchema, toTemplateFormValues } from '../template-form';
 
 export function NewTaskTemplateScreen() {
-  const navigation = useAppNavigation();
   const { stepId } = useRouteParams<'NewTaskTemplate'>();
   const steps = useApiQuery(getWorkflowOptions()).data?.steps ?? [];
   const form = useAppForm(templateFormSchema, toTemplateFormValues({ stepId }));
-  const { save, isSaving } = useSave(createTaskTemplateMutation(), {
-    form,
-    successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
-  });
+  const { save, isSaving } = useSaveAndGoBack(createTaskTemplateMutation(), { form });
 
   return (
     <FormScreen
