@@ -72,9 +72,8 @@ async function createListedAnimal({ tools, measureSuccess }: ApiClient): Promise
 async function importSampleSheet({ tools, measureSuccess }: ApiClient): Promise<void> {
   const sheet = 'Name,Species,Intake Date,Intake Type\nRex,Dog,2026-01-15,Stray\nBo,Dog,,Stray';
   const { id } = await tools.createRecord('createImport', { body: createUploadBody('animals.csv', sheet) });
-  const request = { params: { id }, body: {} };
-  await measureSuccess('commitImport', request);
-  await getBenchmarkCase('commitImport').waitForCompletion?.(tools, request);
+  const { body } = await measureSuccess('commitImport', { params: { id }, body: {} });
+  await getBenchmarkCase('commitImport').waitForCompletion?.(tools, body);
 }
 
 async function sendSampleRequests(dependencies: Dependencies, context: RequestContext): Promise<void> {
@@ -92,10 +91,7 @@ async function sendSampleRequests(dependencies: Dependencies, context: RequestCo
   const { params } = await getBenchmarkCase('setVideoWatched').createRequest(tools);
   await measureSuccess('setVideoWatched', { params, body: { isWatched: true } });
   for (const operationId of OPERATION_IDS) {
-    const benchmarkCase = getBenchmarkCase(operationId);
-    const request = await benchmarkCase.createRequest(tools);
-    await measureSuccess(operationId, request);
-    await benchmarkCase.waitForCompletion?.(tools, request);
+    await measureSuccess(operationId, await getBenchmarkCase(operationId).createRequest(tools));
   }
   await once(server.close(), 'close');
 }
