@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import type { Dependencies } from './context.ts';
@@ -7,6 +8,9 @@ import { createApiRouter } from './http/router.ts';
 import { createSecurityHeaders } from './http/security-headers.ts';
 import { createWebAppRouter } from './http/web-app.ts';
 import { listRoutes } from './routes.ts';
+
+/** For JSON that is mostly ids, the default levels take two to three times as long and save almost no bytes. */
+const API_COMPRESSION = { level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } };
 
 export interface AppOptions {
   /** Number of reverse proxies whose X-Forwarded-For entries are trusted. */
@@ -21,9 +25,8 @@ export function createApp(dependencies: Dependencies, options: AppOptions = {}):
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger));
   app.use(createSecurityHeaders());
-  app.use(compression());
-  app.use('/api', createApiRouter(dependencies, listRoutes()));
-  if (options.webDirectory) app.use(createWebAppRouter(options.webDirectory));
+  app.use('/api', compression(API_COMPRESSION), createApiRouter(dependencies, listRoutes()));
+  if (options.webDirectory) app.use(compression(), createWebAppRouter(options.webDirectory));
   app.use(handleError);
   return app;
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { runInTransaction } from '../src/db/connection.ts';
-import { animals } from '../src/modules/animals/animals.tables.ts';
-import { indexRecord, MAX_LISTED_MATCH_COUNT } from '../src/modules/search-index/search-index.service.ts';
+import { createPerson } from '../src/modules/people/people.service.ts';
+import { MAX_LISTED_MATCH_COUNT } from '../src/modules/search-index/search-index.service.ts';
 import { createAnimal } from './support/animals.ts';
 import { createTestClient } from './support/test-client.ts';
 
@@ -10,14 +10,14 @@ it.each(['bi', 'bis'])(
   async (search) => {
     const client = await createTestClient();
     const context = client.getContext();
-    runInTransaction(context.db, () => {
-      for (let index = 0; index < MAX_LISTED_MATCH_COUNT; index++)
-        indexRecord(context, animals, `id-${index}`, ['bis']);
+    const { id } = runInTransaction(context.db, () => {
+      createPerson(context, { name: 'Abe Juno' });
+      for (let index = 0; index <= MAX_LISTED_MATCH_COUNT; index++)
+        createPerson(context, { name: 'Zoe Bishop' });
+      return createPerson(context, { name: 'Ada Bishop' });
     });
-    const { id } = await createAnimal(client, { name: 'Biscuit' });
-    await createAnimal(client, { name: 'Juno' });
 
-    const response = await client.get('/animals', { search });
+    const response = await client.get('/people', { search, limit: 1 });
 
     expect(response.body.items).toMatchObject([{ id }]);
   },

@@ -27,6 +27,11 @@ export function voidColumns() {
   return { voidedAt: text(), voidReason: text() };
 }
 
+/** The normalised text by which the record is found. `indexRecord` writes it. */
+export function searchTermsColumn() {
+  return text().notNull().default('');
+}
+
 export function booleanColumn(defaultValue = false) {
   return integer({ mode: 'boolean' }).notNull().default(defaultValue);
 }

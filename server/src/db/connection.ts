@@ -2,10 +2,34 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+const MAX_CACHED_STATEMENT_COUNT = 300;
+
+/**
+ * Drizzle prepares a statement for each query that it runs, and a statement's native memory is released only by
+ * garbage collection. This client reuses the most recently used statements.
+ */
+class StatementCachingClient extends Sqlite {
+  readonly #statements = new Map<string, Sqlite.Statement>();
+
+  override prepare<Parameters extends unknown[] | object, Result>(source: string) {
+    const statement = this.#statements.get(source) ?? super.prepare(source);
+    this.#statements.delete(source);
+    this.#statements.set(source, statement);
+    if (this.#statements.size > MAX_CACHED_STATEMENT_COUNT) {
+      const [oldestSource = ''] = this.#statements.keys();
+      this.#statements.delete(oldestSource);
+    }
+    // An earlier caller can have left the statement in raw mode.
+    if (statement.reader) statement.raw(false);
+    return statement as Sqlite.Statement<Parameters, Result>;
+  }
+}
 
 export function openDatabase(filePath: string) {
   mkdirSync(path.dirname(filePath), { recursive: true });
-  const client = new Sqlite(filePath);
+  const client = new StatementCachingClient(filePath);
   client.pragma('journal_mode = WAL');
   client.pragma('synchronous = FULL');
   client.pragma('foreign_keys = ON');
@@ -28,6 +52,19 @@ export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query
   return (db) => {
     const query = queries.get(db) ?? prepareQuery(db);
     queries.set(db, query);
+    return query;
+  };
+}
+
+/** Like `definePreparedQuery`, for a query that applies to several tables. */
+export function defineTableQuery<Table extends SQLiteTable, Query>(
+  prepareQuery: (db: Database, table: Table) => Query,
+): (db: Database, table: Table) => Query {
+  const getQueries = definePreparedQuery(() => new Map<Table, Query>());
+  return (db, table) => {
+    const queries = getQueries(db);
+    const query = queries.get(table) ?? prepareQuery(db, table);
+    queries.set(table, query);
     return query;
   };
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
@@ -6,7 +5,8 @@ import type { OrgContext } from '../context.ts';
 import { NotFoundError, StaleUpdateError } from '../http/errors.ts';
 import { getNow } from '../lib/dates.ts';
 import { getRecordLabel, writeAuditEntry } from '../modules/audit/audit.service.ts';
-import { definePreparedQuery } from './connection.ts';
+import { defineTableQuery } from './connection.ts';
+import { createTenantValues, insertRow } from './insert-row.ts';
 
 // Single-row access that applies the rules for every record: tenant scope, timestamps and the audit trail.
 
@@ -25,17 +25,13 @@ export type TenantTable = SQLiteTable & {
 
 export type RecordValues<Table extends TenantTable> = Omit<Table['$inferInsert'], keyof TenantRow>;
 
-function defineLookupQuery(table: TenantTable) {
-  return definePreparedQuery((db) =>
-    db
-      .select()
-      .from(table)
-      .where(and(eq(table.id, sql.placeholder('id')), eq(table.orgId, sql.placeholder('orgId'))))
-      .prepare(),
-  );
-}
-
-const lookupQueries = new Map<TenantTable, ReturnType<typeof defineLookupQuery>>();
+const getLookupQuery = defineTableQuery((db, table: TenantTable) =>
+  db
+    .select()
+    .from(table)
+    .where(and(eq(table.id, sql.placeholder('id')), eq(table.orgId, sql.placeholder('orgId'))))
+    .prepare(),
+);
 
 /** Returns the row with `id`. Throws NotFoundError when it is absent or belongs to another organisation. */
 export function getRecord<Table extends TenantTable>(
@@ -43,9 +39,7 @@ export function getRecord<Table extends TenantTable>(
   table: Table,
   id: string,
 ): Table['$inferSelect'] {
-  const getQuery = lookupQueries.get(table) ?? defineLookupQuery(table);
-  lookupQueries.set(table, getQuery);
-  const row: unknown = getQuery(context.db).get({ id, orgId: context.orgId });
+  const row: unknown = getLookupQuery(context.db, table).get({ id, orgId: context.orgId });
   if (!row) throw new NotFoundError();
   return row as Table['$inferSelect'];
 }
@@ -55,17 +49,12 @@ export function insertRecord<Table extends TenantTable>(
   table: Table,
   values: RecordValues<Table>,
 ): Table['$inferSelect'] {
-  const id = randomUUID();
-  const now = getNow(context);
-  context.db
-    .insert<SQLiteTable>(table)
-    .values({ ...values, id, orgId: context.orgId, createdAt: now, updatedAt: now })
-    .run();
-  const row = getRecord(context, table, id);
+  const tenantValues = createTenantValues(context);
+  const row = insertRow(context.db, table, { ...values, ...tenantValues });
   writeAuditEntry(context, {
     action: 'create',
     entity: getTableName(table),
-    entityId: id,
+    entityId: tenantValues.id,
     label: getRecordLabel(row),
     changedFields: Object.keys(pickChangedFields({}, values)),
   });

@@ -5,7 +5,7 @@ import { createKeyset, type Page } from '../../http/pagination.ts';
 import { getToday } from '../../lib/dates.ts';
 import { hasActiveHold, selectActiveHoldKind } from '../holds/hold-conditions.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
-import { planSearch } from '../search-index/search-index.service.ts';
+import { matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import { animalReferenceColumns } from './animal-reference.ts';
 import type { AnimalSummary } from './animal-views.schemas.ts';
 import type { ListAnimalsQuery } from './animals.schemas.ts';
@@ -13,8 +13,6 @@ import { normaliseMicrochip } from './animals.service.ts';
 import { animals, hasCurrentStatus, stays } from './animals.tables.ts';
 import { deriveHoldFields, deriveStayFields } from './derived-fields.ts';
 import { latestStayOrder } from './stays.service.ts';
-
-const MAX_SORTED_ROW_COUNT = 200;
 
 const latestStay = alias(stays, 'latest_stay');
 
@@ -57,11 +55,9 @@ function matchesFlag(flag: boolean | undefined, condition: SQL): SQL | undefined
 
 function matchesFilters(context: RequestContext, query: ListAnimalsQuery) {
   const search = planSearch(context, animals, query.search);
-  const isSelective =
-    search.matchCount <= MAX_SORTED_ROW_COUNT || query.kennelId || query.litterId || query.microchip;
+  const isSelective = search.isSelective || Boolean(query.kennelId || query.litterId || query.microchip);
   return and(
-    // The unary plus keeps SQLite off the sort indexes, so it looks up the few matching rows and sorts those.
-    isSelective ? sql`+${animals.orgId} = ${context.orgId}` : eq(animals.orgId, context.orgId),
+    matchesOrganisation(context, animals, isSelective),
     isNull(animals.archivedAt),
     query.scope && hasCurrentStatus,
     query.scope === 'on_site' ? ne(animals.status, 'fostered') : undefined,

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import {
   booleanColumn,
+  searchTermsColumn,
   tenantColumns,
   tenantForeignKey,
   tenantPrimaryKey,
@@ -66,12 +67,13 @@ export const animals = sqliteTable(
     description: text().notNull().default(''),
     staffNotes: text().notNull().default(''),
     archivedAt: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.kennelId, kennels),
     uniqueIndex('animals_sequence').on(table.orgId, table.sequenceNumber),
-    // The columns after the sort key let counts and filters read these indexes without the table.
+    // The columns after the sort key let counts, filters and searches read these indexes without the table.
     index('animals_status').on(
       table.orgId,
       table.status,
@@ -79,9 +81,23 @@ export const animals = sqliteTable(
       table.sequenceNumber,
       table.kennelId,
       table.id,
+      table.archivedAt,
     ),
-    index('animals_intake').on(table.orgId, table.latestIntakeDate, table.sequenceNumber, table.species),
-    index('animals_name').on(table.orgId, table.sortKey, table.sequenceNumber, table.species, table.status),
+    index('animals_intake').on(
+      table.orgId,
+      table.latestIntakeDate,
+      table.sequenceNumber,
+      table.species,
+      table.searchTerms,
+    ),
+    index('animals_name').on(
+      table.orgId,
+      table.sortKey,
+      table.sequenceNumber,
+      table.species,
+      table.status,
+      table.searchTerms,
+    ),
     index('animals_current_intake')
       .on(table.orgId, table.latestIntakeDate, table.sequenceNumber)
       .where(sql`status in ${currentStatusList}`),

@@ -1,6 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
-import { definePreparedQuery } from '../../db/connection.ts';
+import { insertRow } from '../../db/insert-row.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
@@ -12,32 +12,12 @@ import { timelineEntries, type TimelineEntry } from './timeline.tables.ts';
 export type TimelineEntryInput = Pick<TimelineEntry, 'animalId' | 'kind' | 'title' | 'readPermission'> &
   Partial<Pick<TimelineEntry, 'detail' | 'date' | 'link'>>;
 
-const getInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(timelineEntries)
-    .values({
-      orgId: sql.placeholder('orgId'),
-      animalId: sql.placeholder('animalId'),
-      kind: sql.placeholder('kind'),
-      title: sql.placeholder('title'),
-      detail: sql.placeholder('detail'),
-      date: sql.placeholder('date'),
-      // A placeholder inside a template bypasses the column's encoder, which would turn null into JSON.
-      link: sql`${sql.placeholder('link')}`,
-      readPermission: sql.placeholder('readPermission'),
-      userId: sql.placeholder('userId'),
-      createdAt: sql.placeholder('createdAt'),
-    })
-    .prepare(),
-);
-
 /** Appends an entry that only users with `entry.readPermission` receive. `date` defaults to today. */
 export function addTimelineEntry(context: OrgContext, entry: TimelineEntryInput): void {
-  getInsertQuery(context.db).run({
+  insertRow(context.db, timelineEntries, {
     ...entry,
     detail: entry.detail ?? '',
     date: entry.date ?? getToday(context),
-    link: entry.link ? JSON.stringify(entry.link) : null,
     orgId: context.orgId,
     userId: context.userId,
     createdAt: getNow(context),

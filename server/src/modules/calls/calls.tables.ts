@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import { searchTermsColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { cases, incidentColumns } from '../cases/cases.tables.ts';
 import { users } from '../users/users.tables.ts';
 
@@ -22,12 +22,13 @@ export const calls = sqliteTable(
     description: text().notNull().default(''),
     actionTaken: text().notNull().default(''),
     caseId: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.officerId, users),
     tenantForeignKey(table, table.caseId, cases),
-    index('calls_received').on(table.orgId, table.receivedAt, table.id),
+    index('calls_received').on(table.orgId, table.receivedAt, table.id, table.searchTerms),
     index('calls_status').on(table.orgId, table.status, table.receivedAt, table.id),
     index('calls_location').on(table.orgId, table.normalisedLocation, table.receivedAt),
     index('calls_case')

@@ -1,5 +1,11 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import {
+  booleanColumn,
+  searchTermsColumn,
+  tenantColumns,
+  tenantForeignKey,
+  tenantPrimaryKey,
+} from '../../db/columns.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { users } from '../users/users.tables.ts';
@@ -38,6 +44,7 @@ export const cases = sqliteTable(
     /** Null unless `status` is 'closed', as is `resolution`. */
     closedDate: text(),
     resolution: text({ enum: CASE_RESOLUTIONS }),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),

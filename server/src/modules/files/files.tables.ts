@@ -1,6 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import {
+  booleanColumn,
+  searchTermsColumn,
+  tenantColumns,
+  tenantForeignKey,
+  tenantPrimaryKey,
+} from '../../db/columns.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { cases } from '../cases/cases.tables.ts';
 import { people } from '../people/people.tables.ts';
@@ -40,6 +46,7 @@ export const files = sqliteTable(
     caseId: text(),
     folderId: text(),
     uploadedById: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -49,7 +56,7 @@ export const files = sqliteTable(
     tenantForeignKey(table, table.folderId, folders),
     tenantForeignKey(table, table.uploadedById, users),
     uniqueIndex('files_key').on(table.key),
-    index('files_created').on(table.orgId, table.createdAt, table.id),
+    index('files_created').on(table.orgId, table.createdAt, table.id, table.size, table.searchTerms),
     index('files_animal')
       .on(table.orgId, table.animalId, table.createdAt, table.id)
       .where(sql`animal_id is not null`),
@@ -60,7 +67,7 @@ export const files = sqliteTable(
       .on(table.orgId, table.caseId, table.createdAt, table.id)
       .where(sql`case_id is not null`),
     index('files_folder')
-      .on(table.orgId, table.folderId, table.createdAt, table.id)
+      .on(table.orgId, table.folderId, table.createdAt, table.id, table.readPermission)
       .where(sql`folder_id is not null`),
   ],
 );

@@ -1,6 +1,7 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   booleanColumn,
+  searchTermsColumn,
   tenantColumns,
   tenantForeignKey,
   tenantPrimaryKey,
@@ -35,6 +36,7 @@ export const inventoryItems = sqliteTable(
     isOfficerKit: booleanColumn(),
     notes: text().notNull().default(''),
     archivedAt: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),

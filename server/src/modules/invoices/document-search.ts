@@ -17,11 +17,11 @@ export function matchesNumberOrPerson(
 ): SQL | undefined {
   const digits = DOCUMENT_NUMBER_PATTERN.exec(search)?.[1];
   if (digits) return eq(table.sequenceNumber, Number(digits));
-  const { condition: personCondition, matchCount } = planSearch(context, people, search);
-  if (!personCondition || matchCount === 0) return personCondition;
+  const { condition: personCondition, isSelective } = planSearch(context, people, search);
+  if (!personCondition) return undefined;
 
   // With many matching people, a scan in sort order ends early. With few, the query starts from them.
-  if (matchCount === Infinity) {
+  if (!isSelective) {
     return sql`exists (select 1 from ${people} where ${people.id} = ${table.personId} and ${personCondition})`;
   }
   return sql`${table.sequenceNumber} in (

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantPrimaryKey } from '../../db/columns.ts';
+import { searchTermsColumn, tenantColumns, tenantPrimaryKey } from '../../db/columns.ts';
 import { SPECIES } from '../animals/animal-enums.ts';
 
 export const kennels = sqliteTable(
@@ -17,6 +17,7 @@ export const kennels = sqliteTable(
     /** The species that intake proposes this kennel for; null means any. It does not restrict moves. */
     species: text({ enum: SPECIES }),
     archivedAt: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   booleanColumn,
+  searchTermsColumn,
   tenantColumns,
   tenantForeignKey,
   tenantPrimaryKey,
@@ -27,6 +28,7 @@ export const licences = sqliteTable(
     previousLicenceId: text(),
     /** True while a renewal that is not voided supersedes this licence. */
     isRenewed: booleanColumn(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -34,7 +36,7 @@ export const licences = sqliteTable(
     tenantForeignKey(table, table.ownerId, people),
     tenantForeignKey(table, table.previousLicenceId, table),
     index('licences_current')
-      .on(table.orgId, table.isRenewed, table.expiryDate, table.id)
+      .on(table.orgId, table.isRenewed, table.expiryDate, table.id, table.animalId, table.searchTerms)
       .where(sql`voided_at is null`),
     index('licences_number')
       .on(table.orgId, table.number, table.isRenewed, table.expiryDate)

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import { searchTermsColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { SEXES, SPECIES } from '../animals/animal-enums.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
@@ -31,6 +31,7 @@ export const lostReports = sqliteTable(
     matchedAnimalId: text(),
     /** Null unless `status` is 'closed'. */
     resolution: text({ enum: LOST_REPORT_RESOLUTIONS }),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),

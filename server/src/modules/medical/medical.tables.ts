@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
+import { searchTermsColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { SPECIES, TRI_STATES } from '../animals/animal-enums.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
 
@@ -79,6 +79,7 @@ export const vetOffices = sqliteTable(
     email: text(),
     address: text().notNull().default(''),
     archivedAt: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [tenantPrimaryKey(table), index('vet_offices_sort').on(table.orgId, table.sortKey, table.id)],
 );

@@ -38,7 +38,13 @@ export const notifications = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.userId, users),
     index('notifications_inbox').on(table.userId, table.createdAt, table.id),
-    index('notifications_unread').on(table.userId, table.isRead, table.createdAt),
+    index('notifications_unread').on(
+      table.userId,
+      table.isRead,
+      table.createdAt,
+      table.id,
+      table.readPermission,
+    ),
     index('notifications_replacement')
       .on(table.userId, table.replacementKey, table.isRead)
       .where(sql`replacement_key is not null`),

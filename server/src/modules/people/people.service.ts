@@ -6,7 +6,7 @@ import { getNow } from '../../lib/dates.ts';
 import { toE164 } from '../../lib/phone.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { reindexLicences } from '../licences/licence-index.ts';
-import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
+import { indexRecord, matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import { assertPermission, hasPermission } from '../users/permissions.ts';
 import type {
   CreatePersonInput,
@@ -66,16 +66,17 @@ function resolveRoles(
 export function listPeople(context: RequestContext, query: ListPeopleQuery) {
   if (query.role === 'offender') assertPermission(context, 'cases:read');
   const keyset = createKeyset(query, 'asc', [people.sortKey, people.id]);
+  const search = planSearch(context, people, query.search);
   const rows = context.db
     .select({ person: people, cursor: keyset.cursor })
     .from(people)
     .where(
       and(
-        eq(people.orgId, context.orgId),
+        matchesOrganisation(context, people, search.isSelective),
         query.isArchived ? isNotNull(people.archivedAt) : isNull(people.archivedAt),
         query.isDoNotAdopt ? sql`${people.isDoNotAdopt} = 1` : undefined,
         query.role && hasRole(query.role),
-        matchesSearch(context, people, query.search),
+        search.condition,
         keyset.condition,
       ),
     )

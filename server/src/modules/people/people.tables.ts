@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { booleanColumn, tenantColumns, tenantPrimaryKey } from '../../db/columns.ts';
+import { booleanColumn, searchTermsColumn, tenantColumns, tenantPrimaryKey } from '../../db/columns.ts';
 
 export const PERSON_ROLES = [
   'adopter',
@@ -29,13 +29,17 @@ export const people = sqliteTable(
     isDoNotAdopt: booleanColumn(),
     doNotAdoptReason: text().notNull().default(''),
     archivedAt: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
-    // With `roles` in the index, a filter on a rare tag reads only the matching rows.
-    index('people_sort').on(table.orgId, table.sortKey, table.id, table.roles),
+    // The columns after the sort key let a search or a tag filter read only the matching rows.
+    index('people_sort').on(table.orgId, table.sortKey, table.id, table.roles, table.searchTerms),
+    index('people_search_terms').on(table.id, table.searchTerms),
+    // Narrow, for counting.
+    index('people_org').on(table.orgId),
     index('people_archived')
-      .on(table.orgId, table.sortKey, table.id)
+      .on(table.orgId, table.sortKey, table.id, table.archivedAt)
       .where(sql`archived_at is not null`),
     index('people_do_not_adopt')
       .on(table.orgId, table.isDoNotAdopt, table.sortKey, table.id)

@@ -3,7 +3,11 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import type { RecordLink } from '../../http/record-link.ts';
 import { addMinutes, getNow } from '../../lib/dates.ts';
 import { formatCount, formatTime } from '../../lib/format.ts';
-import { listDosesDueBetween, listPendingCourses, listPendingTimes } from '../medications/pending-doses.ts';
+import {
+  listDosesDueBetween,
+  listDistinctPendingSchedules,
+  listPendingTimes,
+} from '../medications/pending-doses.ts';
 import { CHANNELS } from '../messages/messages.tables.ts';
 import { listActiveUsers } from '../users/users.service.ts';
 import type { Role } from '../users/users.tables.ts';
@@ -82,9 +86,9 @@ export function listUpcomingDoseReminders(context: RequestContext): UpcomingRemi
   const now = getNow(context);
   const endsAt = addMinutes(now, UPCOMING_PERIOD_MINUTES);
   const doseCounts = new Map<number, number>();
-  for (const course of listPendingCourses(context, endsAt)) {
-    for (const dueTime of listPendingTimes(course, Date.parse(now), Date.parse(endsAt))) {
-      doseCounts.set(dueTime, (doseCounts.get(dueTime) ?? 0) + 1);
+  for (const pending of listDistinctPendingSchedules(context, endsAt)) {
+    for (const dueTime of listPendingTimes(pending, Date.parse(now), Date.parse(endsAt))) {
+      doseCounts.set(dueTime, (doseCounts.get(dueTime) ?? 0) + pending.courseCount);
     }
   }
   return [...doseCounts].map(([dueTime, doseCount]) => ({

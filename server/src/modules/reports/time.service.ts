@@ -4,6 +4,7 @@ import {
   countDistinct,
   eq,
   gte,
+  inArray,
   isNotNull,
   isNull,
   lt,
@@ -38,6 +39,10 @@ function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport[
         not(isReportedStay(query.species)),
       ),
     );
+  const stepIds = context.db
+    .select({ id: workflowSteps.id })
+    .from(workflowSteps)
+    .where(eq(workflowSteps.orgId, context.orgId));
   const durations = context.db
     .select({
       stepId: stepPeriods.stepId,
@@ -49,7 +54,7 @@ function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport[
     .from(stepPeriods)
     .where(
       and(
-        eq(stepPeriods.orgId, context.orgId),
+        inArray(stepPeriods.stepId, stepIds),
         gte(stepPeriods.leftAt, startsAt),
         lt(stepPeriods.leftAt, endsAt),
         notInArray(stepPeriods.stayId, excludedStayIds),

@@ -1,15 +1,16 @@
-import { and, getTableName, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, ne, sql, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
-import { definePreparedQuery } from '../../db/connection.ts';
+import { definePreparedQuery, defineTableQuery } from '../../db/connection.ts';
+import type { TenantTable } from '../../db/records.ts';
 import { normaliseText } from '../../lib/text.ts';
 import { searchEntries } from './search-index.tables.ts';
 
 const TRIGRAM_LENGTH = 3;
 /** At 50,000 records, listing this many matches costs about as much as scanning for one page of them. */
-export const MAX_LISTED_MATCH_COUNT = 1500;
+export const MAX_LISTED_MATCH_COUNT = 200;
 
-type SearchableTable = SQLiteTable & { id: AnySQLiteColumn };
+type SearchableTable = TenantTable & { searchTerms: AnySQLiteColumn };
 
 const getUpsertQuery = definePreparedQuery((db) =>
   db
@@ -24,16 +25,28 @@ const getUpsertQuery = definePreparedQuery((db) =>
     .prepare(),
 );
 
+const getUpdateQuery = defineTableQuery((db, table: SearchableTable) =>
+  db
+    .update<SQLiteTable>(table)
+    .set({ searchTerms: sql`${sql.placeholder('terms')}` })
+    .where(and(eq(table.id, sql.placeholder('recordId')), ne(table.searchTerms, sql.placeholder('terms'))))
+    .prepare(),
+);
+
 /** Also joins digit groups, so "555 0100" and "555-0100" are the same term. */
 function normaliseTerms(text: string): string {
   return normaliseText(text).replace(/(?<=\d) (?=\d)/g, '');
 }
 
-/** Also splits at a hyphen between words, so "Mary-Jane" finds "Mary Jane". */
+/**
+ * Also splits at a hyphen between words, so "Mary-Jane" finds "Mary Jane".
+ * One or two Latin letters occur in most records, so they get a leading space and match only the start of a word.
+ */
 function splitSearchWords(search: string): string[] {
   return normaliseTerms(search.replace(/(?<=\p{L}{2})\p{Pd}(?=\p{L}{2})/gu, ' '))
     .split(' ')
-    .filter(Boolean);
+    .filter(Boolean)
+    .map((word) => (/^[a-z]{1,2}$/.test(word) ? ` ${word}` : word));
 }
 
 /** Sets the `values` by which the record is found. Call it after every write that changes one of them. */
@@ -43,55 +56,53 @@ export function indexRecord(
   recordId: string,
   values: (string | null | undefined)[],
 ): void {
-  const terms = values.flatMap((value) => (value ? [normaliseTerms(value)] : [])).join(' ');
-  getUpsertQuery(context.db).run({ orgId: context.orgId, entity: getTableName(table), recordId, terms });
+  const terms = values.map((value) => (value ? ` ${normaliseTerms(value)}` : '')).join('');
+  const entry = { orgId: context.orgId, entity: getTableName(table), recordId, terms };
+  getUpdateQuery(context.db, table).run(entry);
+  getUpsertQuery(context.db).run(entry);
 }
 
-function containsEveryWord(words: string[]): SQL | undefined {
-  return and(...words.map((word) => sql`instr(entry.terms, ${word}) > 0`));
+function containsEveryWord(terms: AnySQLiteColumn, words: string[]): SQL | undefined {
+  return and(...words.map((word) => sql`instr(${terms}, ${word}) > 0`));
 }
 
-/** Returns up to `MAX_LISTED_MATCH_COUNT` ids of matching records, as a JSON array, and their count. */
-function findMatches(context: OrgContext, table: SearchableTable, words: string[]) {
-  const trigramPhrases = words
-    .filter((word) => [...word].length >= TRIGRAM_LENGTH)
-    .map((word) => `"${word}"`);
-  // The trigram index cannot serve shorter words, so those scan the `search_entries_terms` index.
-  const candidates =
-    trigramPhrases.length === 0
-      ? sql`${searchEntries} entry`
-      : sql`search_trigrams(${trigramPhrases.join(' ')}) cross join ${searchEntries} entry on entry.id = search_trigrams.rowid`;
-  return context.db.get<{ idsJson: string; matchCount: number }>(sql`
-    select json_group_array(record_id) as idsJson, count(*) as matchCount from (
-      select entry.record_id from ${candidates}
-      where entry.org_id = ${context.orgId} and entry.entity = ${getTableName(table)} and ${containsEveryWord(words)}
-      limit ${MAX_LISTED_MATCH_COUNT})`);
+/** Returns the ids of the matching records, or null when they are many or every word is shorter than a trigram. */
+function listMatchingIds(context: OrgContext, table: SearchableTable, words: string[]): string[] | null {
+  if (words.length === 0) return [];
+  const phrases = words.filter((word) => [...word].length >= TRIGRAM_LENGTH).map((word) => `"${word}"`);
+  if (phrases.length === 0) return null;
+  const rows = context.db.values<[string]>(sql`
+    select ${searchEntries.recordId}
+    from search_trigrams(${phrases.join(' ')}) cross join ${searchEntries} on ${searchEntries.id} = search_trigrams.rowid
+    where ${searchEntries.orgId} = ${context.orgId} and ${searchEntries.entity} = ${getTableName(table)}
+      and ${containsEveryWord(searchEntries.terms, words)}
+    limit ${MAX_LISTED_MATCH_COUNT + 1}`);
+  return rows.length > MAX_LISTED_MATCH_COUNT ? null : rows.flat();
 }
 
-/** Returns the condition of `matchesSearch`, and the number of matches, or Infinity when there are many. */
+/** Returns the condition of `matchesSearch`, and whether it lists a few rows by rowid. */
 export function planSearch(
   context: OrgContext,
   table: SearchableTable,
   search: string | undefined,
-): { condition: SQL | undefined; matchCount: number } {
-  if (!search?.trim()) return { condition: undefined, matchCount: Infinity };
+): { condition: SQL | undefined; isSelective: boolean } {
+  if (!search?.trim()) return { condition: undefined, isSelective: false };
   const words = splitSearchWords(search);
-  const matches = words.length > 0 ? findMatches(context, table, words) : null;
-  if (!matches?.matchCount) return { condition: sql`false`, matchCount: 0 };
-
-  // With many matches, a scan in the list's sort order fills a page after a few rows.
-  if (matches.matchCount === MAX_LISTED_MATCH_COUNT) {
-    return {
-      condition: sql`exists (select 1 from ${searchEntries} entry where entry.record_id = ${table.id} and ${containsEveryWord(words)})`,
-      matchCount: Infinity,
-    };
-  }
-  // Every index holds the rowid, so the scan tests this without reading rows.
+  const ids = listMatchingIds(context, table, words);
+  // With many matches, a scan of the list's sort index soon fills a page. In a large table that index holds `searchTerms`.
+  if (!ids) return { condition: containsEveryWord(table.searchTerms, words), isSelective: false };
+  if (ids.length === 0) return { condition: sql`false`, isSelective: true };
   return {
     condition: sql`${table}.rowid in (
-      select matched.rowid from json_each(${matches.idsJson}) cross join ${table} matched on matched.id = json_each.value)`,
-    matchCount: matches.matchCount,
+      select matched.rowid from json_each(${JSON.stringify(ids)}) cross join ${table} matched on matched.id = json_each.value)`,
+    isSelective: true,
   };
+}
+
+/** The tenant condition of a list. With `isSelective`, SQLite looks up the few matching rows and sorts those. */
+export function matchesOrganisation(context: OrgContext, table: TenantTable, isSelective: boolean): SQL {
+  // The unary plus keeps SQLite off the sort indexes, which start with `orgId`.
+  return isSelective ? sql`+${table.orgId} = ${context.orgId}` : eq(table.orgId, context.orgId);
 }
 
 /** Returns a condition for the rows of `table` whose indexed values contain every word of `search`. */

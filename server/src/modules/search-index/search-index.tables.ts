@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { orgIdColumn } from '../../db/columns.ts';
 
 /** The content table of the `search_trigrams` FTS5 index, which triggers keep current. */
@@ -12,8 +12,5 @@ export const searchEntries = sqliteTable(
     recordId: text().notNull(),
     terms: text().notNull(),
   },
-  (table) => [
-    uniqueIndex('search_entries_record').on(table.recordId),
-    index('search_entries_terms').on(table.orgId, table.entity, table.terms),
-  ],
+  (table) => [uniqueIndex('search_entries_record').on(table.recordId)],
 );

@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { and, eq, getTableName, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord, insertRecord, type RecordValues } from '../../db/records.ts';
-import { getNow } from '../../lib/dates.ts';
-import { writeAuditEntry } from '../audit/audit.service.ts';
 import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { users } from '../users/users.tables.ts';
 import { tasks, type Task } from './tasks.tables.ts';
@@ -12,25 +9,6 @@ import { tasks, type Task } from './tasks.tables.ts';
 export const TASK_SEQUENCE = 'task';
 
 export type WorkflowTaskValues = Pick<Task, 'title' | 'dueAt' | 'role' | 'animalId' | 'stayId' | 'stepId'>;
-
-const getWorkflowTaskInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(tasks)
-    .values({
-      id: sql.placeholder('id'),
-      orgId: sql.placeholder('orgId'),
-      createdAt: sql.placeholder('now'),
-      updatedAt: sql.placeholder('now'),
-      sequenceNumber: sql.placeholder('sequenceNumber'),
-      title: sql.placeholder('title'),
-      dueAt: sql.placeholder('dueAt'),
-      role: sql.placeholder('role'),
-      animalId: sql.placeholder('animalId'),
-      stayId: sql.placeholder('stayId'),
-      stepId: sql.placeholder('stepId'),
-    })
-    .prepare(),
-);
 
 const getAnimalTasksQuery = definePreparedQuery((db) =>
   db
@@ -49,21 +27,10 @@ export function insertTask(
   return insertRecord(context, tasks, { ...values, sequenceNumber });
 }
 
-/** Inserts `rows` with one prepared statement, because every intake creates about ten. */
 export function insertWorkflowTasks(context: OrgContext, rows: WorkflowTaskValues[]): void {
   const firstSequenceNumber = reserveSequenceNumbers(context, TASK_SEQUENCE, rows.length);
-  const now = getNow(context);
   rows.forEach((values, index) => {
-    const id = randomUUID();
-    const sequenceNumber = firstSequenceNumber + index;
-    getWorkflowTaskInsertQuery(context.db).run({ ...values, id, orgId: context.orgId, now, sequenceNumber });
-    writeAuditEntry(context, {
-      action: 'create',
-      entity: getTableName(tasks),
-      entityId: id,
-      label: values.title,
-      changedFields: Object.keys(values),
-    });
+    insertRecord(context, tasks, { ...values, sequenceNumber: firstSequenceNumber + index });
   });
 }
 

@@ -119,12 +119,12 @@ export function getTask(context: RequestContext, id: string): TaskView {
   return toTaskView(context, row);
 }
 
-/** `dueCondition` is required: without a range on `dueAt`, SQLite does not choose the `tasks_open` index. */
-function countOpenTasksDue(context: RequestContext, filter: TaskFilter, dueCondition: SQL): number {
+/** `dueConditions` is required: without a range on `dueAt`, SQLite does not choose the `tasks_open` index. */
+function countOpenTasksDue(context: RequestContext, filter: TaskFilter, ...dueConditions: SQL[]): number {
   const row = context.db
     .select({ taskCount: count() })
     .from(tasks)
-    .where(and(matchesFilter(context, { ...filter, status: 'open' }), dueCondition))
+    .where(and(matchesFilter(context, { ...filter, status: 'open' }), ...dueConditions))
     .get();
   return row?.taskCount ?? 0;
 }
@@ -135,7 +135,11 @@ export function countDueTasks(context: RequestContext, filter: TaskFilter): numb
 }
 
 export function countOpenTasks(context: RequestContext, filter: TaskFilter) {
-  const overdue = countOpenTasksDue(context, filter, lt(tasks.dueAt, getNow(context)));
-  const later = countOpenTasksDue(context, filter, gte(tasks.dueAt, getStartOfTomorrow(context)));
-  return { overdue, today: countDueTasks(context, filter) - overdue, later };
+  const now = getNow(context);
+  const startOfTomorrow = getStartOfTomorrow(context);
+  return {
+    overdue: countOpenTasksDue(context, filter, lt(tasks.dueAt, now)),
+    today: countOpenTasksDue(context, filter, gte(tasks.dueAt, now), lt(tasks.dueAt, startOfTomorrow)),
+    later: countOpenTasksDue(context, filter, gte(tasks.dueAt, startOfTomorrow)),
+  };
 }

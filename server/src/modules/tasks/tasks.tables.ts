@@ -59,7 +59,7 @@ export const tasks = sqliteTable(
       )
       .where(sql`status in ('open', 'in_progress')`),
     index('tasks_completed')
-      .on(table.orgId, table.completedAt, table.sequenceNumber, table.dueAt)
+      .on(table.orgId, table.completedAt, table.sequenceNumber, table.dueAt, table.animalId)
       .where(sql`completed_at is not null`),
     index('tasks_completed_by')
       .on(table.orgId, table.completedById, table.completedAt, table.sequenceNumber)

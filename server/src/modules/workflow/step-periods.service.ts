@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
+import { createTenantValues, insertRow } from '../../db/insert-row.ts';
 import { addMinutes, getNow } from '../../lib/dates.ts';
 import type { Stay } from '../animals/animals.tables.ts';
 import { findOpenStay } from '../animals/stays.service.ts';
@@ -22,21 +22,6 @@ const getPeriodsQuery = definePreparedQuery((db) =>
     .from(stepPeriods)
     .where(eq(stepPeriods.stayId, sql.placeholder('stayId')))
     .orderBy(sql`rowid`)
-    .prepare(),
-);
-
-const getInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(stepPeriods)
-    .values({
-      id: sql.placeholder('id'),
-      orgId: sql.placeholder('orgId'),
-      createdAt: sql.placeholder('now'),
-      updatedAt: sql.placeholder('now'),
-      stayId: sql.placeholder('stayId'),
-      stepId: sql.placeholder('stepId'),
-      enteredAt: sql.placeholder('enteredAt'),
-    })
     .prepare(),
 );
 
@@ -86,10 +71,8 @@ export function refreshStayStep(context: OrgContext, stay: Stay, movedAt = getNo
   }
 
   if (currentPeriod) setLeftAt(context, currentPeriod, enteredAt);
-  getInsertQuery(context.db).run({
-    id: randomUUID(),
-    orgId: context.orgId,
-    now: getNow(context),
+  insertRow(context.db, stepPeriods, {
+    ...createTenantValues(context),
     stayId: stay.id,
     stepId: step.id,
     enteredAt,

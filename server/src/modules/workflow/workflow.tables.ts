@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import type { IntakeType, Species } from '../animals/animal-enums.ts';
@@ -58,6 +59,9 @@ export const stepPeriods = sqliteTable(
     tenantForeignKey(table, table.stepId, workflowSteps),
     index('step_periods_stay').on(table.stayId, table.orgId),
     index('step_periods_step').on(table.orgId, table.leftAt, table.stepId, table.enteredAt, table.stayId),
+    index('step_periods_duration')
+      .on(table.stepId, table.leftAt, table.enteredAt, table.stayId)
+      .where(sql`left_at is not null`),
   ],
 );
 

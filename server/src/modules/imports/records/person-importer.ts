@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../../context.ts';
 import { definePreparedQuery } from '../../../db/connection.ts';
-import { updateRecord } from '../../../db/records.ts';
+import { insertRecord, updateRecord } from '../../../db/records.ts';
 import { normaliseText } from '../../../lib/text.ts';
 import { addPersonRole, getDerivedPersonColumns, indexPerson } from '../../people/people.service.ts';
 import { people, type Person } from '../../people/people.tables.ts';
@@ -9,7 +9,6 @@ import type { ValidRow } from '../import-tally.ts';
 import type { ParsedPerson } from '../rows/parse-person.ts';
 import { processInSlices } from '../slices.ts';
 import type { ImportRun } from './import-run.ts';
-import { insertImportedRecord } from './insert-imported-record.ts';
 
 /** The contact key of a person who has no contact details. */
 const NO_CONTACT_KEY = '';
@@ -45,9 +44,9 @@ function insertPerson(
   context: OrgContext,
   values: ParsedPerson & Pick<Person, 'sortKey' | 'normalisedPhone'>,
 ): string {
-  const id = insertImportedRecord(context, people, values);
-  indexPerson(context, { ...values, id });
-  return id;
+  const person = insertRecord(context, people, values);
+  indexPerson(context, person);
+  return person.id;
 }
 
 function addPersonTags(context: OrgContext, id: string, { roles, isDoNotAdopt }: ParsedPerson): void {

@@ -1,5 +1,5 @@
 import type { OrgContext } from '../../../context.ts';
-import { getRecord, updateRecord } from '../../../db/records.ts';
+import { getRecord, insertRecord, updateRecord } from '../../../db/records.ts';
 import { toSortKey } from '../../../lib/text.ts';
 import type { AnimalStatus } from '../../animals/animal-enums.ts';
 import { getOutcomeStatus } from '../../animals/animal-status.ts';
@@ -16,7 +16,6 @@ import { importFingerprints } from '../fingerprints.tables.ts';
 import type { ParsedProfile } from '../rows/parse-profile.ts';
 import type { ParsedStay, StayPeriod } from '../rows/parse-stay.ts';
 import type { AnimalGroup } from './animal-groups.ts';
-import { insertImportedRecord } from './insert-imported-record.ts';
 
 const TIMELINE_DETAIL = 'Imported from a spreadsheet';
 
@@ -48,20 +47,20 @@ export function insertImportedAnimal(
     status: getStatusAfter(latestStay),
     latestIntakeDate: latestStay.intakeDate,
   };
-  const animalId = insertImportedRecord(context, animals, values);
-  indexAnimal(context, { ...values, id: animalId });
+  const animal = insertRecord(context, animals, values);
+  indexAnimal(context, animal);
   if ('fingerprint' in identity)
     context.db
       .insert(importFingerprints)
-      .values({ ...identity, orgId: context.orgId, animalId })
+      .values({ ...identity, orgId: context.orgId, animalId: animal.id })
       .run();
-  return animalId;
+  return animal.id;
 }
 
 export function insertImportedStay(context: OrgContext, stay: ParsedStay, links: StayLinks): string {
   const { intakeDate, intakeType, outcomeDate, outcomeType, foundLocation } = stay;
   const { animalId, sourcePersonId, recipientId, previousStay } = links;
-  const stayId = insertImportedRecord(context, stays, {
+  const { id: stayId } = insertRecord(context, stays, {
     animalId,
     intakeDate,
     intakeType,
@@ -84,7 +83,7 @@ export function insertImportedStay(context: OrgContext, stay: ParsedStay, links:
     return stayId;
   }
 
-  const outcomeId = insertImportedRecord(context, outcomes, {
+  const { id: outcomeId } = insertRecord(context, outcomes, {
     animalId,
     stayId,
     type: outcomeType,
