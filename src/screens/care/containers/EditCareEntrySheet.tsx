@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
@@ -38,7 +38,7 @@ export function EditCareEntrySheet({ entry, onClose }: { entry: CareEntry; onClo
         placeholder={t('care.notesPlaceholder')}
         multiline
       />
-      <Button
+      <RemoveRecordButton
         label={t('care.removeEntry')}
         mutation={archiveCareEntryMutation()}
         recordId={entry.id}

@@ -22,6 +22,7 @@ const accountFormSchema = z.object({
 
 export function FeedAccountSheet({ feed, onClose }: { feed: FeedStatus; onClose: () => void }) {
   const { target, accountStatus, hasHeaderRow } = feed;
+  const site = t(`feeds.site.${target}`);
   const form = useAppForm(accountFormSchema, { shelterId: '', username: '', password: '', hasHeaderRow });
   const { save, isSaving } = useSave(saveFeedAccountMutation(), {
     form,
@@ -38,7 +39,6 @@ export function FeedAccountSheet({ feed, onClose }: { feed: FeedStatus; onClose:
     successMessage: t('feeds.loginRemoved'),
     onSuccess: onClose,
   });
-  const site = t(`feeds.site.${target}`);
   const { control } = form;
 
   return (

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '@/components/shared/Button';
 import { ChipsField } from '@/components/shared/fields/ChipsField';
 import { DateField } from '@/components/shared/fields/DateField';
 import { MoneyField } from '@/components/shared/fields/MoneyField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -101,7 +101,7 @@ export function ProcedureSheet({ animalId, visit, record, onClose }: ProcedureSh
       />
       <TextField control={form.control} name="notes" label={t('medical.procedures.notes')} multiline />
       {record && (
-        <Button
+        <RemoveRecordButton
           label={t('medical.procedures.remove')}
           mutation={archiveProcedureMutation()}
           recordId={record.id}

@@ -1,8 +1,8 @@
-import { Button } from '@/components/shared/Button';
 import { SelectField } from '@/components/shared/fields/SelectField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -81,7 +81,7 @@ export function ProtocolSheet({ record, onClose }: EditorSheetProps<MedicalProto
       />
       <TextField control={control} name="notes" label={t('common.notes')} multiline />
       {record && (
-        <Button
+        <RemoveRecordButton
           label={t('medical.protocols.remove')}
           mutation={archiveMedicalProtocolMutation()}
           recordId={record.id}

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { Banner } from '@/components/shared/Banner';
-import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { DateField } from '@/components/shared/fields/DateField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { FormOf } from '@/hooks/useAppForm';
@@ -166,7 +166,7 @@ export function VaccinationSheet({ animal, record, initialProduct = '', onClose 
         />
       </Grid>
       {record && (
-        <Button
+        <RemoveRecordButton
           label={t('medical.vaccinations.remove')}
           mutation={archiveVaccinationMutation()}
           recordId={record.id}

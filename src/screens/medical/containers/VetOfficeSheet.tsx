@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -63,7 +63,7 @@ export function VetOfficeSheet({ record, initialName = '', onCreated, onClose }:
       <TextField control={form.control} name="email" kind="email" label={t('medical.offices.email')} />
       <TextField control={form.control} name="address" label={t('medical.offices.address')} multiline />
       {record && (
-        <Button
+        <RemoveRecordButton
           label={t('medical.offices.remove')}
           mutation={archiveVetOfficeMutation()}
           recordId={record.id}

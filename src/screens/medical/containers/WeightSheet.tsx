@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { Button } from '@/components/shared/Button';
 import { DateField } from '@/components/shared/fields/DateField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -72,7 +72,7 @@ export function WeightSheet({ animalId, record, onClose }: EditorSheetProps<Weig
         <DateField control={form.control} name="date" label={t('common.date')} maxDate={today} />
       </Grid>
       {record && (
-        <Button
+        <RemoveRecordButton
           label={t('medical.weights.remove')}
           mutation={archiveWeightMutation()}
           recordId={record.id}

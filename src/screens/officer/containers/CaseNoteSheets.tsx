@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { Button } from '@/components/shared/Button';
 import { DateField } from '@/components/shared/fields/DateField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useAppForm, type FormOf } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -78,7 +78,7 @@ export function EditCaseNoteSheet({ note, onClose }: { note: CaseNote; onClose: 
       onClose={onClose}
     >
       <NoteFields form={form} />
-      <Button
+      <RemoveRecordButton
         icon="trash-outline"
         label={t('cases.removeNote')}
         mutation={archiveCaseNoteMutation()}

@@ -1,6 +1,6 @@
-import { Button } from '@/components/shared/Button';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { QueryScreen } from '@/components/shared/QueryScreen';
+import { RemoveRecordButton } from '@/components/shared/RemoveRecordButton';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -30,7 +30,7 @@ function EditMileageEntryForm({ entry }: { entry: MileageEntry }) {
       onSubmit={form.handleSubmit((values) => save({ path, body: form.getChanges(values) }))}
     >
       <MileageFields form={form} distanceUnit={entry.distanceUnit} />
-      <Button
+      <RemoveRecordButton
         icon="trash-outline"
         label={t('mileage.removeTrip')}
         size="regular"
