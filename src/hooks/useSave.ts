@@ -10,6 +10,12 @@ import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
 import type { FormHandle } from './useAppForm';
 import { useSaveErrorReporter } from './useSaveErrorReporter';
 
+/** A generated mutation whose request has the `id` of one record in its path, and `Fields` beside it. */
+export type RecordMutation<Fields = unknown> = Pick<
+  UseMutationOptions<unknown, unknown, { path: { id: string }; headers?: Record<string, string> } & Fields>,
+  'mutationFn'
+>;
+
 export interface SaveOptions<Data, Variables> {
   /** The form being saved. It receives the server's field errors and is marked saved on success. */
   form?: FormHandle;

@@ -8,11 +8,12 @@ import { FormSheet } from './FormSheet';
 
 const reasonFormSchema = z.object({ reason: requiredTextSchema });
 
-interface ReasonSheetProps {
+export interface ReasonSheetProps {
   title: string;
   /** What the action will do. */
   message: string;
-  submitLabel: string;
+  /** Defaults to `title`. */
+  submitLabel?: string;
   isSaving: boolean;
   onSubmit: (reason: string) => void;
   onClose: () => void;
@@ -23,6 +24,7 @@ export function ReasonSheet({ message, onSubmit, ...sheetProps }: ReasonSheetPro
   const form = useAppForm(reasonFormSchema, { reason: '' });
   return (
     <FormSheet
+      submitLabel={sheetProps.title}
       {...sheetProps}
       form={form}
       submitVariant="danger"

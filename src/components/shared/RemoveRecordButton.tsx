@@ -1,15 +1,9 @@
-import type { UseMutationOptions } from '@tanstack/react-query';
-import { useSave } from '@/hooks/useSave';
+import { useSave, type RecordMutation } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { Button, type ButtonProps } from './Button';
 
-interface RemovalRequest {
-  path: { id: string };
-  headers?: Record<string, string>;
-}
-
 interface RemoveRecordButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'size'> {
-  mutation: Pick<UseMutationOptions<unknown, unknown, RemovalRequest>, 'mutationFn'>;
+  mutation: RecordMutation;
   recordId: string;
   /** What the removal will do. */
   message?: string;
@@ -21,14 +15,14 @@ interface RemoveRecordButtonProps extends Pick<ButtonProps, 'label' | 'icon' | '
 export function RemoveRecordButton({
   mutation,
   recordId,
-  message = t('care.removeMessage'),
+  message = t('common.removeMessage'),
   successMessage,
   onSuccess,
   ...buttonProps
 }: RemoveRecordButtonProps) {
   const { save, isSaving } = useSave(mutation, {
     confirmation: {
-      title: t('care.removeTitle'),
+      title: t('common.removeTitle'),
       message,
       confirmLabel: t('common.remove'),
       isDestructive: true,

@@ -28,6 +28,4 @@ export const care = {
   noteSaved: { note: 'Note saved', concern: 'Concern sent to the vet' },
   removeEntry: 'Remove from the log',
   entryRemoved: 'Removed from the log',
-  removeTitle: 'Remove this record?',
-  removeMessage: 'Do this only if it was entered by mistake. It cannot be undone.',
 };

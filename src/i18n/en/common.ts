@@ -20,6 +20,8 @@ export const common = {
   open: 'Open',
   reason: 'Reason',
   remove: 'Remove',
+  removeTitle: 'Remove this record?',
+  removeMessage: 'Do this only if it was entered by mistake. It cannot be undone.',
   save: 'Save',
   saved: 'Saved',
   search: 'Search',

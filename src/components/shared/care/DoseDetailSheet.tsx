@@ -1,33 +1,29 @@
 import { useState } from 'react';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { voidDoseMutation, type Dose } from '@/services/api';
 import { Button } from '../Button';
 import { DetailRow } from '../DetailRow';
 import { ListGroup } from '../ListGroup';
-import { ReasonSheet } from '../ReasonSheet';
+import { SaveReasonSheet } from '../SaveReasonSheet';
 import { Sheet, type SheetProps } from '../Sheet';
 
 export function DoseDetailSheet({ dose, children, ...sheetProps }: SheetProps & { dose: Dose }) {
   const format = useFormat();
   const { canWrite } = usePermissions();
   const [isVoiding, setIsVoiding] = useState(false);
-  const { save, isSaving } = useSave(voidDoseMutation(), {
-    successMessage: t('medications.dose.voided'),
-    onSuccess: sheetProps.onClose,
-  });
   const { record } = dose;
 
   if (record && isVoiding) {
     return (
-      <ReasonSheet
+      <SaveReasonSheet
         title={t('medications.dose.voidTitle')}
         message={t('medications.dose.voidMessage')}
         submitLabel={t('medications.dose.void')}
-        isSaving={isSaving}
-        onSubmit={(reason) => save({ path: { id: record.id }, body: { reason } })}
+        mutation={voidDoseMutation()}
+        recordId={record.id}
+        successMessage={t('medications.dose.voided')}
         onClose={sheetProps.onClose}
       />
     );

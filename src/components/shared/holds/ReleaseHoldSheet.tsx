@@ -1,7 +1,6 @@
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { releaseHoldMutation } from '@/services/api';
-import { ReasonSheet } from '../ReasonSheet';
+import { SaveReasonSheet } from '../SaveReasonSheet';
 
 interface ReleaseHoldSheetProps {
   holdId: string;
@@ -10,21 +9,17 @@ interface ReleaseHoldSheetProps {
 }
 
 export function ReleaseHoldSheet({ holdId, onClose, onReleased }: ReleaseHoldSheetProps) {
-  const { save, isSaving } = useSave(releaseHoldMutation(), {
-    successMessage: t('holds.holdReleased'),
-    onSuccess() {
-      onClose();
-      onReleased?.();
-    },
-  });
-
   return (
-    <ReasonSheet
+    <SaveReasonSheet
       title={t('holds.releaseHold')}
       message={t('holds.releaseMessage')}
-      submitLabel={t('holds.releaseHold')}
-      isSaving={isSaving}
-      onSubmit={(reason) => save({ path: { id: holdId }, body: { reason } })}
+      mutation={releaseHoldMutation()}
+      recordId={holdId}
+      successMessage={t('holds.holdReleased')}
+      onSuccess={() => {
+        onClose();
+        onReleased?.();
+      }}
       onClose={onClose}
     />
   );

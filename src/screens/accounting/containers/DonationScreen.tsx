@@ -3,7 +3,7 @@ import { useEmailRefusalHandlers } from '@/components/shared/accounting/addresse
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { Button } from '@/components/shared/Button';
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -36,10 +36,6 @@ function DonationDetail({ donation }: { donation: Donation }) {
   const emailing = useSave(emailDonationReceiptMutation(), {
     successMessage: t('accounting.emailQueued', { email: person?.email }),
     onRefusal: useEmailRefusalHandlers(shareReceipt),
-  });
-  const voiding = useSave(voidDonationMutation(), {
-    successMessage: t('donations.donationVoided', { number }),
-    onSuccess: closeSheet,
   });
 
   return (
@@ -91,12 +87,12 @@ function DonationDetail({ donation }: { donation: Donation }) {
         />
       )}
       {sheet === 'void' && (
-        <ReasonSheet
+        <SaveReasonSheet
           title={t('donations.voidDonation')}
           message={t('donations.voidMessage')}
-          submitLabel={t('donations.voidDonation')}
-          isSaving={voiding.isSaving}
-          onSubmit={(reason) => voiding.save({ path: { id }, body: { reason } })}
+          mutation={voidDonationMutation()}
+          recordId={id}
+          successMessage={t('donations.donationVoided', { number })}
           onClose={closeSheet}
         />
       )}

@@ -39,7 +39,7 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
         <ReasonSheet
           title={t('expenses.voidExpense')}
           message={t('expenses.voidMessage')}
-          submitLabel={t('expenses.voidExpense')}
+
           isSaving={voiding.isSaving}
           onSubmit={(reason) => voiding.save({ path, body: { reason } })}
           onClose={() => setIsVoidSheetOpen(false)}

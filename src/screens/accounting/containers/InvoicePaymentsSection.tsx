@@ -4,10 +4,9 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/shared/IconButton';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { Section } from '@/components/shared/Section';
 import { useFormat } from '@/hooks/useFormat';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import { voidPaymentMutation, type Invoice, type Payment } from '@/services/api';
@@ -17,10 +16,6 @@ export function InvoicePaymentsSection({ invoice }: { invoice: Invoice }) {
   const { formatMoney } = useFormat();
   const { isReadOnly } = useInvoicePermissions(invoice);
   const [paymentToVoid, setPaymentToVoid] = useState<Payment | null>(null);
-  const { save, isSaving } = useSave(voidPaymentMutation(), {
-    successMessage: t(`invoices.${paymentToVoid?.kind ?? 'payment'}.voided`),
-    onSuccess: () => setPaymentToVoid(null),
-  });
 
   function renderPayment(payment: Payment) {
     const { kind, amountCents, voidReason } = payment;
@@ -71,14 +66,15 @@ export function InvoicePaymentsSection({ invoice }: { invoice: Invoice }) {
         />
       )}
       {paymentToVoid && (
-        <ReasonSheet
+        <SaveReasonSheet
           title={t(`invoices.${paymentToVoid.kind}.voidLabel`, {
             amount: formatMoney(paymentToVoid.amountCents),
           })}
           message={t(`invoices.${paymentToVoid.kind}.voidMessage`)}
           submitLabel={t(`invoices.${paymentToVoid.kind}.void`)}
-          isSaving={isSaving}
-          onSubmit={(reason) => save({ path: { id: paymentToVoid.id }, body: { reason } })}
+          mutation={voidPaymentMutation()}
+          recordId={paymentToVoid.id}
+          successMessage={t(`invoices.${paymentToVoid.kind}.voided`)}
           onClose={() => setPaymentToVoid(null)}
         />
       )}

@@ -9,14 +9,13 @@ import { Card } from '@/components/shared/Card';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { PersonLinkRow } from '@/components/shared/PersonLinkRow';
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getInvoiceOptions, voidInvoiceMutation, type Invoice } from '@/services/api';
 import { InvoiceDetailsSection } from '../components/InvoiceDetailsSection';
@@ -30,10 +29,6 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
   const [sheet, setSheet] = useState<InvoiceSheet | null>(null);
   const closeSheet = () => setSheet(null);
   const { footerButtons, sendActions, menuActions } = useInvoiceActions(invoice, setSheet);
-  const voiding = useSave(voidInvoiceMutation(), {
-    successMessage: t('invoices.invoiceVoided', { number }),
-    onSuccess: closeSheet,
-  });
 
   return (
     <ScreenScaffold
@@ -89,12 +84,12 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
         <PaymentSheet invoice={invoice} kind={sheet} onClose={closeSheet} />
       )}
       {sheet === 'void' && (
-        <ReasonSheet
+        <SaveReasonSheet
           title={t('invoices.voidInvoice')}
           message={t('invoices.voidInvoiceMessage')}
-          submitLabel={t('invoices.voidInvoice')}
-          isSaving={voiding.isSaving}
-          onSubmit={(reason) => voiding.save({ path: { id }, body: { reason } })}
+          mutation={voidInvoiceMutation()}
+          recordId={id}
+          successMessage={t('invoices.invoiceVoided', { number })}
           onClose={closeSheet}
         />
       )}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { Button } from '@/components/shared/Button';
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getMedicationOptions, stopMedicationMutation, type Medication } from '@/services/api';
 import { MedicationSummary } from '../components/MedicationSummary';
@@ -19,10 +18,6 @@ function MedicationDetail({ medication }: { medication: Medication }) {
   const { canWrite } = usePermissions();
   const [isStopping, setIsStopping] = useState(false);
   const { id, drug, canStop, canReplace } = medication;
-  const { save, isSaving } = useSave(stopMedicationMutation(), {
-    successMessage: t('medications.stopped', { drug }),
-    onSuccess: () => setIsStopping(false),
-  });
 
   return (
     <ScreenScaffold
@@ -58,12 +53,13 @@ function MedicationDetail({ medication }: { medication: Medication }) {
         second={<DoseHistorySection medication={medication} />}
       />
       {isStopping && (
-        <ReasonSheet
+        <SaveReasonSheet
           title={t('medications.stopTitle', { drug })}
           message={t('medications.stopMessage')}
           submitLabel={t('medications.stopSubmit')}
-          isSaving={isSaving}
-          onSubmit={(reason) => save({ path: { id }, body: { reason } })}
+          mutation={stopMedicationMutation()}
+          recordId={id}
+          successMessage={t('medications.stopped', { drug })}
           onClose={() => setIsStopping(false)}
         />
       )}

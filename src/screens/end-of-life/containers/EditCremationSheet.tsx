@@ -3,7 +3,7 @@ import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { formatNameWithId } from '@/components/shared/animals/animal-text';
 import { Button } from '@/components/shared/Button';
 import { FormSheet } from '@/components/shared/FormSheet';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -19,20 +19,17 @@ export function EditCremationSheet({ cremation, onClose }: { cremation: Crematio
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
-  const voiding = useSave(voidCremationMutation(), {
-    successMessage: t('endOfLife.cremation.voided'),
-    onSuccess: onClose,
-  });
   const path = { id: cremation.id };
 
   if (isVoiding) {
     return (
-      <ReasonSheet
+      <SaveReasonSheet
         title={t('endOfLife.cremation.void')}
         message={t('endOfLife.cremation.voidMessage')}
-        submitLabel={t('endOfLife.cremation.void')}
-        isSaving={voiding.isSaving}
-        onSubmit={(reason) => voiding.save({ path, body: { reason } })}
+        mutation={voidCremationMutation()}
+        recordId={cremation.id}
+        successMessage={t('endOfLife.cremation.voided')}
+        onSuccess={onClose}
         onClose={() => setIsVoiding(false)}
       />
     );

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedGroup } from '@/components/shared/PagedGroup';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import {
   listStockMovementsInfiniteOptions,
@@ -24,10 +23,6 @@ export function StockHistorySection({ itemId }: { itemId: string }) {
   const query = usePagedQuery(
     listStockMovementsInfiniteOptions({ path: { id: itemId }, query: { limit: PAGE_SIZE } }),
   );
-  const { save, isSaving } = useSave(voidStockMovementMutation(), {
-    successMessage: t('inventory.movementVoided'),
-    onSuccess: () => setMovementToVoid(null),
-  });
   const canVoid = (movement: StockHistoryEntry) => movement.canVoid && canWrite('inventory:use');
 
   function getPressHandler(movement: StockHistoryEntry) {
@@ -56,14 +51,14 @@ export function StockHistorySection({ itemId }: { itemId: string }) {
         }
       />
       {movementToVoid && (
-        <ReasonSheet
+        <SaveReasonSheet
           title={t('inventory.voidMovement')}
           message={t('inventory.voidMessage', {
             change: formatQuantityChange(movementToVoid.quantityChange),
           })}
-          submitLabel={t('inventory.voidMovement')}
-          isSaving={isSaving}
-          onSubmit={(reason) => save({ path: { id: movementToVoid.id }, body: { reason } })}
+          mutation={voidStockMovementMutation()}
+          recordId={movementToVoid.id}
+          successMessage={t('inventory.movementVoided')}
           onClose={() => setMovementToVoid(null)}
         />
       )}

@@ -1,6 +1,6 @@
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { FormSheet } from '@/components/shared/FormSheet';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -73,17 +73,13 @@ export function EditLicenceSheet({ licence, onClose }: LicenceSheetProps) {
 }
 
 export function VoidLicenceSheet({ licence, onClose }: LicenceSheetProps) {
-  const { save, isSaving } = useSave(voidLicenceMutation(), {
-    successMessage: t('licences.licenceVoided'),
-    onSuccess: onClose,
-  });
   return (
-    <ReasonSheet
+    <SaveReasonSheet
       title={t('licences.voidLicence')}
       message={t('licences.voidMessage')}
-      submitLabel={t('licences.voidLicence')}
-      isSaving={isSaving}
-      onSubmit={(reason) => save({ path: { id: licence.id }, body: { reason } })}
+      mutation={voidLicenceMutation()}
+      recordId={licence.id}
+      successMessage={t('licences.licenceVoided')}
       onClose={onClose}
     />
   );

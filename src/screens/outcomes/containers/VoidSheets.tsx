@@ -1,37 +1,28 @@
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
-import { useSave } from '@/hooks/useSave';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { t } from '@/i18n';
 import { voidIntakeMutation, voidOutcomeMutation } from '@/services/api';
 
 export function VoidOutcomeSheet({ outcomeId, onClose }: { outcomeId: string; onClose: () => void }) {
-  const { save, isSaving } = useSave(voidOutcomeMutation(), {
-    successMessage: t('outcomes.void.outcomeDone'),
-    onSuccess: onClose,
-  });
   return (
-    <ReasonSheet
+    <SaveReasonSheet
       title={t('outcomes.void.outcome')}
       message={t('outcomes.void.outcomeMessage')}
-      submitLabel={t('outcomes.void.outcome')}
-      isSaving={isSaving}
-      onSubmit={(reason) => save({ path: { id: outcomeId }, body: { reason } })}
+      mutation={voidOutcomeMutation()}
+      recordId={outcomeId}
+      successMessage={t('outcomes.void.outcomeDone')}
       onClose={onClose}
     />
   );
 }
 
 export function VoidIntakeSheet({ stayId, onClose }: { stayId: string; onClose: () => void }) {
-  const { save, isSaving } = useSave(voidIntakeMutation(), {
-    successMessage: t('outcomes.void.intakeDone'),
-    onSuccess: onClose,
-  });
   return (
-    <ReasonSheet
+    <SaveReasonSheet
       title={t('outcomes.void.intake')}
       message={t('outcomes.void.intakeMessage')}
-      submitLabel={t('outcomes.void.intake')}
-      isSaving={isSaving}
-      onSubmit={(reason) => save({ path: { id: stayId }, body: { reason } })}
+      mutation={voidIntakeMutation()}
+      recordId={stayId}
+      successMessage={t('outcomes.void.intakeDone')}
       onClose={onClose}
     />
   );

@@ -5,7 +5,7 @@ import { Banner } from '@/components/shared/Banner';
 import { AttachmentsSection } from '@/components/shared/files/AttachmentsSection';
 import type { IconAction } from '@/components/shared/IconButton';
 import { getVisibleData, QueryBoundary } from '@/components/shared/QueryBoundary';
-import { ReasonSheet } from '@/components/shared/ReasonSheet';
+import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { ListSkeleton } from '@/components/shared/Skeleton';
 import { SplitColumns } from '@/components/shared/SplitColumns';
@@ -14,7 +14,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getPersonOptions, setDoNotAdoptFlagMutation, type Person } from '@/services/api';
 import { PersonProfile } from '../components/PersonProfile';
@@ -30,10 +29,6 @@ export function PersonScreen() {
   const closeSheet = () => setActiveSheet(undefined);
   const query = useApiQuery(getPersonOptions({ path: { id: personId } }));
   const { archivePerson, restorePerson, removeFlag } = usePersonActions();
-  const flagging = useSave(setDoNotAdoptFlagMutation(), {
-    successMessage: t('people.flagAdded'),
-    onSuccess: closeSheet,
-  });
 
   const loadedPerson = getVisibleData(query);
   const headerActions: IconAction[] = [
@@ -145,12 +140,13 @@ export function PersonScreen() {
         />
       )}
       {activeSheet === 'flag' && (
-        <ReasonSheet
+        <SaveReasonSheet
           title={t('people.doNotAdopt')}
           message={t('people.addFlagMessage')}
           submitLabel={t('people.addFlag')}
-          isSaving={flagging.isSaving}
-          onSubmit={(reason) => flagging.save({ path: { id: personId }, body: { reason } })}
+          mutation={setDoNotAdoptFlagMutation()}
+          recordId={personId}
+          successMessage={t('people.flagAdded')}
           onClose={closeSheet}
         />
       )}
