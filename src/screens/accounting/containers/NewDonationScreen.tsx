@@ -1,7 +1,6 @@
 import type { PersonChoice } from '@/components/shared/fields/PersonField';
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
@@ -38,12 +37,14 @@ function NewDonationForm({ initialPerson }: { initialPerson: PersonChoice | null
 }
 
 export function NewDonationScreen() {
-  const { personId = '' } = useRouteParams<'NewDonation'>() ?? {};
-  const query = useApiQuery({ ...getPersonOptions({ path: { id: personId } }), enabled: personId !== '' });
-  if (!personId) return <NewDonationForm initialPerson={null} />;
+  const params = useRouteParams<'NewDonation'>();
   return (
-    <QueryScreen title={t('donations.newDonation')} query={query}>
+    <OptionalRecordScreen
+      title={t('donations.newDonation')}
+      recordId={params?.personId}
+      getQueryOptions={getPersonOptions}
+    >
       {(person) => <NewDonationForm initialPerson={person} />}
-    </QueryScreen>
+    </OptionalRecordScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -36,12 +35,14 @@ function NewExpenseForm({ initialAnimal }: { initialAnimal: AnimalReference | nu
 }
 
 export function NewExpenseScreen() {
-  const { animalId = '' } = useRouteParams<'NewExpense'>() ?? {};
-  const query = useApiQuery({ ...getAnimalOptions({ path: { id: animalId } }), enabled: animalId !== '' });
-  if (!animalId) return <NewExpenseForm initialAnimal={null} />;
+  const params = useRouteParams<'NewExpense'>();
   return (
-    <QueryScreen title={t('expenses.newExpense')} query={query}>
+    <OptionalRecordScreen
+      title={t('expenses.newExpense')}
+      recordId={params?.animalId}
+      getQueryOptions={getAnimalOptions}
+    >
       {(animal) => <NewExpenseForm initialAnimal={animal} />}
-    </QueryScreen>
+    </OptionalRecordScreen>
   );
 }

@@ -1,7 +1,6 @@
 import type { PersonChoice } from '@/components/shared/fields/PersonField';
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
@@ -37,12 +36,14 @@ function NewInvoiceForm({ initialPerson }: { initialPerson: PersonChoice | null 
 }
 
 export function NewInvoiceScreen() {
-  const { personId = '' } = useRouteParams<'NewInvoice'>() ?? {};
-  const query = useApiQuery({ ...getPersonOptions({ path: { id: personId } }), enabled: personId !== '' });
-  if (!personId) return <NewInvoiceForm initialPerson={null} />;
+  const params = useRouteParams<'NewInvoice'>();
   return (
-    <QueryScreen title={t('invoices.newInvoice')} query={query}>
+    <OptionalRecordScreen
+      title={t('invoices.newInvoice')}
+      recordId={params?.personId}
+      getQueryOptions={getPersonOptions}
+    >
       {(person) => <NewInvoiceForm initialPerson={person} />}
-    </QueryScreen>
+    </OptionalRecordScreen>
   );
 }

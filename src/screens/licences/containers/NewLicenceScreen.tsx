@@ -1,7 +1,6 @@
 import { AnimalField } from '@/components/shared/fields/AnimalField';
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -49,16 +48,15 @@ function NewLicenceForm({ animal }: { animal: AnimalReference | null }) {
   );
 }
 
-function NewAnimalLicence({ animalId }: { animalId: string }) {
-  const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
-  return (
-    <QueryScreen title={t('licences.newLicence')} query={query}>
-      {(animal) => <NewLicenceForm animal={animal} />}
-    </QueryScreen>
-  );
-}
-
 export function NewLicenceScreen() {
-  const animalId = useRouteParams<'NewLicence'>()?.animalId;
-  return animalId ? <NewAnimalLicence animalId={animalId} /> : <NewLicenceForm animal={null} />;
+  const params = useRouteParams<'NewLicence'>();
+  return (
+    <OptionalRecordScreen
+      title={t('licences.newLicence')}
+      recordId={params?.animalId}
+      getQueryOptions={getAnimalOptions}
+    >
+      {(animal) => <NewLicenceForm animal={animal} />}
+    </OptionalRecordScreen>
+  );
 }

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { AnimalField } from '@/components/shared/fields/AnimalField';
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
@@ -55,16 +54,15 @@ function NewVetVisitForm({ animal }: { animal: AnimalReference | null }) {
   );
 }
 
-function NewVetVisitForAnimal({ animalId }: { animalId: string }) {
-  const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
-  return (
-    <QueryScreen title={t('medical.visits.newTitle')} query={query}>
-      {(animal) => <NewVetVisitForm animal={animal} />}
-    </QueryScreen>
-  );
-}
-
 export function NewVetVisitScreen() {
-  const animalId = useRouteParams<'NewVetVisit'>()?.animalId;
-  return animalId ? <NewVetVisitForAnimal animalId={animalId} /> : <NewVetVisitForm animal={null} />;
+  const params = useRouteParams<'NewVetVisit'>();
+  return (
+    <OptionalRecordScreen
+      title={t('medical.visits.newTitle')}
+      recordId={params?.animalId}
+      getQueryOptions={getAnimalOptions}
+    >
+      {(animal) => <NewVetVisitForm animal={animal} />}
+    </OptionalRecordScreen>
+  );
 }

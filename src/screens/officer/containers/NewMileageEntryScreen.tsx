@@ -1,5 +1,5 @@
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -18,7 +18,7 @@ import { useDistanceFormat } from '../useDistanceFormat';
 import { useProposedOdometer } from '../useProposedOdometer';
 import { MileageFields } from './MileageFields';
 
-function NewMileageEntryForm({ officerCase }: { officerCase?: Case }) {
+function NewMileageEntryForm({ officerCase }: { officerCase: Case | null }) {
   const { distanceUnit } = useSession().organisation;
   const formatDistance = useDistanceFormat();
   const { data: suggestions } = useApiQuery(getMileageSuggestionsOptions());
@@ -49,16 +49,15 @@ function NewMileageEntryForm({ officerCase }: { officerCase?: Case }) {
   );
 }
 
-function CaseMileageEntryForm({ caseId }: { caseId: string }) {
-  const query = useApiQuery(getCaseOptions({ path: { id: caseId } }));
-  return (
-    <QueryScreen title={t('mileage.newTrip')} query={query}>
-      {(officerCase) => <NewMileageEntryForm officerCase={officerCase} />}
-    </QueryScreen>
-  );
-}
-
 export function NewMileageEntryScreen() {
   const params = useRouteParams<'NewMileageEntry'>();
-  return params?.caseId ? <CaseMileageEntryForm caseId={params.caseId} /> : <NewMileageEntryForm />;
+  return (
+    <OptionalRecordScreen
+      title={t('mileage.newTrip')}
+      recordId={params?.caseId}
+      getQueryOptions={getCaseOptions}
+    >
+      {(officerCase) => <NewMileageEntryForm officerCase={officerCase} />}
+    </OptionalRecordScreen>
+  );
 }

@@ -1,7 +1,6 @@
 import { FormScreen } from '@/components/shared/FormScreen';
-import { QueryScreen } from '@/components/shared/QueryScreen';
+import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
 import { useSession } from '@/context/SessionContext';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -11,7 +10,7 @@ import { createTaskMutation, getAnimalOptions, type AnimalReference } from '@/se
 import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
 import { TaskFields } from './TaskFields';
 
-function NewTaskForm({ animal }: { animal?: AnimalReference }) {
+function NewTaskForm({ animal }: { animal: AnimalReference | null }) {
   const formatters = useFormat();
   const assigneeId = useSession().user.id;
   const form = useAppForm(
@@ -40,16 +39,15 @@ function NewTaskForm({ animal }: { animal?: AnimalReference }) {
   );
 }
 
-function NewAnimalTaskForm({ animalId }: { animalId: string }) {
-  const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
-  return (
-    <QueryScreen title={t('tasks.newTask')} query={query}>
-      {(animal) => <NewTaskForm animal={animal} />}
-    </QueryScreen>
-  );
-}
-
 export function NewTaskScreen() {
-  const animalId = useRouteParams<'NewTask'>()?.animalId;
-  return animalId ? <NewAnimalTaskForm animalId={animalId} /> : <NewTaskForm />;
+  const params = useRouteParams<'NewTask'>();
+  return (
+    <OptionalRecordScreen
+      title={t('tasks.newTask')}
+      recordId={params?.animalId}
+      getQueryOptions={getAnimalOptions}
+    >
+      {(animal) => <NewTaskForm animal={animal} />}
+    </OptionalRecordScreen>
+  );
 }
