@@ -1,10 +1,9 @@
-import type { IconName } from '@/components/shared/Icon';
+import type { TonedIcon } from '@/components/shared/IconTile';
 import type { OutcomeType, Permission, SignedOutcomeType, StartableOutcomeType } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
 export const SIGNED_OUTCOME_TYPES: SignedOutcomeType[] = ['adoption', 'foster', 'rescue', 'return_to_owner'];
 
-export const OUTCOME_SYMBOLS: Record<OutcomeType, { icon: IconName; tone: Tone }> = {
+export const OUTCOME_SYMBOLS: Record<OutcomeType, TonedIcon> = {
   adoption: { icon: 'heart-outline', tone: 'success' },
   foster: { icon: 'home-outline', tone: 'tertiary' },
   rescue: { icon: 'swap-horizontal-outline', tone: 'info' },

@@ -3,6 +3,7 @@ import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { AnimalReference } from '@/services/api';
 import { AnimalPhoto } from './AnimalPhoto';
+import { getSecondaryId } from './animals/animal-text';
 import { ListRow, type ListRowProps } from './ListRow';
 
 /** A ListRow that shows an animal with its photo and opens it. */
@@ -11,10 +12,7 @@ export function AnimalLinkRow({ animal, ...rowProps }: { animal: AnimalReference
   return (
     <ListRow
       title={animal.displayName}
-      subtitle={joinDetails(
-        animal.displayName !== animal.shortId && animal.shortId,
-        t(`labels.species.${animal.species}`),
-      )}
+      subtitle={joinDetails(getSecondaryId(animal), t(`labels.species.${animal.species}`))}
       leading={<AnimalPhoto animal={animal} />}
       onPress={() => navigation.push('Animal', { animalId: animal.id })}
       {...rowProps}

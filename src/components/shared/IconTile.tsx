@@ -3,6 +3,11 @@ import { useColors } from '@/context/ColorContext';
 import type { Tone } from '@/theme/colors';
 import { Icon, type IconName } from './Icon';
 
+export interface TonedIcon {
+  icon: IconName;
+  tone: Tone;
+}
+
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;

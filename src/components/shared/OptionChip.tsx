@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { t } from '@/i18n';
-import type { Option } from '@/lib/options';
+import { ALL_OPTION, type Option } from '@/lib/options';
 import { Chip } from './Chip';
 import { OptionSheet } from './OptionSheet';
 
@@ -27,7 +26,7 @@ export function OptionChip<Value>({ label, options, value, onChange }: OptionChi
       {isOpen && (
         <OptionSheet<Value | undefined>
           title={label}
-          options={[{ value: undefined, label: t('common.all') }, ...options]}
+          options={[ALL_OPTION, ...options]}
           value={value}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

@@ -1,8 +1,7 @@
-import type { IconName } from '@/components/shared/Icon';
+import type { TonedIcon } from '@/components/shared/IconTile';
 import type { AnimalAction } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
-export const ACTION_SYMBOLS: Record<AnimalAction, { icon: IconName; tone: Tone }> = {
+export const ACTION_SYMBOLS: Record<AnimalAction, TonedIcon> = {
   edit: { icon: 'create-outline', tone: 'info' },
   move_kennel: { icon: 'grid-outline', tone: 'info' },
   add_task: { icon: 'checkbox-outline', tone: 'info' },

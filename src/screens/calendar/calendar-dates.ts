@@ -1,18 +1,11 @@
 import { getCalendars } from 'expo-localization';
+import { getMonthStart } from '@/lib/date-ranges';
 import { addDays } from '@/lib/dates';
 
 /** The device's first day of the week; 0 is Sunday. */
 export const FIRST_WEEKDAY = (getCalendars()[0].firstWeekday ?? 1) - 1;
 
 const GRID_DAY_COUNT = 42;
-
-/** Returns the first date of the month that is `monthOffset` months after the month of `date`. */
-export function getMonthStart(date: string, monthOffset = 0): string {
-  const value = new Date(date);
-  return new Date(Date.UTC(value.getUTCFullYear(), value.getUTCMonth() + monthOffset))
-    .toISOString()
-    .slice(0, 10);
-}
 
 function getWeekStart(date: string): string {
   return addDays(date, -((new Date(date).getUTCDay() - FIRST_WEEKDAY + 7) % 7));

@@ -1,8 +1,7 @@
-import type { IconName } from '@/components/shared/Icon';
+import type { TonedIcon } from '@/components/shared/IconTile';
 import type { FeedTarget } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
-export const SITE_TILES: Record<FeedTarget, { icon: IconName; tone: Tone }> = {
+export const SITE_TILES: Record<FeedTarget, TonedIcon> = {
   a: { icon: 'paw-outline', tone: 'tertiary' },
   b: { icon: 'heart-outline', tone: 'info' },
 };

@@ -1,10 +1,9 @@
-import type { IconName } from '@/components/shared/Icon';
+import type { TonedIcon } from '@/components/shared/IconTile';
 import type { BoardKennel, OccupantMarker } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
 const MARKERS_BY_PRIORITY: OccupantMarker[] = ['hold', 'medication', 'adoptable'];
 
-export const MARKER_SYMBOLS: Record<OccupantMarker, { icon: IconName; tone: Tone }> = {
+export const MARKER_SYMBOLS: Record<OccupantMarker, TonedIcon> = {
   hold: { icon: 'time', tone: 'warning' },
   medication: { icon: 'medical', tone: 'tertiary' },
   adoptable: { icon: 'heart', tone: 'success' },

@@ -1,5 +1,4 @@
-import type { IconName } from '@/components/shared/Icon';
-import type { Tone } from '@/theme/colors';
+import type { TonedIcon } from '@/components/shared/IconTile';
 
 export const MEDICAL_ICONS = {
   vaccination: { icon: 'shield-checkmark-outline', tone: 'success' },
@@ -8,4 +7,4 @@ export const MEDICAL_ICONS = {
   procedure: { icon: 'bandage-outline', tone: 'danger' },
   dose: { icon: 'medical', tone: 'tertiary' },
   office: { icon: 'business-outline', tone: 'info' },
-} satisfies Record<string, { icon: IconName; tone: Tone }>;
+} satisfies Record<string, TonedIcon>;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { t } from '@/i18n';
 
 /** The fields that a stored record shares with an unsaved draft. */
 export type Editable<Stored extends { id: string }> = Omit<Stored, 'id' | 'createdAt'>;
@@ -23,9 +22,4 @@ export function useRecordEditor<Stored extends { id: string }>(records: Stored[]
     startCreating: () => setSelection({}),
     startEditing: ({ id }: Stored) => setSelection({ id }),
   };
-}
-
-/** Returns a Section's "Add" link. */
-export function createAddAction(accessibilityLabel: string, onPress: () => void) {
-  return { icon: 'add', label: t('common.add'), accessibilityLabel, onPress } as const;
 }

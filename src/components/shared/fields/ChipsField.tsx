@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import type { Option } from '@/lib/options';
+import { toggleValue, type Option } from '@/lib/options';
 import { Chip } from '../Chip';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
@@ -40,8 +40,6 @@ export function MultiChipsField<Values extends FieldValues, Value>({
   ...fieldProps
 }: ChipsFieldProps<Values, Value>) {
   const { value: values, setValue, frameProps } = useField<Values, Value[]>(fieldProps);
-  const toggleValue = (value: Value) =>
-    setValue(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
   return (
     <FieldFrame {...frameProps}>
       <View role="group" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
@@ -51,7 +49,7 @@ export function MultiChipsField<Values extends FieldValues, Value>({
             {...option}
             role="checkbox"
             isSelected={values.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => setValue(toggleValue(values, option.value))}
           />
         ))}
       </View>

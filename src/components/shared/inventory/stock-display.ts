@@ -1,11 +1,10 @@
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 import type { InventoryCategory, InventoryItem } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 import type { BadgeProps } from '../Badge';
-import type { IconName } from '../Icon';
+import type { TonedIcon } from '../IconTile';
 
-export const CATEGORY_TILES: Record<InventoryCategory, { icon: IconName; tone: Tone }> = {
+export const CATEGORY_TILES: Record<InventoryCategory, TonedIcon> = {
   medication: { icon: 'medical-outline', tone: 'tertiary' },
   medical: { icon: 'medkit-outline', tone: 'danger' },
   food: { icon: 'restaurant-outline', tone: 'warning' },

@@ -1,12 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { markNotificationReadMutation, type InboxNotification } from '@/services/api';
-import type { Tone } from '@/theme/colors';
-import type { IconName } from '../Icon';
-import { IconTile } from '../IconTile';
+import { IconTile, type TonedIcon } from '../IconTile';
 import { ListRow, type ListRowProps } from '../ListRow';
 
-const KIND_STYLES: Record<InboxNotification['kind'], { icon: IconName; tone: Tone }> = {
+const KIND_STYLES: Record<InboxNotification['kind'], TonedIcon> = {
   task_assigned: { icon: 'checkbox-outline', tone: 'info' },
   task_overdue: { icon: 'alarm-outline', tone: 'danger' },
   hold_ended: { icon: 'lock-open-outline', tone: 'success' },

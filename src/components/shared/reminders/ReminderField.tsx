@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { t } from '@/i18n';
+import { toggleValue } from '@/lib/options';
 import { listTeamMembersOptions } from '@/services/api';
 import { Chip } from '../Chip';
 import { FieldFrame } from '../fields/FieldFrame';
@@ -11,10 +12,6 @@ import { CHANNEL_ICONS, MESSAGE_CHANNELS } from './message-channels';
 import { MissingPhoneBanner } from './MissingPhoneBanner';
 import type { ReminderValue } from './reminder-form';
 import { UnconfiguredChannelBanners } from './UnconfiguredChannelBanners';
-
-function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
 
 /** Holds a ReminderValue: when to remind, on which channels, and whom. */
 export function ReminderField<Values extends FieldValues>({
@@ -52,7 +49,7 @@ export function ReminderField<Values extends FieldValues>({
                   icon={CHANNEL_ICONS[channel]}
                   label={t(`messages.channel.${channel}`)}
                   isSelected={channels.includes(channel)}
-                  onPress={() => changeValue({ channels: toggleItem(channels, channel) })}
+                  onPress={() => changeValue({ channels: toggleValue(channels, channel) })}
                 />
               ))}
             </View>
@@ -77,7 +74,7 @@ export function ReminderField<Values extends FieldValues>({
                   role="checkbox"
                   label={member.name}
                   isSelected={recipientIds.includes(member.id)}
-                  onPress={() => changeValue({ recipientIds: toggleItem(recipientIds, member.id) })}
+                  onPress={() => changeValue({ recipientIds: toggleValue(recipientIds, member.id) })}
                 />
               ))}
             </View>

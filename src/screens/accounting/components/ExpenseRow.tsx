@@ -1,14 +1,12 @@
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { Badge } from '@/components/shared/Badge';
-import type { IconName } from '@/components/shared/Icon';
-import { IconTile } from '@/components/shared/IconTile';
+import { IconTile, type TonedIcon } from '@/components/shared/IconTile';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { Expense, ExpenseCategory } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 import { LedgerRow } from './LedgerRow';
 
-export const EXPENSE_TILES: Record<ExpenseCategory, { icon: IconName; tone: Tone }> = {
+export const EXPENSE_TILES: Record<ExpenseCategory, TonedIcon> = {
   veterinary: { icon: 'medkit-outline', tone: 'danger' },
   medication: { icon: 'medical-outline', tone: 'tertiary' },
   food: { icon: 'restaurant-outline', tone: 'warning' },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useEmailRefusalHandlers } from '@/components/shared/accounting/addressee';
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { Button } from '@/components/shared/Button';
+import { createMenuAction } from '@/components/shared/icon-actions';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
@@ -41,11 +42,7 @@ function DonationDetail({ donation }: { donation: Donation }) {
   return (
     <ScreenScaffold
       title={`${t('donations.donation')} ${number}`}
-      actions={
-        canEdit
-          ? [{ icon: 'ellipsis-horizontal', label: t('common.moreActions'), onPress: () => setSheet('menu') }]
-          : []
-      }
+      actions={canEdit ? [createMenuAction(() => setSheet('menu'))] : []}
       footer={
         <>
           <Button

@@ -11,7 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
-import { toOptions } from '@/lib/options';
+import { ALL_OPTION, toOptions } from '@/lib/options';
 import { listDonationsInfiniteOptions, type DonationKind } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { DonationRow } from '../components/DonationRow';
@@ -39,10 +39,7 @@ export function DonationsTab({ onAdd }: AccountingTabProps) {
           <SearchBar placeholder={t('donations.searchPlaceholder')} value={search} onSearch={setSearch} />
           {!isEmpty && (
             <FilterChips
-              options={[
-                { value: undefined, label: t('common.all') },
-                ...toOptions(t('donations.kinds', { returnObjects: true })),
-              ]}
+              options={[ALL_OPTION, ...toOptions(t('donations.kinds', { returnObjects: true }))]}
               value={kind}
               onChange={setKind}
             />

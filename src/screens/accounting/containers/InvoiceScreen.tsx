@@ -6,6 +6,7 @@ import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
+import { createMenuAction } from '@/components/shared/icon-actions';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { PersonLinkRow } from '@/components/shared/PersonLinkRow';
 import { QueryScreen } from '@/components/shared/QueryScreen';
@@ -33,9 +34,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
   return (
     <ScreenScaffold
       title={`${t('invoices.invoice')} ${number}`}
-      actions={[
-        { icon: 'ellipsis-horizontal', label: t('common.moreActions'), onPress: () => setSheet('menu') },
-      ]}
+      actions={[createMenuAction(() => setSheet('menu'))]}
       footer={footerButtons.map((button) => (
         <Button key={button.label} {...button} isFlexible />
       ))}

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
-import { toOptions } from '@/lib/options';
+import { ALL_OPTION, toOptions } from '@/lib/options';
 import { listInvoicesInfiniteOptions } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { LedgerRow } from '../components/LedgerRow';
@@ -37,10 +37,7 @@ export function InvoicesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
           <SearchBar placeholder={t('invoices.searchPlaceholder')} value={search} onSearch={setSearch} />
           {!isEmpty && (
             <FilterChips
-              options={[
-                { value: undefined, label: t('common.all') },
-                ...toOptions(t('invoices.filters', { returnObjects: true })),
-              ]}
+              options={[ALL_OPTION, ...toOptions(t('invoices.filters', { returnObjects: true }))]}
               value={view.status}
               onChange={(status) => onChangeView({ tab: 'invoices', status })}
             />

@@ -1,13 +1,11 @@
-import type { IconName } from '@/components/shared/Icon';
-import { IconTile } from '@/components/shared/IconTile';
+import { IconTile, type TonedIcon } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
 import { AppText } from '@/components/shared/AppText';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/lib/format';
 import type { TimelineEntry } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
-const KIND_SYMBOLS: Record<TimelineEntry['kind'], { icon: IconName; tone: Tone }> = {
+const KIND_SYMBOLS: Record<TimelineEntry['kind'], TonedIcon> = {
   intake: { icon: 'enter-outline', tone: 'info' },
   status: { icon: 'flag-outline', tone: 'success' },
   kennel: { icon: 'grid-outline', tone: 'neutral' },

@@ -4,7 +4,8 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { t } from '@/i18n';
-import { FIRST_WEEKDAY, getMonthStart } from '../calendar-dates';
+import { getMonthStart } from '@/lib/date-ranges';
+import { FIRST_WEEKDAY } from '../calendar-dates';
 import { DayCell, DayCellContext, type DaySelection } from './DayCell';
 import { PeriodHeader } from './PeriodHeader';
 

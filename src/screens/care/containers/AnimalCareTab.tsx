@@ -6,6 +6,7 @@ import { CareNoteSheet } from '@/components/shared/care/CareNoteSheet';
 import { EmptySection } from '@/components/shared/care/EmptySection';
 import { ROUND_POLLING } from '@/components/shared/care/round-cache';
 import { RoundCare } from '@/components/shared/care/RoundCare';
+import { createAddAction } from '@/components/shared/icon-actions';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -35,12 +36,9 @@ export function AnimalCareTab({ animalId }: { animalId: string }) {
 
   // Only an animal with an open stay is in a round.
   const roundAnimal = roundQuery.data?.[0];
-  const addMedicationAction = {
-    icon: 'add',
-    label: t('common.add'),
-    accessibilityLabel: t('medications.add'),
-    onPress: () => navigation.navigate('NewMedication', { animalId }),
-  } as const;
+  const addMedicationAction = createAddAction(t('medications.add'), () =>
+    navigation.navigate('NewMedication', { animalId }),
+  );
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { Badge } from '@/components/shared/Badge';
 import { Banner } from '@/components/shared/Banner';
+import { createAddAction } from '@/components/shared/icon-actions';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
@@ -32,12 +33,11 @@ function TemplateSection({
   const { toLocalDateTime } = useFormat();
   const title = t(`labels.outcomeType.${type}`);
   const defaultTemplate = templates.find((template) => template.isDefault);
-  const addAction = defaultTemplate && {
-    label: t('common.add'),
-    icon: 'add' as const,
-    accessibilityLabel: t('contractTemplates.addTemplate', { type: title }),
-    onPress: () => navigation.navigate('NewContractTemplate', { sourceTemplateId: defaultTemplate.id }),
-  };
+  const addAction =
+    defaultTemplate &&
+    createAddAction(t('contractTemplates.addTemplate', { type: title }), () =>
+      navigation.navigate('NewContractTemplate', { sourceTemplateId: defaultTemplate.id }),
+    );
 
   return (
     <Section title={title} action={canEdit ? addAction : undefined}>

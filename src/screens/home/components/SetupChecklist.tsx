@@ -2,17 +2,15 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Button } from '@/components/shared/Button';
-import type { IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
-import { IconTile } from '@/components/shared/IconTile';
+import { IconTile, type TonedIcon } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { t } from '@/i18n';
 import type { SetupItem } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
-const ITEM_STYLES: Record<SetupItem['name'], { icon: IconName; tone: Tone }> = {
+const ITEM_STYLES: Record<SetupItem['name'], TonedIcon> = {
   details: { icon: 'business-outline', tone: 'info' },
   kennels: { icon: 'grid-outline', tone: 'warning' },
   strayHold: { icon: 'time-outline', tone: 'tertiary' },

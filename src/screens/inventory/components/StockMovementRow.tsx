@@ -1,16 +1,14 @@
 import { View } from 'react-native';
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { AppText } from '@/components/shared/AppText';
-import type { IconName } from '@/components/shared/Icon';
-import { IconTile } from '@/components/shared/IconTile';
+import { IconTile, type TonedIcon } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { formatNumber, joinDetails } from '@/lib/format';
 import type { StockHistoryEntry } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
-const KIND_TILES: Record<StockHistoryEntry['kind'], { icon: IconName; tone: Tone }> = {
+const KIND_TILES: Record<StockHistoryEntry['kind'], TonedIcon> = {
   opening: { icon: 'flag-outline', tone: 'neutral' },
   receive: { icon: 'add', tone: 'success' },
   use: { icon: 'remove', tone: 'warning' },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { Button } from '@/components/shared/Button';
+import { createMenuAction } from '@/components/shared/icon-actions';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
@@ -39,17 +40,7 @@ function ItemDetail({ item }: { item: InventoryItem }) {
         t(`inventory.categories.${item.category}`),
         item.isOfficerKit && t('inventory.filters.officer_kit'),
       )}
-      actions={
-        canEdit
-          ? [
-              {
-                icon: 'ellipsis-horizontal',
-                label: t('common.moreActions'),
-                onPress: () => setIsMenuOpen(true),
-              },
-            ]
-          : []
-      }
+      actions={canEdit ? [createMenuAction(() => setIsMenuOpen(true))] : []}
       footer={
         canUse && (
           <>

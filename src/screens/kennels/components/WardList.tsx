@@ -9,7 +9,7 @@ import { BottomClearanceContext } from '@/components/shared/ScreenScrollView';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { t } from '@/i18n';
+import { ALL_OPTION } from '@/lib/options';
 import type { BoardKennel, BoardWard, KennelBoard } from '@/services/api';
 
 /** A board with more kennels is too long to find a ward by scrolling, so it gets a ward filter. */
@@ -117,7 +117,7 @@ export function WardList({ query, renderHeading, renderKennel, emptyState, banne
             <View className="pb-1 pt-2">
               <FilterChips
                 options={[
-                  { value: undefined, label: t('common.all') },
+                  ALL_OPTION,
                   ...board.wards.map(({ name }) => ({ value: name, label: formatWardName(name) })),
                 ]}
                 value={selectedWard?.name}

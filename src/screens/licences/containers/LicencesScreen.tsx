@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
-import type { Option } from '@/lib/options';
+import { ALL_OPTION, type Option } from '@/lib/options';
 import { listLicencesInfiniteOptions, type CurrentLicenceStatus, type Licence } from '@/services/api';
 import { LicenceListItem } from '../components/LicenceListItem';
 import { RenewLicenceSheet } from './LicenceSheets';
@@ -25,7 +25,7 @@ export function LicencesScreen() {
   const expiringCount = query.firstPage?.expiringCount;
   const hasNoLicences = !search && !status && query.data?.length === 0;
   const statusOptions: Option<CurrentLicenceStatus | undefined>[] = [
-    { value: undefined, label: t('common.all') },
+    ALL_OPTION,
     {
       value: 'expiring',
       label: expiringCount

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
-import { toOptions } from '@/lib/options';
+import { ALL_OPTION, toOptions } from '@/lib/options';
 import { listLostReportsInfiniteOptions, type LostReportKind, type LostReportStatus } from '@/services/api';
 import { ReportCard } from '../components/ReportCard';
 
@@ -54,10 +54,7 @@ export function LostReportsScreen() {
         header={
           !hasNoReports && (
             <FilterChips
-              options={[
-                { value: undefined, label: t('common.all') },
-                ...toOptions(t('lostReports.kinds', { returnObjects: true })),
-              ]}
+              options={[ALL_OPTION, ...toOptions(t('lostReports.kinds', { returnObjects: true }))]}
               value={kind}
               onChange={setKind}
             />

@@ -12,7 +12,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
-import { toOptions } from '@/lib/options';
+import { ALL_OPTION, toOptions } from '@/lib/options';
 import {
   countMedicalDueOptions,
   listMedicalDueInfiniteOptions,
@@ -57,10 +57,7 @@ export function MedicalDueList() {
                 ))}
               </Grid>
               <FilterChips
-                options={[
-                  { value: undefined, label: t('common.all') },
-                  ...toOptions(t('medical.due.kind', { returnObjects: true })),
-                ]}
+                options={[ALL_OPTION, ...toOptions(t('medical.due.kind', { returnObjects: true }))]}
                 value={kind}
                 onChange={setKind}
               />

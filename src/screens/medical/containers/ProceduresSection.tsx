@@ -1,3 +1,4 @@
+import { createAddAction } from '@/components/shared/icon-actions';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -5,7 +6,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { listProceduresInfiniteOptions } from '@/services/api';
 import { NoProcedures, ProcedureRow } from '../components/ProcedureRow';
-import { createAddAction, useRecordEditor } from '../useRecordEditor';
+import { useRecordEditor } from '../useRecordEditor';
 import { ProcedureSheet } from './ProcedureSheet';
 
 const PAGE_SIZE = 5;

@@ -1,4 +1,5 @@
 import { EmptySection } from '@/components/shared/care/EmptySection';
+import { createAddAction } from '@/components/shared/icon-actions';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -8,7 +9,7 @@ import { t } from '@/i18n';
 import { getAnimalOptions, listVaccinationsInfiniteOptions } from '@/services/api';
 import { VaccinationRow } from '../components/VaccinationRow';
 import { MEDICAL_ICONS } from '../medical-icons';
-import { createAddAction, useRecordEditor } from '../useRecordEditor';
+import { useRecordEditor } from '../useRecordEditor';
 import { VaccinationSheet } from './VaccinationSheet';
 
 const PAGE_SIZE = 8;

@@ -1,10 +1,11 @@
+import { createAddAction } from '@/components/shared/icon-actions';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { Section } from '@/components/shared/Section';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import type { VetVisitDetail } from '@/services/api';
 import { NoProcedures, ProcedureRow } from '../components/ProcedureRow';
-import { createAddAction, useRecordEditor } from '../useRecordEditor';
+import { useRecordEditor } from '../useRecordEditor';
 import { ProcedureSheet } from './ProcedureSheet';
 
 export function VisitProceduresSection({ visit }: { visit: VetVisitDetail }) {

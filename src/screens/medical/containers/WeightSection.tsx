@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { createAddAction } from '@/components/shared/icon-actions';
 import { ListRow } from '@/components/shared/ListRow';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
@@ -14,7 +15,7 @@ import { formatDate } from '@/lib/format';
 import { formatWeight } from '@/lib/weight';
 import { listWeightsInfiniteOptions } from '@/services/api';
 import { WeightChartCard } from '../components/WeightChartCard';
-import { createAddAction, useRecordEditor } from '../useRecordEditor';
+import { useRecordEditor } from '../useRecordEditor';
 import { WeightSheet } from './WeightSheet';
 
 export function WeightSection({ animalId }: { animalId: string }) {

@@ -10,7 +10,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { toOptions } from '@/lib/options';
+import { ALL_OPTION, toOptions } from '@/lib/options';
 import { listMessagesInfiniteOptions, retryMessageMutation, type MessageStatus } from '@/services/api';
 import { MessageCard } from '../components/MessageCard';
 
@@ -33,11 +33,7 @@ export function MessageLogScreen() {
         header={
           <>
             <UnconfiguredChannelBanners channels={MESSAGE_CHANNELS} />
-            <FilterChips
-              options={[{ value: undefined, label: t('common.all') }, ...statusOptions]}
-              value={status}
-              onChange={setStatus}
-            />
+            <FilterChips options={[ALL_OPTION, ...statusOptions]} value={status} onChange={setStatus} />
           </>
         }
         getGroupTitle={({ createdAt }) => formatRelativeDate(toLocalDateTime(createdAt).date)}

@@ -1,4 +1,5 @@
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
+import { getSecondaryId } from '@/components/shared/animals/animal-text';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { ListRow } from '@/components/shared/ListRow';
@@ -30,7 +31,7 @@ export function OutcomeRow({ outcome, onPress }: { outcome: OutcomeSummary; onPr
       {description ? <AppText numberOfLines={2}>{description}</AppText> : null}
       <AppText variant="caption" color="textMuted">
         {joinDetails(
-          animal.displayName !== animal.shortId && animal.shortId,
+          getSecondaryId(animal),
           isActiveFoster ? outcome.isKeptListed && t('outcomes.listed') : formatRelativeDate(date),
         )}
       </AppText>

@@ -11,7 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { formatDate, formatNumber } from '@/lib/format';
-import { toOptions } from '@/lib/options';
+import { ALL_OPTION, toOptions } from '@/lib/options';
 import {
   listOutcomesInfiniteOptions,
   type OutcomeCounts,
@@ -52,11 +52,7 @@ export function OutcomeList({ view, counts }: OutcomeListProps) {
     if (view === 'completed') {
       const typeOptions = toOptions(t('labels.outcomeType', { returnObjects: true }));
       return (
-        <FilterChips
-          options={[{ value: undefined, label: t('common.all') }, ...typeOptions]}
-          value={type}
-          onChange={setType}
-        >
+        <FilterChips options={[ALL_OPTION, ...typeOptions]} value={type} onChange={setType}>
           <Chip
             role="checkbox"
             icon="ban-outline"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { Banner } from '@/components/shared/Banner';
+import { createMenuAction } from '@/components/shared/icon-actions';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
@@ -94,17 +95,7 @@ function OutcomeDetail({ outcome }: { outcome: Outcome }) {
     <ScreenScaffold
       title={title}
       isNarrow={!contract}
-      actions={
-        actions.includes('edit')
-          ? [
-              {
-                icon: 'ellipsis-horizontal',
-                label: t('common.moreActions'),
-                onPress: () => setOpenSheet('menu'),
-              },
-            ]
-          : []
-      }
+      actions={actions.includes('edit') ? [createMenuAction(() => setOpenSheet('menu'))] : []}
       footer={
         actions.some((action) => BUTTON_ACTIONS.includes(action)) && <OutcomeButtons outcome={outcome} />
       }

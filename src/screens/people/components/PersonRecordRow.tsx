@@ -1,7 +1,6 @@
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { Badge } from '@/components/shared/Badge';
-import type { IconName } from '@/components/shared/Icon';
-import { IconTile } from '@/components/shared/IconTile';
+import { IconTile, type TonedIcon } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
@@ -10,7 +9,7 @@ import type { PersonRecord, PersonRecordKind, PersonRecordStatus } from '@/servi
 import type { Tone } from '@/theme/colors';
 
 /** For the kinds of record that have no animal to show. */
-const KIND_ICONS: Partial<Record<PersonRecordKind, { icon: IconName; tone: Tone }>> = {
+const KIND_ICONS: Partial<Record<PersonRecordKind, TonedIcon>> = {
   lost_report: { icon: 'search-outline', tone: 'tertiary' },
   found_report: { icon: 'location-outline', tone: 'tertiary' },
   invoice: { icon: 'receipt-outline', tone: 'info' },

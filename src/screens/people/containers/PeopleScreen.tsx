@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
+import { ALL_OPTION } from '@/lib/options';
 import { listPeopleInfiniteOptions, type PersonRole } from '@/services/api';
 import { usePersonRoleOptions } from '../usePersonRoleOptions';
 
@@ -55,7 +56,7 @@ export function PeopleScreen() {
           !hasNoPeople && (
             <FilterChips<PeopleFilter>
               options={[
-                { value: undefined, label: t('common.all') },
+                ALL_OPTION,
                 ...roleOptions,
                 { value: 'do_not_adopt', label: t('people.doNotAdopt') },
                 { value: 'archived', label: t('people.archived') },

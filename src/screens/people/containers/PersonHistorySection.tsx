@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
+import { ALL_OPTION } from '@/lib/options';
 import { listPersonRecordsInfiniteOptions, type PersonRecord, type PersonRecordKind } from '@/services/api';
 import { PersonRecordRow } from '../components/PersonRecordRow';
 
@@ -35,11 +36,7 @@ export function PersonHistorySection({ personId }: { personId: string }) {
   return (
     <Section title={t('people.history')}>
       {(kindOptions.length > 1 || selectedKind !== undefined) && (
-        <FilterChips
-          options={[{ value: undefined, label: t('common.all') }, ...kindOptions]}
-          value={selectedKind}
-          onChange={setSelectedKind}
-        />
+        <FilterChips options={[ALL_OPTION, ...kindOptions]} value={selectedKind} onChange={setSelectedKind} />
       )}
       <PagedGroup
         query={query}

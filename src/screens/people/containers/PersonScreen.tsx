@@ -3,6 +3,7 @@ import { ActionSheet, type SheetAction } from '@/components/shared/ActionSheet';
 import { Avatar } from '@/components/shared/Avatar';
 import { Banner } from '@/components/shared/Banner';
 import { AttachmentsSection } from '@/components/shared/files/AttachmentsSection';
+import { createMenuAction } from '@/components/shared/icon-actions';
 import type { IconAction } from '@/components/shared/IconButton';
 import { getVisibleData, QueryBoundary } from '@/components/shared/QueryBoundary';
 import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
@@ -37,7 +38,7 @@ export function PersonScreen() {
       label: t('people.editPerson'),
       onPress: () => navigation.navigate('EditPerson', { personId }),
     },
-    { icon: 'ellipsis-horizontal', label: t('common.moreActions'), onPress: () => setActiveSheet('menu') },
+    createMenuAction(() => setActiveSheet('menu')),
   ];
 
   function listMenuActions(person: Person): (SheetAction | false)[] {

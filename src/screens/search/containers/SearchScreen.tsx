@@ -15,6 +15,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSearchPlaceholder } from '@/hooks/useSearchPlaceholder';
 import { t } from '@/i18n';
+import { ALL_OPTION } from '@/lib/options';
 import { searchRecordsInfiniteOptions, type SearchResult, type SearchType } from '@/services/api';
 import { SearchResultRow } from '../components/SearchResultRow';
 
@@ -73,11 +74,7 @@ export function SearchScreen() {
         header={
           search !== '' &&
           typeOptions.length > 1 && (
-            <FilterChips
-              options={[{ value: undefined, label: t('common.all') }, ...typeOptions]}
-              value={type}
-              onChange={setType}
-            />
+            <FilterChips options={[ALL_OPTION, ...typeOptions]} value={type} onChange={setType} />
           )
         }
         getGroupTitle={(result) => t(`search.types.${result.type}`)}

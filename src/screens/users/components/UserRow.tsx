@@ -1,15 +1,14 @@
 import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { Badge, type BadgeProps } from '@/components/shared/Badge';
-import type { IconName } from '@/components/shared/Icon';
+import type { TonedIcon } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { useSession } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import type { ManagedUser, Role } from '@/services/api';
-import type { Tone } from '@/theme/colors';
 
-const ROLE_BADGES: Record<Role, { icon: IconName; tone: Tone }> = {
+const ROLE_BADGES: Record<Role, TonedIcon> = {
   admin: { icon: 'settings', tone: 'success' },
   staff: { icon: 'paw', tone: 'warning' },
   vet: { icon: 'medkit', tone: 'tertiary' },
