@@ -8,7 +8,7 @@ import { announceMessage } from '@/services/device/screen-reader';
 /** Keeps the snackbar above the tab bar or a screen's pinned footer. */
 const FOOTER_CLEARANCE = 80;
 
-export interface SnackbarAction {
+interface SnackbarAction {
   label: string;
   onPress: () => void;
 }

@@ -7,5 +7,5 @@ import { usePermissions } from './usePermissions';
 export function useIntakeAction(): IconAction | undefined {
   const navigation = useAppNavigation();
   if (!usePermissions().canWrite('animals:write')) return undefined;
-  return { icon: 'add', label: t('home.addIntake'), onPress: () => navigation.navigate('Intake') };
+  return { icon: 'add', label: t('animals.addIntake'), onPress: () => navigation.navigate('Intake') };
 }

@@ -29,7 +29,7 @@ export interface HeldSignature {
   refusal?: ErrorBody;
 }
 
-export type SendResult = 'sent' | 'refused' | 'deferred';
+type SendResult = 'sent' | 'refused' | 'deferred';
 
 let heldSignatures: HeldSignature[] = [];
 const listeners = new Set<() => void>();

@@ -1,7 +1,6 @@
 export const home = {
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   scan: 'Scan a kennel card or microchip',
-  addIntake: 'Add intake',
   profile: 'Profile',
   counts: {
     current: 'In our care',

@@ -31,7 +31,6 @@ export const rounds = {
   finishedMessage: 'Everyone is fed and clean, and no dose is waiting.',
   emptyTitle: 'No animals on site',
   emptyMessage: 'Each animal you take in appears here with its diet, warnings and doses.',
-  addIntake: 'Add intake',
   noDosesTitle: 'No doses this round',
   noDosesMessage: 'Doses appear here for animals on site and in foster homes.',
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { InventoryItemChoice } from '@/components/shared/fields/InventoryItemField';
 import type { Formatters } from '@/hooks/useFormat';
 import {
   allowEmpty,
@@ -8,7 +9,7 @@ import {
   textSchema,
 } from '@/lib/form-schemas';
 import { toNumberInput } from '@/lib/numbers';
-import type { InventoryItem, Medication } from '@/services/api';
+import type { Medication } from '@/services/api';
 
 export const medicationFormSchema = z
   .object({
@@ -19,7 +20,7 @@ export const medicationFormSchema = z
     firstDoseTime: requiredTextSchema,
     endDate: allowEmpty(textSchema),
     instructions: textSchema,
-    inventoryItem: createOptionalChoiceSchema<Pick<InventoryItem, 'id' | 'name' | 'unit'>>(),
+    inventoryItem: createOptionalChoiceSchema<InventoryItemChoice>(),
     quantityPerDose: allowEmpty(createNumberSchema(3)),
   })
   .transform(({ inventoryItem, ...fields }) => ({ ...fields, inventoryItemId: inventoryItem?.id }));

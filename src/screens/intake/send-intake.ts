@@ -2,7 +2,7 @@ import { createAnimal, createLitter, createStay } from '@/services/api';
 import { uploadPhotos } from '@/services/api/photo-uploads';
 import type { IntakeFormOutput } from './intake-form';
 
-export interface IntakeRequest {
+interface IntakeRequest {
   values: IntakeFormOutput;
   kennelId: string | null;
   isLitter: boolean;

@@ -42,7 +42,7 @@ export const profileFormSchema = z.object({
   description: textSchema,
 });
 
-export type ProfileFormValues = z.input<typeof profileFormSchema>;
+type ProfileFormValues = z.input<typeof profileFormSchema>;
 
 export function toProfileFormValues(animal?: Animal): ProfileFormValues {
   return {

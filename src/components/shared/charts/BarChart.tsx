@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 const MIN_BAR_HEIGHT = 2;
 const GROUP_CLASS = 'min-w-11 grow items-center justify-end gap-1 px-0.5';
 
-export interface BarSeries {
+interface BarSeries {
   label: string;
   color: ColorName;
 }

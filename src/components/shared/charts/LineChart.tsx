@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 const PLOT_PADDING = 8;
 const MAX_MARKER_COUNT = 24;
 
-export interface LinePoint {
+interface LinePoint {
   /** YYYY-MM-DD. */
   date: string;
   value: number;

@@ -1,6 +1,4 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { Suspense } from 'react';
-import { ListSkeleton } from '@/components/shared/Skeleton';
 import { TabStrip } from '@/components/shared/TabStrip';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -25,13 +23,12 @@ export function AnimalTabs({ animal, onEdit }: { animal: Animal; onEdit?: () => 
         value={selectedTab?.name ?? 'profile'}
         onChange={(tab) => navigation.setParams({ tab })}
       />
-      <Suspense fallback={<ListSkeleton rowCount={3} />}>
-        {selectedTab ? (
-          <selectedTab.component animalId={animal.id} />
-        ) : (
-          <AnimalProfileTab animal={animal} onEdit={onEdit} />
-        )}
-      </Suspense>
+
+      {selectedTab ? (
+        <selectedTab.component animalId={animal.id} />
+      ) : (
+        <AnimalProfileTab animal={animal} onEdit={onEdit} />
+      )}
     </>
   );
 }

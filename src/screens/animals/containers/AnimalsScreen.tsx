@@ -7,9 +7,9 @@ import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SearchBar } from '@/components/shared/SearchBar';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import { getAnimalCountsOptions, listAnimalsInfiniteOptions, type AnimalCounts } from '@/services/api';
@@ -33,7 +33,6 @@ function formatSummary({ currentCount, fosteredCount }: AnimalCounts): string {
 
 export function AnimalsScreen() {
   const navigation = useAppNavigation();
-  const { canWrite } = usePermissions();
   const { isWide, isDesktop } = useLayout();
   const gridColumnCount = useWindowDimensions().width >= FOUR_COLUMN_MIN_WIDTH ? 4 : 3;
   const { search, filters, updateSearch, updateFilters, clearFilters } = useAnimalFilters();
@@ -42,9 +41,7 @@ export function AnimalsScreen() {
   const { data: counts } = useApiQuery(getAnimalCountsOptions());
   const query = usePagedQuery(listAnimalsInfiniteOptions({ query: toListQuery(filters, search) }));
 
-  const addAction: IconAction | undefined = canWrite('animals:write')
-    ? { icon: 'add', label: t('animals.addIntake'), onPress: () => navigation.navigate('Intake') }
-    : undefined;
+  const addAction = useIntakeAction();
   if (counts?.hasAnimals === false) return <NoAnimalsScreen addAction={addAction} />;
 
   const layout = isWide ? wideLayout : 'list';

@@ -3,18 +3,15 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { Section } from '@/components/shared/Section';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { t } from '@/i18n';
-import { getAnimalOptions, listCremationsOptions, listEuthanasiaRecordsOptions } from '@/services/api';
+import { listCremationsOptions, listEuthanasiaRecordsOptions } from '@/services/api';
 import { CremationRow, EuthanasiaRow } from './RecordRows';
 
 /** The euthanasia and cremation records of a deceased animal. Renders nothing when there are none. */
 export function AnimalEndOfLifeCard({ animalId }: { animalId: string }) {
-  const isDeceased = useApiQuery(getAnimalOptions({ path: { id: animalId } })).data?.status === 'deceased';
   const request = { query: { animalId } };
-  const records =
-    useApiQuery({ ...listEuthanasiaRecordsOptions(request), enabled: isDeceased }).data?.items ?? [];
-  const cremations =
-    useApiQuery({ ...listCremationsOptions(request), enabled: isDeceased }).data?.items ?? [];
-  if (!isDeceased || records.length + cremations.length === 0) return null;
+  const records = useApiQuery(listEuthanasiaRecordsOptions(request)).data?.items ?? [];
+  const cremations = useApiQuery(listCremationsOptions(request)).data?.items ?? [];
+  if (records.length + cremations.length === 0) return null;
 
   return (
     <Section title={t('endOfLife.title')}>

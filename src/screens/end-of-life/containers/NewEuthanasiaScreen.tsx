@@ -54,7 +54,7 @@ function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthana
     onRefusal: { active_hold: (error) => setHoldRefusal(error) },
   });
 
-  const requestConfirmation = form.handleSubmit(() => {
+  const openConfirmationSheet = form.handleSubmit(() => {
     Keyboard.dismiss();
     setIsConfirming(true);
   });
@@ -70,7 +70,7 @@ function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthana
       form={form}
       submitLabel={t('endOfLife.euthanasia.review')}
       isSaving={isSaving}
-      onSubmit={requestConfirmation}
+      onSubmit={openConfirmationSheet}
     >
       <ListGroup>
         <AnimalLinkRow animal={animal} />

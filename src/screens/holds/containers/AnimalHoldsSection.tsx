@@ -16,15 +16,14 @@ import { EditHoldSheet } from './EditHoldSheet';
 import { NewHoldSheet } from './NewHoldSheet';
 
 export function AnimalHoldsSection({ animalId }: { animalId: string }) {
-  const { hasPermission, canWrite } = usePermissions();
+  const { canWrite } = usePermissions();
   const [sheet, setSheet] = useState<{ name: 'new' | 'edit' | 'release'; holdId?: string }>();
-  const canRead = hasPermission('holds:read');
-  const query = usePagedQuery(listHoldsInfiniteOptions({ path: { id: animalId } }), { enabled: canRead });
+  const query = usePagedQuery(listHoldsInfiniteOptions({ path: { id: animalId } }));
 
   const canChange = canWrite('holds:write');
   const selectedHold = query.data?.find((hold) => hold.id === sheet?.holdId);
   const closeSheet = () => setSheet(undefined);
-  if (!canRead || (!canChange && !query.data?.length)) return null;
+  if (!canChange && !query.data?.length) return null;
 
   function renderHolds(holds: Hold[]) {
     if (holds.length === 0) {

@@ -21,8 +21,8 @@ import {
 } from '@/services/api';
 import { kennelFormSchema, toKennelFormValues } from '../kennel-forms';
 
-interface EditKennelProps<Record> {
-  kennel: Record;
+interface EditKennelProps<KennelRecord> {
+  kennel: KennelRecord;
   wardNames: string[];
   onClose: () => void;
 }

@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Chip } from '@/components/shared/Chip';
 import { DateRangeChips } from '@/components/shared/DateRangeChips';
-import { OptionSheet } from '@/components/shared/OptionSheet';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { formatDateRange } from '@/lib/date-ranges';
@@ -17,7 +15,6 @@ interface ReportFilterBarProps {
 
 export function ReportFilterBar({ filters, onChange }: ReportFilterBarProps) {
   const { isWide } = useLayout();
-  const [isSpeciesSheetOpen, setIsSpeciesSheetOpen] = useState(false);
   return (
     <View className={isWide ? 'flex-row flex-wrap items-center justify-between gap-2' : 'gap-2'}>
       <DateRangeChips value={filters} onChange={(range) => onChange({ ...filters, ...range })} />
@@ -25,25 +22,14 @@ export function ReportFilterBar({ filters, onChange }: ReportFilterBarProps) {
         <AppText variant="label" color="textMuted" className="shrink">
           {formatDateRange(filters)}
         </AppText>
-        <Chip
-          role="button"
-          label={filters.species ? t(`labels.species.${filters.species}`) : t('reports.allSpecies')}
-          isSelected={filters.species !== undefined}
-          onPress={() => setIsSpeciesSheetOpen(true)}
+        <OptionChip
+          label={t('reports.species')}
+          allLabel={t('reports.allSpecies')}
+          options={toOptions(t('labels.species', { returnObjects: true }))}
+          value={filters.species}
+          onChange={(species) => onChange({ ...filters, species })}
         />
       </View>
-      {isSpeciesSheetOpen && (
-        <OptionSheet
-          title={t('reports.species')}
-          options={[
-            { value: undefined, label: t('reports.allSpecies') },
-            ...toOptions(t('labels.species', { returnObjects: true })),
-          ]}
-          value={filters.species}
-          onSelect={(species) => onChange({ ...filters, species })}
-          onClose={() => setIsSpeciesSheetOpen(false)}
-        />
-      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { ButtonAction } from '@/components/shared/Button';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { t } from '@/i18n';
 import { ALL_ANIMALS_FILTER, DOSES_FILTER } from '../round-filters';
@@ -6,10 +7,10 @@ interface RoundEmptyStateProps {
   filter: string;
   onClearFilter: () => void;
   /** Omitted for a user who cannot record an intake. */
-  onAddIntake?: () => void;
+  intakeAction?: ButtonAction;
 }
 
-export function RoundEmptyState({ filter, onClearFilter, onAddIntake }: RoundEmptyStateProps) {
+export function RoundEmptyState({ filter, onClearFilter, intakeAction }: RoundEmptyStateProps) {
   if (filter === DOSES_FILTER) {
     return (
       <EmptyState
@@ -28,7 +29,7 @@ export function RoundEmptyState({ filter, onClearFilter, onAddIntake }: RoundEmp
       animals={['beagle', 'greyCat']}
       title={t('rounds.emptyTitle')}
       message={t('rounds.emptyMessage')}
-      action={onAddIntake && { icon: 'add', label: t('rounds.addIntake'), onPress: onAddIntake }}
+      action={intakeAction}
     />
   );
 }

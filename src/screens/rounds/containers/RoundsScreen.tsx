@@ -6,6 +6,7 @@ import { HeaderProgress } from '@/components/shared/ProgressBar';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
@@ -24,6 +25,7 @@ import { CompleteWardButton } from './CompleteWardButton';
 export function RoundsScreen() {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
+  const intakeAction = useIntakeAction();
   const [period, setPeriod] = useState<RoundPeriod>();
   const [filter, setFilter] = useState(ALL_ANIMALS_FILTER);
   const [noteAnimal, setNoteAnimal] = useState<RoundAnimal>();
@@ -102,7 +104,7 @@ export function RoundsScreen() {
           <RoundEmptyState
             filter={filter}
             onClearFilter={() => setFilter(ALL_ANIMALS_FILTER)}
-            onAddIntake={canWrite('animals:write') ? () => navigation.navigate('Intake') : undefined}
+            intakeAction={intakeAction}
           />
         }
       />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AnimalPickerSheet } from '@/components/shared/animals/AnimalPickerSheet';
 import { Chip } from '@/components/shared/Chip';
-import { OptionSheet } from '@/components/shared/OptionSheet';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { useTeamMemberOptions } from '@/hooks/useTeamMemberOptions';
 import { t } from '@/i18n';
 import type { AnimalReference } from '@/services/api';
@@ -15,25 +15,17 @@ interface FilterChipProps<Value> {
 }
 
 export function AssigneeFilterChip({ value, onChange }: FilterChipProps<string>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const memberOptions = [{ value: UNASSIGNED, label: t('tasks.unassigned') }, ...useTeamMemberOptions()];
-  const label = memberOptions.find((option) => option.value === value)?.label ?? t('tasks.anyone');
+  const options = [{ value: UNASSIGNED, label: t('tasks.unassigned') }, ...useTeamMemberOptions()];
   return (
-    <>
-      <Chip role="button" label={label} isSelected={value !== undefined} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <OptionSheet
-          title={t('tasks.teamMember')}
-          options={[{ value: undefined, label: t('tasks.anyone') }, ...memberOptions]}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionChip
+      label={t('tasks.teamMember')}
+      allLabel={t('tasks.anyone')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
-
 export function AnimalFilterChip({ value, onChange }: FilterChipProps<AnimalReference>) {
   const [isOpen, setIsOpen] = useState(false);
   if (value)
