@@ -34,7 +34,7 @@ export function SearchBar({ placeholder, value, onSearch, action, autoFocus }: S
   }, [text]);
 
   return (
-    <View className="min-h-12 max-w-[656px] flex-row items-center gap-2 rounded-full border border-border bg-surface pl-4 pr-1">
+    <View className="min-h-12 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-4 pr-1 lg:max-w-[656px]">
       <Icon name="search-outline" size={20} />
       <TextInput
         role="searchbox"

@@ -47,6 +47,7 @@ export const accounting = {
     breakdownTitle: 'Where the money went',
     noExpenses: 'No expenses in this period.',
     thousands: '{{value}}k',
+    millions: '{{value}}M',
     emptyTitle: 'Nothing in this period',
     emptyMessage: 'Payments, donations and expenses add up here as you record them.',
   },

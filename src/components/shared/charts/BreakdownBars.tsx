@@ -31,7 +31,7 @@ export function BreakdownBars({ rows, color = 'primary', formatValue = formatNum
   function renderRow({ key, label, value, color: rowColor, onPress }: BreakdownRow) {
     const content = (
       <>
-        <AppText variant="label" weight="regular" className="w-[36%]">
+        <AppText variant="label" weight="regular" numberOfLines={3} className="w-[36%]">
           {label}
         </AppText>
         <View className="flex-1">

@@ -1,24 +1,16 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
+import { formatBarAmount } from '@/components/shared/charts/bar-amount';
 import { BarChart } from '@/components/shared/charts/BarChart';
 import { ChartCard } from '@/components/shared/charts/ChartCard';
 import { toMonthGroups } from '@/components/shared/charts/month-groups';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
-import { formatNumber } from '@/lib/format';
 import type { AccountingOverview } from '@/services/api';
 
 const WIDE_BAR_HEIGHT = 210;
-
-/** Abbreviates to fit above a bar. Hermes has no compact number notation. */
-function formatBarAmount(cents: number): string {
-  const amount = Math.round(cents / 100);
-  if (amount < 1000) return formatNumber(amount);
-  const value = formatNumber(amount / 1000, { maximumFractionDigits: amount < 10_000 ? 1 : 0 });
-  return t('accounting.overview.thousands', { value });
-}
 
 /** Refunds can make a month's income negative. The excess is then drawn as money out. */
 function getBarValues({ incomeCents, expenseCents }: AccountingOverview['months'][number]): number[] {

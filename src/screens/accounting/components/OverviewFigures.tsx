@@ -20,8 +20,14 @@ interface FigureCardProps {
   onPress: () => void;
 }
 
+/** A browser ignores `adjustsFontSizeToFit`, so a long `amountText` needs a smaller variant. */
+function getAmountVariant(amountText: string) {
+  if (amountText.length <= 10) return 'figure';
+  return amountText.length <= 12 ? 'heading' : 'body';
+}
+
 function FigureCard({ icon, tone, label, cents, note, onPress }: FigureCardProps) {
-  const { formatMoney } = useFormat();
+  const amountText = useFormat().formatMoney(cents);
   return (
     <Card onPress={onPress} className="grow">
       <View className="mb-2 flex-row items-center gap-2">
@@ -30,8 +36,8 @@ function FigureCard({ icon, tone, label, cents, note, onPress }: FigureCardProps
           {label}
         </AppText>
       </View>
-      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(cents)}
+      <AppText variant={getAmountVariant(amountText)} weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+        {amountText}
       </AppText>
       <AppText variant="caption" color="textMuted">
         {note}

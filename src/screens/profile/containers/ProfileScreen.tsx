@@ -33,12 +33,14 @@ export function ProfileScreen() {
     <ScreenScaffold title={t('profile.title')} isNarrow>
       <Card className="flex-row items-center gap-3.5">
         <Avatar name={user.name} size={64} />
-        <View className="flex-1 items-start gap-0.5">
+        <View className="flex-1 gap-0.5">
           <AppText variant="heading">{user.name}</AppText>
           <AppText variant="caption" color="textMuted" className="mb-1">
             {organisation.name}
           </AppText>
-          <Badge label={t(`labels.role.${user.role}`)} tone="success" />
+          <View className="flex-row">
+            <Badge label={t(`labels.role.${user.role}`)} tone="success" />
+          </View>
         </View>
         {!subscription.isReadOnly && (
           <IconButton

@@ -1,10 +1,11 @@
 import { Badge } from '@/components/shared/Badge';
+import { formatBarAmount } from '@/components/shared/charts/bar-amount';
 import { BarChart } from '@/components/shared/charts/BarChart';
 import { ChartCard } from '@/components/shared/charts/ChartCard';
 import { toMonthGroups } from '@/components/shared/charts/month-groups';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { formatNumber, joinDetails } from '@/lib/format';
+import { joinDetails } from '@/lib/format';
 import type { DonationReport } from '@/services/api';
 
 interface DonationsCardProps {
@@ -40,7 +41,7 @@ export function DonationsCard({ report, onOpenMonth }: DonationsCardProps) {
       <BarChart
         series={[{ label: title, color: 'tertiary' }]}
         groups={toMonthGroups(report.months, (month) => [month.totalCents])}
-        formatValue={(cents) => formatNumber(Math.round(cents / 100))}
+        formatValue={formatBarAmount}
         maxBarHeight={96}
         onPressGroup={(group) => onOpenMonth(group.key)}
       />

@@ -11,7 +11,6 @@ import { formatDateRange } from '@/lib/date-ranges';
 import { formatDate, joinDetails } from '@/lib/format';
 import { listReportStaysInfiniteOptions, type ReportStay } from '@/services/api';
 import type { StaySelection } from '../report-filters';
-import { formatDays } from '../report-format';
 
 function getTitle({ measure, intakeType, outcomeType, sacCategory }: StaySelection): string {
   if (sacCategory) return t(`reports.sac.categories.${sacCategory}`);
@@ -54,7 +53,10 @@ export function ReportStaysScreen() {
               animal={stay.animal}
               subtitle={describeStay(stay)}
               trailing={
-                <Badge label={formatDays(stay.stayDays)} tone={stay.outcomeDate ? 'neutral' : 'info'} />
+                <Badge
+                  label={t('common.elapsedDays', { count: stay.stayDays })}
+                  tone={stay.outcomeDate ? 'neutral' : 'info'}
+                />
               }
             />
           </ListGroup>
