@@ -4,6 +4,7 @@ import { getRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { formatCount } from '../../lib/format.ts';
+import { writeAuditEntry } from '../audit/audit.service.ts';
 import { emailAddressee } from '../invoices/addressee.ts';
 import { matchesNumberOrPerson } from '../invoices/document-search.ts';
 import { people } from '../people/people.tables.ts';
@@ -66,7 +67,7 @@ export function getDonorStatement(context: OrgContext, personId: string, year: n
 }
 
 export function emailDonorStatement(context: OrgContext, personId: string, year: number): void {
-  const { gifts } = getDonorStatement(context, personId, year);
+  const { donor, gifts } = getDonorStatement(context, personId, year);
   emailAddressee(context, personId, {
     subject: `Your ${year} donor statement from ${context.organisation.name}`,
     paragraphs: [
@@ -74,5 +75,12 @@ export function emailDonorStatement(context: OrgContext, personId: string, year:
       `A statement of your ${formatCount(gifts.length, 'gift')} is attached for your tax records.`,
     ],
     attachments: [{ type: 'donor_statement', personId, year }],
+  });
+  writeAuditEntry(context, {
+    action: 'create',
+    entity: 'donor_statements',
+    entityId: personId,
+    label: `${donor.name}, ${year}`,
+    changedFields: [],
   });
 }

@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableName } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, pickChangedFields, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { replacePassword, revokeAccess, sendInvitation } from '../account-links/account-links.service.ts';
+import { writeAuditEntry } from '../audit/audit.service.ts';
+import { isAssignableOfficer, unassignOpenIncidents } from '../cases/officers.ts';
 import { assertSubscriptionIsWritable } from '../subscription/subscription-status.ts';
 import { unassignOpenTasks } from '../tasks/task-assignment.ts';
 import type { CreateUserInput, UpdateUserInput } from '../users/users.schemas.ts';
@@ -38,6 +40,13 @@ export function resendInvitation(context: RequestContext, id: string): void {
   if (user.passwordHash || !user.isActive)
     throw new BusinessRuleError('not_invited', `${user.name} has no open invitation.`);
   sendInvitation(context, user);
+  writeAuditEntry(context, {
+    action: 'update',
+    entity: getTableName(users),
+    entityId: id,
+    label: user.name,
+    changedFields: ['invitation'],
+  });
 }
 
 export function updateUser(context: OrgContext, id: string, { updatedAt, ...input }: UpdateUserInput) {
@@ -52,6 +61,7 @@ export function updateUser(context: OrgContext, id: string, { updatedAt, ...inpu
   if (!listActiveUsers(context, ['admin']).some((admin) => admin.passwordHash)) {
     throw new BusinessRuleError('last_admin', 'Your organisation needs at least one active admin.');
   }
+  if (!isAssignableOfficer(user)) unassignOpenIncidents(context, id);
   if (isDeactivation) {
     revokeAccess(context, id);
     unassignOpenTasks(context, id);
