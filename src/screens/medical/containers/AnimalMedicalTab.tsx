@@ -1,5 +1,6 @@
 import { Button } from '@/components/shared/Button';
 import { EmptySection } from '@/components/shared/care/EmptySection';
+import { createAddAction } from '@/components/shared/icon-actions';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { PagedGroup } from '@/components/shared/PagedGroup';
@@ -13,7 +14,6 @@ import { t } from '@/i18n';
 import { downloadMedicalHistory, getAnimalOptions, listVetVisitsInfiniteOptions } from '@/services/api';
 import { VetVisitRow } from '../components/VetVisitRow';
 import { MEDICAL_ICONS } from '../medical-icons';
-import { createAddAction } from '../useRecordEditor';
 import { ProceduresSection } from './ProceduresSection';
 import { VaccinationsSection } from './VaccinationsSection';
 import { WeightSection } from './WeightSection';
