@@ -10,3 +10,13 @@ export function createMenuAction(onPress: () => void): IconAction {
 export function createAddAction(accessibilityLabel: string, onPress: () => void) {
   return { icon: 'add', label: t('common.add'), accessibilityLabel, onPress } as const;
 }
+
+/** Returns the bell button with its unread badge. */
+export function createInboxAction(unreadCount: number, onPress: () => void): IconAction {
+  return {
+    icon: 'notifications-outline',
+    label: unreadCount > 0 ? t('inbox.unreadLabel', { count: unreadCount }) : t('inbox.title'),
+    badgeCount: unreadCount,
+    onPress,
+  };
+}

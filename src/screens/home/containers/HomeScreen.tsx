@@ -1,7 +1,7 @@
 import { Card } from '@/components/shared/Card';
 import { Grid } from '@/components/shared/Grid';
+import { createInboxAction } from '@/components/shared/icon-actions';
 import type { IconAction } from '@/components/shared/IconButton';
-import { createInboxAction } from '@/components/shared/notifications/inbox-action';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
