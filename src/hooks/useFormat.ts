@@ -23,6 +23,8 @@ function createFormatters(timezone: string, currency: string) {
     toLocalDateTime: (instant: string | number) => toLocalDateTime(instant, timezone),
     toInstant: (date: string, time: string) => toInstant(date, time, timezone),
     formatRelativeDate,
+    /** `formatRelativeDate` for the local date of `instant`. */
+    formatInstantDate: (instant: string) => formatRelativeDate(toLocalDateTime(instant, timezone).date),
     formatTime: (instant: string | number) => formatClockTime(toLocalDateTime(instant, timezone).time),
     /** "Today, 10:30" */
     formatDateTime(instant: string | number): string {

@@ -24,7 +24,7 @@ interface FileRowProps {
 
 /** A ListRow that opens a file and has a menu to share, rename, move or delete it. Key it by file in a recycling list. */
 export function FileRow({ file, showsOwner = false }: FileRowProps) {
-  const { formatRelativeDate, formatDateTime, toLocalDateTime } = useFormat();
+  const { formatInstantDate, formatDateTime } = useFormat();
   const canEdit = usePermissions().canWrite('files:write') && file.isEditable === true;
   const [activeSheet, setActiveSheet] = useState<'menu' | 'preview' | 'rename' | 'move'>();
   const { startDownload, isDownloading } = useDownload();
@@ -59,7 +59,7 @@ export function FileRow({ file, showsOwner = false }: FileRowProps) {
         subtitle={joinDetails(
           showsOwner && file.ownerName,
           file.kind === 'contract' && t('files.signed'),
-          formatRelativeDate(toLocalDateTime(file.createdAt).date),
+          formatInstantDate(file.createdAt),
           formatFileSize(file.size),
         )}
         leading={<FileThumbnail file={file} />}

@@ -14,7 +14,7 @@ import { listActivityInfiniteOptions, listTeamMembersOptions } from '@/services/
 import { ActivityCard } from '../components/ActivityCard';
 
 export function ActivityLogScreen() {
-  const { formatRelativeDate, toLocalDateTime } = useFormat();
+  const { formatInstantDate } = useFormat();
   const openRecord = useOpenRecord();
   const [search, setSearch] = useState('');
   const [userId, setUserId] = useState<string>();
@@ -48,7 +48,7 @@ export function ActivityLogScreen() {
             />
           </View>
         }
-        getGroupTitle={(entry) => formatRelativeDate(toLocalDateTime(entry.createdAt).date)}
+        getGroupTitle={(entry) => formatInstantDate(entry.createdAt)}
         renderItem={(entry) => <ActivityCard entry={entry} onOpen={openRecord} />}
         emptyState={<NoResults onClear={clearFilters} />}
       />

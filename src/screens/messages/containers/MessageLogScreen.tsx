@@ -18,7 +18,7 @@ const REFRESH_INTERVAL_MS = 5000;
 
 export function MessageLogScreen() {
   const { canWrite } = usePermissions();
-  const { formatRelativeDate, toLocalDateTime } = useFormat();
+  const { formatInstantDate } = useFormat();
   const [status, setStatus] = useState<MessageStatus>();
   const query = usePagedQuery(listMessagesInfiniteOptions({ query: { status } }), {
     refetchInterval: REFRESH_INTERVAL_MS,
@@ -36,7 +36,7 @@ export function MessageLogScreen() {
             <FilterChips options={[ALL_OPTION, ...statusOptions]} value={status} onChange={setStatus} />
           </>
         }
-        getGroupTitle={({ createdAt }) => formatRelativeDate(toLocalDateTime(createdAt).date)}
+        getGroupTitle={({ createdAt }) => formatInstantDate(createdAt)}
         renderItem={(message) => (
           <MessageCard
             message={message}

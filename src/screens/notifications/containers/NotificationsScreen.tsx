@@ -22,7 +22,7 @@ import {
 import { UnreadMarker } from '../components/UnreadMarker';
 
 export function NotificationsScreen() {
-  const { formatRelativeDate, formatTime, toLocalDateTime } = useFormat();
+  const { formatInstantDate, formatTime } = useFormat();
   const [isUnreadOnly, setIsUnreadOnly] = useState(false);
   const query = usePagedQuery(
     listNotificationsInfiniteOptions({ query: isUnreadOnly ? { isRead: false } : {} }),
@@ -78,7 +78,7 @@ export function NotificationsScreen() {
             onChange={setIsUnreadOnly}
           />
         }
-        getGroupTitle={({ createdAt }) => formatRelativeDate(toLocalDateTime(createdAt).date)}
+        getGroupTitle={({ createdAt }) => formatInstantDate(createdAt)}
         renderItem={renderNotification}
         emptyState={
           <EmptyState

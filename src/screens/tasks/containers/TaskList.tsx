@@ -29,7 +29,7 @@ interface TaskListProps {
 }
 
 export function TaskList({ scope, animalId, addAction }: TaskListProps) {
-  const { formatRelativeDate, toLocalDateTime } = useFormat();
+  const { formatInstantDate } = useFormat();
   const [status, setStatus] = useState<'open' | 'done'>('open');
   const [assigneeId, setAssigneeId] = useState<string>();
   const [animal, setAnimal] = useState<AnimalReference>();
@@ -42,7 +42,7 @@ export function TaskList({ scope, animalId, addAction }: TaskListProps) {
   const emptyStateKey = status === 'done' ? status : scope;
 
   function getGroupTitle({ dueGroup, completedAt, updatedAt }: Task): string {
-    if (!dueGroup) return formatRelativeDate(toLocalDateTime(completedAt ?? updatedAt).date);
+    if (!dueGroup) return formatInstantDate(completedAt ?? updatedAt);
     return joinDetails(t(`tasks.groups.${dueGroup}`), counts && formatNumber(counts[dueGroup]));
   }
 
