@@ -9,6 +9,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { t } from '@/i18n';
 import { getFocusedInput, useKeyboardHeight } from '@/services/device/keyboard';
+import { useModalKeyboard } from '@/services/device/modal-keyboard';
 import { useScreenReaderLayer } from '@/services/device/screen-reader';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -45,6 +46,7 @@ function SheetPanel({
   const maxHeight = Math.min(760, useWindowDimensions().height - keyboardHeight - insets.top - 32);
   const { translateY, dragProps } = useSheetMotion(isWide ? 0 : maxHeight, onClose);
   const { layerProps, titleRef } = useScreenReaderLayer();
+  const panelRef = useModalKeyboard(onClose);
 
   return (
     <Modal
@@ -62,6 +64,7 @@ function SheetPanel({
     >
       <View
         {...layerProps}
+        ref={panelRef}
         role="dialog"
         aria-label={title}
         className={clsx('bg-surface', isWide ? 'rounded-sheet' : 'rounded-t-sheet')}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import { useFormat, type Formatters } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { Dose } from '@/services/api';
@@ -32,6 +33,7 @@ function describeDose({ dose, dueAt, isOverdue, record }: Dose, format: Formatte
 export function DoseStrip({ dose }: { dose: Dose }) {
   const colors = useColors();
   const format = useFormat();
+  const { hasLargeText } = useLayout();
   const { canWrite } = usePermissions();
   const { saveDose, isSaving } = useDoseRecorder(dose);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -47,7 +49,7 @@ export function DoseStrip({ dose }: { dose: Dose }) {
           onPress={() => setIsSheetOpen(true)}
           className="min-h-[60px] flex-1 flex-row items-center gap-2.5 py-2 pl-3 active:opacity-60"
         >
-          <Icon name={icon} color={tone} size={20} />
+          {!hasLargeText && <Icon name={icon} color={tone} size={20} />}
           <View className="flex-1">
             <AppText weight="semibold" color={tone}>
               {dose.drug}

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { formatNumber } from '@/lib/format';
 import type { ColorName } from '@/theme/colors';
 import { AppText } from '../AppText';
@@ -25,13 +26,20 @@ interface BreakdownBarsProps {
 
 /** Horizontal bars, scaled to the largest value. */
 export function BreakdownBars({ rows, color = 'primary', formatValue = formatNumber }: BreakdownBarsProps) {
+  const { hasLargeText } = useLayout();
   const maxValue = Math.max(0, ...rows.map((row) => row.value));
   const valueWidth = Math.max(0, ...rows.map((row) => formatValue(row.value).length)) * VALUE_CHARACTER_WIDTH;
 
   function renderRow({ key, label, value, color: rowColor, onPress }: BreakdownRow) {
     const content = (
       <>
-        <AppText variant="label" weight="regular" numberOfLines={3} className="w-[36%]">
+        <AppText
+          variant="label"
+          weight="regular"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.5}
+          className={hasLargeText ? 'w-1/2' : 'w-[36%]'}
+        >
           {label}
         </AppText>
         <View className="flex-1">

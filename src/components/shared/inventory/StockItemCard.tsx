@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { InventoryItem } from '@/services/api';
 import { AppText } from '../AppText';
@@ -18,6 +19,7 @@ interface StockItemCardProps {
 
 export function StockItemCard({ item, onPress, children }: StockItemCardProps) {
   const badge = getStockBadge(item);
+  const { hasLargeText } = useLayout();
   return (
     <Card isPadded={false}>
       <Pressable
@@ -27,8 +29,10 @@ export function StockItemCard({ item, onPress, children }: StockItemCardProps) {
       >
         <IconTile {...CATEGORY_TILES[item.category]} size={48} />
         <View className="flex-1 gap-1">
-          <View className="min-h-6 flex-row items-center gap-2">
-            <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
+          <View
+            className={hasLargeText ? 'items-start' : 'min-h-6 flex-row items-center justify-between gap-2'}
+          >
+            <AppText variant="rowTitle" numberOfLines={2} className="shrink">
               {item.name}
             </AppText>
             {badge && <Badge {...badge} />}

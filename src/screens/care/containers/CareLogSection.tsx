@@ -45,7 +45,7 @@ export function CareLogSection({ animalId, onAddNote }: { animalId: string; onAd
       action={isEditable ? { icon: 'add', label: t('care.addNote'), onPress: onAddNote } : undefined}
     >
       {(hasNotes || query.data?.length !== 0) && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Chip label={t('common.all')} isSelected={!hasNotes} onPress={() => setHasNotes(false)} />
           <Chip label={t('care.notesOnly')} isSelected={hasNotes} onPress={() => setHasNotes(true)} />
         </View>

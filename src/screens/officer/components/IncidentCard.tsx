@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { IconTile } from '@/components/shared/IconTile';
+import { useLayout } from '@/hooks/useLayout';
 import type { IncidentType } from '@/services/api';
 import type { Tone } from '@/theme/colors';
 import { INCIDENT_ICONS } from '../incident-display';
@@ -30,12 +31,13 @@ export function IncidentCard({
   onPress,
   children,
 }: IncidentCardProps) {
+  const { hasLargeText } = useLayout();
   return (
     <Card className="flex-row gap-3" onPress={onPress}>
       <IconTile icon={INCIDENT_ICONS[type]} tone={tone} size={44} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-2">
-          <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
+        <View className={hasLargeText ? undefined : 'flex-row items-baseline justify-between gap-2'}>
+          <AppText variant="rowTitle" numberOfLines={2} className="shrink">
             {title}
           </AppText>
           <AppText variant="caption" color="textMuted" className="max-w-[50%] text-right">

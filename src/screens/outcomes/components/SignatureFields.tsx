@@ -10,7 +10,7 @@ import { TextLink } from './TextLink';
 
 const PAD_WINDOW_FRACTION = 0.17;
 /** These fields do not scroll, so larger text would push the name field off a small phone. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_CONSENT_FONT_SCALE = 1.3;
 
 export function SignatureField<Values extends FieldValues>(props: FieldProps<Values>) {
   const { value: strokes, setValue, frameProps } = useField<Values, Stroke[]>(props);
@@ -52,12 +52,12 @@ export function ConsentField<Values extends FieldValues>(props: FieldProps<Value
           color={isChecked ? 'primary' : uncheckedColor}
           size={28}
         />
-        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} className="flex-1">
+        <AppText maxFontSizeMultiplier={MAX_CONSENT_FONT_SCALE} className="flex-1">
           {props.label}
         </AppText>
       </Pressable>
       {isInvalid && (
-        <AppText role="alert" variant="caption" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText role="alert" variant="caption" color="danger" maxFontSizeMultiplier={MAX_CONSENT_FONT_SCALE}>
           {frameProps.error}
         </AppText>
       )}
