@@ -1,3 +1,4 @@
+import type { DateRange } from '@/lib/date-ranges';
 import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import type { AccountingView } from './accounting-view';
 
@@ -10,6 +11,7 @@ export type AccountingRoutes = {
   Donation: { donationId: string };
   EditDonation: { donationId: string };
   DonorStatements: undefined;
+  ReportDonations: DateRange;
   NewExpense: { animalId?: string } | undefined;
   EditExpense: { expenseId: string };
 };
@@ -58,6 +60,11 @@ export const accountingScreens: ScreenDefinitions<AccountingRoutes> = {
     path: 'donor-statements',
     component: createLazyScreen(() => import('./containers/DonorStatementsScreen'), 'DonorStatementsScreen'),
     access: 'accounting:read',
+  },
+  ReportDonations: {
+    path: 'reports/donations/:startDate/:endDate',
+    component: createLazyScreen(() => import('./containers/ReportDonationsScreen'), 'ReportDonationsScreen'),
+    access: 'reports:financial',
   },
   NewExpense: {
     path: 'expenses/new',

@@ -1,11 +1,9 @@
-import type { DateRange } from '@/lib/date-ranges';
 import { createLazyScreen, type ScreenDefinitions } from '@/navigation/screen-definition';
 import type { ReportFilters, StaySelection } from './report-filters';
 
 export type ReportsRoutes = {
   Reports: undefined;
   ReportStays: ReportFilters & StaySelection;
-  ReportDonations: DateRange;
   TimeReport: ReportFilters | undefined;
   SacReport: undefined;
 };
@@ -20,11 +18,6 @@ export const reportsScreens: ScreenDefinitions<ReportsRoutes> = {
     path: 'reports/stays/:measure/:startDate/:endDate',
     component: createLazyScreen(() => import('./containers/ReportStaysScreen'), 'ReportStaysScreen'),
     access: 'reports:animals',
-  },
-  ReportDonations: {
-    path: 'reports/donations/:startDate/:endDate',
-    component: createLazyScreen(() => import('./containers/ReportDonationsScreen'), 'ReportDonationsScreen'),
-    access: 'reports:financial',
   },
   TimeReport: {
     path: 'reports/time',

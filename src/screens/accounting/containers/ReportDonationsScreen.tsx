@@ -7,8 +7,8 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { formatDateRange } from '@/lib/date-ranges';
-import { DonationRow } from '@/screens/accounting/components/DonationRow';
 import { listDonationsInfiniteOptions } from '@/services/api';
+import { DonationRow } from '../components/DonationRow';
 
 export function ReportDonationsScreen() {
   const range = useRouteParams<'ReportDonations'>();
