@@ -53,8 +53,8 @@ async function signOffline() {
   return records;
 }
 
-async function listHeldSignatureKeys() {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('held-signature'));
+async function listQueuedSignatureKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('queued-signature'));
 }
 
 it('takes an animal from sign-in through intake and a kennel to a signed adoption', async () => {
@@ -104,7 +104,7 @@ it('refuses a tap as a signature, also offline', async () => {
   await signContract([{ x: 0.5, y: 0.2 }]);
 
   expect(await screen.findByText('Draw your signature in the box')).toBeOnTheScreen();
-  expect(await listHeldSignatureKeys()).toEqual([]);
+  expect(await listQueuedSignatureKeys()).toEqual([]);
 });
 
 it('asks for a member of staff when the signer presses the hardware back button', async () => {
@@ -136,7 +136,7 @@ describe('a signature made offline', () => {
 
     expect(await screen.findByText('Signature sent: Adoption of Marble')).toBeOnTheScreen();
     expect((await admin.get(`/outcomes/${outcome.id}`)).status).toBe('completed');
-    expect(await listHeldSignatureKeys()).toEqual([]);
+    expect(await listQueuedSignatureKeys()).toEqual([]);
   });
 
   it('is neither shown to nor sent by another organisation', async () => {
@@ -147,7 +147,7 @@ describe('a signature made offline', () => {
     restartApp('unsent-signatures');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
-    expect(await listHeldSignatureKeys()).toHaveLength(1);
+    expect(await listQueuedSignatureKeys()).toHaveLength(1);
   });
 
   it('is kept with the reason for a refusal until staff discard it', async () => {
@@ -158,10 +158,10 @@ describe('a signature made offline', () => {
     restartApp('unsent-signatures');
 
     expect(await screen.findByText(/^This adoption was cancelled/)).toBeOnTheScreen();
-    expect(await listHeldSignatureKeys()).toHaveLength(1);
+    expect(await listQueuedSignatureKeys()).toHaveLength(1);
     await pressControl('Discard');
     await pressControl('Discard signature');
-    await waitFor(async () => expect(await listHeldSignatureKeys()).toEqual([]));
+    await waitFor(async () => expect(await listQueuedSignatureKeys()).toEqual([]));
   });
 });
 

@@ -1,9 +1,9 @@
-import { useHeldSignatureSender } from '@/hooks/useHeldSignatures';
 import { useLocalReminders } from '@/hooks/useLocalReminders';
+import { useQueuedSignatureSender } from '@/hooks/useQueuedSignatures';
 
 /** Runs the work that continues on every screen while a user is signed in. */
 export function BackgroundTasks() {
-  useHeldSignatureSender();
+  useQueuedSignatureSender();
   useLocalReminders();
   return null;
 }

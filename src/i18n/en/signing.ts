@@ -70,7 +70,7 @@ export const signing = {
     monthCount_other: '{{count}} months',
   },
 
-  held: {
+  queued: {
     title: 'Unsent signatures',
     waiting: 'Signed, not yet sent',
     waitingMessage: 'The signature is safe on this device, and is sent as soon as there is a connection.',

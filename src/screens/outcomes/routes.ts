@@ -1,11 +1,11 @@
 import type { ScreenDefinitions } from '@/navigation/screen-definition';
 import type { StartableOutcomeType } from '@/services/api';
 import { AdoptionReturnScreen } from './containers/AdoptionReturnScreen';
-import { HeldSignaturesScreen } from './containers/HeldSignaturesScreen';
 import { NewOutcomeScreen } from './containers/NewOutcomeScreen';
 import type { OutcomeView } from './containers/OutcomeList';
 import { OutcomeScreen } from './containers/OutcomeScreen';
 import { OutcomesScreen } from './containers/OutcomesScreen';
+import { QueuedSignaturesScreen } from './containers/QueuedSignaturesScreen';
 import { SignContractScreen } from './containers/SignContractScreen';
 
 export type OutcomeRoutes = {
@@ -13,7 +13,7 @@ export type OutcomeRoutes = {
   Outcome: { outcomeId: string };
   NewOutcome: { animalId: string; type: StartableOutcomeType; personId?: string };
   SignContract: { outcomeId: string };
-  HeldSignatures: undefined;
+  QueuedSignatures: undefined;
   AdoptionReturn: { animalId: string };
 };
 
@@ -33,7 +33,11 @@ export const outcomeScreens: ScreenDefinitions<OutcomeRoutes> = {
     isEditor: true,
     isFullScreen: true,
   },
-  HeldSignatures: { path: 'unsent-signatures', component: HeldSignaturesScreen, access: 'account:manage' },
+  QueuedSignatures: {
+    path: 'unsent-signatures',
+    component: QueuedSignaturesScreen,
+    access: 'account:manage',
+  },
   AdoptionReturn: {
     path: 'animals/:animalId/adoption-return',
     component: AdoptionReturnScreen,

@@ -10,22 +10,26 @@ import { useSession } from '@/context/SessionContext';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useHeldSignatures } from '@/hooks/useHeldSignatures';
+import { useQueuedSignatures } from '@/hooks/useQueuedSignatures';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { getOutcomeOptions, type Signature } from '@/services/api';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
-import { sendHeldSignature, storeHeldSignature, type HeldSignature } from '@/services/held-signatures';
+import {
+  sendQueuedSignature,
+  storeQueuedSignature,
+  type QueuedSignature,
+} from '@/services/queued-signatures';
 import type { ContractProps } from '../components/ContractCard';
 import { formatContractSubject } from '../outcome-text';
 import { OutcomeCompletion } from './OutcomeCompletion';
 import { SigningSteps } from './SigningSteps';
 
 /** The signer reads this, so the reason for a refusal is left to the staff's screen. */
-function HeldSignatureNotice({ held }: { held: HeldSignature }) {
+function QueuedSignatureNotice({ entry }: { entry: QueuedSignature }) {
   const navigation = useAppNavigation();
-  const action = held.refusal
-    ? { label: t('signing.held.seeWhy'), onPress: () => navigation.replace('HeldSignatures') }
+  const action = entry.refusal
+    ? { label: t('signing.queued.seeWhy'), onPress: () => navigation.replace('QueuedSignatures') }
     : { label: t('common.done'), onPress: () => navigation.goBack() };
   return (
     <ScreenScaffold
@@ -36,26 +40,26 @@ function HeldSignatureNotice({ held }: { held: HeldSignature }) {
     >
       <ListGroup>
         <ListRow
-          title={held.title}
-          subtitle={t('outcomes.detail.signedBy', { name: held.signature.signerName })}
-          leading={<AnimalPhoto animal={held.animal} size={48} />}
+          title={entry.title}
+          subtitle={t('outcomes.detail.signedBy', { name: entry.signature.signerName })}
+          leading={<AnimalPhoto animal={entry.animal} size={48} />}
         />
       </ListGroup>
-      {held.refusal ? (
+      {entry.refusal ? (
         <EmptyState
           isCompact
           tone="warning"
           icon="hand-left-outline"
           title={t('signing.leaveTitle')}
-          message={t('signing.held.handBackMessage')}
+          message={t('signing.queued.handBackMessage')}
         />
       ) : (
         <EmptyState
           isCompact
           tone="info"
           icon="cloud-upload-outline"
-          title={t('signing.held.waiting')}
-          message={t('signing.held.waitingMessage')}
+          title={t('signing.queued.waiting')}
+          message={t('signing.queued.waitingMessage')}
         />
       )}
     </ScreenScaffold>
@@ -65,10 +69,10 @@ function HeldSignatureNotice({ held }: { held: HeldSignature }) {
 function PendingContract({ outcome, contract }: ContractProps) {
   const orgId = useSession().organisation.id;
   const showSnackbar = useSnackbar();
-  const storedSignature = useHeldSignatures().find((held) => held.contractId === contract.id);
+  const storedSignature = useQueuedSignatures().find((entry) => entry.contractId === contract.id);
   const submission = useMutation({
     async mutationFn(signature: Signature) {
-      const held: HeldSignature = {
+      const entry: QueuedSignature = {
         orgId,
         outcomeId: outcome.id,
         contractId: contract.id,
@@ -77,14 +81,14 @@ function PendingContract({ outcome, contract }: ContractProps) {
         animal: outcome.animal,
         signature: { ...signature, deviceSignedAt: new Date().toISOString() },
       };
-      await storeHeldSignature(held);
-      return onlineManager.isOnline() ? sendHeldSignature(held) : 'deferred';
+      await storeQueuedSignature(entry);
+      return onlineManager.isOnline() ? sendQueuedSignature(entry) : 'deferred';
     },
     onSuccess: (result) => (result === 'refused' ? playErrorHaptic() : playSuccessHaptic()),
     onError: () => showSnackbar(t('signing.storageFailed')),
   });
 
-  if (storedSignature && !submission.isPending) return <HeldSignatureNotice held={storedSignature} />;
+  if (storedSignature && !submission.isPending) return <QueuedSignatureNotice entry={storedSignature} />;
   return (
     <SigningSteps
       outcome={outcome}

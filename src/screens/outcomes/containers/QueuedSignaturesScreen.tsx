@@ -12,48 +12,52 @@ import { useConfirmation } from '@/context/DialogContext';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
-import { useHeldSignatures } from '@/hooks/useHeldSignatures';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useQueuedSignatures } from '@/hooks/useQueuedSignatures';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import { getOutcomePermission } from '@/lib/outcome-types';
 import type { ErrorBody } from '@/services/api';
-import { removeHeldSignature, sendHeldSignature, type HeldSignature } from '@/services/held-signatures';
+import {
+  removeQueuedSignature,
+  sendQueuedSignature,
+  type QueuedSignature,
+} from '@/services/queued-signatures';
 
-function HeldSignatureCard({ held }: { held: HeldSignature }) {
+function QueuedSignatureCard({ entry }: { entry: QueuedSignature }) {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const { formatDateTime } = useFormat();
   const [holdRefusal, setHoldRefusal] = useState<ErrorBody | null>(null);
-  const { refusal, signature } = held;
+  const { refusal, signature } = entry;
   const { mutate: sendSignature, isPending } = useMutation({
-    mutationFn: () => sendHeldSignature(held),
+    mutationFn: () => sendQueuedSignature(entry),
     onSuccess(result) {
-      if (result === 'sent') navigation.replace('SignContract', { outcomeId: held.outcomeId });
-      else showSnackbar(t(result === 'refused' ? 'signing.held.refused' : 'signing.held.stillWaiting'));
+      if (result === 'sent') navigation.replace('SignContract', { outcomeId: entry.outcomeId });
+      else showSnackbar(t(result === 'refused' ? 'signing.queued.refused' : 'signing.queued.stillWaiting'));
     },
   });
   const holdAction =
     refusal?.code === 'active_hold'
-      ? { label: t('signing.held.reviewHold'), onPress: () => setHoldRefusal(refusal) }
+      ? { label: t('signing.queued.reviewHold'), onPress: () => setHoldRefusal(refusal) }
       : undefined;
 
   async function discardSignature() {
     const isConfirmed = await requestConfirmation({
-      title: t('signing.held.discardTitle'),
-      message: t('signing.held.discardMessage', { name: signature.signerName }),
-      confirmLabel: t('signing.held.discard'),
+      title: t('signing.queued.discardTitle'),
+      message: t('signing.queued.discardMessage', { name: signature.signerName }),
+      confirmLabel: t('signing.queued.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await removeHeldSignature(held);
+    if (isConfirmed) await removeQueuedSignature(entry);
   }
 
   return (
     <Card isPadded={false} className="px-3.5 pb-3.5">
       <AnimalLinkRow
-        animal={held.animal}
-        title={held.title}
+        animal={entry.animal}
+        title={entry.title}
         subtitle={joinDetails(
           t('outcomes.detail.signedBy', { name: signature.signerName }),
           formatDateTime(signature.deviceSignedAt),
@@ -64,7 +68,7 @@ function HeldSignatureCard({ held }: { held: HeldSignature }) {
           <Banner
             tone="danger"
             icon="alert-circle-outline"
-            title={t('signing.held.refused')}
+            title={t('signing.queued.refused')}
             message={Object.values(refusal.fieldErrors ?? {}).join('\n') || refusal.message}
             action={holdAction}
           />
@@ -72,8 +76,8 @@ function HeldSignatureCard({ held }: { held: HeldSignature }) {
           <Banner
             tone="info"
             icon="cloud-upload-outline"
-            title={t('signing.held.waiting')}
-            message={t('signing.held.waitingMessage')}
+            title={t('signing.queued.waiting')}
+            message={t('signing.queued.waitingMessage')}
           />
         )}
         <View className="flex-row gap-2.5">
@@ -85,7 +89,7 @@ function HeldSignatureCard({ held }: { held: HeldSignature }) {
             onPress={discardSignature}
           />
           <Button
-            label={t(refusal ? 'common.tryAgain' : 'signing.held.sendNow')}
+            label={t(refusal ? 'common.tryAgain' : 'signing.queued.sendNow')}
             size="small"
             isBusy={isPending}
             isFlexible
@@ -102,29 +106,29 @@ function HeldSignatureCard({ held }: { held: HeldSignature }) {
   );
 }
 
-export function HeldSignaturesScreen() {
+export function QueuedSignaturesScreen() {
   const { hasPermission } = usePermissions();
-  const heldSignatures = useHeldSignatures();
+  const queuedSignatures = useQueuedSignatures();
   return (
-    <ScreenScaffold title={t('signing.held.title')} isNarrow isRefreshable={false}>
-      {heldSignatures.map((held) =>
-        hasPermission(getOutcomePermission(held.type)) ? (
-          <HeldSignatureCard key={held.contractId} held={held} />
+    <ScreenScaffold title={t('signing.queued.title')} isNarrow isRefreshable={false}>
+      {queuedSignatures.map((entry) =>
+        hasPermission(getOutcomePermission(entry.type)) ? (
+          <QueuedSignatureCard key={entry.contractId} entry={entry} />
         ) : (
           <Banner
-            key={held.contractId}
+            key={entry.contractId}
             tone="info"
             icon="lock-closed-outline"
-            title={held.title}
-            message={t('signing.held.needsRoleMessage')}
+            title={entry.title}
+            message={t('signing.queued.needsRoleMessage')}
           />
         ),
       )}
-      {heldSignatures.length === 0 && (
+      {queuedSignatures.length === 0 && (
         <EmptyState
           icon="cloud-done"
-          title={t('signing.held.emptyTitle')}
-          message={t('signing.held.emptyMessage')}
+          title={t('signing.queued.emptyTitle')}
+          message={t('signing.queued.emptyMessage')}
         />
       )}
     </ScreenScaffold>

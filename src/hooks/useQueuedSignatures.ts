@@ -5,38 +5,38 @@ import { t } from '@/i18n';
 import { getOutcomePermission } from '@/lib/outcome-types';
 import { useIsOnline } from '@/services/api/connectivity';
 import {
-  getHeldSignatures,
-  loadHeldSignatures,
-  sendHeldSignature,
-  subscribeToHeldSignatures,
-  type HeldSignature,
-} from '@/services/held-signatures';
+  getQueuedSignatures,
+  loadQueuedSignatures,
+  sendQueuedSignature,
+  subscribeToQueuedSignatures,
+  type QueuedSignature,
+} from '@/services/queued-signatures';
 import { usePermissions } from './usePermissions';
 
 const RETRY_INTERVAL_MS = 30_000;
 
 /** Returns the unsent signatures of the signed-in user's organisation. */
-export function useHeldSignatures(): HeldSignature[] {
+export function useQueuedSignatures(): QueuedSignature[] {
   const orgId = useOptionalSession()?.organisation.id;
-  return useSyncExternalStore(subscribeToHeldSignatures, getHeldSignatures).filter(
-    (held) => held.orgId === orgId,
+  return useSyncExternalStore(subscribeToQueuedSignatures, getQueuedSignatures).filter(
+    (entry) => entry.orgId === orgId,
   );
 }
 
-/** Loads the held signatures and sends those that the user may collect whenever there is a connection. Mount it once. */
-export function useHeldSignatureSender(): void {
+/** Loads the queued signatures and sends those that the user may collect whenever there is a connection. Mount it once. */
+export function useQueuedSignatureSender(): void {
   const orgId = useSession().organisation.id;
   const { hasPermission } = usePermissions();
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
-  const isSendable = (held: HeldSignature) =>
-    isOnline && held.orgId === orgId && !held.refusal && hasPermission(getOutcomePermission(held.type));
-  const hasSendableSignature = useHeldSignatures().some(isSendable);
+  const isSendable = (entry: QueuedSignature) =>
+    isOnline && entry.orgId === orgId && !entry.refusal && hasPermission(getOutcomePermission(entry.type));
+  const hasSendableSignature = useQueuedSignatures().some(isSendable);
 
   const sendSignatures = useEffectEvent(async () => {
-    for (const held of (await loadHeldSignatures()).filter(isSendable)) {
-      if ((await sendHeldSignature(held)) === 'sent')
-        showSnackbar(t('signing.held.sent', { title: held.title }));
+    for (const entry of (await loadQueuedSignatures()).filter(isSendable)) {
+      if ((await sendQueuedSignature(entry)) === 'sent')
+        showSnackbar(t('signing.queued.sent', { title: entry.title }));
     }
   });
 

@@ -13,11 +13,11 @@ import { queryClient } from './api/query-client';
 
 // A signature is stored before it is sent and removed only once the server has it or staff discard it.
 
-const KEY_PREFIX = 'held-signature:';
+const KEY_PREFIX = 'queued-signature:';
 /** Any other failure, such as no connection, an expired session or a server error, is retried. */
 const REFUSAL_STATUSES = [400, 402, 403, 404, 413, 422];
 
-export interface HeldSignature {
+export interface QueuedSignature {
   orgId: string;
   outcomeId: string;
   contractId: string;
@@ -31,44 +31,44 @@ export interface HeldSignature {
 
 type SendResult = 'sent' | 'refused' | 'deferred';
 
-let heldSignatures: HeldSignature[] = [];
+let queuedSignatures: QueuedSignature[] = [];
 const listeners = new Set<() => void>();
 const requestsInProgress = new Map<string, Promise<SendResult>>();
 
 /** Returns the signatures of every organisation, as of the last load. */
-export function getHeldSignatures(): HeldSignature[] {
-  return heldSignatures;
+export function getQueuedSignatures(): QueuedSignature[] {
+  return queuedSignatures;
 }
 
-export function subscribeToHeldSignatures(listener: () => void): () => void {
+export function subscribeToQueuedSignatures(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-export async function loadHeldSignatures(): Promise<HeldSignature[]> {
+export async function loadQueuedSignatures(): Promise<QueuedSignature[]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const entries = await AsyncStorage.multiGet(keys);
-  heldSignatures = entries.flatMap(([, json]) => (json ? [JSON.parse(json) as HeldSignature] : []));
+  queuedSignatures = entries.flatMap(([, json]) => (json ? [JSON.parse(json) as QueuedSignature] : []));
   listeners.forEach((listener) => listener());
-  return heldSignatures;
+  return queuedSignatures;
 }
 
-export async function storeHeldSignature(held: HeldSignature): Promise<void> {
-  await AsyncStorage.setItem(KEY_PREFIX + held.contractId, JSON.stringify(held));
-  await loadHeldSignatures();
+export async function storeQueuedSignature(entry: QueuedSignature): Promise<void> {
+  await AsyncStorage.setItem(KEY_PREFIX + entry.contractId, JSON.stringify(entry));
+  await loadQueuedSignatures();
 }
 
-export async function removeHeldSignature(held: HeldSignature): Promise<void> {
-  await AsyncStorage.removeItem(KEY_PREFIX + held.contractId);
-  await loadHeldSignatures();
+export async function removeQueuedSignature(entry: QueuedSignature): Promise<void> {
+  await AsyncStorage.removeItem(KEY_PREFIX + entry.contractId);
+  await loadQueuedSignatures();
 }
 
-async function requestSigning(held: HeldSignature): Promise<SendResult> {
+async function requestSigning(entry: QueuedSignature): Promise<SendResult> {
   try {
-    const { data: contract } = await signContract({ path: { id: held.contractId }, body: held.signature });
+    const { data: contract } = await signContract({ path: { id: entry.contractId }, body: entry.signature });
     // Prevents a second signature when the connection drops before the outcome is refreshed.
     queryClient.setQueryData(
-      getOutcomeOptions({ path: { id: held.outcomeId } }).queryKey,
+      getOutcomeOptions({ path: { id: entry.outcomeId } }).queryKey,
       (outcome) => outcome && { ...outcome, contract, status: 'completed' as const, actions: [] },
     );
   } catch (error) {
@@ -76,22 +76,22 @@ async function requestSigning(held: HeldSignature): Promise<SendResult> {
     if (!refusal || !isAxiosError(error) || !REFUSAL_STATUSES.includes(error.status ?? 0)) return 'deferred';
     // An idempotency key is scoped to one user, so an attempt whose response was lost is recognised by its time.
     const wasReceivedEarlier =
-      refusal.code === 'already_signed' && refusal.details?.deviceSignedAt === held.signature.deviceSignedAt;
+      refusal.code === 'already_signed' && refusal.details?.deviceSignedAt === entry.signature.deviceSignedAt;
     if (!wasReceivedEarlier) {
-      await storeHeldSignature({ ...held, refusal });
+      await storeQueuedSignature({ ...entry, refusal });
       return 'refused';
     }
   }
-  await removeHeldSignature(held);
+  await removeQueuedSignature(entry);
   void queryClient.invalidateQueries();
   return 'sent';
 }
 
 /** Concurrent calls for one contract share a request. */
-export function sendHeldSignature(held: HeldSignature): Promise<SendResult> {
+export function sendQueuedSignature(entry: QueuedSignature): Promise<SendResult> {
   const request =
-    requestsInProgress.get(held.contractId) ??
-    requestSigning(held).finally(() => requestsInProgress.delete(held.contractId));
-  requestsInProgress.set(held.contractId, request);
+    requestsInProgress.get(entry.contractId) ??
+    requestSigning(entry).finally(() => requestsInProgress.delete(entry.contractId));
+  requestsInProgress.set(entry.contractId, request);
   return request;
 }
