@@ -1,6 +1,5 @@
 import { useLocalReminders } from '@/hooks/useLocalReminders';
-import { useQueuedSignatureSender } from '@/hooks/useQueuedSignatures';
-
+import { useQueuedSignatureSender } from '@/hooks/useQueuedSignatureSender';
 /** Runs the work that continues on every screen while a user is signed in. */
 export function BackgroundTasks() {
   useQueuedSignatureSender();

@@ -17,8 +17,8 @@ export function isRequiredFieldMissing({ mapping, options }: ImportDetail): bool
   return !mapping.columns.includes(options.requiredField);
 }
 
-/** Returns the question that must be answered before the user leaves `step`. */
-export function findOpenQuestion(record: ImportDetail, step: ImportStep): string | undefined {
+/** Returns why `step` is incomplete, or undefined when the user may continue. */
+export function getValidationMessage(record: ImportDetail, step: ImportStep): string | undefined {
   if (step === 'columns' && isRequiredFieldMissing(record)) {
     return t('imports.columns.requiredTitle', { field: t(`imports.fields.${record.options.requiredField}`) });
   }

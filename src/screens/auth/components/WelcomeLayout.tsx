@@ -14,7 +14,7 @@ function BrandPanel() {
   const insets = useSafeAreaInsets();
   const { isDesktop } = useLayout();
   const dogSize = isDesktop ? 250 : 148;
-  const companionStyle = { width: dogSize * 0.78, height: dogSize * 0.78 };
+  const sideImageStyle = { width: dogSize * 0.78, height: dogSize * 0.78 };
   return (
     <View
       className={clsx('items-center justify-end overflow-hidden bg-header', isDesktop ? 'flex-1' : 'pb-6')}
@@ -30,13 +30,13 @@ function BrandPanel() {
         <AppText color="onHeaderMuted">{t('auth.tagline')}</AppText>
       </View>
       <View aria-hidden className="mt-2 flex-row items-end">
-        <Image source={ILLUSTRATIONS.gingerCat} accessibilityLabel="" style={companionStyle} />
+        <Image source={ILLUSTRATIONS.gingerCat} accessibilityLabel="" style={sideImageStyle} />
         <Image
           source={ILLUSTRATIONS.beagle}
           accessibilityLabel=""
           style={{ width: dogSize, height: dogSize, marginHorizontal: -dogSize * 0.24 }}
         />
-        <Image source={ILLUSTRATIONS.whiteRabbit} accessibilityLabel="" style={companionStyle} />
+        <Image source={ILLUSTRATIONS.whiteRabbit} accessibilityLabel="" style={sideImageStyle} />
       </View>
     </View>
   );

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { formatDate } from '@/lib/format';
 import type { CalendarEvent } from '@/services/api';
 
-function EventDetail({ icon, text }: { icon: IconName; text: string }) {
+function DetailLine({ icon, text }: { icon: IconName; text: string }) {
   if (!text) return null;
   return (
     <View className="flex-row gap-3">
@@ -51,9 +51,9 @@ export function EventCard({ event }: { event: CalendarEvent }) {
         </View>
       </View>
       <View className="gap-3 border-t border-border pt-3.5">
-        <EventDetail icon="time-outline" text={formatEntryPeriod(format, event, date)} />
-        <EventDetail icon="location-outline" text={event.location} />
-        <EventDetail icon="document-text-outline" text={event.notes} />
+        <DetailLine icon="time-outline" text={formatEntryPeriod(format, event, date)} />
+        <DetailLine icon="location-outline" text={event.location} />
+        <DetailLine icon="document-text-outline" text={event.notes} />
       </View>
     </Card>
   );

@@ -22,7 +22,7 @@ function toStatusChange({ id, updatedAt }: CalendarEvent, status: CalendarEvent[
   return { path: { id }, body: { updatedAt, status } };
 }
 
-function LoadedEventScreen({ event }: { event: CalendarEvent }) {
+function EventDetail({ event }: { event: CalendarEvent }) {
   const navigation = useAppNavigation();
   const canEdit = usePermissions().canWrite('calendar:write');
   const restoration = useSave(updateEventMutation(), { successMessage: t('calendar.eventRestored') });
@@ -104,7 +104,7 @@ export function EventScreen() {
   const query = useApiQuery(getEventOptions({ path: { id: eventId } }));
   return (
     <QueryScreen title={t('calendar.event')} query={query}>
-      {(event) => <LoadedEventScreen event={event} />}
+      {(event) => <EventDetail event={event} />}
     </QueryScreen>
   );
 }

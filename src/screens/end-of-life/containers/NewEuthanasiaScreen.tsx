@@ -105,7 +105,7 @@ export function NewEuthanasiaScreen() {
   const holdsQuery = useApiQuery(listHoldsOptions({ path }));
   const { matchedReports = [], likelyMatches = [] } =
     useApiQuery(getAnimalLostReportsOptions({ path })).data ?? {};
-  const fittingReports = [...matchedReports, ...likelyMatches.map(({ report }) => report)];
+  const candidateReports = [...matchedReports, ...likelyMatches.map(({ report }) => report)];
   const title = t('endOfLife.euthanasia.record');
   return (
     <QueryScreen title={title} query={animalQuery}>
@@ -115,7 +115,7 @@ export function NewEuthanasiaScreen() {
             <NewEuthanasiaForm
               animal={animal}
               activeHolds={items.filter(({ status }) => status === 'active')}
-              hasPossibleOwner={fittingReports.some(({ kind }) => kind === 'lost')}
+              hasPossibleOwner={candidateReports.some(({ kind }) => kind === 'lost')}
             />
           )}
         </QueryScreen>

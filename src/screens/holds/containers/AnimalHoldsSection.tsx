@@ -1,8 +1,7 @@
 import { useState } from 'react';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { ReleaseHoldSheet } from '@/components/shared/holds/ReleaseHoldSheet';
-import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
-import { ListRow } from '@/components/shared/ListRow';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Section } from '@/components/shared/Section';
 import { ShowMoreButton } from '@/components/shared/ShowMoreButton';
@@ -28,13 +27,12 @@ export function AnimalHoldsSection({ animalId }: { animalId: string }) {
   function renderHolds(holds: Hold[]) {
     if (holds.length === 0) {
       return (
-        <ListGroup>
-          <ListRow
-            title={t('holds.noHolds')}
-            subtitle={t('holds.noHoldsMessage')}
-            leading={<IconTile icon="lock-open-outline" tone="neutral" />}
-          />
-        </ListGroup>
+        <EmptySection
+          icon="lock-open-outline"
+          tone="neutral"
+          title={t('holds.noHolds')}
+          message={t('holds.noHoldsMessage')}
+        />
       );
     }
     const endedHolds = holds.filter((hold) => hold.status !== 'active');

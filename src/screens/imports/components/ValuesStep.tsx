@@ -18,7 +18,7 @@ function getSourceLabel({ source }: ImportValue): string {
 function DateOrderQuestion({ record: { mapping, preview }, onChange }: MappingStepProps) {
   if (!preview.ambiguousDate) return null;
   const { text, monthFirstDate, dayFirstDate } = preview.ambiguousDate;
-  const readings = [
+  const dateOrderOptions = [
     { dateOrder: 'month_first', date: monthFirstDate },
     { dateOrder: 'day_first', date: dayFirstDate },
   ] as const;
@@ -26,7 +26,7 @@ function DateOrderQuestion({ record: { mapping, preview }, onChange }: MappingSt
   return (
     <Section title={t('imports.values.dateQuestion', { text })}>
       <ListGroup>
-        {readings.map(({ dateOrder, date }) => (
+        {dateOrderOptions.map(({ dateOrder, date }) => (
           <RadioRow
             key={dateOrder}
             option={{

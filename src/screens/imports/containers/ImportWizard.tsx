@@ -10,7 +10,7 @@ import type { ImportDetail } from '@/services/api';
 import { ColumnsStep } from '../components/ColumnsStep';
 import { PreviewStep } from '../components/PreviewStep';
 import { ValuesStep } from '../components/ValuesStep';
-import { findOpenQuestion, listSteps, type ImportStep } from '../import-steps';
+import { getValidationMessage, listSteps, type ImportStep } from '../import-steps';
 import { useImportActions } from '../useImportActions';
 
 const STEP_VIEWS = { columns: ColumnsStep, values: ValuesStep, preview: PreviewStep };
@@ -33,8 +33,8 @@ export function ImportWizard({ record }: { record: ImportDetail }) {
     : t('imports.preview.start', { count: record.preview.importedRowCount });
 
   async function submitStep() {
-    const openQuestion = findOpenQuestion(record, step);
-    if (openQuestion) return showSnackbar(openQuestion);
+    const validationMessage = getValidationMessage(record, step);
+    if (validationMessage) return showSnackbar(validationMessage);
     if (nextStep) return setStep(nextStep);
     const isConfirmed =
       record.preview.importedRowCount === 0 ||

@@ -27,7 +27,7 @@ import { MEDICAL_ICONS } from '../medical-icons';
 import { VisitProceduresSection } from './VisitProceduresSection';
 import { VisitResultsSheet } from './VisitResultsSheet';
 
-function VetVisitContent({ visit }: { visit: VetVisitDetail }) {
+function VisitDetail({ visit }: { visit: VetVisitDetail }) {
   const navigation = useAppNavigation();
   const format = useFormat();
   const requestConfirmation = useConfirmation();
@@ -132,7 +132,7 @@ export function VetVisitScreen() {
   const query = useApiQuery(getVetVisitOptions({ path: { id: vetVisitId } }));
   return (
     <QueryScreen title={t('medical.visits.visit')} query={query}>
-      {(visit) => <VetVisitContent visit={visit} />}
+      {(visit) => <VisitDetail visit={visit} />}
     </QueryScreen>
   );
 }
