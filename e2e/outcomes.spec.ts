@@ -116,6 +116,20 @@ test('one signature fosters a litter, and one animal comes back', async ({ page 
   await expect(getControl(page, 'In foster 1', 'tab')).toBeVisible();
 });
 
+test('a transfer suggests rescue partners, and a search finds anyone', async ({ page }) => {
+  const admin = await createOrganisation();
+  const { animal } = await createAdoptionRecords(admin);
+  await admin.post('/people', { name: 'Valley Cat Rescue', roles: ['rescue_partner'] });
+  await openApp(page, admin, `/animals/${animal.id}/outcomes/rescue`);
+
+  await getControl(page, /^Rescue partner:/).click();
+
+  await expect(getControl(page, /Valley Cat Rescue/)).toBeVisible();
+  await expect(getControl(page, /Sam Rivera/)).toBeHidden();
+  await fillField(page, 'Name, email or phone', 'Sam');
+  await expect(getControl(page, /Sam Rivera/)).toBeVisible();
+});
+
 test('a return within the contract period offers a refund', async ({ page }) => {
   const admin = await createOrganisation();
   const { id, animal, contract } = await completeOutcome(admin, { feeCents: 8500 });

@@ -13,7 +13,7 @@ export interface FormProps {
 }
 
 type FormScreenProps = FormProps &
-  Pick<ScreenScaffoldProps, 'title' | 'subtitle' | 'actions' | 'headerContent' | 'children'>;
+  Pick<ScreenScaffoldProps, 'title' | 'subtitle' | 'actions' | 'headerContent' | 'onBack' | 'children'>;
 
 /** A screen of fields with a pinned submit button. Leaving it with unsaved changes asks first. */
 export function FormScreen({

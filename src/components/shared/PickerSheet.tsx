@@ -20,6 +20,8 @@ interface PickerSheetProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Shown when there is nothing to choose from. */
   emptyMessage: string;
+  /** FilterChips above the records. */
+  filters?: ReactNode;
   createAction?: ButtonAction;
   onClose: () => void;
 }
@@ -33,6 +35,7 @@ export function PickerSheet<Item extends { id: string }>({
   query,
   renderItem,
   emptyMessage,
+  filters,
   createAction,
   onClose,
 }: PickerSheetProps<Item>) {
@@ -44,6 +47,7 @@ export function PickerSheet<Item extends { id: string }>({
       headerContent={<SearchBar placeholder={searchPlaceholder} value={search} onSearch={onSearch} />}
       footer={createAction && <Button icon="add" {...createAction} variant="secondary" isFlexible />}
     >
+      {filters}
       <PagedGroup
         query={query}
         renderItem={renderItem}

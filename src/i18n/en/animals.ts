@@ -153,6 +153,7 @@ export const animals = {
     euthanasia: 'Record euthanasia',
     cremation: 'Record cremation',
   },
+  assignKennel: 'Assign kennel',
   kennelCard: 'Print kennel card',
   kennelCardFileName: 'Kennel card {{name}}.pdf',
   markedAdoptable: '{{name}} is now adoptable',

@@ -72,7 +72,9 @@ function AnimalDetail({ animal }: { animal: Animal }) {
   const footerButtons = pinnedActions.map((action) => (
     <Button
       key={action}
-      label={t(`animals.actions.${action}`)}
+      label={t(
+        action === 'move_kennel' && !animal.kennel ? 'animals.assignKennel' : `animals.actions.${action}`,
+      )}
       variant={isPrimaryAction(action) ? 'primary' : 'secondary'}
       isBusy={action === 'move_kennel' ? isMoving : isSaving}
       isFlexible

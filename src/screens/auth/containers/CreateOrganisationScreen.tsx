@@ -9,6 +9,7 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { ILLUSTRATIONS } from '@/components/shared/illustrations';
 import { useSessionActions } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { emailSchema, newPasswordSchema, requiredTextSchema } from '@/lib/form-schemas';
@@ -35,6 +36,7 @@ function getRegionalSettings() {
 }
 
 export function CreateOrganisationScreen() {
+  const navigation = useAppNavigation();
   const { signIn } = useSessionActions();
   const form = useAppForm(organisationFormSchema, {
     organisationName: '',
@@ -47,6 +49,7 @@ export function CreateOrganisationScreen() {
   return (
     <FormScreen
       title={t('auth.createOrganisationTitle')}
+      onBack={() => navigation.popTo('SignIn')}
       form={form}
       submitLabel={t('auth.createOrganisation')}
       isSaving={isSaving}

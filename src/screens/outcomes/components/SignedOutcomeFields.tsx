@@ -14,6 +14,14 @@ import type { OutcomeDefaults, SignedOutcomeType } from '@/services/api';
 import type { signedOutcomeFormSchema } from '../outcome-forms';
 import { AdditionalAnimalsField } from './AdditionalAnimalsField';
 
+/** Foster carers and rescue partners come back, whereas an adopter or an owner is usually new. */
+const SUGGESTED_ROLES = {
+  adoption: undefined,
+  foster: 'foster',
+  rescue: 'rescue_partner',
+  return_to_owner: undefined,
+} as const;
+
 interface SignedOutcomeFieldsProps {
   control: FormOf<typeof signedOutcomeFormSchema>['control'];
   defaults: OutcomeDefaults;
@@ -47,6 +55,7 @@ export function SignedOutcomeFields({
         name="person"
         label={t(`outcomes.personLabel.${type}`)}
         placeholder={t('outcomes.form.choosePerson')}
+        suggestedRole={SUGGESTED_ROLES[type]}
       />
       {(type === 'foster' || type === 'rescue') && (
         <AdditionalAnimalsField
