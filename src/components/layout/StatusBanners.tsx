@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { useOptionalSession } from '@/context/SessionContext';
 import { useLayout } from '@/hooks/useLayout';
-import { useQueuedSignatureBanner } from '@/hooks/useQueuedSignatureBanner';
 import { useIsOnline } from '@/services/api/connectivity';
 import { OfflineBanner } from './OfflineBanner';
 import { SubscriptionBanner } from './SubscriptionBanner';
+import { useQueuedSignatureBanner } from './useQueuedSignatureBanner';
 
 /** The banners that every screen shows above its content. */
 export function StatusBanners() {

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { InventoryItemChoice } from '@/components/shared/fields/InventoryItemField';
 import type { Formatters } from '@/hooks/useFormat';
 import {
   allowEmpty,
@@ -10,6 +9,7 @@ import {
 } from '@/lib/form-schemas';
 import { toNumberInput } from '@/lib/numbers';
 import type { Medication } from '@/services/api';
+import type { InventoryItemChoice } from './containers/InventoryItemField';
 
 export const medicationFormSchema = z
   .object({

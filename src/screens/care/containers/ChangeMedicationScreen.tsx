@@ -11,8 +11,8 @@ import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getMedicationOptions, replaceMedicationMutation, type Medication } from '@/services/api';
-import { MedicationFields } from '../components/MedicationFields';
 import { medicationFormSchema, toReplacementFormValues } from '../medication-form';
+import { MedicationFields } from './MedicationFields';
 
 function ChangeMedicationForm({ medication }: { medication: Medication }) {
   const navigation = useAppNavigation();

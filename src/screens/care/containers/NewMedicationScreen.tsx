@@ -8,8 +8,8 @@ import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createMedicationMutation, getAnimalOptions } from '@/services/api';
-import { MedicationFields } from '../components/MedicationFields';
 import { createMedicationFormValues, medicationFormSchema } from '../medication-form';
+import { MedicationFields } from './MedicationFields';
 
 export function NewMedicationScreen() {
   const format = useFormat();

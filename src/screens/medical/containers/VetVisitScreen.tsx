@@ -3,7 +3,6 @@ import { Button } from '@/components/shared/Button';
 import { HealthRecordCard } from '@/components/shared/care/HealthRecordCard';
 import type { IconAction } from '@/components/shared/IconButton';
 import { QueryScreen } from '@/components/shared/QueryScreen';
-import { VetVisitReminderSection } from '@/components/shared/reminders/VetVisitReminderSection';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useConfirmation } from '@/context/DialogContext';
@@ -24,6 +23,7 @@ import { VetOfficeCard } from '../components/VetOfficeCard';
 import { VetVisitCosts, VetVisitFindings } from '../components/VetVisitResults';
 import { VetVisitBadge } from '../components/VetVisitRow';
 import { MEDICAL_ICONS } from '../medical-icons';
+import { VetVisitReminderSection } from './VetVisitReminderSection';
 import { VisitProceduresSection } from './VisitProceduresSection';
 import { VisitResultsSheet } from './VisitResultsSheet';
 

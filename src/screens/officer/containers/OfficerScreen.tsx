@@ -1,5 +1,4 @@
 import type { IconAction } from '@/components/shared/IconButton';
-import { OfficerKitList } from '@/components/shared/inventory/OfficerKitList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -11,6 +10,7 @@ import { toOptions } from '@/lib/options';
 import { CallsTab } from './CallsTab';
 import { CasesTab } from './CasesTab';
 import { MileageTab } from './MileageTab';
+import { OfficerKitList } from './OfficerKitList';
 
 export function OfficerScreen() {
   const params = useRouteParams<'Officer'>();

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { OutcomePaymentCard } from '@/components/shared/accounting/OutcomePaymentCard';
 import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
@@ -22,6 +21,7 @@ import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
 import { getCurrentAdoptionOptions, recordAdoptionReturnMutation, type Outcome } from '@/services/api';
 import { adoptionReturnFormSchema } from '../outcome-forms';
+import { OutcomePaymentCard } from './OutcomePaymentCard';
 
 interface RefundOfferProps {
   adoption: Outcome;

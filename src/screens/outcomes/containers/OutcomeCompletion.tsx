@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { OutcomePaymentCard } from '@/components/shared/accounting/OutcomePaymentCard';
 import { Button } from '@/components/shared/Button';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
@@ -14,6 +13,7 @@ import type { ContractProps } from '../components/ContractCard';
 import { TextLink } from '../components/TextLink';
 import { countCoveredAnimals, formatCheckIns, formatCoveredAnimals } from '../outcome-text';
 import { useContractDownload } from '../useContractDownload';
+import { OutcomePaymentCard } from './OutcomePaymentCard';
 
 export function OutcomeCompletion({ outcome, contract }: ContractProps) {
   const navigation = useAppNavigation();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { OutcomePaymentCard } from '@/components/shared/accounting/OutcomePaymentCard';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { Button } from '@/components/shared/Button';
 import { IconTile } from '@/components/shared/IconTile';
@@ -11,6 +10,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { ContractCard, type ContractProps } from '../components/ContractCard';
 import { useContractDownload } from '../useContractDownload';
+import { OutcomePaymentCard } from './OutcomePaymentCard';
 
 export function OutcomeContractSection({ outcome, contract }: ContractProps) {
   const { formatDateTime } = useFormat();

@@ -4,7 +4,6 @@ import { AnimalField } from '@/components/shared/fields/AnimalField';
 import { ChipsField } from '@/components/shared/fields/ChipsField';
 import { DateField } from '@/components/shared/fields/DateField';
 import { SelectField } from '@/components/shared/fields/SelectField';
-import { TeamMemberField } from '@/components/shared/fields/TeamMemberField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { FormOf } from '@/hooks/useAppForm';
@@ -12,6 +11,7 @@ import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
 import { getWorkflowOptions } from '@/services/api';
 import type { taskFormSchema } from '../task-form';
+import { TeamMemberField } from './TeamMemberField';
 
 export function TaskFields({ form: { control } }: { form: FormOf<typeof taskFormSchema> }) {
   const [animal, assigneeId] = useWatch({ control, name: ['animal', 'assigneeId'] });

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { AnimalPickerSheet } from '@/components/shared/animals/AnimalPickerSheet';
 import { Chip } from '@/components/shared/Chip';
 import { OptionChip } from '@/components/shared/OptionChip';
-import { useTeamMemberOptions } from '@/hooks/useTeamMemberOptions';
 import { t } from '@/i18n';
 import type { AnimalReference } from '@/services/api';
+import { useTeamMemberOptions } from '../useTeamMemberOptions';
 
 /** The value of AssigneeFilterChip that selects tasks without an assignee. Other values are user ids. */
 export const UNASSIGNED = 'unassigned';

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Badge } from '@/components/shared/Badge';
+import {
+  RecordField,
+  type RecordFieldProps,
+  type RecordPickerProps,
+} from '@/components/shared/fields/RecordField';
+import { IconTile } from '@/components/shared/IconTile';
+import { CATEGORY_TILES, formatQuantity, getStockBadge } from '@/components/shared/inventory/stock-display';
+import { ListRow } from '@/components/shared/ListRow';
+import { PICKER_PAGE_SIZE, PickerSheet } from '@/components/shared/PickerSheet';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { listInventoryItemsInfiniteOptions, type InventoryItem } from '@/services/api';
-import { Badge } from '../Badge';
-import { IconTile } from '../IconTile';
-import { CATEGORY_TILES, formatQuantity, getStockBadge } from '../inventory/stock-display';
-import { ListRow } from '../ListRow';
-import { PICKER_PAGE_SIZE, PickerSheet } from '../PickerSheet';
-import { RecordField, type RecordFieldProps, type RecordPickerProps } from './RecordField';
 
 export type InventoryItemChoice = Pick<InventoryItem, 'id' | 'name' | 'unit'>;
 

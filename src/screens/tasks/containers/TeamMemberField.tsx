@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTeamMemberOptions } from '@/hooks/useTeamMemberOptions';
-import { SelectField } from './SelectField';
-import type { FieldProps } from './useField';
+import { SelectField } from '@/components/shared/fields/SelectField';
+import type { FieldProps } from '@/components/shared/fields/useField';
+import { useTeamMemberOptions } from '../useTeamMemberOptions';
 
 interface TeamMemberFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Adds an option with this label whose value is null. */

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { InvoiceBalance } from '@/components/shared/accounting/InvoiceBalance';
+import { PaymentSheet } from '@/components/shared/accounting/PaymentSheet';
+import { useInvoiceDocument } from '@/components/shared/accounting/useInvoiceDocument';
+import { useInvoicePermissions } from '@/components/shared/accounting/useInvoicePermissions';
+import { Button } from '@/components/shared/Button';
+import { IconTile } from '@/components/shared/IconTile';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { ListRow } from '@/components/shared/ListRow';
+import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { ListSkeleton } from '@/components/shared/Skeleton';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { t } from '@/i18n';
 import { getInvoiceOptions, type Invoice, type PaymentKind } from '@/services/api';
-import { Button } from '../Button';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { QueryBoundary } from '../QueryBoundary';
-import { ListSkeleton } from '../Skeleton';
-import { InvoiceBalance } from './InvoiceBalance';
-import { PaymentSheet } from './PaymentSheet';
-import { useInvoiceDocument } from './useInvoiceDocument';
-import { useInvoicePermissions } from './useInvoicePermissions';
 
 function PaymentCard({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();

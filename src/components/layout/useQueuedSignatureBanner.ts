@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import type { Banner } from '@/components/shared/Banner';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useQueuedSignatures } from '@/hooks/useQueuedSignatures';
 import { t } from '@/i18n';
-import { useAppNavigation } from './useAppNavigation';
-import { useQueuedSignatures } from './useQueuedSignatures';
 
 /** The signer must not reach other records, and the list of queued signatures needs no banner. */
 const EXCLUDED_ROUTES = ['SignContract', 'QueuedSignatures'];

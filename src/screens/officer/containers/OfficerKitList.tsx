@@ -1,13 +1,13 @@
+import type { ButtonAction } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { KitItemActions } from '@/components/shared/inventory/KitItemActions';
+import { StockItemCard } from '@/components/shared/inventory/StockItemCard';
+import { PaginatedList } from '@/components/shared/PaginatedList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { listInventoryItemsInfiniteOptions } from '@/services/api';
-import type { ButtonAction } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { PaginatedList } from '../PaginatedList';
-import { KitItemActions } from './KitItemActions';
-import { StockItemCard } from './StockItemCard';
 
 /** The field inventory. It scrolls by itself, so its ScreenScaffold needs `isScrollable={false}`. */
 export function OfficerKitList() {

@@ -1,5 +1,11 @@
 import { useState } from 'react';
 import { z } from 'zod';
+import { FormSheet } from '@/components/shared/FormSheet';
+import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { reminderValueSchema, toReminderValue } from '@/components/shared/reminders/reminder-form';
+import { ReminderField } from '@/components/shared/reminders/ReminderField';
+import { ReminderSection } from '@/components/shared/reminders/ReminderSection';
+import { ListSkeleton } from '@/components/shared/Skeleton';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -7,12 +13,6 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getVetVisitReminderOptions, saveVetVisitReminderMutation, type Reminder } from '@/services/api';
-import { FormSheet } from '../FormSheet';
-import { QueryBoundary } from '../QueryBoundary';
-import { ListSkeleton } from '../Skeleton';
-import { reminderValueSchema, toReminderValue } from './reminder-form';
-import { ReminderField } from './ReminderField';
-import { ReminderSection } from './ReminderSection';
 
 const reminderFormSchema = z.object({ reminder: reminderValueSchema });
 

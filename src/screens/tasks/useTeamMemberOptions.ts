@@ -1,7 +1,7 @@
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { t } from '@/i18n';
 import type { Option } from '@/lib/options';
 import { listTeamMembersOptions } from '@/services/api';
-import { useApiQuery } from './useApiQuery';
 
 /** Returns the active users as options whose value is the user's id. */
 export function useTeamMemberOptions(): Option<string>[] {

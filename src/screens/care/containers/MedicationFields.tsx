@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { DateField } from '@/components/shared/fields/DateField';
-import { InventoryItemField } from '@/components/shared/fields/InventoryItemField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { Grid } from '@/components/shared/Grid';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
+import { FrequencyField } from '../components/FrequencyField';
 import { medicationFormSchema } from '../medication-form';
-import { FrequencyField } from './FrequencyField';
+import { InventoryItemField } from './InventoryItemField';
 
 export function MedicationFields({ form: { control } }: { form: FormOf<typeof medicationFormSchema> }) {
   const [inventoryItem, quantityPerDose] = useWatch({ control, name: ['inventoryItem', 'quantityPerDose'] });
