@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { EmptySection } from '@/components/shared/care/EmptySection';
 import { Chip } from '@/components/shared/Chip';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { NoResults } from '@/components/shared/EmptyState';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Section } from '@/components/shared/Section';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { DoseSheet } from '@/components/shared/care/DoseSheet';
-import { EmptySection } from '@/components/shared/care/EmptySection';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
 import { usePagedQuery } from '@/hooks/usePagedQuery';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { EmptySection } from '@/components/shared/care/EmptySection';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { ReleaseHoldSheet } from '@/components/shared/holds/ReleaseHoldSheet';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';

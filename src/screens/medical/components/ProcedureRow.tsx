@@ -1,5 +1,5 @@
 import { AppText } from '@/components/shared/AppText';
-import { EmptySection } from '@/components/shared/care/EmptySection';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
 import { useFormat } from '@/hooks/useFormat';

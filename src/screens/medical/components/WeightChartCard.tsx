@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '@/components/shared/Badge';
-import { EmptySection } from '@/components/shared/care/EmptySection';
 import { ChartCard } from '@/components/shared/charts/ChartCard';
 import { LineChart } from '@/components/shared/charts/LineChart';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';

@@ -1,5 +1,5 @@
 import { Button } from '@/components/shared/Button';
-import { EmptySection } from '@/components/shared/care/EmptySection';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { createAddAction } from '@/components/shared/icon-actions';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';

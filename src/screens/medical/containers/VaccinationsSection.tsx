@@ -1,4 +1,4 @@
-import { EmptySection } from '@/components/shared/care/EmptySection';
+import { EmptySection } from '@/components/shared/EmptySection';
 import { createAddAction } from '@/components/shared/icon-actions';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';

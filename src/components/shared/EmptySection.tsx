@@ -1,8 +1,8 @@
 import type { Tone } from '@/theme/colors';
-import type { IconName } from '../Icon';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
 
 interface EmptySectionProps {
   icon: IconName;
