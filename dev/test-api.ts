@@ -43,6 +43,12 @@ export function signInAccount(email: string, password = TEST_PASSWORD): Promise<
   return requestSession('/auth/login', { email, password });
 }
 
+/** Returns a timezone in which it is now between 10:00 and 11:00, so no test crosses midnight or the start of a round. */
+function getMidMorningTimezone(): string {
+  const hoursWestOfUtc = ((new Date().getUTCHours() + 2) % 24) - 12;
+  return `Etc/GMT${hoursWestOfUtc < 0 ? '' : '+'}${hoursWestOfUtc}`;
+}
+
 /** Creates an empty organisation and returns its admin's account. */
 export function createOrganisation(fields: object = {}): Promise<TestAccount> {
   return requestSession('/orgs', {
@@ -50,7 +56,7 @@ export function createOrganisation(fields: object = {}): Promise<TestAccount> {
     name: 'Alex Admin',
     email: `${randomUUID()}@test.example`,
     password: TEST_PASSWORD,
-    timezone: 'America/New_York',
+    timezone: getMidMorningTimezone(),
     ...fields,
   });
 }
@@ -59,4 +65,9 @@ export async function createColleague(admin: TestAccount, role: string): Promise
   const email = `${randomUUID()}@test.example`;
   await admin.post('/users', { email, role, name: `Test ${role}`, initialPassword: TEST_PASSWORD });
   return signInAccount(email);
+}
+
+/** Creates an empty organisation and returns the account of a user with `role` in it. */
+export async function createAccount(role: string): Promise<TestAccount> {
+  return createColleague(await createOrganisation(), role);
 }

@@ -2,14 +2,15 @@ import type { Page } from '@playwright/test';
 import { createColleague, createOrganisation } from '../dev/test-api';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
   signInToDemoShelter,
   test,
 } from './support/app';
+import { downloadFile } from './support/files';
 
 async function fillLine(page: Page, lineNumber: number, values: Record<string, string>) {
   for (const [label, text] of Object.entries(values))
@@ -73,7 +74,7 @@ test('a donation gets a receipt and a line in the donor statements', async ({ pa
 
   await getControl(page, 'Save donation').click();
 
-  const [receipt] = await Promise.all([page.waitForEvent('download'), getControl(page, 'Share PDF').click()]);
+  const receipt = await downloadFile(page, 'Share PDF');
   expect(receipt.suggestedFilename()).toBe('DON-0001.pdf');
   const [{ date }] = (await admin.get('/donations')).items;
   await page.goto('/donor-statements');
@@ -106,13 +107,10 @@ test('the accounting screens have no serious accessibility violations', async ({
   const bookkeeper = await signInToDemoShelter('bookkeeper');
   const [invoice] = (await bookkeeper.get('/invoices', { status: 'paid' })).items;
 
-  for (const path of [
+  await expectAccessibleScreens(page, bookkeeper, [
     '/accounting',
     '/accounting?tab=invoices',
     '/invoices/new',
     `/invoices/${invoice.id}`,
-  ]) {
-    await openApp(page, bookkeeper, path);
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  ]);
 });

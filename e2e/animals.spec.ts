@@ -1,14 +1,15 @@
 import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
   signInToDemoShelter,
   test,
 } from './support/app';
+import { selectFile } from './support/files';
 
 function createAnimal(account: TestAccount, fields: object) {
   return account.post('/animals', { species: 'dog', intakeType: 'surrender', ...fields });
@@ -79,11 +80,9 @@ test('a full stray intake with photo and kennel takes 11 taps from Home', async 
   const admin = await createOrganisation();
   await admin.post('/kennels', { code: 'D1' });
   await openApp(page, await createColleague(admin, 'staff'));
-  const fileChooser = page.waitForEvent('filechooser');
 
   await getControl(page, 'Add intake').click();
-  await getControl(page, 'Gallery').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await selectFile(page, 'Gallery', 'assets/icon.png');
   await getControl(page, 'Dog', 'radio').click();
   await getControl(page, 'Female', 'radio').click();
   await fillField(page, 'Name', 'Juno');
@@ -118,11 +117,9 @@ test('the profile, photos and intake facts can be corrected', async ({ page }) =
   const admin = await createOrganisation();
   const { id } = await createAnimal(admin, { name: 'Biscuit' });
   await openApp(page, admin, `/animals/${id}`);
-  const fileChooser = page.waitForEvent('filechooser');
 
   await getControl(page, 'Add a photo').click();
-  await getControl(page, 'Gallery').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await selectFile(page, 'Gallery', 'assets/icon.png');
   await getControl(page, 'Photo 1').waitFor();
   await fillField(page, 'Age', '2 years');
   await getControl(page, 'Escape risk', 'checkbox').click();
@@ -160,12 +157,9 @@ test('an admin adds and edits kennels, and cannot go below the number in use', a
   await expect(getVisibleText(page, '1 kennel is in use, so you need at least 1')).toBeVisible();
 });
 
-test('the animal, intake and kennel screens pass axe', async ({ page }) => {
+test('the animal, intake and kennel screens have no serious accessibility violations', async ({ page }) => {
   const admin = await signInToDemoShelter();
   const { items } = await admin.get('/animals', { search: 'Biscuit', scope: 'current' });
 
-  for (const path of ['/animals', `/animals/${items[0].id}`, '/intake', '/kennels']) {
-    await openApp(page, admin, path);
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  await expectAccessibleScreens(page, admin, ['/animals', `/animals/${items[0].id}`, '/intake', '/kennels']);
 });

@@ -59,7 +59,9 @@ test('moving an event moves its reminder, and cancelling it stops the reminder',
   await expect(getVisibleText(page, 'Will not go out')).toBeVisible();
 });
 
-test('the calendar, the event form, the message log and backups pass axe', async ({ page }) => {
+test('the calendar, the event form, the message log and backups have no serious accessibility violations', async ({
+  page,
+}) => {
   await openApp(page, await signInToDemoShelter(), '/calendar');
   expect(await findAccessibilityViolations(page)).toEqual([]);
   await getControl(page, 'Day', 'tab').click();

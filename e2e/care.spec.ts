@@ -2,8 +2,8 @@ import { createColleague, createOrganisation, type TestAccount } from '../dev/te
 import { createDueMedication } from '../dev/test-care';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
@@ -123,13 +123,10 @@ test('the care and medical screens have no serious accessibility violations', as
   const vet = await signInToDemoShelter('vet');
   const [animal] = (await vet.get('/animals', { search: 'Biscuit', status: 'in_care' })).items;
 
-  for (const path of [
+  await expectAccessibleScreens(page, vet, [
     '/rounds',
     '/medical',
     `/animals/${animal.id}?tab=care`,
     `/animals/${animal.id}?tab=medical`,
-  ]) {
-    await openApp(page, vet, path);
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  ]);
 });

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createOrganisation, type TestAccount } from '../dev/test-api';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
@@ -57,9 +57,9 @@ test("an admin maps a breed to the site's name for it", async ({ page }) => {
   await expect(getVisibleText(page, 'Sent as Dachshund · Your choice')).toBeVisible();
 });
 
-test('the listing screens pass axe', async ({ page }) => {
-  await openApp(page, await signInToDemoShelter(), '/listing-sites');
-  expect(await findAccessibilityViolations(page)).toEqual([]);
-  await page.goto('/listing-sites/breeds');
-  expect(await findAccessibilityViolations(page)).toEqual([]);
+test('the listing screens have no serious accessibility violations', async ({ page }) => {
+  await expectAccessibleScreens(page, await signInToDemoShelter(), [
+    '/listing-sites',
+    '/listing-sites/breeds',
+  ]);
 });

@@ -9,14 +9,11 @@ import {
   openApp,
   test,
 } from './support/app';
+import { downloadFile, selectFile } from './support/files';
 
 test('an admin imports a file, answers its questions and gets the rejected rows back', async ({ page }) => {
   await openApp(page, await createOrganisation(), '/imports');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getControl(page, 'Choose a file').click(),
-  ]);
-  await fileChooser.setFiles({
+  await selectFile(page, 'Choose a file', {
     name: 'intakes.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(SAMPLE_IMPORT_CSV),
@@ -28,10 +25,7 @@ test('an admin imports a file, answers its questions and gets the rejected rows 
   await getControl(page, 'Stray', 'radio').click();
   for (const label of ['Continue', 'Import 3 rows', 'Import']) await getControl(page, label).click();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getControl(page, 'Download rejected rows').click(),
-  ]);
+  const download = await downloadFile(page, 'Download rejected rows');
   await getControl(page, 'See animals').click();
 
   await expect(getVisibleText(page, 'Biscuit')).toBeVisible();
@@ -60,10 +54,7 @@ test('an admin downloads everything after the subscription is cancelled', async 
   await admin.put('/dev/billing', { orgId: admin.session.organisation.id, planStatus: 'cancelled' });
   await openApp(page, admin, '/export');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getControl(page, 'Download everything').click(),
-  ]);
+  const download = await downloadFile(page, 'Download everything');
 
   expect(download.suggestedFilename()).toMatch(/^tailstead-export-.+\.zip$/);
   expect(await readFile(await download.path(), 'latin1')).toContain('records/animals.csv');

@@ -1,4 +1,4 @@
-import { createColleague, createOrganisation } from '../dev/test-api';
+import { createAccount, createOrganisation } from '../dev/test-api';
 import {
   expect,
   fillField,
@@ -30,7 +30,7 @@ test('acceptance 12: reducing a medication at its reorder level creates a low-st
 });
 
 test('an officer uses, undoes and restocks a kit item in one tap each', async ({ page }) => {
-  const officer = await createColleague(await createOrganisation(), 'officer');
+  const officer = await createAccount('officer');
   await officer.post('/inventory-items', {
     name: 'Slip leads',
     unit: 'leads',

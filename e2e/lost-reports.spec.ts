@@ -8,6 +8,7 @@ import {
   openApp,
   test,
 } from './support/app';
+import { selectFile } from './support/files';
 import { signContract } from './support/signing';
 
 test('a lost report leads through a match to a signed return to its contact', async ({ page }) => {
@@ -22,11 +23,7 @@ test('a lost report leads through a match to a signed return to its contact', as
   await openApp(page, admin, '/lost-and-found');
 
   await getControl(page, 'Add report').click();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getControl(page, 'Gallery').click(),
-  ]);
-  await fileChooser.setFiles('assets/illustrations/dog-husky.png');
+  await selectFile(page, 'Gallery', 'assets/illustrations/dog-husky.png');
   await getControl(page, 'Photo 1').waitFor();
   await getControl(page, 'Dog', 'radio').click();
   await getControl(page, /^Owner/).click();

@@ -1,30 +1,26 @@
 import type { Page } from '@playwright/test';
-import { createColleague, createOrganisation } from '../dev/test-api';
+import { createAccount } from '../dev/test-api';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
   signInToDemoShelter,
   test,
 } from './support/app';
-import { uploadDocument } from './support/files';
-
-async function createOfficer() {
-  return createColleague(await createOrganisation(), 'officer');
-}
+import { downloadFile, uploadDocument } from './support/files';
 
 async function openNewCase(page: Page) {
-  const officer = await createOfficer();
+  const officer = await createAccount('officer');
   const { id } = await officer.post('/cases', { type: 'cruelty', title: 'Chained dog' });
   await openApp(page, officer, `/officer/cases/${id}`);
   return officer;
 }
 
 test('acceptance 6: mileage from 1,000 to 990 shows an error', async ({ page }) => {
-  const officer = await createOfficer();
+  const officer = await createAccount('officer');
   await openApp(page, officer, '/officer?tab=mileage');
   await getControl(page, 'Add trip').click();
   await fillField(page, 'Start reading', '1,000');
@@ -42,7 +38,7 @@ test('acceptance 6: mileage from 1,000 to 990 shows an error', async ({ page }) 
 });
 
 test('a trip is corrected, exported and removed', async ({ page }) => {
-  const officer = await createOfficer();
+  const officer = await createAccount('officer');
   const { openedDate: date } = await officer.post('/cases', { type: 'other', title: 'Inspection' });
   await officer.post('/mileage-entries', { date, startOdometer: 1000, endOdometer: 1025, purpose: 'Patrol' });
   await openApp(page, officer, '/officer?tab=mileage');
@@ -50,9 +46,8 @@ test('a trip is corrected, exported and removed', async ({ page }) => {
   await fillField(page, 'End reading', '1040');
   await getControl(page, 'Save').click();
 
-  const download = page.waitForEvent('download');
-  await getControl(page, 'Export CSV').click();
-  expect((await download).suggestedFilename()).toMatch(/^Mileage .*\.csv$/);
+  const download = await downloadFile(page, 'Export CSV');
+  expect(download.suggestedFilename()).toMatch(/^Mileage .*\.csv$/);
 
   await getControl(page, /^Patrol.*40 mi/).click();
   await getControl(page, 'Remove trip').click();
@@ -63,7 +58,7 @@ test('a trip is corrected, exported and removed', async ({ page }) => {
 test('a call logged with a position becomes a case', async ({ page, context }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 40.94, longitude: -123.63 });
-  await openApp(page, await createOfficer());
+  await openApp(page, await createAccount('officer'));
   await getControl(page, 'Log call').click();
   await getControl(page, 'Cruelty or neglect', 'radio').click();
   await getControl(page, 'Use my location').click();
@@ -78,7 +73,7 @@ test('a call logged with a position becomes a case', async ({ page, context }) =
 });
 
 test('a call joins an open case and is resolved', async ({ page }) => {
-  const officer = await createOfficer();
+  const officer = await createAccount('officer');
   await officer.post('/cases', { type: 'cruelty', title: 'Chained dog' });
   const { id } = await officer.post('/calls', { type: 'nuisance', location: '12 Mill Road' });
   await openApp(page, officer, `/officer/calls/${id}`);
@@ -99,7 +94,7 @@ test('a call joins an open case and is resolved', async ({ page }) => {
 });
 
 test('a call is found by search and edited', async ({ page }) => {
-  const officer = await createOfficer();
+  const officer = await createAccount('officer');
   const { id, receivedAt } = await officer.post('/calls', { type: 'stray', location: '12 Mill Road' });
   await officer.post('/calls', { type: 'bite', location: 'Park' });
   await openApp(page, officer, '/officer');
@@ -157,8 +152,11 @@ test('the officer screens have no serious accessibility violations', async ({ pa
   const [officerCase] = (await officer.get('/cases', { search: 'Chained' })).items;
   const [call] = (await officer.get('/calls', { search: 'Quarry' })).items;
 
-  for (const path of ['', '?tab=mileage', '/calls/new', `/calls/${call.id}`, `/cases/${officerCase.id}`]) {
-    await openApp(page, officer, `/officer${path}`);
-    expect(await findAccessibilityViolations(page)).toEqual([]);
-  }
+  await expectAccessibleScreens(page, officer, [
+    '/officer',
+    '/officer?tab=mileage',
+    '/officer/calls/new',
+    `/officer/calls/${call.id}`,
+    `/officer/cases/${officerCase.id}`,
+  ]);
 });

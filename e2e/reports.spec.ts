@@ -1,25 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { createOrganisation } from '../dev/test-api';
 import { importStays } from '../dev/test-imports';
+import { SIGNATURE_STROKE } from '../dev/test-outcomes';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
   signInToDemoShelter,
   test,
 } from './support/app';
+import { downloadFile } from './support/files';
 
 test('acceptance 11: three adoptions, one transfer and one death give a live-release rate of 80%', async ({
   page,
 }) => {
   const admin = await createOrganisation();
   const person = await admin.post('/people', { name: 'Sam Rivera' });
-  const strokes = [
-    Array.from({ length: 20 }, (_, index) => ({ x: 0.1 + index * 0.03, y: index % 2 ? 0.1 : 0.2 })),
-  ];
   for (const type of ['adoption', 'adoption', 'adoption', 'rescue', 'died_in_care']) {
     const animal = await admin.post('/animals', { species: 'dog', intakeType: 'surrender' });
     await admin.put(`/animals/${animal.id}/adoptability`, { isAdoptable: true });
@@ -28,7 +27,7 @@ test('acceptance 11: three adoptions, one transfer and one death give a live-rel
       await admin.post(`/contracts/${contract.id}/signature`, {
         signerName: person.name,
         hasConsented: true,
-        strokes,
+        strokes: [SIGNATURE_STROKE],
       });
   }
   await openApp(page, admin, '/more');
@@ -51,10 +50,7 @@ test('a custom range shows its stays and exports as CSV', async ({ page }) => {
   await getControl(page, 'Show these dates').click();
 
   await getControl(page, 'Export as CSV').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getControl(page, /^Intakes and outcomes/).click(),
-  ]);
+  const download = await downloadFile(page, /^Intakes and outcomes/);
   await getControl(page, 'Adopted, 1').click();
 
   await expect(getVisibleText(page, 'Biscuit')).toBeVisible();
@@ -63,9 +59,5 @@ test('a custom range shows its stays and exports as CSV', async ({ page }) => {
 
 test('the report screens have no serious accessibility violations', async ({ page }) => {
   const admin = await signInToDemoShelter();
-  for (const path of ['/reports', '/reports/time', '/reports/shelter-animals-count']) {
-    await openApp(page, admin, path);
-
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  await expectAccessibleScreens(page, admin, ['/reports', '/reports/time', '/reports/shelter-animals-count']);
 });

@@ -1,8 +1,8 @@
 import { createColleague, createOrganisation } from '../dev/test-api';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
@@ -101,15 +101,12 @@ test('the desktop top bar searches while typing and opens a result', async ({ pa
 
 test('Home, Tasks, More, the inbox and search have no serious accessibility violations', async ({ page }) => {
   const admin = await signInToDemoShelter();
-  for (const path of [
+  await expectAccessibleScreens(page, admin, [
     '/',
     '/tasks?view=everyone',
     '/tasks?view=workflow',
     '/more',
     '/notifications',
     '/search?search=ma',
-  ]) {
-    await openApp(page, admin, path);
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  ]);
 });

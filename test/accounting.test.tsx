@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import * as Sharing from 'expo-sharing';
-import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
+import { screen } from '@testing-library/react-native';
+import { createAccount, createOrganisation, type TestAccount } from '../dev/test-api';
+import { expectSharedPdf } from './support/device-files';
 import { fillField, pressControl, renderApp } from './support/render-app';
 
 async function createDraft(admin: TestAccount) {
@@ -45,16 +45,11 @@ it('offers the share sheet when the person has no email address', async () => {
 
   await pressControl('Share PDF');
 
-  await waitFor(() =>
-    expect(Sharing.shareAsync).toHaveBeenCalledWith(
-      expect.stringContaining('INV-0001.pdf'),
-      expect.objectContaining({ mimeType: 'application/pdf' }),
-    ),
-  );
+  await expectSharedPdf('INV-0001.pdf');
 });
 
-it('shows "Not allowed" to staff who open a link to the books', async () => {
-  const staff = await createColleague(await createOrganisation(), 'staff');
+it('shows "Not allowed" to staff who open a link to Accounting', async () => {
+  const staff = await createAccount('staff');
 
   await renderApp(staff, 'accounting');
 

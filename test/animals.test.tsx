@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Sharing from 'expo-sharing';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createOrganisation } from '../dev/test-api';
+import { expectSharedPdf } from './support/device-files';
 import { pressControl, renderApp } from './support/render-app';
 
 jest.mock('expo-camera', () => jest.requireActual('./support/mocks/expo-camera'));
@@ -66,10 +66,5 @@ it('opens the share sheet with the kennel card', async () => {
 
   await pressControl('Print kennel card');
 
-  await waitFor(() =>
-    expect(Sharing.shareAsync).toHaveBeenCalledWith(
-      expect.stringContaining('Kennel card Biscuit.pdf'),
-      expect.objectContaining({ mimeType: 'application/pdf' }),
-    ),
-  );
+  await expectSharedPdf('Kennel card Biscuit.pdf');
 });

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
+import { screen } from '@testing-library/react-native';
 import { client } from '@/services/api/generated/client.gen';
 import { createColleague, createOrganisation } from '../dev/test-api';
 import { createDueMedication } from '../dev/test-care';
+import { expectSharedPdf } from './support/device-files';
 import { fillField, pressControl, renderApp, setNetworkAvailable } from './support/render-app';
 
 async function setUpShelter() {
@@ -135,12 +135,7 @@ describe('medical tab', () => {
 
     await pressControl('Share the medical history PDF');
 
-    await waitFor(() =>
-      expect(shareAsync).toHaveBeenCalledWith(
-        expect.stringMatching(/Biscuit\.pdf$/),
-        expect.objectContaining({ mimeType: 'application/pdf' }),
-      ),
-    );
+    await expectSharedPdf('Biscuit.pdf');
   });
 });
 

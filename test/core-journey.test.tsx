@@ -1,21 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
-import * as Sharing from 'expo-sharing';
 import { BackHandler } from 'react-native';
-import { client } from '@/services/api/generated/client.gen';
 import { clearSession } from '@/services/session-storage';
-import { createColleague, createOrganisation, TEST_PASSWORD, type TestAccount } from '../dev/test-api';
+import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
 import { SIGNATURE_STROKE, startOutcome } from '../dev/test-outcomes';
-import { fillField, pressControl, renderApp, restartApp, setNetworkAvailable } from './support/render-app';
+import { expectSharedPdf } from './support/device-files';
+import {
+  dropNextPostResponse,
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  setNetworkAvailable,
+  submitCredentials,
+} from './support/render-app';
 
 const PAD = { x: 16, y: 500, width: 358, height: 168 };
-
-async function signIn(account: TestAccount) {
-  await fillField('Email', account.session.user.email);
-  await fillField('Password', TEST_PASSWORD);
-  await pressControl('Sign in');
-}
 
 async function switchAccount(account: TestAccount) {
   screen.unmount();
@@ -62,7 +62,7 @@ it('takes an animal from sign-in through intake and a kennel to a signed adoptio
   const kennel = await admin.post('/kennels', { code: 'C2' });
   await renderApp();
 
-  await signIn(admin);
+  await submitCredentials(admin);
   await pressControl('Animals', 'tab');
   await screen.findByText('No animals yet');
   await pressControl('Add intake');
@@ -89,12 +89,7 @@ it('takes an animal from sign-in through intake and a kennel to a signed adoptio
   expect((await admin.get('/animals')).items).toMatchObject([{ name: 'Marble', status: 'adopted' }]);
   expect((await admin.get(`/kennels/${kennel.id}`)).occupants).toEqual([]);
   await pressControl('Share');
-  await waitFor(() =>
-    expect(Sharing.shareAsync).toHaveBeenCalledWith(
-      expect.stringMatching(/Marble\.pdf$/),
-      expect.objectContaining({ mimeType: 'application/pdf' }),
-    ),
-  );
+  await expectSharedPdf('Marble.pdf');
 });
 
 it('refuses a tap as a signature, also offline', async () => {
@@ -132,7 +127,7 @@ describe('a signature made offline', () => {
     await screen.findByLabelText('Password');
     setNetworkAvailable(true);
 
-    await signIn(await createColleague(admin, 'coordinator'));
+    await submitCredentials(await createColleague(admin, 'coordinator'));
 
     expect(await screen.findByText('Signature sent: Adoption of Marble')).toBeOnTheScreen();
     expect((await admin.get(`/outcomes/${outcome.id}`)).status).toBe('completed');
@@ -167,11 +162,7 @@ describe('a signature made offline', () => {
 
 it('signs once when the response to a signature is lost', async () => {
   const { admin, outcome } = await openContract();
-  const interceptorId = client.instance.interceptors.response.use((response) => {
-    if (response.config.method !== 'post') return response;
-    client.instance.interceptors.response.eject(interceptorId);
-    throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, response.config);
-  });
+  dropNextPostResponse();
   await signContract();
   await screen.findByText('Signed, not yet sent');
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createColleague, createOrganisation } from '../dev/test-api';
+import { createAccount, createOrganisation } from '../dev/test-api';
 import { fillField, pressControl, renderApp } from './support/render-app';
 
-it('saves an FTP login, and asks for the shelter ID beside its field', async () => {
+it('saves a Petfinder login only when it has a shelter ID', async () => {
   await renderApp(await createOrganisation(), 'listing-sites');
   const [petfinderLogin] = await screen.findAllByRole('button', { name: /FTP login/ });
   fireEvent.press(petfinderLogin);
@@ -29,7 +29,7 @@ it('asks before turning on the first nightly upload', async () => {
 });
 
 it('lets a coordinator send a feed but not change its settings', async () => {
-  await renderApp(await createColleague(await createOrganisation(), 'coordinator'), 'listing-sites');
+  await renderApp(await createAccount('coordinator'), 'listing-sites');
 
   expect(await screen.findByRole('button', { name: 'Send now to Petfinder' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Update Petfinder nightly')).toBeNull();

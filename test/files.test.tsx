@@ -1,9 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import * as DocumentPicker from 'expo-document-picker';
-import * as Sharing from 'expo-sharing';
+import { screen } from '@testing-library/react-native';
 import { createColleague, createOrganisation } from '../dev/test-api';
+import { expectSharedPdf, mockPickedDocument } from './support/device-files';
 import { Camera } from './support/mocks/expo-camera';
-import { deviceFiles } from './support/mocks/expo-file-system';
 import { pressControl, renderApp, setNetworkAvailable } from './support/render-app';
 
 jest.mock('expo-camera', () => jest.requireActual('./support/mocks/expo-camera'));
@@ -11,9 +9,6 @@ jest.mock('expo-image-manipulator', () => jest.requireActual('./support/mocks/ex
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///gallery/1.heic' }] }),
 }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
-const PDF_BYTES = new TextEncoder().encode('%PDF-1.7\n');
 
 async function openFolder(role = 'admin') {
   const admin = await createOrganisation();
@@ -23,16 +18,8 @@ async function openFolder(role = 'admin') {
   return admin;
 }
 
-async function pickDocument(size = PDF_BYTES.length) {
-  const asset = {
-    uri: 'file:///cache/picked',
-    name: 'Intake form.pdf',
-    mimeType: 'application/pdf',
-    size,
-    lastModified: 0,
-  };
-  deviceFiles.set(asset.uri, PDF_BYTES);
-  jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+async function pickDocument(size?: number) {
+  mockPickedDocument('Intake form.pdf', 'application/pdf', '%PDF-1.7\n', size);
   await pressControl('Add file');
   await pressControl('Choose documents');
 }
@@ -44,12 +31,7 @@ it('opens an uploaded document in the share sheet', async () => {
   await pressControl('Actions for Intake form.pdf');
   await pressControl('Share or save');
 
-  await waitFor(() =>
-    expect(Sharing.shareAsync).toHaveBeenCalledWith(
-      expect.stringMatching(/Intake form\.pdf$/),
-      expect.objectContaining({ mimeType: 'application/pdf' }),
-    ),
-  );
+  await expectSharedPdf('Intake form.pdf');
 });
 
 it('keeps an offline upload for a retry', async () => {

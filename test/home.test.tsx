@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createColleague, createOrganisation } from '../dev/test-api';
+import { createAccount, createColleague, createOrganisation } from '../dev/test-api';
 import { fillField, pressControl, renderApp } from './support/render-app';
 
 it('hides the set-up checklist when it is dismissed', async () => {
@@ -12,7 +12,7 @@ it('hides the set-up checklist when it is dismissed', async () => {
 });
 
 it("shows a volunteer's Home without intake, set-up or other roles' modules", async () => {
-  await renderApp(await createColleague(await createOrganisation(), 'volunteer'));
+  await renderApp(await createAccount('volunteer'));
 
   expect(await screen.findByText('Nothing due today')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Training' })).toBeOnTheScreen();

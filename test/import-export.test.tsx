@@ -1,24 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import * as DocumentPicker from 'expo-document-picker';
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import * as Sharing from 'expo-sharing';
 import { createOrganisation } from '../dev/test-api';
 import { SAMPLE_IMPORT_CSV, uploadImport } from '../dev/test-imports';
-import { deviceFiles } from './support/mocks/expo-file-system';
+import { mockPickedDocument, readSharedFile } from './support/device-files';
 import { pressControl, renderApp } from './support/render-app';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
-async function chooseFile(text: string, size = text.length) {
-  const asset = {
-    uri: 'file:///cache/picked.csv',
-    name: 'picked.csv',
-    mimeType: 'text/csv',
-    size,
-    lastModified: 0,
-  };
-  deviceFiles.set(asset.uri, new TextEncoder().encode(text));
-  jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+async function chooseFile(text: string, size?: number) {
+  mockPickedDocument('picked.csv', 'text/csv', text, size);
   await pressControl('Choose a file');
 }
 
@@ -63,10 +51,9 @@ it('downloads the export to disk and opens the share sheet', async () => {
 
   await pressControl('Download everything');
 
-  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
-  const [uri = ''] = jest.mocked(Sharing.shareAsync).mock.lastCall ?? [];
+  const { uri, text } = await readSharedFile();
   expect(uri).toMatch(/tailstead-export-.+\.zip$/);
-  expect(new TextDecoder().decode(deviceFiles.get(uri))).toContain('records/animals.csv');
+  expect(text).toContain('records/animals.csv');
 });
 
 it('reports an export download that failed', async () => {

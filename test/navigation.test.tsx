@@ -13,8 +13,6 @@ async function emitNativeEvent(emitter, event) {
 
 const openLink = (path) => emitNativeEvent(Linking, { url: `tailstead://${path}` });
 
-beforeEach(() => jest.clearAllMocks());
-
 it('opens a link received on the sign-in screen above the tabs', async () => {
   const admin = await createOrganisation();
   const person = await admin.post('/people', { name: 'Sam Rivera' });
@@ -46,13 +44,14 @@ it('does not carry edits over to another record that a link opens', async () => 
 });
 
 it('shows the new date when the app returns from the background a day later', async () => {
+  const admin = await createOrganisation();
   const dateFormat = new Intl.DateTimeFormat('en-US', {
     weekday: 'long',
     month: 'long',
     day: 'numeric',
-    timeZone: 'America/New_York',
+    timeZone: admin.session.organisation.timezone,
   });
-  await renderApp(await createOrganisation());
+  await renderApp(admin);
   await screen.findByRole('tab', { name: 'Animals' });
   const resumeTime = Date.now() + millisecondsInDay;
   const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(resumeTime);

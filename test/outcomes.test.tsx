@@ -30,7 +30,7 @@ it('lets an admin override a do-not-adopt flag with a reason', async () => {
   expect(await screen.findByText('Please hand the device to Sam Rivera')).toBeOnTheScreen();
 });
 
-it('shows a caretaker an adoption without its contract or actions', async () => {
+it('shows staff an adoption without its contract or actions', async () => {
   const admin = await createOrganisation();
   const outcome = await completeOutcome(admin);
 

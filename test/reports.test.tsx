@@ -1,7 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import * as Sharing from 'expo-sharing';
+import { screen } from '@testing-library/react-native';
 import { createColleague, createOrganisation } from '../dev/test-api';
-import { deviceFiles } from './support/mocks/expo-file-system';
+import { readSharedFile } from './support/device-files';
 import { pressControl, renderApp } from './support/render-app';
 
 async function createShelterWithIntakes() {
@@ -19,7 +18,7 @@ it('offers the import when there is nothing to report', async () => {
   expect(await screen.findByText('Bring your records with you')).toBeOnTheScreen();
 });
 
-it('opens the stays behind a count, for the chosen species', async () => {
+it('lists the stays that a count includes, filtered by species', async () => {
   await renderApp(await createShelterWithIntakes(), 'reports');
   await pressControl('All species');
   await pressControl('Cat', 'radio');
@@ -36,8 +35,6 @@ it("shares a coordinator's report as a CSV file, and shows no donations", async 
 
   await pressControl('Export as CSV');
 
-  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
-  const [uri = ''] = jest.mocked(Sharing.shareAsync).mock.lastCall ?? [];
-  expect(new TextDecoder().decode(deviceFiles.get(uri))).toContain('Intakes,2,0');
+  expect((await readSharedFile()).text).toContain('Intakes,2,0');
   expect(screen.queryByText('Donations')).toBeNull();
 });

@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
-import { client } from '@/services/api/generated/client.gen';
 import { createOrganisation } from '../dev/test-api';
-import { fillField, pressControl, renderApp, restartApp, setNetworkAvailable } from './support/render-app';
+import {
+  dropNextPostResponse,
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  setNetworkAvailable,
+} from './support/render-app';
 
 async function openEditedPersonForm() {
   const admin = await createOrganisation();
@@ -11,14 +16,6 @@ async function openEditedPersonForm() {
   await renderApp(admin, `people/${person.id}/edit`);
   await fillField('Full name', 'Samira Rivera');
   return { admin, person };
-}
-
-function dropNextPostResponse() {
-  const interceptorId = client.instance.interceptors.response.use((response) => {
-    if (response.config.method !== 'post') return response;
-    client.instance.interceptors.response.eject(interceptorId);
-    throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, response.config);
-  });
 }
 
 it('refuses an offline save and keeps what was typed', async () => {

@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createColleague, createOrganisation, TEST_PASSWORD } from '../dev/test-api';
-import { fillField, pressControl, renderApp, restartApp } from './support/render-app';
-
-async function submitCredentials(email, password) {
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressControl('Sign in');
-}
+import { createAccount, createOrganisation } from '../dev/test-api';
+import { renderApp, restartApp, submitCredentials } from './support/render-app';
 
 it('stays signed in after a restart', async () => {
   const admin = await createOrganisation();
   await renderApp();
-  await submitCredentials(admin.session.user.email, TEST_PASSWORD);
+  await submitCredentials(admin);
   await screen.findByRole('tab', { name: 'Animals' });
 
   restartApp();
@@ -23,7 +17,7 @@ it('shows a wrong password as a field error', async () => {
   const admin = await createOrganisation();
   await renderApp();
 
-  await submitCredentials(admin.session.user.email, 'incorrect password');
+  await submitCredentials(admin, 'incorrect password');
 
   expect(await screen.findByText('That email and password do not match.')).toBeOnTheScreen();
 });
@@ -38,7 +32,7 @@ it('returns to sign-in when the session has been revoked', async () => {
 });
 
 it('shows "Not allowed" for a deep link that the role cannot open', async () => {
-  const volunteer = await createColleague(await createOrganisation(), 'volunteer');
+  const volunteer = await createAccount('volunteer');
 
   await renderApp(volunteer, 'people');
 

@@ -63,3 +63,10 @@ export async function findAccessibilityViolations(page: Page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html.slice(0, 200)) }));
 }
+
+export async function expectAccessibleScreens(page: Page, account: TestAccount, paths: string[]) {
+  for (const path of paths) {
+    await openApp(page, account, path);
+    expect(await findAccessibilityViolations(page), path).toEqual([]);
+  }
+}

@@ -23,6 +23,7 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: () => 'tailstead://' }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 

@@ -7,7 +7,7 @@ import { App } from '@/App';
 import { client } from '@/services/api/generated/client.gen';
 import { queryClient } from '@/services/api/query-client';
 import { clearSession, startSession } from '@/services/session-storage';
-import type { TestAccount } from '../../dev/test-api';
+import { TEST_PASSWORD, type TestAccount } from '../../dev/test-api';
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
@@ -38,6 +38,15 @@ export function setNetworkAvailable(isAvailable: boolean) {
   isNetworkAvailable = isAvailable;
 }
 
+/** The app's next POST request reaches the server, but times out in the app. */
+export function dropNextPostResponse() {
+  const interceptorId = client.instance.interceptors.response.use((response) => {
+    if (response.config.method !== 'post') return response;
+    client.instance.interceptors.response.eject(interceptorId);
+    throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, response.config);
+  });
+}
+
 function startApp(path: string) {
   Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `tailstead://${path}` : null);
@@ -63,4 +72,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitCredentials(account: TestAccount, password = TEST_PASSWORD) {
+  await fillField('Email', account.session.user.email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
 }

@@ -17,6 +17,7 @@ defineVideo(
         organisationName: 'Oak Hill Animal Rescue',
         name: 'Alex Moreno',
         email: 'alex@oakhill.example',
+        timezone: 'America/New_York',
       }),
     );
     await recorder.recordStep('A new shelter starts with a checklist on Home.', async () => {
