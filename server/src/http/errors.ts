@@ -48,6 +48,12 @@ export class ValidationError extends ApiError {
   }
 }
 
+export class InvalidCursorError extends ValidationError {
+  constructor() {
+    super({ cursor: 'Use the nextCursor value of the previous page' });
+  }
+}
+
 export class BusinessRuleError extends ApiError {
   constructor(code: string, message: string, details?: Record<string, unknown>) {
     super(422, code, message, { details });

@@ -1,6 +1,7 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { RequestContext } from '../context.ts';
 import { addMinutes, getNow } from '../lib/dates.ts';
+import { createKeyedLock } from '../lib/keyed-lock.ts';
 import { hashSha256 } from '../lib/tokens.ts';
 import { BusinessRuleError } from './errors.ts';
 import { idempotencyKeys } from './idempotency.tables.ts';
@@ -18,10 +19,10 @@ interface IdempotentRequest {
 /** Stores the response for later repeats. Must be called inside the request's transaction. */
 export type SaveResponse = (responseBody: unknown) => void;
 
-const requestsInProgress = new Map<string, Promise<unknown>>();
+const runExclusively = createKeyedLock();
 
 /** Runs `operation` unless a request with the same key has succeeded, in which case it returns that response. */
-export async function runIdempotently(
+export function runIdempotently(
   context: RequestContext,
   request: IdempotentRequest,
   operation: (saveResponse: SaveResponse) => Promise<unknown>,
@@ -31,33 +32,31 @@ export async function runIdempotently(
   const requestHash = hashSha256(
     JSON.stringify([request.key, request.body, request.file && hashSha256(request.file.content)]),
   );
-  while (requestsInProgress.has(scopedKey)) await Promise.allSettled([requestsInProgress.get(scopedKey)]);
+  return runExclusively(scopedKey, async () => {
+    const now = getNow(context);
+    const stored = context.db
+      .select()
+      .from(idempotencyKeys)
+      .where(and(eq(idempotencyKeys.scopedKey, scopedKey), gt(idempotencyKeys.expiresAt, now)))
+      .get();
+    if (stored?.requestHash === requestHash) return stored.responseBody;
+    if (stored) {
+      throw new BusinessRuleError(
+        'idempotency_key_reused',
+        'This was already saved, without your latest changes.',
+        {
+          savedResponse: stored.responseBody,
+        },
+      );
+    }
 
-  const now = getNow(context);
-  const stored = context.db
-    .select()
-    .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.scopedKey, scopedKey), gt(idempotencyKeys.expiresAt, now)))
-    .get();
-  if (stored?.requestHash === requestHash) return stored.responseBody;
-  if (stored) {
-    throw new BusinessRuleError(
-      'idempotency_key_reused',
-      'This was already saved, without your latest changes.',
-      {
-        savedResponse: stored.responseBody,
-      },
-    );
-  }
-
-  const result = operation((responseBody) => {
-    const expiresAt = addMinutes(now, KEY_LIFETIME_MINUTES);
-    context.db.delete(idempotencyKeys).where(lte(idempotencyKeys.expiresAt, now)).run();
-    context.db
-      .insert(idempotencyKeys)
-      .values({ scopedKey, orgId: context.orgId, requestHash, responseBody, expiresAt })
-      .run();
-  }).finally(() => requestsInProgress.delete(scopedKey));
-  requestsInProgress.set(scopedKey, result);
-  return result;
+    return operation((responseBody) => {
+      const expiresAt = addMinutes(now, KEY_LIFETIME_MINUTES);
+      context.db.delete(idempotencyKeys).where(lte(idempotencyKeys.expiresAt, now)).run();
+      context.db
+        .insert(idempotencyKeys)
+        .values({ scopedKey, orgId: context.orgId, requestHash, responseBody, expiresAt })
+        .run();
+    });
+  });
 }

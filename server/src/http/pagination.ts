@@ -1,6 +1,6 @@
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { ValidationError } from './errors.ts';
+import { InvalidCursorError } from './errors.ts';
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(200).default(50),
@@ -26,7 +26,7 @@ function decodeCursor(cursor: string, valueCount: number): (string | number)[] {
       .length(valueCount)
       .parse(values);
   } catch {
-    throw new ValidationError({ cursor: 'Use the nextCursor value of the previous page' });
+    throw new InvalidCursorError();
   }
 }
 

@@ -3,6 +3,8 @@ import type { Download } from '../http/route.ts';
 
 export type CsvCell = string | number | boolean | null | undefined;
 
+export const CSV_CONTENT_TYPE = 'text/csv; charset=utf-8';
+
 /** Excel reads a CSV file as UTF-8 only when it starts with this mark. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -17,7 +19,7 @@ export function formatCsvRows(rows: CsvCell[][]): string {
 export function createCsvDownload(fileName: string, rows: CsvCell[][]): Download {
   return {
     fileName,
-    contentType: 'text/csv; charset=utf-8',
+    contentType: CSV_CONTENT_TYPE,
     content: Buffer.from(BYTE_ORDER_MARK + formatCsvRows(rows)),
   };
 }

@@ -42,7 +42,7 @@ const TABLE_ROW_PADDING = 4;
 const TABLE_TEXT_SIZE = 9;
 /** A row up to this height moves to the next page whole; a taller one is split between lines. */
 const MAX_UNBROKEN_HEIGHT = 60;
-/** The room that a heading needs for itself and the start of its section. */
+/** The height that a heading needs for itself and the start of its section. */
 const HEADING_SPACE = 90;
 
 function writeRow(document: PdfDocument, cells: Cell[], onPageAdded?: () => void): void {

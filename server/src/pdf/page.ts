@@ -11,7 +11,6 @@ export const PDF_COLORS = {
   border: '#DFE8E3',
   tint: '#F2F7F4',
   danger: '#B42318',
-  dangerTint: '#FDE8E6',
 };
 
 const LETTER_SIZE_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];

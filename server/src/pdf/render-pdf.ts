@@ -8,7 +8,6 @@ import { drawText } from './text.ts';
 export interface PdfContent {
   title: string;
   subtitle?: string;
-  isLandscape?: boolean;
   blocks: PdfBlock[];
 }
 
@@ -16,9 +15,7 @@ export interface PdfContent {
 export async function renderPdf(context: OrgContext, content: PdfContent): Promise<Buffer> {
   const { organisation } = context;
   const logo = await readPdfImage(context, organisation.logoKey);
-  const document = createPdf(context, content.title, {
-    layout: content.isLandscape ? 'landscape' : 'portrait',
-  });
+  const document = createPdf(context, content.title);
   const bounds = getContentBounds(document);
 
   writeLetterhead(document, organisation, logo);
@@ -29,9 +26,17 @@ export async function renderPdf(context: OrgContext, content: PdfContent): Promi
   document.y += 12;
   for (const block of content.blocks) {
     writeBlock(document, block);
-    // Tables are unbounded, so other requests get a turn between them.
+    // Tables are unbounded, so this yields to the event loop after each one.
     if (block.type === 'table') await setImmediate();
   }
   writePageFooters(document, `${organisation.name} · ${content.title}`);
   return finishPdf(document);
+}
+
+export function createPdfDownload(title: string, content: Buffer) {
+  return { fileName: `${title}.pdf`, contentType: 'application/pdf', content };
+}
+
+export async function renderPdfDownload(context: OrgContext, content: PdfContent) {
+  return createPdfDownload(content.title, await renderPdf(context, content));
 }

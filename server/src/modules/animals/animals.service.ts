@@ -4,7 +4,7 @@ import { assertNotInFuture } from '../../http/date-validation.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { claimPhoto } from '../files/files.service.ts';
 import { reindexLicences } from '../licences/licence-index.ts';
-import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
+import { formatSequenceNumber, reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { indexRecord } from '../search-index/search-index.service.ts';
 import { changeAnimalStatus } from './animal-status.ts';
 import { MAX_PHOTO_COUNT, type AnimalProfileInput, type UpdateAnimalInput } from './animals.schemas.ts';
@@ -16,7 +16,7 @@ export const ANIMAL_SEQUENCE = 'animal';
 type InitialState = Pick<Animal, 'status' | 'latestIntakeDate'> & Partial<Pick<Animal, 'litterId'>>;
 
 export function formatShortId(sequenceNumber: number): string {
-  return `A-${String(sequenceNumber).padStart(4, '0')}`;
+  return formatSequenceNumber('A', sequenceNumber);
 }
 
 /** Uppercases `microchip` and removes separators. Returns null when no letter or digit remains. */
@@ -43,8 +43,7 @@ export function indexAnimal(
 
 /** Validates and normalises the profile fields that `profile` defines. */
 function parseProfile<Profile extends Partial<AnimalProfileInput>>(context: OrgContext, profile: Profile) {
-  if (profile.estimatedBirthDate)
-    assertNotInFuture(context, 'estimatedBirthDate', profile.estimatedBirthDate);
+  assertNotInFuture(context, 'estimatedBirthDate', profile.estimatedBirthDate);
   return {
     ...profile,
     microchip: profile.microchip === undefined ? undefined : normaliseMicrochip(profile.microchip),

@@ -76,7 +76,7 @@ export function updateCaseNote(
   { updatedAt, ...changes }: UpdateCaseNoteInput,
 ) {
   assertNotStale(getEditableNote(context, id), updatedAt);
-  if (changes.date) assertNotInFuture(context, 'date', changes.date);
+  assertNotInFuture(context, 'date', changes.date);
   const note = updateRecord(context, caseNotes, id, changes);
   return toNoteView(context, { note, authorName: getRecord(context, users, note.authorId).name });
 }

@@ -4,7 +4,7 @@ import type { Download } from '../../http/route.ts';
 import { getNow } from '../../lib/dates.ts';
 import { formatDate, formatDateTime } from '../../lib/format.ts';
 import type { PdfBlock, PdfColumn, PdfField } from '../../pdf/blocks.ts';
-import { renderPdf } from '../../pdf/render-pdf.ts';
+import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import { SPECIES_LABELS } from '../animals/animal-labels.ts';
 import { HOLD_LABELS } from '../holds/active-holds.ts';
 import { listAllMileageEntries } from '../mileage/mileage-views.service.ts';
@@ -127,9 +127,8 @@ function createMileageSection(context: OrgContext, { id, distance }: CaseDetail)
 
 export async function downloadCaseReport(context: RequestContext, id: string): Promise<Download> {
   const detail = toCaseDetail(context, getRecord(context, cases, id));
-  const title = `Case report ${detail.number}`;
-  const content = await renderPdf(context, {
-    title,
+  return renderPdfDownload(context, {
+    title: `Case report ${detail.number}`,
     subtitle: `Confidential. Prepared by ${context.user.name} on ${formatDateTime(context.organisation, getNow(context))}.`,
     blocks: [
       { type: 'fields', fields: listCaseFields(context, detail) },
@@ -141,5 +140,4 @@ export async function downloadCaseReport(context: RequestContext, id: string): P
       ...(await createFileBlocks(context, id)),
     ],
   });
-  return { fileName: `${title}.pdf`, contentType: 'application/pdf', content };
 }

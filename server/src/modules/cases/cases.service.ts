@@ -5,14 +5,14 @@ import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { getToday } from '../../lib/dates.ts';
 import { listCaseCalls } from '../calls/call-views.service.ts';
 import { calls } from '../calls/calls.tables.ts';
-import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
+import { formatSequenceNumber, reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { indexRecord } from '../search-index/search-index.service.ts';
 import type { CloseCaseInput, CreateCaseInput, UpdateCaseInput } from './cases.schemas.ts';
 import { cases, type Case } from './cases.tables.ts';
 import { assertAssignableOfficer } from './officers.ts';
 
 export function formatCaseNumber(sequenceNumber: number): string {
-  return `CASE-${String(sequenceNumber).padStart(4, '0')}`;
+  return formatSequenceNumber('CASE', sequenceNumber);
 }
 
 export function indexCase(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addDays } from '../../lib/dates.ts';
 import { formatCount, formatDate, formatMoney } from '../../lib/format.ts';
+import { getDisplayName } from '../animals/animal-reference.ts';
 import type { Animal } from '../animals/animals.tables.ts';
 import type { Organisation } from '../organisations/organisations.tables.ts';
 import type { SignedOutcomeType } from '../outcomes/outcome-types.ts';
@@ -67,7 +68,7 @@ export function listPlaceholders(type: SignedOutcomeType): Placeholder[] {
 
 /** "Ink, Ash and A-1044" */
 export function formatAnimalNames(animals: Pick<Animal, 'name' | 'shortId'>[]): string {
-  return listFormat.format(animals.map((animal) => animal.name || animal.shortId));
+  return listFormat.format(animals.map(getDisplayName));
 }
 
 function joinParts(parts: (string | false | null)[], separator = ', '): string {

@@ -3,12 +3,12 @@ import { getRecord } from '../../db/records.ts';
 import { getToday } from '../../lib/dates.ts';
 import { formatDate, formatMoney } from '../../lib/format.ts';
 import type { PdfBlock } from '../../pdf/blocks.ts';
+import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import {
   createParagraphs,
   createVoidNotice,
   formatPostalAddress,
   PAYMENT_METHOD_LABELS,
-  renderFinancialDocument,
 } from '../invoices/financial-document.ts';
 import type { Organisation } from '../organisations/organisations.tables.ts';
 import { people } from '../people/people.tables.ts';
@@ -53,7 +53,7 @@ export function renderDonationReceiptPdf(context: OrgContext, donationId: string
   const donor = donation.personId
     ? formatPostalAddress(getRecord(context, people, donation.personId))
     : 'Anonymous';
-  return renderFinancialDocument(context, {
+  return renderPdfDownload(context, {
     title: `Donation receipt ${donation.number}`,
     subtitle: 'Thank you for helping the animals in our care.',
     blocks: [
@@ -80,7 +80,7 @@ export function renderDonationReceiptPdf(context: OrgContext, donationId: string
 export function renderDonorStatementPdf(context: OrgContext, personId: string, year: number) {
   const { organisation } = context;
   const { donor, gifts } = getDonorStatement(context, personId, year);
-  return renderFinancialDocument(context, {
+  return renderPdfDownload(context, {
     title: `Donor statement ${year}`,
     subtitle: 'Thank you for helping the animals in our care.',
     blocks: [

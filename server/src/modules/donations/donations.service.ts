@@ -8,7 +8,7 @@ import { formatDate } from '../../lib/format.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { emailAddressee, getAddressee } from '../invoices/addressee.ts';
 import { matchesNumberOrPerson } from '../invoices/document-search.ts';
-import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
+import { formatSequenceNumber, reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
 import { describeGift, getDisclosure } from './donation-wording.ts';
@@ -21,7 +21,7 @@ import type {
 import { donations, type Donation } from './donations.tables.ts';
 
 export function formatReceiptNumber(sequenceNumber: number): string {
-  return `DON-${String(sequenceNumber).padStart(4, '0')}`;
+  return formatSequenceNumber('DON', sequenceNumber);
 }
 
 function getActiveDonation(context: OrgContext, id: string): Donation {

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import type { Download } from '../../http/route.ts';
-import { BYTE_ORDER_MARK, formatCsvRows, type CsvCell } from '../../lib/csv.ts';
+import { BYTE_ORDER_MARK, CSV_CONTENT_TYPE, formatCsvRows, type CsvCell } from '../../lib/csv.ts';
 import { countDaysBetween, getToday } from '../../lib/dates.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
 import { users } from '../users/users.tables.ts';
@@ -96,7 +96,7 @@ export function exportDrugLog(context: OrgContext, bottleId?: string): Download 
         .all();
   return {
     fileName: `drug-log-${getToday(context)}.csv`,
-    contentType: 'text/csv; charset=utf-8',
+    contentType: CSV_CONTENT_TYPE,
     content: Readable.from(generateCsvChunks(context, bottles)),
   };
 }

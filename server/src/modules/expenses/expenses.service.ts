@@ -20,7 +20,7 @@ function getActiveExpense(context: OrgContext, id: string): Expense {
 }
 
 function assertValidExpense(context: OrgContext, { date, animalId }: Partial<CreateExpenseInput>): void {
-  if (date) assertNotInFuture(context, 'date', date);
+  assertNotInFuture(context, 'date', date);
   if (animalId) getRecord(context, animals, animalId);
 }
 

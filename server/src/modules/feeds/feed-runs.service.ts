@@ -12,6 +12,7 @@ import {
 } from '../../integrations/listing-feeds/listing-feed.ts';
 import { countDaysBetween, getToday } from '../../lib/dates.ts';
 import { getErrorMessage } from '../../lib/error-message.ts';
+import { createKeyedLock } from '../../lib/keyed-lock.ts';
 import { resolveNotifications } from '../notifications/notifications.service.ts';
 import { loadFeedAccount, markLoginRejected } from './feed-accounts.service.ts';
 import { assessCandidates, listFeedCandidates, type AssessedCandidate } from './feed-candidates.ts';
@@ -27,7 +28,7 @@ export interface UploadResult extends Pick<
   isRetryable: boolean;
 }
 
-const uploadsInProgress = new Map<string, Promise<UploadResult>>();
+const runExclusively = createKeyedLock();
 
 function buildListings(context: OrgContext, target: FeedTarget, eligible: AssessedCandidate[]): Listing[] {
   const today = getToday(context);
@@ -82,12 +83,8 @@ async function buildAndUpload(context: OrgContext, target: FeedTarget): Promise<
 }
 
 /** Uploads the organisation's current listings. Uploads to one account run one at a time: they write the same file. */
-export async function uploadFeed(context: OrgContext, target: FeedTarget): Promise<UploadResult> {
-  const key = `${context.orgId}:${target}`;
-  while (uploadsInProgress.has(key)) await Promise.allSettled([uploadsInProgress.get(key)]);
-  const upload = buildAndUpload(context, target).finally(() => uploadsInProgress.delete(key));
-  uploadsInProgress.set(key, upload);
-  return upload;
+export function uploadFeed(context: OrgContext, target: FeedTarget): Promise<UploadResult> {
+  return runExclusively(`${context.orgId}:${target}`, () => buildAndUpload(context, target));
 }
 
 export function getFailureNotificationKey(target: FeedTarget): string {

@@ -1,5 +1,5 @@
 import type { OrgContext } from '../../context.ts';
-import { ValidationError } from '../../http/errors.ts';
+import { InvalidCursorError } from '../../http/errors.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { FEED_TARGETS, type FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
 import { findFeedAccount } from './feed-accounts.service.ts';
@@ -50,8 +50,7 @@ export function listFeedExclusions(
   context: OrgContext,
   { cursor = '0', limit }: PageQuery,
 ): Page<FeedExclusion> {
-  if (!/^\d+$/.test(cursor))
-    throw new ValidationError({ cursor: 'Use the nextCursor value of the previous page' });
+  if (!/^\d+$/.test(cursor)) throw new InvalidCursorError();
   const candidates = listFeedCandidates(context).filter(
     ({ sequenceNumber }) => sequenceNumber > Number(cursor),
   );

@@ -3,7 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { Download } from '../../http/route.ts';
-import { BYTE_ORDER_MARK, formatCsvRows } from '../../lib/csv.ts';
+import { BYTE_ORDER_MARK, CSV_CONTENT_TYPE, formatCsvRows } from '../../lib/csv.ts';
 import type { RejectedRow } from './import-tally.ts';
 import { imports, type Import } from './imports.tables.ts';
 import { processInSlices } from './slices.ts';
@@ -33,7 +33,7 @@ export function downloadRejectedRows(context: OrgContext, id: string): Download 
   if (!record.completedAt || record.rejectedRowCount === 0) throw new NotFoundError();
   return {
     fileName: `${path.parse(record.fileName).name}-rejected.csv`,
-    contentType: 'text/csv; charset=utf-8',
+    contentType: CSV_CONTENT_TYPE,
     content: { filePath: context.fileStore.getPath(getRejectedRowsKey(record)) },
   };
 }

@@ -1,7 +1,5 @@
-import type { OrgContext } from '../../context.ts';
 import type { PdfBlock } from '../../pdf/blocks.ts';
 import { PDF_COLORS } from '../../pdf/page.ts';
-import { renderPdf, type PdfContent } from '../../pdf/render-pdf.ts';
 import type { Person } from '../people/people.tables.ts';
 import type { PaymentMethod } from './invoices.tables.ts';
 
@@ -35,12 +33,4 @@ export function createVoidNotice({ voidedAt }: { voidedAt: string | null }): Pdf
 
 export function createParagraphs(texts: string[]): PdfBlock[] {
   return texts.filter(Boolean).map((text) => ({ type: 'paragraph', text }));
-}
-
-export async function renderFinancialDocument(context: OrgContext, content: PdfContent) {
-  return {
-    fileName: `${content.title}.pdf`,
-    contentType: 'application/pdf',
-    content: await renderPdf(context, content),
-  };
 }

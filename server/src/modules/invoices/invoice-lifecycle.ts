@@ -1,7 +1,7 @@
 import type { OrgContext } from '../../context.ts';
 import { getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { getNow } from '../../lib/dates.ts';
-import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
+import { formatSequenceNumber, reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { calculateInvoiceTotals } from './invoice-totals.ts';
 import { invoices, type Invoice } from './invoices.tables.ts';
 
@@ -9,7 +9,7 @@ type InvoiceValues = Pick<Invoice, 'personId' | 'date' | 'lines' | 'taxRatePerce
   Partial<Pick<Invoice, 'animalId' | 'dueDate' | 'notes' | 'collectPermission'>>;
 
 export function formatInvoiceNumber(sequenceNumber: number): string {
-  return `INV-${String(sequenceNumber).padStart(4, '0')}`;
+  return formatSequenceNumber('INV', sequenceNumber);
 }
 
 export function getIssuedStatus(totalCents: number, paidCents: number): 'sent' | 'paid' {

@@ -2,13 +2,13 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { formatDate, formatMoney } from '../../lib/format.ts';
 import type { PdfBlock } from '../../pdf/blocks.ts';
+import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import { people } from '../people/people.tables.ts';
 import {
   createParagraphs,
   createVoidNotice,
   formatPostalAddress,
   PAYMENT_METHOD_LABELS,
-  renderFinancialDocument,
 } from './financial-document.ts';
 import { applyDraftTaxRate } from './invoice-lifecycle.ts';
 import { listInvoicePayments } from './invoice-queries.ts';
@@ -80,7 +80,7 @@ function createPaymentBlocks(context: OrgContext, invoice: Invoice): PdfBlock[] 
 export function renderInvoicePdf(context: OrgContext, invoiceId: string) {
   const { organisation } = context;
   const invoice = applyDraftTaxRate(context, getRecord(context, invoices, invoiceId));
-  return renderFinancialDocument(context, {
+  return renderPdfDownload(context, {
     title: `${TITLES[invoice.status]} ${invoice.number}`,
     subtitle: invoice.status === 'paid' ? 'Paid in full. Thank you.' : undefined,
     blocks: [

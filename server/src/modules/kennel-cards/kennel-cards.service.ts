@@ -3,6 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import type { Download } from '../../http/route.ts';
+import { createPdfDownload } from '../../pdf/render-pdf.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
 import { isActiveKennel, isInWard } from '../kennels/kennels.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
@@ -12,11 +13,7 @@ import { renderKennelCardsPdf } from './kennel-cards-pdf.ts';
 const MAX_CARD_COUNT = 500;
 
 async function createDownload(context: OrgContext, title: string, cardAnimals: Animal[]): Promise<Download> {
-  return {
-    fileName: `${title}.pdf`,
-    contentType: 'application/pdf',
-    content: await renderKennelCardsPdf(context, title, cardAnimals),
-  };
+  return createPdfDownload(title, await renderKennelCardsPdf(context, title, cardAnimals));
 }
 
 export function downloadAnimalCard(context: OrgContext, animalId: string): Promise<Download> {

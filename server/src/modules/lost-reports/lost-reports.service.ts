@@ -26,7 +26,7 @@ function resolveReportFields<Input extends Partial<CreateLostReportInput>>(
   context: RequestContext,
   input: Input,
 ) {
-  if (input.date) assertNotInFuture(context, 'date', input.date);
+  assertNotInFuture(context, 'date', input.date);
   if (input.contactPersonId) getRecord(context, people, input.contactPersonId);
   for (const key of input.photoKeys ?? []) claimPhoto(context, key, { readPermission: 'lostReports:read' });
   return {

@@ -3,7 +3,7 @@ import { getRecord } from '../../db/records.ts';
 import { getToday } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import type { PdfField } from '../../pdf/blocks.ts';
-import { renderPdf } from '../../pdf/render-pdf.ts';
+import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import { SEX_LABELS, SPECIES_LABELS } from '../animals/animal-labels.ts';
 import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
@@ -27,16 +27,14 @@ function listIdentityFields({ organisation }: OrgContext, animal: Animal): PdfFi
   ];
 }
 
-export async function renderMedicalHistoryPdf(context: OrgContext, animalId: string) {
+export function renderMedicalHistoryPdf(context: OrgContext, animalId: string) {
   const animal = getRecord(context, animals, animalId);
-  const title = `Medical history of ${getDisplayName(animal)}`;
-  const content = await renderPdf(context, {
-    title,
+  return renderPdfDownload(context, {
+    title: `Medical history of ${getDisplayName(animal)}`,
     subtitle: `As of ${formatDate(context.organisation, getToday(context))}. Please show this record to your vet.`,
     blocks: [
       { type: 'fields', fields: listIdentityFields(context, animal) },
       ...createHistorySections(context, animalId),
     ],
   });
-  return { fileName: `${title}.pdf`, contentType: 'application/pdf', content };
 }

@@ -86,7 +86,7 @@ export function updateProcedure(
 ): Procedure {
   const previous = getRecord(context, procedures, id);
   assertNotStale(previous, updatedAt);
-  if (changes.date) assertNotInFuture(context, 'date', changes.date);
+  assertNotInFuture(context, 'date', changes.date);
   const procedure = updateRecord(context, procedures, id, changes);
   if (procedure.kind !== previous.kind) {
     if (procedure.kind === 'sterilisation') applySterilisation(context, procedure);

@@ -79,7 +79,7 @@ export function updateVaccination(
   { updatedAt, ...changes }: UpdateVaccinationInput,
 ) {
   assertNotStale(getRecord(context, vaccinations, id), updatedAt);
-  if (changes.date) assertNotInFuture(context, 'date', changes.date);
+  assertNotInFuture(context, 'date', changes.date);
   const vaccination = updateRecord(context, vaccinations, id, changes);
   assertDateOrder(vaccination);
   return loadVaccinationResponse(context, vaccination);

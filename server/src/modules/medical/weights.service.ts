@@ -41,7 +41,7 @@ export function updateWeight(
   { updatedAt, ...changes }: UpdateWeightInput,
 ): Weight {
   assertNotStale(getRecord(context, weights, id), updatedAt);
-  if (changes.date) assertNotInFuture(context, 'date', changes.date);
+  assertNotInFuture(context, 'date', changes.date);
   return updateRecord(context, weights, id, changes);
 }
 

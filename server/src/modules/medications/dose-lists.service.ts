@@ -2,7 +2,7 @@ import { and, eq, gte, inArray, isNull, lt, max, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
-import { ValidationError } from '../../http/errors.ts';
+import { InvalidCursorError } from '../../http/errors.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
 import { toInstantRange } from '../../lib/dates.ts';
@@ -32,7 +32,7 @@ interface DoseRange {
 
 function parseDoseCursor(cursor: string): [dueAt: string, medicationId: string] {
   const result = z.tuple([instantSchema, idSchema]).safeParse(cursor.split('_'));
-  if (!result.success) throw new ValidationError({ cursor: 'Use the nextCursor value of the previous page' });
+  if (!result.success) throw new InvalidCursorError();
   return result.data;
 }
 

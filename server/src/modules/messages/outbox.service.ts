@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Dependencies, OrgContext } from '../../context.ts';
+import { createTenantValues } from '../../db/insert-row.ts';
 import { getNow } from '../../lib/dates.ts';
 import { outboxMessages, type MessageContent, type OutboxMessage } from './messages.tables.ts';
 
@@ -28,17 +28,9 @@ function insertMessage(
   context: OrgContext,
   message: Pick<OutboxMessage, 'channel' | 'recipient' | 'subject' | 'content' | 'isSensitive'>,
 ): void {
-  const now = getNow(context);
   context.db
     .insert(outboxMessages)
-    .values({
-      ...message,
-      id: randomUUID(),
-      orgId: context.orgId,
-      createdAt: now,
-      updatedAt: now,
-      nextAttemptAt: now,
-    })
+    .values({ ...message, ...createTenantValues(context), nextAttemptAt: getNow(context) })
     .run();
 }
 

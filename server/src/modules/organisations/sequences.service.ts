@@ -23,3 +23,8 @@ const getIncrementQuery = definePreparedQuery((db) =>
 export function reserveSequenceNumbers({ db, orgId }: OrgContext, name: string, count = 1): number {
   return getIncrementQuery(db).get({ orgId, name, count }).lastValue - count + 1;
 }
+
+/** Returns the number that users see, such as "INV-0042". */
+export function formatSequenceNumber(prefix: string, sequenceNumber: number): string {
+  return `${prefix}-${String(sequenceNumber).padStart(4, '0')}`;
+}

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
-import { getNow } from '../../lib/dates.ts';
+import { createTenantValues } from '../../db/insert-row.ts';
 import { CATALOGUE, getCatalogueEntry } from './catalogue.ts';
 import { watchedVideos } from './training.tables.ts';
 
@@ -21,12 +20,11 @@ export function listTrainingVideos(context: RequestContext) {
 
 /** Writes no audit entry: the state is personal and is not a shelter record. */
 export function setVideoWatched(context: RequestContext, videoId: string, isWatched: boolean): void {
-  const { db, orgId, userId } = context;
+  const { db, userId } = context;
   const entry = getCatalogueEntry(videoId);
   if (isWatched) {
-    const now = getNow(context);
     db.insert(watchedVideos)
-      .values({ id: randomUUID(), orgId, userId, videoId: entry.id, createdAt: now, updatedAt: now })
+      .values({ ...createTenantValues(context), userId, videoId: entry.id })
       .onConflictDoNothing()
       .run();
   } else {

@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { runWorker } from '../../../lib/worker.ts';
 import {
   MAX_HEADER_LINE_NUMBER,
   MAX_ROW_COUNT,
@@ -19,8 +18,8 @@ export interface SheetText {
   sheetName: string | null;
 }
 
-async function runXlsxWorker(content: Buffer): Promise<SheetText | { exceededLimit: SheetLimit }> {
-  const worker = new Worker(WORKER_URL, {
+function runXlsxWorker(content: Buffer): Promise<SheetText | { exceededLimit: SheetLimit }> {
+  return runWorker(WORKER_URL, WORKER_TIMEOUT_MS, {
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MEGABYTES },
     workerData: {
@@ -29,19 +28,13 @@ async function runXlsxWorker(content: Buffer): Promise<SheetText | { exceededLim
       maxRowCount: MAX_ROW_COUNT + MAX_HEADER_LINE_NUMBER,
     },
   });
-  try {
-    const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) });
-    return result;
-  } catch {
-    throw new UnreadableFileError('We could not read this workbook. Save it as CSV and try again.');
-  } finally {
-    await worker.terminate();
-  }
 }
 
 /** Converts the sheet with the most rows to CSV text. The parser is synchronous, so it runs in a worker thread. */
 export async function convertXlsxToText(content: Buffer): Promise<SheetText> {
-  const result = await runXlsxWorker(content);
+  const result = await runXlsxWorker(content).catch(() => {
+    throw new UnreadableFileError('We could not read this workbook. Save it as CSV and try again.');
+  });
   if ('exceededLimit' in result) throw new SheetLimitError(result.exceededLimit);
   return result;
 }
