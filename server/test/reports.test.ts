@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays } from '../src/lib/dates.ts';
+import { getPreviousPeriod } from '../src/lib/periods.ts';
 import { CLOSING_OUTCOME_TYPES } from '../src/modules/animals/animal-enums.ts';
-import { getPreviousPeriod } from '../src/modules/reports/report-periods.ts';
 import { listReportStays } from '../src/modules/reports/report-stays.service.ts';
 import { getReportSummary } from '../src/modules/reports/summary.service.ts';
 import { createAnimal } from './support/animals.ts';

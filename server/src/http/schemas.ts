@@ -12,6 +12,13 @@ export const idSchema = z.uuid();
 
 export const dateSchema = z.iso.date().refine(isSupportedYear, 'Enter a year between 1900 and 2199');
 
+export const periodQuerySchema = z
+  .object({ startDate: dateSchema, endDate: dateSchema })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ['endDate'],
+    error: 'Choose a date on or after the start date',
+  });
+
 export const timeSchema = z.iso.time({ precision: -1 });
 
 /** Accepts any UTC offset and yields the stored form, so that instants compare as strings. */

@@ -12,6 +12,10 @@ export function getToday(context: OrgContext): string {
   return toLocalDate(getNow(context), context.organisation.timezone);
 }
 
+export function getStartOfTomorrow(context: OrgContext): string {
+  return toInstant(addDays(getToday(context), 1), '00:00', context.organisation.timezone);
+}
+
 function toLocalDateTime(instant: string, timezone: string): string {
   return addMinutes(instant, tzOffset(timezone, new Date(instant)));
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../lib/sum.ts';
 import { drawRule, ensureSpace, getContentBounds, PDF_COLORS, type PdfDocument } from './page.ts';
 import { drawLine, getLineHeight, wrapText, type TextStyle } from './text.ts';
 
@@ -47,7 +48,7 @@ const HEADING_SPACE = 90;
 
 function writeRow(document: PdfDocument, cells: Cell[], onPageAdded?: () => void): void {
   const bounds = getContentBounds(document);
-  const totalWeight = cells.reduce((sum, { weight = 1 }) => sum + weight, 0);
+  const totalWeight = sumBy(cells, ({ weight = 1 }) => weight);
   const unitWidth = (bounds.width - COLUMN_GAP * (cells.length - 1)) / totalWeight;
   let nextX = bounds.x;
   const columns = cells.map((cell) => {

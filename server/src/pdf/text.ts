@@ -1,3 +1,4 @@
+import { sumBy } from '../lib/sum.ts';
 import { getFont } from './fonts.ts';
 import { PDF_COLORS, type PdfDocument } from './page.ts';
 import { CJK_CHARACTERS, splitIntoRuns, type TextRun } from './text-runs.ts';
@@ -35,10 +36,9 @@ function selectFont(document: PdfDocument, run: TextRun, style: TextStyle): PDFK
   return { lineBreak: false, baseline: 'alphabetic', features: run.script === 'arabic' ? [] : undefined };
 }
 
-export function measureText(document: PdfDocument, line: string, style: TextStyle): number {
-  return splitIntoRuns(line).reduce(
-    (width, run) => width + document.widthOfString(run.text, selectFont(document, run, style)),
-    0,
+function measureText(document: PdfDocument, line: string, style: TextStyle): number {
+  return sumBy(splitIntoRuns(line), (run) =>
+    document.widthOfString(run.text, selectFont(document, run, style)),
   );
 }
 

@@ -1,23 +1,18 @@
 import { and, between, count, eq, isNull, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { countWhere, selectMonth } from '../../db/expressions.ts';
 import { getToday } from '../../lib/dates.ts';
+import { listMonths, type Period } from '../../lib/periods.ts';
+import { sumBy } from '../../lib/sum.ts';
+import { sumDonationsByMonth } from '../donations/donation-totals.ts';
 import { donations } from '../donations/donations.tables.ts';
 import { getExpenseTotals, selectExpenseEntries } from '../expenses/expense-entries.ts';
 import { isOverdueOn } from '../invoices/invoice-queries.ts';
 import { invoices, payments } from '../invoices/invoices.tables.ts';
-import { listMonths, type Period } from '../reports/report-periods.ts';
 import type { AccountingOverview } from './accounting.schemas.ts';
 
 function sumCents(amount: SQLWrapper, condition: SQL = sql`true`) {
   return sql<number>`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
-}
-
-function selectMonth(date: SQLWrapper) {
-  return sql<string>`substr(${date}, 1, 7)`;
-}
-
-function sumField<Field extends string>(rows: Record<Field, number>[], field: Field): number {
-  return rows.reduce((sum, row) => sum + row[field], 0);
 }
 
 export function isCountedInPeriod(
@@ -38,7 +33,7 @@ function sumPaymentsByMonth(context: OrgContext, period: Period) {
   return context.db
     .select({
       month: selectMonth(payments.date),
-      cents: sql<number>`${paidCents} - ${refundedCents}`,
+      totalCents: sql<number>`${paidCents} - ${refundedCents}`,
       refundedCents,
     })
     .from(payments)
@@ -47,23 +42,10 @@ function sumPaymentsByMonth(context: OrgContext, period: Period) {
     .all();
 }
 
-function sumDonationsByMonth(context: OrgContext, period: Period) {
-  return context.db
-    .select({
-      month: selectMonth(donations.date),
-      cents: sumCents(donations.amountCents),
-      donationCount: count(),
-    })
-    .from(donations)
-    .where(isCountedInPeriod(context, donations, period))
-    .groupBy(selectMonth(donations.date))
-    .all();
-}
-
 function sumExpensesByMonth(context: OrgContext, period: Period) {
   const entries = selectExpenseEntries(context, { range: period });
   return context.db
-    .select({ month: selectMonth(entries.date), cents: sumCents(entries.amountCents) })
+    .select({ month: selectMonth(entries.date), totalCents: sumCents(entries.amountCents) })
     .from(entries)
     .where(isNull(entries.voidReason))
     .groupBy(selectMonth(entries.date))
@@ -78,7 +60,7 @@ function sumOutstanding(context: OrgContext, { endDate }: Period) {
       outstandingCents: sumCents(balance),
       unpaidInvoiceCount: count(),
       overdueCents: sumCents(balance, isOverdue),
-      overdueInvoiceCount: sql<number>`count(*) filter (where ${isOverdue})`,
+      overdueInvoiceCount: countWhere(isOverdue),
     })
     .from(invoices)
     .where(and(eq(invoices.orgId, context.orgId), eq(invoices.status, 'sent'), lte(invoices.date, endDate)))
@@ -91,8 +73,8 @@ export function getAccountingOverview(context: OrgContext, period: Period): Acco
   const donationRows = sumDonationsByMonth(context, period);
   const expenseRows = sumExpensesByMonth(context, period);
   const months = listMonths(period).map((month) => {
-    const getCents = (rows: { month: string; cents: number }[]) =>
-      rows.find((row) => row.month === month)?.cents ?? 0;
+    const getCents = (rows: { month: string; totalCents: number }[]) =>
+      rows.find((row) => row.month === month)?.totalCents ?? 0;
     return {
       month,
       receivedCents: getCents(paymentRows),
@@ -104,13 +86,13 @@ export function getAccountingOverview(context: OrgContext, period: Period): Acco
 
   return {
     ...sumOutstanding(context, period),
-    receivedCents: sumField(months, 'receivedCents'),
-    donationCents: sumField(months, 'donationCents'),
-    incomeCents: sumField(months, 'incomeCents'),
-    expenseCents: sumField(months, 'expenseCents'),
-    netCents: sumField(months, 'incomeCents') - sumField(months, 'expenseCents'),
-    refundedCents: sumField(paymentRows, 'refundedCents'),
-    donationCount: sumField(donationRows, 'donationCount'),
+    receivedCents: sumBy(months, (row) => row.receivedCents),
+    donationCents: sumBy(months, (row) => row.donationCents),
+    incomeCents: sumBy(months, (row) => row.incomeCents),
+    expenseCents: sumBy(months, (row) => row.expenseCents),
+    netCents: sumBy(months, (row) => row.incomeCents) - sumBy(months, (row) => row.expenseCents),
+    refundedCents: sumBy(paymentRows, (row) => row.refundedCents),
+    donationCount: sumBy(donationRows, (row) => row.donationCount),
     months,
     expenseCategories: getExpenseTotals(context, { range: period }).categories,
   };

@@ -3,13 +3,13 @@ import { eq, isNull } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
 import type { Download } from '../../http/route.ts';
 import { createCsvDownload, type CsvCell } from '../../lib/csv.ts';
+import { getMonthPeriod, listMonths, type Period } from '../../lib/periods.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { donations } from '../donations/donations.tables.ts';
 import { getVisibleDescription, selectExpenseEntries } from '../expenses/expense-entries.ts';
 import { PAYMENT_METHOD_LABELS } from '../invoices/financial-document.ts';
 import { invoices, payments, type PaymentMethod } from '../invoices/invoices.tables.ts';
 import { people } from '../people/people.tables.ts';
-import { getMonthPeriod, listMonths, type Period } from '../reports/report-periods.ts';
 import { isCountedInPeriod } from './overview.service.ts';
 
 const HEADER = ['Date', 'Type', 'Number', 'Name', 'Description', 'Category', 'Method', 'Amount'];

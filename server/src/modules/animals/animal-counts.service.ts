@@ -1,6 +1,7 @@
 import { and, count, countDistinct, eq, inArray, isNull } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getToday } from '../../lib/dates.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { isActiveHold } from '../holds/hold-conditions.ts';
 import { holds } from '../holds/holds.tables.ts';
 import { CURRENT_STATUSES, type AnimalStatus } from './animal-enums.ts';
@@ -39,7 +40,7 @@ export function getAnimalCounts(context: OrgContext): AnimalCounts {
   const getCount = (status: AnimalStatus) => rows.find((row) => row.status === status)?.animalCount ?? 0;
   return {
     hasAnimals: rows.length > 0 || hasAnimals(context),
-    currentCount: rows.reduce((total, row) => total + row.animalCount, 0),
+    currentCount: sumBy(rows, (row) => row.animalCount),
     adoptableCount: getCount('adoptable'),
     fosteredCount: getCount('fostered'),
     heldCount: countHeldAnimals(context),

@@ -2,7 +2,14 @@ import { and, count, eq, gt, gte, lt, lte, ne, notInArray, or, sql, type Placeho
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { createKeyset } from '../../http/pagination.ts';
-import { addDays, addMinutes, getNow, getToday, toInstantRange, toLocalDate } from '../../lib/dates.ts';
+import {
+  addDays,
+  addMinutes,
+  getNow,
+  getStartOfTomorrow,
+  toInstantRange,
+  toLocalDate,
+} from '../../lib/dates.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
 import {
   hasRecipient,
@@ -11,12 +18,11 @@ import {
   type EntryTable,
 } from '../reminders/reminder-conditions.ts';
 import { MAX_REMIND_MINUTES } from '../reminders/reminders.schemas.ts';
-import {
-  MAX_EVENT_DAYS,
-  type CalendarDay,
-  type CalendarEntry,
-  type CalendarRange,
-  type ListCalendarEntriesQuery,
+import type {
+  CalendarDay,
+  CalendarEntry,
+  CalendarRange,
+  ListCalendarEntriesQuery,
 } from './calendar.schemas.ts';
 import { events } from './calendar.tables.ts';
 import { mergeEntryRows, selectEventRows, selectVetVisitRows, toCalendarEntry } from './entry-queries.ts';
@@ -137,8 +143,7 @@ const getAgendaQueries = definePreparedQuery((db) => {
 /** Returns the rest of today's entries, and later ones whose reminder to this user is due by the end of today. */
 export function listAgendaEntries(context: RequestContext): CalendarEntry[] {
   const now = getNow(context);
-  const today = getToday(context);
-  const endOfToday = toInstantRange(today, today, context.organisation.timezone).endsAt;
+  const endOfToday = getStartOfTomorrow(context);
   const parameters = {
     orgId: context.orgId,
     userId: context.userId,

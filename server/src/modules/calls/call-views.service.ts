@@ -1,5 +1,6 @@
 import { and, count, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { countWhere } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { caseReferenceColumns } from '../cases/case-reference.ts';
@@ -27,7 +28,7 @@ function countOpenCalls(context: RequestContext) {
   const counts = context.db
     .select({
       open: count(),
-      mine: sql<number>`count(*) filter (where ${eq(calls.officerId, context.userId)})`,
+      mine: countWhere(eq(calls.officerId, context.userId)),
     })
     .from(calls)
     .where(and(eq(calls.orgId, context.orgId), eq(calls.status, 'open')))

@@ -2,6 +2,7 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { getToday } from '../../lib/dates.ts';
 import { formatDate, formatMoney } from '../../lib/format.ts';
+import { sumBy } from '../../lib/sum.ts';
 import type { PdfBlock } from '../../pdf/blocks.ts';
 import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import {
@@ -37,8 +38,8 @@ function listStatementDisclosures(organisation: Organisation, gifts: Donation[])
 }
 
 function createStatementTotals(organisation: Organisation, gifts: Donation[]): PdfBlock {
-  const totalCents = gifts.reduce((sum, gift) => sum + gift.amountCents, 0);
-  const deductibleCents = gifts.reduce((sum, gift) => sum + getDeductibleCents(gift), 0);
+  const totalCents = sumBy(gifts, (gift) => gift.amountCents);
+  const deductibleCents = sumBy(gifts, (gift) => getDeductibleCents(gift));
   const total = { label: 'Total gifts of money', value: formatMoney(organisation, totalCents), isBold: true };
   const netTotal = {
     label: 'Net of goods and services received',

@@ -2,6 +2,7 @@ import { and, between, desc, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { createKeyset } from '../../http/pagination.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { procedures, vetOffices, vetVisits } from '../medical/medical.tables.ts';
@@ -160,5 +161,5 @@ export function getExpenseTotals(context: OrgContext, filter: EntryFilter) {
     .groupBy(sql`${entries.category}`)
     .orderBy(desc(amountCents))
     .all();
-  return { categories, totalCents: categories.reduce((sum, total) => sum + total.amountCents, 0) };
+  return { categories, totalCents: sumBy(categories, (total) => total.amountCents) };
 }

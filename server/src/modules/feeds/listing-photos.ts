@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { createOrgContext, type Dependencies, type OrgContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { Download } from '../../http/route.ts';
 import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
@@ -50,7 +51,7 @@ export function revokeUnlistedPhotoTokens(
   target: FeedTarget,
   listedAnimalIds: string[],
 ): void {
-  const isUnlisted = sql`${feedListings.animalId} not in (select value from json_each(${JSON.stringify(listedAnimalIds)}))`;
+  const isUnlisted = not(isInLargeList(feedListings.animalId, listedAnimalIds));
   context.db
     .delete(feedListings)
     .where(and(isListedOn(context, target), isUnlisted))

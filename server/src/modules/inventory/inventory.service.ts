@@ -1,5 +1,6 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
+import { countWhere } from '../../db/expressions.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { getNow } from '../../lib/dates.ts';
@@ -34,13 +35,12 @@ function toItemResponse(context: RequestContext, item: InventoryItem) {
 }
 
 function countItemsByFilter(context: RequestContext) {
-  const countMatches = (condition: SQL | undefined) => sql<number>`count(*) filter (where ${condition})`;
   const counts = context.db
     .select({
-      active: countMatches(FILTER_CONDITIONS.active),
-      low_stock: countMatches(FILTER_CONDITIONS.low_stock),
-      officer_kit: countMatches(FILTER_CONDITIONS.officer_kit),
-      archived: countMatches(FILTER_CONDITIONS.archived),
+      active: countWhere(FILTER_CONDITIONS.active),
+      low_stock: countWhere(FILTER_CONDITIONS.low_stock),
+      officer_kit: countWhere(FILTER_CONDITIONS.officer_kit),
+      archived: countWhere(FILTER_CONDITIONS.archived),
     })
     .from(inventoryItems)
     .where(eq(inventoryItems.orgId, context.orgId))

@@ -1,4 +1,5 @@
 import { THOUSANDTHS_PER_UNIT, toThousandths } from '../../lib/decimals.ts';
+import { sumBy } from '../../lib/sum.ts';
 import type { Invoice, InvoiceLine } from './invoices.tables.ts';
 
 /** Returns `cents × factor ÷ divisor`, rounded half up. The intermediate product can exceed 2^53. */
@@ -16,7 +17,7 @@ export function calculateLineCents({ quantity, unitPriceCents }: Omit<InvoiceLin
 }
 
 export function sumLineCents(lines: Omit<InvoiceLine, 'description'>[]): number {
-  return lines.reduce((sum, line) => sum + calculateLineCents(line), 0);
+  return sumBy(lines, (line) => calculateLineCents(line));
 }
 
 export function calculateInvoiceTotals(lines: Omit<InvoiceLine, 'description'>[], taxRatePercent: number) {

@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getToday } from '../../lib/dates.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { ON_SITE_STATUSES, type Species } from '../animals/animal-enums.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
@@ -71,7 +72,7 @@ export function getKennelBoard(context: OrgContext): KennelBoard {
   const wards = [...wardsByName.values()];
   return {
     kennelCount: rows.length,
-    occupiedCount: rows.length - wards.reduce((total, ward) => total + ward.freeCount, 0),
+    occupiedCount: rows.length - sumBy(wards, (ward) => ward.freeCount),
     unassignedCount: occupantGroups.get(null)?.length ?? 0,
     wards,
   };

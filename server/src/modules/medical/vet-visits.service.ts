@@ -4,6 +4,7 @@ import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { getNow, getToday, toLocalDate } from '../../lib/dates.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
@@ -86,7 +87,7 @@ export function getVetVisit(context: OrgContext, id: string): VetVisitDetail {
     animal: toAnimalReference(getRecord(context, animals, visit.animalId)),
     vetOffice: visit.vetOfficeId ? getRecord(context, vetOffices, visit.vetOfficeId) : null,
     procedures: visitProcedures,
-    totalCostCents: visitProcedures.reduce((total, { costCents }) => total + costCents, visit.costCents),
+    totalCostCents: visit.costCents + sumBy(visitProcedures, (procedure) => procedure.costCents),
     canRecordResults: !isCancelled && visit.date <= getToday(context),
     canCancel: !isCancelled && visitProcedures.length === 0,
   };

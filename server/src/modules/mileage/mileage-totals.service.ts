@@ -1,6 +1,8 @@
 import { count, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { listMonths } from '../reports/report-periods.ts';
+import { selectMonth } from '../../db/expressions.ts';
+import { listMonths } from '../../lib/periods.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { entryDistance, matchesMileageFilter } from './mileage-views.service.ts';
 import type { MileagePeriod } from './mileage.schemas.ts';
 import { mileageEntries } from './mileage.tables.ts';
@@ -23,7 +25,7 @@ export function getCaseDistance(context: OrgContext, caseId: string): number {
 }
 
 export function getMileageTotals(context: OrgContext, period: MileagePeriod) {
-  const entryMonth = sql<string>`substr(${mileageEntries.date}, 1, 7)`;
+  const entryMonth = selectMonth(mileageEntries.date);
   const rows = context.db
     .select({ month: entryMonth, distance: sumDistance(context), tripCount: count() })
     .from(mileageEntries)
@@ -32,8 +34,8 @@ export function getMileageTotals(context: OrgContext, period: MileagePeriod) {
     .all();
   const rowsByMonth = new Map(rows.map((row) => [row.month, row]));
   return {
-    distance: rows.reduce((sum, row) => sum + row.distance, 0),
-    tripCount: rows.reduce((sum, row) => sum + row.tripCount, 0),
+    distance: sumBy(rows, (row) => row.distance),
+    tripCount: sumBy(rows, (row) => row.tripCount),
     months: listMonths(period).map((month) => rowsByMonth.get(month) ?? { month, distance: 0, tripCount: 0 }),
   };
 }

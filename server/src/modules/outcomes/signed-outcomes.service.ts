@@ -1,6 +1,7 @@
 import type { RequestContext } from '../../context.ts';
 import { getRecord, insertRecord } from '../../db/records.ts';
 import { getToday } from '../../lib/dates.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
 import { getOpenStay } from '../animals/stays.service.ts';
 import { createContract } from '../contracts/contracts.service.ts';
@@ -20,7 +21,7 @@ export type SignedOutcomeInput = CreateOutcomeInput & { type: SignedOutcomeType;
 
 function getDefaultFeeCents(type: SignedOutcomeType, coveredAnimals: Animal[]): number {
   if (type !== 'adoption') return 0;
-  return coveredAnimals.reduce((sum, animal) => sum + (animal.adoptionFeeCents ?? 0), 0);
+  return sumBy(coveredAnimals, (animal) => animal.adoptionFeeCents ?? 0);
 }
 
 /** Returns the reason to store on the contract, or null when the person needs no override. */

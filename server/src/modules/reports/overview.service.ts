@@ -1,8 +1,9 @@
-import { count, sql } from 'drizzle-orm';
+import { count } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { selectMonth } from '../../db/expressions.ts';
+import { getPreviousPeriod, listMonths } from '../../lib/periods.ts';
 import { CLOSING_OUTCOME_TYPES, INTAKE_TYPES } from '../animals/animal-enums.ts';
 import { stays } from '../animals/animals.tables.ts';
-import { getPreviousPeriod, listMonths } from './report-periods.ts';
 import type { OverviewReport, ReportQuery } from './reports.schemas.ts';
 import { sumCounts } from './statistics.ts';
 import { isLiveOutcome, matchesMeasure } from './stay-conditions.ts';
@@ -25,7 +26,7 @@ function countByMonthAndType(
   query: ReportQuery,
 ): MonthlyCount[] {
   const { date, type } = EVENT_COLUMNS[measure];
-  const month = sql<string>`substr(${date}, 1, 7)`;
+  const month = selectMonth(date);
   return context.db
     .select({ month, type, count: count() })
     .from(stays)

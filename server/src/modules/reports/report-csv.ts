@@ -1,9 +1,9 @@
 import type { Download } from '../../http/route.ts';
 import { createCsvDownload, type CsvCell } from '../../lib/csv.ts';
+import type { Period } from '../../lib/periods.ts';
 import { CLOSING_OUTCOME_TYPES, INTAKE_TYPES, type IntakeType } from '../animals/animal-enums.ts';
 import { SPECIES_LABELS } from '../animals/animal-labels.ts';
 import { OUTCOME_LABELS } from '../outcomes/outcome-types.ts';
-import type { Period } from './report-periods.ts';
 import type {
   DonationReport,
   OverviewReport,

@@ -1,16 +1,9 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { dateSchema } from '../../http/schemas.ts';
+import { dateSchema, periodQuerySchema } from '../../http/schemas.ts';
 import { closingOutcomeTypeSchema, intakeTypeSchema, speciesSchema } from '../animals/animal-enums.ts';
 import { animalReferenceSchema } from '../animals/animal-reference.ts';
 import { AGE_GROUPS, SAC_CATEGORIES } from './sac-categories.ts';
-
-export const periodQuerySchema = z
-  .object({ startDate: dateSchema, endDate: dateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ['endDate'],
-    error: 'Choose a date on or after the start date',
-  });
 
 export const reportQuerySchema = periodQuerySchema.safeExtend({ species: speciesSchema.optional() });
 

@@ -1,10 +1,12 @@
 import { and, count, eq, gt, inArray, isNull, lte, or } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { countWhere } from '../../db/expressions.ts';
 import { addDays } from '../../lib/dates.ts';
+import { getMonthPeriod, type Period } from '../../lib/periods.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { SPECIES, type Species } from '../animals/animal-enums.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
-import { getMonthPeriod, type Period } from './report-periods.ts';
 import type { SacReport, SacRow } from './reports.schemas.ts';
 import {
   SAC_COLUMNS,
@@ -13,7 +15,7 @@ import {
   type AgeGroup,
   type SacCategory,
 } from './sac-categories.ts';
-import { countWhere, sumBy, sumCounts } from './statistics.ts';
+import { sumCounts } from './statistics.ts';
 import { listMeasureConditions, matchesMeasure } from './stay-conditions.ts';
 
 /** Shelter Animals Count has no group for wildlife, which is what 'other' mostly holds. */

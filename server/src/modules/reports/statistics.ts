@@ -1,16 +1,8 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sumBy } from '../../lib/sum.ts';
 
 interface Frequency {
   value: number;
   count: number;
-}
-
-export function countWhere(condition: SQL): SQL<number> {
-  return sql`count(*) filter (where ${condition})`;
-}
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function sumCounts(rows: { count: number }[]): number {

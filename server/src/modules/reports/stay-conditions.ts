@@ -1,9 +1,9 @@
 import { and, between, eq, gte, inArray, isNull, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { addDays } from '../../lib/dates.ts';
+import type { Period } from '../../lib/periods.ts';
 import { LIVE_OUTCOME_TYPES, type ClosingOutcomeType, type Species } from '../animals/animal-enums.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
-import type { Period } from './report-periods.ts';
 import type { ReportQuery, StayMeasure } from './reports.schemas.ts';
 
 export const hasLiveOutcome = inArray(stays.outcomeType, [...LIVE_OUTCOME_TYPES]);

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gte, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
 import { CURRENT_STATUSES, type Species } from '../animals/animal-enums.ts';
@@ -26,10 +27,8 @@ function getAnimalCondition(
 ): SQL | undefined {
   const isCurrent = and(inArray(animals.status, CURRENT_STATUSES), isNull(animals.archivedAt));
   if (query.animalId) return and(eq(animals.id, getRecord(context, animals, query.animalId).id), isCurrent);
-  if (query.hasDoses) {
-    const animalIdsJson = JSON.stringify(listAnimalIdsWithDoses(context, round));
-    return and(sql`${animals.id} in (select value from json_each(${animalIdsJson}))`, isCurrent);
-  }
+  if (query.hasDoses)
+    return and(isInLargeList(animals.id, listAnimalIdsWithDoses(context, round)), isCurrent);
   return and(isInRounds(context), query.wardKey ? eq(wardKeyColumn, query.wardKey) : undefined);
 }
 

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { and, eq, gte, inArray, isNull, lt, or } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { formatInstant } from '../medications/dose-schedule.ts';
 import {
   loadDoses,
@@ -34,9 +35,9 @@ function listPendingRoundDoses(context: OrgContext, round: Round, animalIds?: st
 
 /** Counts the unrecorded doses of `round`, including those of fostered animals. */
 export function countPendingRoundDoses(context: OrgContext, round: Round): number {
-  return listDistinctPendingSchedules(context, formatInstant(round.end)).reduce(
-    (total, pending) => total + pending.courseCount * listPendingRoundTimes(round, pending).length,
-    0,
+  return sumBy(
+    listDistinctPendingSchedules(context, formatInstant(round.end)),
+    (pending) => pending.courseCount * listPendingRoundTimes(round, pending).length,
   );
 }
 

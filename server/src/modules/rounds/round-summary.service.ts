@@ -1,5 +1,6 @@
 import { count, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { countPendingRoundDoses } from './round-doses.ts';
@@ -37,8 +38,8 @@ export function getRoundSummary(context: OrgContext, period?: RoundPeriod): Roun
   return {
     period: round.period,
     hasStarted: round.hasStarted,
-    animalCount: wards.reduce((total, ward) => total + ward.animalCount, 0),
-    doneCount: wards.reduce((total, ward) => total + ward.doneCount, 0),
+    animalCount: sumBy(wards, (ward) => ward.animalCount),
+    doneCount: sumBy(wards, (ward) => ward.doneCount),
     dueDoseCount: countPendingRoundDoses(context, round),
     wards: wards.map((ward) => ({
       ...ward,

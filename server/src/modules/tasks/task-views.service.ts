@@ -5,7 +5,7 @@ import { definePreparedQuery, type Database } from '../../db/connection.ts';
 import { getRecord } from '../../db/records.ts';
 import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
-import { getNow, getToday, toInstantRange, toLocalDate, toLocalTime } from '../../lib/dates.ts';
+import { getNow, getStartOfTomorrow, getToday, toLocalDate, toLocalTime } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { hasPermission } from '../users/permissions.ts';
@@ -62,11 +62,6 @@ function toTaskView(context: RequestContext, { task, animal, ...names }: TaskRow
     canUpdate: canUpdateTask(context, task),
     canClaim: canClaimTask(context, task),
   };
-}
-
-function getStartOfTomorrow(context: RequestContext): string {
-  const today = getToday(context);
-  return toInstantRange(today, today, context.organisation.timezone).endsAt;
 }
 
 function matchesFilter(

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '../../lib/dates.ts';
+import { addDays } from './dates.ts';
 
 /** Both dates are inclusive. */
 export interface Period {
