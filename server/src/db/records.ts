@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, getTableName, sql } from 'drizzle-orm';
+import { and, count, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../context.ts';
 import { NotFoundError, StaleUpdateError } from '../http/errors.ts';
-import { getNow } from '../lib/dates.ts';
 import { getRecordLabel, writeAuditEntry } from '../modules/audit/audit.service.ts';
 import { defineTableQuery } from './connection.ts';
 import { createTenantValues, insertRow } from './insert-row.ts';
@@ -42,6 +41,24 @@ export function getRecord<Table extends TenantTable>(
   const row: unknown = getLookupQuery(context.db, table).get({ id, orgId: context.orgId });
   if (!row) throw new NotFoundError();
   return row as Table['$inferSelect'];
+}
+
+/** Like `getRecord`, but also throws NotFoundError for an archived row. */
+export function getUnarchivedRecord<
+  Table extends TenantTable & { $inferSelect: { archivedAt: string | null } },
+>(context: OrgContext, table: Table, id: string): Table['$inferSelect'] {
+  const row = getRecord(context, table, id);
+  if (row.archivedAt) throw new NotFoundError();
+  return row;
+}
+
+export function countRecords(context: OrgContext, table: TenantTable, condition?: SQL): number {
+  const row = context.db
+    .select({ rowCount: count() })
+    .from(table)
+    .where(and(eq(table.orgId, context.orgId), condition))
+    .get();
+  return row?.rowCount ?? 0;
 }
 
 export function insertRecord<Table extends TenantTable>(

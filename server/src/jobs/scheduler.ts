@@ -31,7 +31,7 @@ export function createScheduler(
   const abortController = new AbortController();
   const { signal } = abortController;
   let pollTimer: NodeJS.Timeout | undefined;
-  let lastSweepMinute = 0;
+  let lastPolledMinute = 0;
 
   function loadOrgContext(orgId: string): OrgContext {
     return createOrgContext(dependencies, getOrganisation(dependencies, orgId));
@@ -80,15 +80,15 @@ export function createScheduler(
   }
 
   /** Starts the due jobs of every organisation, once in each minute of the clock. */
-  async function sweepOrganisations(): Promise<void> {
+  async function pollOrganisations(): Promise<void> {
     const minute = Math.floor(dependencies.clock.now().getTime() / millisecondsInMinute);
     const hasIntervalChanged = (intervalMinutes: number) =>
-      Math.floor(minute / intervalMinutes) !== Math.floor(lastSweepMinute / intervalMinutes);
+      Math.floor(minute / intervalMinutes) !== Math.floor(lastPolledMinute / intervalMinutes);
     if (!hasIntervalChanged(1)) return;
     const dueJobs = jobs.filter(
       ({ schedule }) => 'dailyAt' in schedule || hasIntervalChanged(schedule.everyMinutes),
     );
-    lastSweepMinute = minute;
+    lastPolledMinute = minute;
 
     const rows = dependencies.db.select().from(organisations).orderBy(organisations.createdAt).all();
     if (rows[0]) startNightlyBackup(rows[0].createdAt);
@@ -102,7 +102,7 @@ export function createScheduler(
 
   function startDueJobs(): void {
     startTask('entry-reminders', sendEntryReminders);
-    startTask('sweep', sweepOrganisations);
+    startTask('organisation-poll', pollOrganisations);
   }
 
   return {

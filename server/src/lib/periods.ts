@@ -1,4 +1,4 @@
-import { addDays } from './dates.ts';
+import { addDays, countDaysBetween } from './dates.ts';
 
 /** Both dates are inclusive. */
 export interface Period {

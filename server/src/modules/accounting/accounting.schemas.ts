@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { periodQuerySchema } from '../../http/schemas.ts';
 import { countDaysBetween } from '../../lib/dates.ts';
 import { categoryTotalSchema } from '../expenses/expenses.schemas.ts';
-import { periodQuerySchema } from '../reports/reports.schemas.ts';
 
 const MAX_PERIOD_YEARS = 10;
 

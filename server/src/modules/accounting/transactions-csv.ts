@@ -33,7 +33,7 @@ interface Transaction {
   amountCents: number;
 }
 
-function listPayments(context: RequestContext, period: Period): Transaction[] {
+function listPaymentTransactions(context: RequestContext, period: Period): Transaction[] {
   const { date, kind, method, amountCents } = payments;
   return context.db
     .select({
@@ -52,7 +52,7 @@ function listPayments(context: RequestContext, period: Period): Transaction[] {
     .all();
 }
 
-function listGifts(context: RequestContext, period: Period): Transaction[] {
+function listDonationTransactions(context: RequestContext, period: Period): Transaction[] {
   const { date, kind, method, amountCents, number, description } = donations;
   return context.db
     .select({ date, kind, method, amountCents, number, description, name: people.name })
@@ -62,7 +62,7 @@ function listGifts(context: RequestContext, period: Period): Transaction[] {
     .all();
 }
 
-function listCosts(context: RequestContext, period: Period): Transaction[] {
+function listExpenseTransactions(context: RequestContext, period: Period): Transaction[] {
   const entries = selectExpenseEntries(context, { range: period });
   const { date, source, category, amountCents, description } = entries;
   return context.db
@@ -83,7 +83,11 @@ function listCosts(context: RequestContext, period: Period): Transaction[] {
 }
 
 function listRows(context: RequestContext, period: Period): CsvCell[][] {
-  return [...listPayments(context, period), ...listGifts(context, period), ...listCosts(context, period)]
+  return [
+    ...listPaymentTransactions(context, period),
+    ...listDonationTransactions(context, period),
+    ...listExpenseTransactions(context, period),
+  ]
     .toSorted((first, second) => Date.parse(first.date) - Date.parse(second.date))
     .map(({ date, kind, number, name, description, category, method, amountCents }) => [
       date,
@@ -97,7 +101,7 @@ function listRows(context: RequestContext, period: Period): CsvCell[][] {
     ]);
 }
 
-/** Lists everything that the overview counts for `period`. Money out is negative, so the column sums to `netCents`. */
+/** Lists everything that the overview counts for `period`. Refunds and expenses are negative, so the column sums to `netCents`. */
 export async function createTransactionsCsv(context: RequestContext, period: Period): Promise<Download> {
   const monthRows: CsvCell[][][] = [];
   for (const { startDate, endDate } of listMonths(period).map(getMonthPeriod)) {

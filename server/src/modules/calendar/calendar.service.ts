@@ -18,11 +18,12 @@ import {
   type EntryTable,
 } from '../reminders/reminder-conditions.ts';
 import { MAX_REMIND_MINUTES } from '../reminders/reminders.schemas.ts';
-import type {
-  CalendarDay,
-  CalendarEntry,
-  CalendarRange,
-  ListCalendarEntriesQuery,
+import {
+  MAX_EVENT_DAYS,
+  type CalendarDay,
+  type CalendarEntry,
+  type CalendarRange,
+  type ListCalendarEntriesQuery,
 } from './calendar.schemas.ts';
 import { events } from './calendar.tables.ts';
 import { mergeEntryRows, selectEventRows, selectVetVisitRows, toCalendarEntry } from './entry-queries.ts';

@@ -1,8 +1,14 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
-import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import {
+  assertNotStale,
+  getRecord,
+  getUnarchivedRecord,
+  insertRecord,
+  updateRecord,
+} from '../../db/records.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
-import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
+import { ForbiddenError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
 import { users } from '../users/users.tables.ts';
@@ -26,8 +32,7 @@ function toNoteView(context: RequestContext, { note, authorName }: { note: CaseN
 }
 
 function getEditableNote(context: RequestContext, id: string): CaseNote {
-  const note = getRecord(context, caseNotes, id);
-  if (note.archivedAt) throw new NotFoundError();
+  const note = getUnarchivedRecord(context, caseNotes, id);
   if (!canEditNote(context, note)) throw new ForbiddenError();
   return note;
 }

@@ -1,8 +1,8 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import { deleteRecord, getRecord, insertRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { addPersonRole } from '../people/people.service.ts';
+import { addPersonRole, removePersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
 import { caseOffenders, cases } from './cases.tables.ts';
 
@@ -37,11 +37,10 @@ export function addCaseOffender(context: OrgContext, caseId: string, personId: s
 
 /** Removing a person's last link also removes an offender tag that a case added. */
 export function removeCaseOffender(context: OrgContext, caseId: string, personId: string): void {
-  const { roles } = getRecord(context, people, personId);
+  getRecord(context, people, personId);
   const links = listPersonLinks(context, personId);
   const link = links.find((candidate) => candidate.caseId === caseId);
   if (!link) throw new NotFoundError();
   deleteRecord(context, caseOffenders, link.id);
-  if (links.length === 1 && !link.isTaggedManually)
-    updateRecord(context, people, personId, { roles: roles.filter((role) => role !== 'offender') });
+  if (links.length === 1 && !link.isTaggedManually) removePersonRole(context, personId, 'offender');
 }

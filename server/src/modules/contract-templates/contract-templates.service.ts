@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import { assertNotStale, getUnarchivedRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, NotFoundError, ValidationError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { getNow } from '../../lib/dates.ts';
@@ -57,9 +57,7 @@ export function getDefaultTemplate(context: OrgContext, type: SignedOutcomeType)
 }
 
 export function getContractTemplate(context: OrgContext, id: string): ContractTemplate {
-  const template = getRecord(context, contractTemplates, id);
-  if (template.archivedAt) throw new NotFoundError();
-  return template;
+  return getUnarchivedRecord(context, contractTemplates, id);
 }
 
 export function listContractTemplates(context: OrgContext, query: ListContractTemplatesQuery) {

@@ -1,6 +1,6 @@
-import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
-import type { TenantTable } from '../../db/records.ts';
+import { countRecords } from '../../db/records.ts';
 import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
@@ -31,18 +31,9 @@ interface FigureSource {
   getValue(context: RequestContext): number | undefined;
 }
 
-function countRows(context: OrgContext, table: TenantTable, condition?: SQL): number {
-  const row = context.db
-    .select({ rowCount: count() })
-    .from(table)
-    .where(and(eq(table.orgId, context.orgId), condition))
-    .get();
-  return row?.rowCount ?? 0;
-}
-
 /** Both counts are read from indexes; a condition on `archivedAt` being null would read every row. */
 function countPeople(context: OrgContext): number {
-  return countRows(context, people) - countRows(context, people, isNotNull(people.archivedAt));
+  return countRecords(context, people) - countRecords(context, people, isNotNull(people.archivedAt));
 }
 
 /** Returns the largest count among the sites' last successful uploads. */
@@ -83,7 +74,7 @@ function countSharedFiles(context: RequestContext): number {
     .from(folders)
     .where(eq(folders.orgId, context.orgId));
   const isReadable = inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]);
-  return countRows(
+  return countRecords(
     context,
     files,
     and(inArray(files.folderId, folderIds), isNotNull(files.folderId), isReadable),
@@ -93,12 +84,12 @@ function countSharedFiles(context: RequestContext): number {
 const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   pendingOutcomeCount: {
     permission: 'outcomes:read',
-    getValue: (context) => countRows(context, outcomes, isPending),
+    getValue: (context) => countRecords(context, outcomes, isPending),
   },
   personCount: { permission: 'people:read', getValue: countPeople },
   openLostReportCount: {
     permission: 'lostReports:read',
-    getValue: (context) => countRows(context, lostReports, eq(lostReports.status, 'open')),
+    getValue: (context) => countRecords(context, lostReports, eq(lostReports.status, 'open')),
   },
   listedAnimalCount: { permission: 'feeds:run', getValue: countListedAnimals },
   remainingRoundsCount: { permission: 'care:read', getValue: countRemainingRounds },
@@ -116,25 +107,25 @@ const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   },
   openCallCount: {
     permission: 'cases:read',
-    getValue: (context) => countRows(context, calls, eq(calls.status, 'open')),
+    getValue: (context) => countRecords(context, calls, eq(calls.status, 'open')),
   },
   openCaseCount: {
     permission: 'cases:read',
-    getValue: (context) => countRows(context, cases, eq(cases.status, 'open')),
+    getValue: (context) => countRecords(context, cases, eq(cases.status, 'open')),
   },
   unpaidInvoiceCount: {
     permission: 'accounting:read',
-    getValue: (context) => countRows(context, invoices, eq(invoices.status, 'sent')),
+    getValue: (context) => countRecords(context, invoices, eq(invoices.status, 'sent')),
   },
   lowStockCount: {
     permission: 'inventory:read',
-    getValue: (context) => countRows(context, inventoryItems, lowStockCondition),
+    getValue: (context) => countRecords(context, inventoryItems, lowStockCondition),
   },
   liveReleasePercent: { permission: 'reports:animals', getValue: getLiveReleasePercent },
   sharedFileCount: { permission: 'files:read', getValue: countSharedFiles },
   activeUserCount: {
     permission: 'users:manage',
-    getValue: (context) => countRows(context, users, eq(users.isActive, true)),
+    getValue: (context) => countRecords(context, users, eq(users.isActive, true)),
   },
 };
 

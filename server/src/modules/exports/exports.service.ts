@@ -1,6 +1,6 @@
 import { count, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import type { TenantTable } from '../../db/records.ts';
+import { countRecords } from '../../db/records.ts';
 import type { Download } from '../../http/route.ts';
 import { getToday } from '../../lib/dates.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
@@ -8,12 +8,6 @@ import { files } from '../files/files.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { generateExportEntries } from './export-entries.ts';
 import { createZipStream } from './zip-stream.ts';
-
-function countRecords(context: OrgContext, table: TenantTable): number {
-  return (
-    context.db.select({ count: count() }).from(table).where(eq(table.orgId, context.orgId)).get()?.count ?? 0
-  );
-}
 
 function getArchiveName(context: OrgContext): string {
   return `tailstead-export-${getToday(context)}.zip`;

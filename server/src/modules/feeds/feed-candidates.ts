@@ -57,7 +57,7 @@ export function listFeedCandidates(context: OrgContext, animalId?: string) {
 
 export type FeedCandidate = ReturnType<typeof listFeedCandidates>[number];
 
-/** Returns the reasons that keep `candidate` off every site. */
+/** Returns the reasons that exclude `candidate` from every site. */
 export function listCommonExclusionReasons(candidate: FeedCandidate): ExclusionReason[] {
   const reasons: ExclusionReason[] = [];
   if (candidate.isOnHold) reasons.push('on_hold');
@@ -66,7 +66,7 @@ export function listCommonExclusionReasons(candidate: FeedCandidate): ExclusionR
   return reasons;
 }
 
-/** Adds to each candidate its breed mapping for `target`, and the reasons that keep it off that site. */
+/** Adds to each candidate its breed mapping for `target`, and the reasons that exclude it from that site. */
 export function assessCandidates(context: OrgContext, target: FeedTarget, candidates: FeedCandidate[]) {
   const mappings = context.db
     .select()

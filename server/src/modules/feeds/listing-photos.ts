@@ -6,6 +6,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import type { Download } from '../../http/route.ts';
 import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
 import { generateToken } from '../../lib/tokens.ts';
+import { resizeToJpeg } from '../files/images.ts';
 import { getOrganisation } from '../organisations/organisations.service.ts';
 import { listCommonExclusionReasons, listFeedCandidates, type FeedCandidate } from './feed-candidates.ts';
 import { feedListings } from './feeds.tables.ts';
@@ -76,10 +77,6 @@ export async function downloadListingPhoto(
   const photoKey = candidate.photoKeys.find((key) => toPhotoFileName(key) === fileName);
   if (!photoKey) throw new NotFoundError();
 
-  const content = await sharp(dependencies.fileStore.getPath(photoKey))
-    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer();
+  const content = await resizeToJpeg(sharp(dependencies.fileStore.getPath(photoKey)), MAX_PHOTO_EDGE);
   return { fileName, contentType: 'image/jpeg', content, isInline: true };
 }

@@ -24,8 +24,8 @@ function resizeImage(source: Sharp, maxEdge: number): Sharp {
   return source.clone().resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true });
 }
 
-function encodeJpeg(image: Sharp): Promise<Buffer> {
-  return image.flatten({ background: 'white' }).jpeg({ quality: 85 }).toBuffer();
+export function resizeToJpeg(source: Sharp, maxEdge: number): Promise<Buffer> {
+  return resizeImage(source, maxEdge).flatten({ background: 'white' }).jpeg({ quality: 85 }).toBuffer();
 }
 
 /**
@@ -36,10 +36,9 @@ export async function processImage(content: Buffer, contentType: string) {
   const isPng = contentType === 'image/png';
   try {
     const source = await openImage(content, contentType);
-    const fullImage = resizeImage(source, MAX_IMAGE_EDGE);
     const [image, thumbnail] = await Promise.all([
-      isPng ? fullImage.png().toBuffer() : encodeJpeg(fullImage),
-      encodeJpeg(resizeImage(source, THUMBNAIL_EDGE)),
+      isPng ? resizeImage(source, MAX_IMAGE_EDGE).png().toBuffer() : resizeToJpeg(source, MAX_IMAGE_EDGE),
+      resizeToJpeg(source, THUMBNAIL_EDGE),
     ]);
     return { content: image, thumbnail, contentType: isPng ? 'image/png' : 'image/jpeg' };
   } catch {

@@ -67,7 +67,7 @@ export function assertNoBlockingHold(context: OrgContext, animalId: string, outc
 }
 
 /** A bite quarantine or court order still applies to an animal that is back with its owner or missing. */
-function outlastsStay(hold: Hold, stay: Stay): boolean {
+function isActiveAfterStay(hold: Hold, stay: Stay): boolean {
   const canReturn = stay.outcomeType === 'return_to_owner' || stay.outcomeType === 'lost_in_care';
   const predatesVoidedStay = stay.voidedAt !== null && hold.createdAt < stay.createdAt;
   return predatesVoidedStay || (canReturn && (hold.kind === 'bite' || hold.kind === 'court'));
@@ -75,7 +75,7 @@ function outlastsStay(hold: Hold, stay: Stay): boolean {
 
 export function endStayHolds(context: OrgContext, stay: Stay): void {
   for (const hold of listActiveHolds(context, stay.animalId)) {
-    if (outlastsStay(hold, stay)) continue;
+    if (isActiveAfterStay(hold, stay)) continue;
     updateRecord(context, holds, hold.id, {
       status: 'stay_closed',
       endedAt: getNow(context),

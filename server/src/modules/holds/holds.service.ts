@@ -14,17 +14,19 @@ import { getStandardEndDate } from './hold-periods.ts';
 import type { CreateHoldInput, UpdateHoldInput } from './holds.schemas.ts';
 import { holds, type Hold } from './holds.tables.ts';
 
-function hasPassed(context: OrgContext, endDate: string | null): boolean {
+function isPastDate(context: OrgContext, endDate: string | null): boolean {
   return endDate !== null && endDate < getToday(context);
 }
 
 /** Reports a hold whose `endDate` has passed as expired, also before the `expireHolds` job has run. */
-function withCurrentStatus(context: OrgContext, hold: Hold): Hold {
-  return hold.status === 'active' && hasPassed(context, hold.endDate) ? { ...hold, status: 'expired' } : hold;
+function applyExpiry(context: OrgContext, hold: Hold): Hold {
+  return hold.status === 'active' && isPastDate(context, hold.endDate)
+    ? { ...hold, status: 'expired' }
+    : hold;
 }
 
 function getActiveHold(context: OrgContext, id: string): Hold {
-  const hold = withCurrentStatus(context, getRecord(context, holds, id));
+  const hold = applyExpiry(context, getRecord(context, holds, id));
   if (hold.status !== 'active') throw new BusinessRuleError('hold_ended', 'This hold has already ended.');
   return hold;
 }
@@ -39,7 +41,7 @@ export function listHolds(context: OrgContext, animalId: string, query: PageQuer
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => withCurrentStatus(context, row.hold));
+  return keyset.toPage(rows, (row) => applyExpiry(context, row.hold));
 }
 
 export function addHoldTimelineEntry(
@@ -74,7 +76,7 @@ function insertHold(context: OrgContext, animalId: string, input: CreateHoldInpu
     reason: input.reason,
     startDate,
     endDate,
-    status: hasPassed(context, endDate) ? 'expired' : 'active',
+    status: isPastDate(context, endDate) ? 'expired' : 'active',
   });
   addHoldTimelineEntry(context, hold, {
     event: describeHoldDuration(context, hold),
@@ -112,7 +114,7 @@ export function updateHold(
 ): Hold {
   const previous = getActiveHold(context, id);
   assertNotStale(previous, updatedAt);
-  if (hasPassed(context, changes.endDate ?? null))
+  if (isPastDate(context, changes.endDate ?? null))
     throw new ValidationError({ endDate: 'Choose today or a later date, or release the hold' });
   const hold = updateRecord(context, holds, id, changes);
   if (hold.endDate !== previous.endDate)

@@ -1,7 +1,6 @@
 import { and, asc, desc, eq, gt, gte, inArray, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { getRecord } from '../../db/records.ts';
-import { NotFoundError } from '../../http/errors.ts';
+import { getUnarchivedRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
@@ -33,13 +32,6 @@ export function isInWard(ward: string): SQL | undefined {
   return and(eq(kennels.wardSortKey, toSortKey(ward)), eq(kennels.ward, ward));
 }
 
-/** Returns the kennel with `id`. An archived kennel throws NotFoundError. */
-export function getActiveKennel(context: OrgContext, id: string): Kennel {
-  const kennel = getRecord(context, kennels, id);
-  if (kennel.archivedAt) throw new NotFoundError();
-  return kennel;
-}
-
 /** Loads the occupants of `kennelRows` in one query, and returns a function that adds them to one of the rows. */
 function createOccupantMapper(context: OrgContext, kennelRows: Kennel[]) {
   const kennelIds = kennelRows.map((kennel) => kennel.id);
@@ -65,7 +57,7 @@ function selectKennels(context: OrgContext, condition: SQL | undefined, orderBy:
 }
 
 export function getKennel(context: OrgContext, id: string): KennelWithOccupants {
-  const kennel = getActiveKennel(context, id);
+  const kennel = getUnarchivedRecord(context, kennels, id);
   return createOccupantMapper(context, [kennel])(kennel);
 }
 
@@ -108,7 +100,7 @@ export function findProposedKennel(
 
 /** Returns kennels with space: the neighbours of kennel `id` in its ward, or else suitable ones in other wards. */
 export function listNearbyKennels(context: OrgContext, id: string): KennelWithOccupants[] {
-  const { ward, sortKey, species } = getActiveKennel(context, id);
+  const { ward, sortKey, species } = getUnarchivedRecord(context, kennels, id);
   const selectFree = (condition: SQL | undefined, orderBy: SQL[]) =>
     selectKennels(context, and(ne(kennels.id, id), condition, hasSpace), orderBy, NEARBY_KENNEL_COUNT);
 

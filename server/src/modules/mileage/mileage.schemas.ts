@@ -5,13 +5,13 @@ import {
   freeText,
   idSchema,
   namedReferenceSchema,
+  periodQuerySchema,
   recordFields,
   requiredText,
   versionFields,
 } from '../../http/schemas.ts';
 import { caseReferenceSchema } from '../cases/case-reference.ts';
 import { DISTANCE_UNITS } from '../organisations/organisations.tables.ts';
-import { periodQuerySchema } from '../reports/reports.schemas.ts';
 
 const odometerSchema = z.int().min(0).max(9_999_999);
 

@@ -1,7 +1,13 @@
 import type { OrgContext, RequestContext } from '../../context.ts';
-import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
+import {
+  assertNotStale,
+  getRecord,
+  getUnarchivedRecord,
+  insertRecord,
+  updateRecord,
+} from '../../db/records.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
-import { NotFoundError, ValidationError } from '../../http/errors.ts';
+import { ValidationError } from '../../http/errors.ts';
 import { getNow } from '../../lib/dates.ts';
 import { cases } from '../cases/cases.tables.ts';
 import type { CreateMileageEntryInput, UpdateMileageEntryInput } from './mileage.schemas.ts';
@@ -12,12 +18,6 @@ function assertValidEntry(context: OrgContext, entry: CreateMileageEntryInput): 
   if (entry.endOdometer < entry.startOdometer)
     throw new ValidationError({ endOdometer: 'The end reading must be at least the start reading' });
   assertNotInFuture(context, 'date', entry.date);
-}
-
-function getActiveEntry(context: OrgContext, id: string): MileageEntry {
-  const entry = getRecord(context, mileageEntries, id);
-  if (entry.archivedAt) throw new NotFoundError();
-  return entry;
 }
 
 export function createMileageEntry(context: RequestContext, input: CreateMileageEntryInput): MileageEntry {
@@ -31,13 +31,13 @@ export function updateMileageEntry(
   id: string,
   { updatedAt, ...changes }: UpdateMileageEntryInput,
 ): MileageEntry {
-  const previous = getActiveEntry(context, id);
+  const previous = getUnarchivedRecord(context, mileageEntries, id);
   assertNotStale(previous, updatedAt);
   assertValidEntry(context, { ...previous, ...changes });
   return updateRecord(context, mileageEntries, id, changes);
 }
 
 export function archiveMileageEntry(context: OrgContext, id: string): void {
-  getActiveEntry(context, id);
+  getUnarchivedRecord(context, mileageEntries, id);
   updateRecord(context, mileageEntries, id, { archivedAt: getNow(context) });
 }

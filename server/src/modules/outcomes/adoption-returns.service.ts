@@ -8,10 +8,9 @@ import { contracts } from '../contracts/contracts.tables.ts';
 import { recordReintake } from '../intake/intake.service.ts';
 import { getRefundableCents } from '../invoices/invoice-totals.ts';
 import { invoices } from '../invoices/invoices.tables.ts';
-import { addOutcomeTimelineEntry } from './outcome-records.ts';
+import { addOutcomeTimelineEntry, findLatestOutcome } from './outcome-records.ts';
 import type { AdoptionReturnInput } from './outcomes.schemas.ts';
 import type { Outcome } from './outcomes.tables.ts';
-import { findLatestOutcome } from './void.service.ts';
 
 /** Returns the last date of the contract period; null unless `outcome` is an adoption with a contract. */
 export function getReturnDeadline(context: OrgContext, { contractId, date }: Outcome): string | null {

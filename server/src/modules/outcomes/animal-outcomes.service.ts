@@ -11,10 +11,15 @@ import { listContractTemplates } from '../contract-templates/contract-templates.
 import { people } from '../people/people.tables.ts';
 import { assertPermission, hasPermission } from '../users/permissions.ts';
 import { getOutcomeSummary } from './outcome-list.service.ts';
-import { findActiveFoster, findPendingOutcome, listStayOutcomes } from './outcome-records.ts';
+import {
+  findActiveFoster,
+  findLatestOutcome,
+  findPendingOutcome,
+  listStayOutcomes,
+} from './outcome-records.ts';
 import { isSignedOutcomeType, OUTCOME_PERMISSIONS } from './outcome-types.ts';
 import type { OutcomeDefaultsQuery } from './outcomes.schemas.ts';
-import { findIntakeVoidRefusal, findLatestOutcome } from './void.service.ts';
+import { findIntakeVoidRefusal } from './void.service.ts';
 
 const LARGEST_PAGE = { limit: 200 };
 

@@ -1,22 +1,19 @@
-import { and, eq } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { countDaysBetween, toLocalDate } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
 import { getContractView } from '../contracts/contracts.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
-import { hasOpenStatus, isOpenTask } from '../tasks/task-conditions.ts';
-import { listAnimalTasks } from '../tasks/task-records.ts';
-import { tasks } from '../tasks/tasks.tables.ts';
+import { hasOpenStatus } from '../tasks/task-conditions.ts';
+import { hasOpenCleaningTask, listAnimalTasks } from '../tasks/task-records.ts';
 import { hasPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getReturnDeadline } from './adoption-returns.service.ts';
 import { getOutcomeSummary } from './outcome-list.service.ts';
-import { isFosterInProgress, listContractOutcomes } from './outcome-records.ts';
+import { findLatestOutcome, isFosterInProgress, listContractOutcomes } from './outcome-records.ts';
 import { OUTCOME_PERMISSIONS } from './outcome-types.ts';
 import { outcomeActionSchema, type OutcomeAction, type OutcomeDetail } from './outcome-views.schemas.ts';
 import type { Outcome } from './outcomes.tables.ts';
-import { findLatestOutcome } from './void.service.ts';
 
 function listPermittedActions(context: RequestContext, outcome: Outcome): OutcomeAction[] {
   const isLatest = findLatestOutcome(context, outcome.animalId)?.id === outcome.id;
@@ -33,12 +30,10 @@ function listPermittedActions(context: RequestContext, outcome: Outcome): Outcom
 }
 
 function getVacatedKennel(context: OrgContext, kennelId: string) {
-  const cleaningTask = context.db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(eq(tasks.kennelId, kennelId), eq(tasks.orgId, context.orgId), isOpenTask))
-    .get();
-  return { code: getRecord(context, kennels, kennelId).code, needsCleaning: cleaningTask !== undefined };
+  return {
+    code: getRecord(context, kennels, kennelId).code,
+    needsCleaning: hasOpenCleaningTask(context, kennelId),
+  };
 }
 
 function listCheckInDayOffsets(context: OrgContext, outcome: Outcome): number[] {

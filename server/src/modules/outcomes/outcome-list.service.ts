@@ -45,7 +45,7 @@ function createOutcomeKeyset(query: ListOutcomesQuery) {
 
 function matchesFilters(context: OrgContext, { view, type, animalId, personId }: ListOutcomesQuery) {
   return and(
-    // The unary plus keeps SQLite off the sort indexes, so it looks up the few matching rows and sorts those.
+    // The unary plus disables the sort indexes, so it looks up the few matching rows and sorts those.
     animalId || personId ? sql`+${outcomes.orgId} = ${context.orgId}` : eq(outcomes.orgId, context.orgId),
     view && VIEW_CONDITIONS[view],
     type && eq(outcomes.type, type),

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord } from '../../db/records.ts';
+import { findLatestStay } from '../animals/stays.service.ts';
 import { addTimelineEntry, type TimelineEntryInput } from '../animals/timeline.service.ts';
 import { people } from '../people/people.tables.ts';
 import { outcomes, type Outcome } from './outcomes.tables.ts';
@@ -46,6 +47,16 @@ export function findLatestFoster(context: OrgContext, stayId: string): Outcome |
 
 export function findPendingOutcome(context: OrgContext, stayId: string): Outcome | undefined {
   return listStayOutcomes(context, stayId).find((outcome) => outcome.status === 'pending');
+}
+
+export function findLatestCompletedOutcome(context: OrgContext, stayId: string): Outcome | undefined {
+  return listStayOutcomes(context, stayId).findLast((outcome) => outcome.status === 'completed');
+}
+
+/** Returns the last completed outcome of the animal's latest stay: the only one that can be voided. */
+export function findLatestOutcome(context: OrgContext, animalId: string): Outcome | undefined {
+  const stay = findLatestStay(context, animalId);
+  return stay && findLatestCompletedOutcome(context, stay.id);
 }
 
 export function getOutcomePersonName(context: OrgContext, { personId }: Outcome): string {

@@ -21,7 +21,7 @@ export function recordUnsignedOutcome(
 ): Outcome {
   const animal = getRecord(context, animals, animalId);
   const stay = assertOutcomeAllowed(context, animal, type, date);
-  // A death or a loss has already happened, so it cancels a pending outcome. A release can wait.
+  // A death or a loss has already happened, so it cancels a pending outcome. 'return_to_field' is rejected instead.
   if (type === 'return_to_field') assertNoPendingOutcome(context, animal, stay);
   const outcome = insertRecord(context, outcomes, {
     animalId,

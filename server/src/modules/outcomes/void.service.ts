@@ -5,7 +5,6 @@ import { BusinessRuleError } from '../../http/errors.ts';
 import { getNow } from '../../lib/dates.ts';
 import { changeAnimalStatus } from '../animals/animal-status.ts';
 import { stays, type Stay } from '../animals/animals.tables.ts';
-import { findLatestStay } from '../animals/stays.service.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { resumeAnimalCare } from '../care/stay-care.ts';
 import { contracts, type Contract } from '../contracts/contracts.tables.ts';
@@ -17,22 +16,17 @@ import {
   reopenLostReport,
   restoreMatchedLostReports,
 } from '../lost-reports/lost-report-status.ts';
-import { people } from '../people/people.tables.ts';
+import { removePersonRole } from '../people/people.service.ts';
 import { resumeStayWorkflow, startStayWorkflow } from '../workflow/stay-workflow.service.ts';
 import { stopStayActivity } from './outcome-completion.ts';
-import { addOutcomeTimelineEntry, listContractOutcomes, listStayOutcomes } from './outcome-records.ts';
+import {
+  addOutcomeTimelineEntry,
+  findLatestCompletedOutcome,
+  findLatestOutcome,
+  listContractOutcomes,
+} from './outcome-records.ts';
 import { OUTCOME_LABELS, SIGNER_ROLES } from './outcome-types.ts';
 import { outcomes, type Outcome } from './outcomes.tables.ts';
-
-function findLatestCompletedOutcome(context: OrgContext, stayId: string): Outcome | undefined {
-  return listStayOutcomes(context, stayId).findLast((outcome) => outcome.status === 'completed');
-}
-
-/** Returns the last completed outcome of the animal's latest stay: the only one that can be voided. */
-export function findLatestOutcome(context: OrgContext, animalId: string): Outcome | undefined {
-  const stay = findLatestStay(context, animalId);
-  return stay && findLatestCompletedOutcome(context, stay.id);
-}
 
 function removeSignerRole(context: OrgContext, { personId, type }: Contract): void {
   const otherOutcome = context.db
@@ -47,9 +41,7 @@ function removeSignerRole(context: OrgContext, { personId, type }: Contract): vo
       ),
     )
     .get();
-  if (otherOutcome) return;
-  const { roles } = getRecord(context, people, personId);
-  updateRecord(context, people, personId, { roles: roles.filter((role) => role !== SIGNER_ROLES[type]) });
+  if (!otherOutcome) removePersonRole(context, personId, SIGNER_ROLES[type]);
 }
 
 /** Voids the contract and its invoice once none of its outcomes remains. */

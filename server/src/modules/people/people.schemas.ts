@@ -11,7 +11,7 @@ import {
 } from '../../http/schemas.ts';
 import { PERSON_ROLES } from './people.tables.ts';
 
-export const personRoleSchema = z.enum(PERSON_ROLES).meta({ id: 'PersonRole' });
+const personRoleSchema = z.enum(PERSON_ROLES).meta({ id: 'PersonRole' });
 
 export const personSchema = z
   .object({

@@ -144,3 +144,8 @@ export function addPersonRole(context: OrgContext, id: string, role: PersonRole)
   const { roles } = getRecord(context, people, id);
   updateRecord(context, people, id, { roles: [...new Set([...roles, role])], archivedAt: null });
 }
+
+export function removePersonRole(context: OrgContext, id: string, role: PersonRole): void {
+  const { roles } = getRecord(context, people, id);
+  updateRecord(context, people, id, { roles: roles.filter((storedRole) => storedRole !== role) });
+}

@@ -32,7 +32,7 @@ export function isReminderSent(entry: EntryTable): SQL {
 /** An entry that was already past when it was saved gets no reminder; one minute of clock skew is tolerated. */
 export function isReminderScheduled(entry: EntryTable): SQL {
   const savedAt = sql`max(${entry.updatedAt}, ${reminders.updatedAt})`;
-  // The unary plus keeps SQLite off the status index, which has no bounds on `startsAt`.
+  // The unary plus disables the status index, which has no bounds on `startsAt`.
   return sql`(+${entry.status} = 'planned' and not ${isReminderSent(entry)} and ${entry.startsAt} >= ${shiftInstant(savedAt, -1)})`;
 }
 

@@ -1,5 +1,6 @@
 import { createPageSchema } from '../../http/pagination.ts';
 import type { Api } from '../../http/route.ts';
+import { periodQuerySchema } from '../../http/schemas.ts';
 import { getDonationReport } from './donation-report.service.ts';
 import { getOverviewReport } from './overview.service.ts';
 import { createDonationCsv, createOverviewCsv, createSacCsv, createTimeCsv } from './report-csv.ts';
@@ -8,7 +9,6 @@ import {
   donationReportSchema,
   monthQuerySchema,
   overviewReportSchema,
-  periodQuerySchema,
   reportQuerySchema,
   reportStaySchema,
   reportStaysQuerySchema,

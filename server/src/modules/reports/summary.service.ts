@@ -1,15 +1,10 @@
 import { count, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { countWhere } from '../../db/expressions.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { stays } from '../animals/animals.tables.ts';
 import type { ReportQuery, ReportSummary, StayMeasure } from './reports.schemas.ts';
-import {
-  calculateMean,
-  calculateMedian,
-  calculateRatio,
-  countWhere,
-  sumBy,
-  sumCounts,
-} from './statistics.ts';
+import { calculateMean, calculateMedian, calculateRatio, sumCounts } from './statistics.ts';
 import { hasLiveOutcome, listMeasureConditions, matchesMeasure } from './stay-conditions.ts';
 
 const stayDays = sql<number>`julianday(${stays.outcomeDate}) - julianday(${stays.intakeDate})`;

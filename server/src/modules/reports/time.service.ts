@@ -15,13 +15,14 @@ import {
   sql,
 } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { countWhere } from '../../db/expressions.ts';
 import { getToday, toInstantRange } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
 import { tasks } from '../tasks/tasks.tables.ts';
 import { stepPeriods, workflowSteps } from '../workflow/workflow.tables.ts';
 import { listReportStays } from './report-stays.service.ts';
 import type { ReportQuery, TimeReport } from './reports.schemas.ts';
-import { calculateRatio, countWhere } from './statistics.ts';
+import { calculateRatio } from './statistics.ts';
 import { hasSpecies, isReportedStay } from './stay-conditions.ts';
 
 const LONGEST_STAY_COUNT = 10;

@@ -13,7 +13,7 @@ function listCoveredRoles(context: RequestContext): Role[] {
   return ROLES.filter((role) => role === 'admin' || !activeRoles.includes(role));
 }
 
-/** A condition for tasks that are assigned to the user or wait for the user's role. */
+/** A condition for tasks that are assigned to the user or are unassigned and have the user's role. */
 export function isOwnTask(context: RequestContext): SQL | undefined {
   return or(
     eq(tasks.assigneeId, context.userId),

@@ -4,6 +4,7 @@ import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord, insertRecord, type RecordValues } from '../../db/records.ts';
 import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { users } from '../users/users.tables.ts';
+import { isOpenTask } from './task-conditions.ts';
 import { tasks, type Task } from './tasks.tables.ts';
 
 export const TASK_SEQUENCE = 'task';
@@ -48,4 +49,9 @@ export function getReopenedValues(context: OrgContext, { assigneeId }: Task): Pa
 /** Returns the animal's tasks of every stay and status, earliest due first. */
 export function listAnimalTasks(context: OrgContext, animalId: string): Task[] {
   return getAnimalTasksQuery(context.db).all({ animalId, orgId: context.orgId });
+}
+
+export function hasOpenCleaningTask(context: OrgContext, kennelId: string): boolean {
+  const condition = and(eq(tasks.kennelId, kennelId), isOpenTask);
+  return context.db.select({ id: tasks.id }).from(tasks).where(condition).get() !== undefined;
 }

@@ -19,7 +19,7 @@ export function scheduleNextOccurrence(context: OrgContext, task: Task): void {
     title,
     notes,
     role,
-    // A claim applies to one occurrence, so a task that has a role waits for that role again.
+    // A claim applies to one occurrence, so the next occurrence of a task with a `role` is unassigned.
     assigneeId: role ? null : task.assigneeId,
     animalId,
     stayId,

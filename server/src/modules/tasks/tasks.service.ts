@@ -1,4 +1,3 @@
-import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
@@ -9,12 +8,11 @@ import { kennels } from '../kennels/kennels.tables.ts';
 import { users } from '../users/users.tables.ts';
 import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
 import { workflowSteps } from '../workflow/workflow.tables.ts';
-import { isOpenTask } from './task-conditions.ts';
 import { notifyTaskAssigned } from './task-notifications.ts';
-import { insertTask } from './task-records.ts';
+import { hasOpenCleaningTask, insertTask } from './task-records.ts';
 import { toEndOfDay } from './task-schedule.ts';
 import type { CreateTaskInput } from './tasks.schemas.ts';
-import { tasks, type Task } from './tasks.tables.ts';
+import type { Task } from './tasks.tables.ts';
 
 /** Throws unless every record that `input` names exists and its assignee is active. */
 export function assertTaskReferences(context: OrgContext, input: Partial<CreateTaskInput>): void {
@@ -40,12 +38,7 @@ export function createTask(context: OrgContext, input: CreateTaskInput): Task {
 /** Adds a task for staff to clean the kennel today, unless the kennel has an open one. */
 export function createKennelCleaningTask(context: OrgContext, kennelId: string): void {
   const kennel = getRecord(context, kennels, kennelId);
-  const openTask = context.db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(eq(tasks.kennelId, kennel.id), isOpenTask))
-    .get();
-  if (openTask) return;
+  if (hasOpenCleaningTask(context, kennelId)) return;
   insertTask(context, {
     title: `Clean kennel ${kennel.code}`,
     role: 'staff',

@@ -110,8 +110,8 @@ export function resumeStayWorkflow(context: OrgContext, { id }: Pick<Stay, 'id'>
   refreshStayStep(context, stay);
 }
 
-/** Creates and returns the check-ins of an adoption. Call it after `stopStayWorkflow`. */
-export function createFollowUpTasks(context: OrgContext, { id }: Pick<Stay, 'id'>): WorkflowTaskValues[] {
+/** Creates the check-ins of an adoption. Call it after `stopStayWorkflow`. */
+export function createFollowUpTasks(context: OrgContext, { id }: Pick<Stay, 'id'>): void {
   const stay = getRecord(context, stays, id);
   const today = getToday(context);
   const steps = listWorkflowSteps(context).filter((step) => step.isFollowUpStep);
@@ -120,5 +120,4 @@ export function createFollowUpTasks(context: OrgContext, { id }: Pick<Stay, 'id'
     (task) => task.dueAt >= earliestDueAt,
   );
   insertWorkflowTasks(context, rows);
-  return rows;
 }

@@ -1,7 +1,14 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { assertNotStale, deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
-import { BusinessRuleError, NotFoundError, ValidationError } from '../../http/errors.ts';
+import {
+  assertNotStale,
+  deleteRecord,
+  getRecord,
+  getUnarchivedRecord,
+  insertRecord,
+  updateRecord,
+} from '../../db/records.ts';
+import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { getNow } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
 import { refreshStayStep } from './step-periods.service.ts';
@@ -21,12 +28,6 @@ import {
 } from './workflow.tables.ts';
 
 const MAX_TEMPLATE_COUNT = 200;
-
-function getActiveStep(context: OrgContext, id: string): WorkflowStep {
-  const step = getRecord(context, workflowSteps, id);
-  if (step.archivedAt) throw new NotFoundError();
-  return step;
-}
 
 function assertUniqueName(otherSteps: WorkflowStep[], name: string): void {
   if (otherSteps.some((step) => step.name.toLowerCase() === name.toLowerCase()))
@@ -82,7 +83,7 @@ export function updateWorkflowStep(
   id: string,
   { updatedAt, name, position, isHoldStep }: UpdateWorkflowStepInput,
 ): WorkflowStep {
-  const step = getActiveStep(context, id);
+  const step = getUnarchivedRecord(context, workflowSteps, id);
   const otherSteps = listWorkflowSteps(context).filter((other) => other.id !== id);
   const affectsOpenStays = position !== undefined || isHoldStep;
   assertNotStale(step, updatedAt);
@@ -100,7 +101,7 @@ export function updateWorkflowStep(
 
 /** Archives the step and deletes its templates. Tasks that were made from them are unchanged. */
 export function archiveWorkflowStep(context: OrgContext, id: string): void {
-  const step = getActiveStep(context, id);
+  const step = getUnarchivedRecord(context, workflowSteps, id);
   assertPrecedesAdoption(step);
   if (step.isHoldStep)
     throw new BusinessRuleError(
@@ -116,7 +117,7 @@ export function archiveWorkflowStep(context: OrgContext, id: string): void {
 }
 
 export function createTaskTemplate(context: OrgContext, input: CreateTaskTemplateInput): TaskTemplate {
-  getActiveStep(context, input.stepId);
+  getUnarchivedRecord(context, workflowSteps, input.stepId);
   const templates = listTaskTemplates(context);
   if (templates.length >= MAX_TEMPLATE_COUNT)
     throw new BusinessRuleError(
@@ -133,6 +134,6 @@ export function updateTaskTemplate(
   { updatedAt, ...changes }: UpdateTaskTemplateInput,
 ): TaskTemplate {
   assertNotStale(getRecord(context, taskTemplates, id), updatedAt);
-  if (changes.stepId) getActiveStep(context, changes.stepId);
+  if (changes.stepId) getUnarchivedRecord(context, workflowSteps, changes.stepId);
   return updateRecord(context, taskTemplates, id, changes);
 }

@@ -18,7 +18,7 @@ interface KnownPerson {
   id: string | null;
 }
 
-const getNamesakesQuery = definePreparedQuery((db) =>
+const getPeopleByNameQuery = definePreparedQuery((db) =>
   db
     .select({
       id: people.id,
@@ -59,41 +59,41 @@ function addPersonTags(context: OrgContext, id: string, { roles, isDoNotAdopt }:
  * A row with neither matches by address or, without that too, the only person of that name.
  */
 export function createPersonResolver({ context, tally, isDryRun }: ImportRun) {
-  const namesakesBySortKey = new Map<string, Map<string, KnownPerson>>();
+  const candidatesBySortKey = new Map<string, Map<string, KnownPerson>>();
 
-  function loadNamesakes(sortKey: string): Map<string, KnownPerson> {
-    const storedPeople = getNamesakesQuery(context.db).all({ orgId: context.orgId, sortKey });
-    const namesakes = new Map(
+  function loadCandidates(sortKey: string): Map<string, KnownPerson> {
+    const storedPeople = getPeopleByNameQuery(context.db).all({ orgId: context.orgId, sortKey });
+    const candidates = new Map(
       storedPeople.flatMap((person) => listContactKeys(person).map((key) => [key, person])),
     );
-    namesakesBySortKey.set(sortKey, namesakes);
-    return namesakes;
+    candidatesBySortKey.set(sortKey, candidates);
+    return candidates;
   }
 
   function findMatch(
-    namesakes: Map<string, KnownPerson>,
+    candidates: Map<string, KnownPerson>,
     person: Pick<Person, 'email' | 'normalisedPhone' | 'address'>,
   ) {
     const keys = listContactKeys(
       person.email || person.normalisedPhone ? { ...person, address: '' } : person,
     );
-    const match = keys.map((key) => namesakes.get(key)).find(Boolean);
+    const match = keys.map((key) => candidates.get(key)).find(Boolean);
     if (match || keys[0] !== NO_CONTACT_KEY) return match;
-    const [onlyNamesake, ...otherNamesakes] = new Set(namesakes.values());
-    return otherNamesakes.length === 0 ? onlyNamesake : undefined;
+    const [onlyCandidate, ...otherCandidates] = new Set(candidates.values());
+    return otherCandidates.length === 0 ? onlyCandidate : undefined;
   }
 
   return function resolvePerson(person: ParsedPerson): KnownPerson & { isNew: boolean } {
     const values = { ...person, ...getDerivedPersonColumns(context, person) };
-    const namesakes = namesakesBySortKey.get(values.sortKey) ?? loadNamesakes(values.sortKey);
-    const match = findMatch(namesakes, values);
+    const candidates = candidatesBySortKey.get(values.sortKey) ?? loadCandidates(values.sortKey);
+    const match = findMatch(candidates, values);
     if (match) {
       if (match.id && !isDryRun) addPersonTags(context, match.id, person);
       return { id: match.id, isNew: false };
     }
 
     const newPerson = { id: isDryRun ? null : insertPerson(context, values) };
-    for (const key of listContactKeys(values)) namesakes.set(key, newPerson);
+    for (const key of listContactKeys(values)) candidates.set(key, newPerson);
     tally.recordCounts.newPersonCount++;
     return { ...newPerson, isNew: true };
   };
