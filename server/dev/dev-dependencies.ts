@@ -12,6 +12,17 @@ import {
   type ReceivedMessage,
 } from './fakes/message-recorder.ts';
 
+export function createFakeServices() {
+  const receivedMessages: ReceivedMessage[] = [];
+  return {
+    billing: createFakeBilling(),
+    mailer: createRecordingMailer(receivedMessages),
+    smsSender: createRecordingSmsSender(receivedMessages),
+    receivedMessages,
+    listingFeeds: createFakeListingFeeds(),
+  };
+}
+
 /** Opens and migrates the database in `dataDirectory`, and supplies a fake for every external service. */
 export function createDevDependencies({
   dataDirectory,
@@ -23,17 +34,12 @@ export function createDevDependencies({
   const { databasePath, filesDirectory } = getDataPaths(dataDirectory);
   const db = openDatabase(databasePath);
   migrateDatabase(db);
-  const receivedMessages: ReceivedMessage[] = [];
   return {
     db,
     clock: systemClock,
     logger: pino({ level: 'warn' }, process.stderr),
     fileStore: createDiskFileStore(filesDirectory),
-    billing: createFakeBilling(),
-    mailer: createRecordingMailer(receivedMessages),
-    smsSender: createRecordingSmsSender(receivedMessages),
-    receivedMessages,
-    listingFeeds: createFakeListingFeeds(),
+    ...createFakeServices(),
     publicUrl,
     encryptionKey: Buffer.alloc(32, 'development'),
   };

@@ -2,24 +2,21 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
-import net, { type AddressInfo } from 'node:net';
+import net from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { startLoopbackSmtpServer } from './fakes/loopback-smtp-server.ts';
-import { findFreePort } from './free-port.ts';
+import { findFreePort, listenOnLoopback } from './loopback.ts';
 
 const ERROR_LOG_LINE = /^\{"level":[56]0/;
-
-async function listenOnLoopback(server: net.Server): Promise<string> {
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  return `127.0.0.1:${(server.address() as AddressInfo).port}`;
-}
 
 /** Returns production settings in which every external service is a loopback server in this process. */
 export async function createLoopbackEnvironment(dataDirectory: string) {
   const smtpServer = await startLoopbackSmtpServer([]);
-  const smsAddress = await listenOnLoopback(http.createServer((_request, response) => response.end()));
-  const ftpAddress = await listenOnLoopback(net.createServer((socket) => socket.end('421 Unavailable\r\n')));
+  const smsPort = await listenOnLoopback(http.createServer((_request, response) => response.end()).unref());
+  const ftpPort = await listenOnLoopback(
+    net.createServer((socket) => socket.end('421 Unavailable\r\n')).unref(),
+  );
   const port = await findFreePort();
   return {
     DATA_DIRECTORY: dataDirectory,
@@ -29,9 +26,9 @@ export async function createLoopbackEnvironment(dataDirectory: string) {
     ENCRYPTION_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'no-reply@tailstead.example',
-    SMS_GATEWAY_URL: `http://${smsAddress}`,
-    PETFINDER_FTP_URL: `ftp://${ftpAddress}`,
-    ADOPT_A_PET_FTP_URL: `ftp://${ftpAddress}`,
+    SMS_GATEWAY_URL: `http://127.0.0.1:${smsPort}`,
+    PETFINDER_FTP_URL: `ftp://127.0.0.1:${ftpPort}`,
+    ADOPT_A_PET_FTP_URL: `ftp://127.0.0.1:${ftpPort}`,
   };
 }
 

@@ -53,7 +53,7 @@ describe('password reset', () => {
     expect(await redeemToken(client, token)).toMatchObject({ status: 422, body: { code: 'link_expired' } });
   });
 
-  it('answers 204 for an unknown address and sends nothing', async () => {
+  it('returns 204 for an unknown address and sends nothing', async () => {
     const server = await createTestServer();
 
     const response = await createHttpClient(server).post('/auth/password-resets', {

@@ -94,7 +94,7 @@ describe('GET /animals', () => {
     ]);
   });
 
-  it('tells a volunteer that a hold exists but not its kind', async () => {
+  it('returns isOnHold without holdKind to a volunteer', async () => {
     const { client } = await createMixedShelter();
 
     const [animal] = (await createColleague(client, 'volunteer').get('/animals', { hasHold: true })).body
@@ -106,7 +106,7 @@ describe('GET /animals', () => {
 });
 
 describe('GET /animals/counts', () => {
-  it('counts open stays and leaves out owned pets', async () => {
+  it('counts open stays and excludes owned pets', async () => {
     const { client } = await createMixedShelter();
     await client.post('/owned-animals', { species: 'dog' });
 

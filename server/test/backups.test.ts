@@ -166,7 +166,7 @@ describe('backup', () => {
 });
 
 describe('restore', () => {
-  it('refuses to overwrite existing data unasked', async () => {
+  it('refuses to overwrite existing data without shouldOverwrite', async () => {
     const { server, takeBackup } = await setUpBackups();
 
     const restore = restoreBackup({ backupPath: await takeBackup(), dataDirectory: server.dataDirectory });

@@ -1,8 +1,8 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
 import { hashSha256 } from '../src/lib/tokens.ts';
+import { setTaxRate } from './support/accounting.ts';
 import { createAdoptableAnimal, getAnimal } from './support/animals.ts';
+import { listStoredKeys } from './support/files.ts';
 import { createKennel } from './support/kennels.ts';
 import { deliverMessages } from './support/messages.ts';
 import { getOutcome, sendSignature, startOutcome } from './support/outcomes.ts';
@@ -17,15 +17,6 @@ async function startAdoption(client: TestClient, fields: object = {}) {
   const person = await createPerson(client, { email: 'sam@test.example' });
   const outcome = await startOutcome(client, animal.id, { personId: person.id, ...fields });
   return { animal, person, outcome, contractId: outcome.contract.id };
-}
-
-async function setTaxRate(client: TestClient, taxRatePercent: number) {
-  const { updatedAt } = await getSuccessBody(client.get('/orgs/current'));
-  await getSuccessBody(client.patch('/orgs/current', { updatedAt, taxRatePercent }));
-}
-
-function listStoredKeys(client: TestClient): string[] {
-  return readdirSync(path.dirname(client.server.fileStore.getPath('key')));
 }
 
 describe('POST /contracts/:id/signature', () => {
@@ -100,7 +91,7 @@ describe('POST /contracts/:id/signature', () => {
     ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 422]);
-    expect(listStoredKeys(client)).toHaveLength(1);
+    expect(listStoredKeys(client.server)).toHaveLength(1);
   });
 
   it("identifies the stored signature when a colleague's session sends it again", async () => {
@@ -139,7 +130,7 @@ describe('POST /contracts/:id/signature', () => {
     const response = await sendSignature(client, contractId);
 
     expect(response.body.code).toBe('active_hold');
-    expect(listStoredKeys(client)).toEqual([]);
+    expect(listStoredKeys(client.server)).toEqual([]);
   });
 
   it('refuses a person who was flagged after the start', async () => {
@@ -183,7 +174,7 @@ describe('POST /contracts/:id/signature', () => {
     expect((await sendSignature(client, contractId)).body.emailedTo).toBeNull();
   });
 
-  it('keeps an adoption contract from a caretaker', async () => {
+  it('denies the staff role access to an adoption contract', async () => {
     const client = await createTestClient();
     const staff = createColleague(client, 'staff');
     const { animal, outcome, contractId } = await startAdoption(client);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createDonation } from './support/accounting.ts';
 import { deliverMessages } from './support/messages.ts';
+import { updateOrganisation } from './support/organisations.ts';
 import { getPdfText } from './support/pdf.ts';
 import { createPerson } from './support/people.ts';
 import { createTestClient } from './support/test-client.ts';
@@ -76,9 +77,7 @@ describe('PATCH /donations/:id', () => {
 describe('donation receipt', () => {
   it('states the organisation, its status, the amount and that nothing was provided in return', async () => {
     const client = await createTestClient();
-    const { updatedAt } = (await client.get('/orgs/current')).body;
-    await client.patch('/orgs/current', {
-      updatedAt,
+    await updateOrganisation(client, {
       taxId: '00-1234567',
       taxStatusStatement: 'We are a charity.',
     });

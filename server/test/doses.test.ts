@@ -125,7 +125,7 @@ describe('POST /medications/:id/doses', () => {
     expect(await getStockQuantity()).toBe(expectedQuantity);
   });
 
-  it('tells a second user who gave the dose and when', async () => {
+  it('names the user and time of the first record in the error for a second', async () => {
     const { client, medication, getStockQuantity } = await setUpCourse();
     await sendDose(createColleague(client, 'staff'), medication.id);
 

@@ -91,7 +91,7 @@ describe('POST /animals/:id/euthanasia', () => {
     expect((await client.get(`/drug-bottles/${bottleId}`)).body.balance).toBe(95.7);
   });
 
-  it('changes nothing when a bottle holds too little', async () => {
+  it('changes nothing when the balance of a bottle is insufficient', async () => {
     const client = await createTestClient();
     const { id: bottleId } = await createDrugBottle(client, { receivedQuantity: 3 });
     const { id } = await createAnimal(client);

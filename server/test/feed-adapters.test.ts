@@ -3,15 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { FTP_LOGIN } from '../dev/fakes/loopback-ftp-server.ts';
 import { adoptAPetSite } from '../src/integrations/listing-feeds/adopt-a-pet.ts';
 import { petfinderSite } from '../src/integrations/listing-feeds/petfinder.ts';
-import { listNotificationsOfKind, runJobsAt } from './support/calendar.ts';
-import {
-  createFtpTestClient,
-  createListableAnimal,
-  enableFeeds,
-  runFeed,
-  saveFeedAccount,
-} from './support/feeds.ts';
+import { createFtpTestClient, createListableAnimal, runFeed, saveFeedAccount } from './support/feeds.ts';
+import { runJobsAt } from './support/jobs.ts';
 import { startFtpServer, startUnresponsiveServer } from './support/loopback-servers.ts';
+import { listNotificationsOfKind } from './support/messages.ts';
+import { updateOrganisation } from './support/organisations.ts';
 import { getSuccessBody } from './support/test-client.ts';
 
 const PETFINDER_PATH = 'import/TX123.csv';
@@ -210,7 +206,7 @@ describe('FTP accounts', () => {
 it('records a failed nightly run and notifies the admin when the FTP server times out', async () => {
   const url = `ftp://127.0.0.1:${(await startUnresponsiveServer()).port}`;
   const client = await createFtpTestClient({ a: url, b: url }, 50);
-  await enableFeeds(client, { feedAEnabled: true });
+  await updateOrganisation(client, { feedAEnabled: true });
 
   await runJobsAt(client, '2026-06-11T06:00:00Z');
 

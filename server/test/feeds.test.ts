@@ -1,9 +1,10 @@
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { createAnimal } from './support/animals.ts';
-import { runJobsAt } from './support/calendar.ts';
-import { createListableAnimal, enableFeeds, runFeed } from './support/feeds.ts';
+import { createListableAnimal, runFeed } from './support/feeds.ts';
 import { uploadPhoto } from './support/files.ts';
+import { runJobsAt } from './support/jobs.ts';
+import { updateOrganisation } from './support/organisations.ts';
 import { fosterAnimal } from './support/outcomes.ts';
 import {
   createHttpClient,
@@ -50,7 +51,7 @@ describe('feed runs', () => {
     ]);
   });
 
-  it('leaves out an animal on hold', async () => {
+  it('excludes an animal on hold', async () => {
     const client = await createTestClient();
     const animal = await createListableAnimal(client);
 
@@ -74,9 +75,9 @@ describe('feed runs', () => {
     expect(await runFeed(client)).toMatchObject({ animalCount: 0, excludedCount: 0 });
   });
 
-  it('runs nightly, once, for the site whose switch is on', async () => {
+  it('runs nightly, once, for the site whose feed is enabled', async () => {
     const client = await createTestClient();
-    await enableFeeds(client, { feedBEnabled: true });
+    await updateOrganisation(client, { feedBEnabled: true });
 
     await runJobsAt(client, '2026-06-11T06:00:00Z');
     await runJobsAt(client, '2026-06-11T09:00:00Z');
@@ -84,7 +85,7 @@ describe('feed runs', () => {
     expect((await client.get('/feed-runs')).body.items).toMatchObject([{ target: 'b', trigger: 'nightly' }]);
   });
 
-  it('pages through the animals that are left out', async () => {
+  it('pages through the excluded animals', async () => {
     const client = await createTestClient();
     for (const name of ['Juno', 'Otis']) await createListableAnimal(client, { name, description: '' });
 

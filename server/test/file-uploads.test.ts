@@ -1,16 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { MAX_UPLOAD_BYTES } from '../src/http/request-body.ts';
-import { createImage, uploadFile } from './support/files.ts';
+import { createImage, listStoredKeys, uploadFile } from './support/files.ts';
 import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
 
 const heicContent = readFileSync(new URL('fixtures/orange-128x96.heic', import.meta.url));
-
-function listStoredKeys(client: TestClient): string[] {
-  return readdirSync(path.join(client.server.dataDirectory, 'files'));
-}
 
 async function getImageMetadata(client: TestClient, key: string, variant = 'original') {
   return sharp(await getSuccessBody(client.get(`/files/${key}`, { variant }))).metadata();
@@ -31,7 +26,7 @@ describe('upload size', () => {
     const response = await uploadFile(client, 'scan.bin', Buffer.alloc(MAX_UPLOAD_BYTES + 1));
 
     expect(response).toMatchObject({ status: 413, body: { code: 'file_too_large' } });
-    expect(listStoredKeys(client)).toEqual([]);
+    expect(listStoredKeys(client.server)).toEqual([]);
   });
 
   it('returns 422 for an empty file', async () => {
@@ -112,7 +107,7 @@ describe('photos', () => {
     const response = await uploadFile(client, 'photo', content.subarray(0, content.length / 2));
 
     expect(response).toMatchObject({ status: 422, body: { code: 'unreadable_image' } });
-    expect(listStoredKeys(client)).toEqual([]);
+    expect(listStoredKeys(client.server)).toEqual([]);
   });
 });
 
@@ -125,7 +120,7 @@ describe('stored content', () => {
     });
 
     expect(response.status).toBe(404);
-    expect(listStoredKeys(client)).toEqual([]);
+    expect(listStoredKeys(client.server)).toEqual([]);
   });
 
   it('is removed, with its thumbnail, when the file is deleted', async () => {
@@ -136,7 +131,7 @@ describe('stored content', () => {
 
     await client.delete(`/files/${key}`);
 
-    await expect.poll(() => listStoredKeys(client)).toEqual([]);
+    await expect.poll(() => listStoredKeys(client.server)).toEqual([]);
     expect((await client.get(`/files/${key}`)).status).toBe(404);
   });
 });

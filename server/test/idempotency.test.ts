@@ -58,7 +58,7 @@ it('scopes a key to its user', async () => {
   expect((await client.get('/people')).body.items).toHaveLength(2);
 });
 
-it('forgets a key after seven days', async () => {
+it('expires a key after seven days', async () => {
   const client = await createTestClient();
   await postWithKey(client, '/people', { name: 'Sam' });
   client.server.clock.advance({ days: 7 });

@@ -12,9 +12,10 @@ import {
   uploadImport,
   waitForImport,
 } from './support/imports.ts';
+import { updateOrganisation } from './support/organisations.ts';
 import { adoptAnimal } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
-import { createTestClient, getSuccessBody } from './support/test-client.ts';
+import { createTestClient } from './support/test-client.ts';
 import { TEST_START_INSTANT } from './support/test-server.ts';
 
 const ADOPTED_ROW = 'X001,Biscuit,Dog,2025-01-05,Stray,2025-01-20,Adoption';
@@ -97,8 +98,7 @@ describe('POST /imports/:id/commit', () => {
 
   it('creates no tasks, holds or notifications', async () => {
     const client = await createTestClient();
-    const { updatedAt } = await getSuccessBody(client.get('/orgs/current'));
-    await getSuccessBody(client.patch('/orgs/current', { strayHoldDays: 5, updatedAt }));
+    await updateOrganisation(client, { strayHoldDays: 5 });
 
     await importFile(client, createStayCsv(ADOPTED_ROW, 'X2,Rex,Dog,2026-06-10,Stray,,'));
 
@@ -129,7 +129,7 @@ describe('POST /imports/:id/commit', () => {
     expect(result).toMatchObject({ status: 'completed', importedRowCount: 0, duplicateRowCount: 2 });
   });
 
-  it('keeps littermates without IDs apart, and recognises them in another row order', async () => {
+  it('does not merge littermates without IDs, and matches them in another row order', async () => {
     const client = await createTestClient();
     const rows = [
       ',,Cat,2025-01-05,Born,,',
@@ -289,7 +289,7 @@ describe('import of people', () => {
     ]);
   });
 
-  it('keeps namesakes with different contact details apart', async () => {
+  it('does not merge people with the same name and different contact details', async () => {
     const client = await createTestClient();
 
     const result = await importFile(client, 'Name,Email\nSam Lee,sam@mail.example\nSam Lee,lee@mail.example');

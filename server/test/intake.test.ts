@@ -2,16 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { createAnimal, createReturnedAnimal, getAnimal } from './support/animals.ts';
 import { uploadPhoto } from './support/files.ts';
 import { createKennel } from './support/kennels.ts';
+import { updateOrganisation } from './support/organisations.ts';
 import { fosterAnimal } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
-import { createColleague, createTestClient, type TestClient } from './support/test-client.ts';
+import { createColleague, createTestClient } from './support/test-client.ts';
 
 const STRAY_DOG = { species: 'dog', intakeType: 'stray' };
-
-function enableStrayHold(client: TestClient) {
-  const { updatedAt } = client.getContext().organisation;
-  return client.patch('/orgs/current', { strayHoldDays: 3, updatedAt });
-}
 
 describe('POST /animals', () => {
   it('needs only a species and an intake type', async () => {
@@ -84,7 +80,7 @@ describe('POST /animals', () => {
 
   it("starts the workflow and the organisation's stray hold", async () => {
     const client = await createTestClient();
-    await enableStrayHold(client);
+    await updateOrganisation(client, { strayHoldDays: 3 });
 
     const animal = await createAnimal(client, STRAY_DOG);
 
@@ -220,7 +216,7 @@ describe('PATCH /stays/:id', () => {
 
   it('places the stray hold when the intake type is corrected to stray', async () => {
     const client = await createTestClient();
-    await enableStrayHold(client);
+    await updateOrganisation(client, { strayHoldDays: 3 });
     const { id, latestStay } = await createAnimal(client);
 
     await client.patch(`/stays/${latestStay.id}`, { intakeType: 'stray', updatedAt: latestStay.updatedAt });
@@ -257,7 +253,7 @@ describe('PATCH /stays/:id', () => {
     'runs the stray hold from the corrected date when the intake was dated %s',
     async (intakeDate) => {
       const client = await createTestClient();
-      await enableStrayHold(client);
+      await updateOrganisation(client, { strayHoldDays: 3 });
       const { id, latestStay } = await createAnimal(client, { ...STRAY_DOG, intakeDate });
 
       await client.patch(`/stays/${latestStay.id}`, {

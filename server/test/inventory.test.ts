@@ -4,12 +4,8 @@ import { recordDoseStockUse } from '../src/modules/inventory/stock-ledger.ts';
 import { notifications } from '../src/modules/notifications/notifications.tables.ts';
 import { createAnimal } from './support/animals.ts';
 import { createInventoryItem, getStockQuantity, postAdjustment } from './support/inventory.ts';
-import { createColleague, createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
-
-async function listAlerts(client: TestClient) {
-  const { items } = await getSuccessBody(client.get('/notifications'));
-  return items.filter(({ kind }: { kind: string }) => kind === 'low_stock');
-}
+import { listNotificationsOfKind } from './support/messages.ts';
+import { createColleague, createTestClient, getSuccessBody } from './support/test-client.ts';
 
 describe('stock ledger', () => {
   it('lists receipts, uses and recounts, newest first', async () => {
@@ -162,7 +158,7 @@ describe('low-stock alerts', () => {
 
     await postAdjustment(client, id, quantityChange);
 
-    expect(await listAlerts(client)).toHaveLength(alertCount);
+    expect(await listNotificationsOfKind(client, 'low_stock')).toHaveLength(alertCount);
   });
 
   it('updates an unread alert', async () => {
@@ -172,7 +168,9 @@ describe('low-stock alerts', () => {
 
     await client.post(`/inventory-items/${id}/recounts`, { quantity: 12 });
 
-    expect(await listAlerts(client)).toMatchObject([{ body: expect.stringContaining('12 left') }]);
+    expect(await listNotificationsOfKind(client, 'low_stock')).toMatchObject([
+      { body: expect.stringContaining('12 left') },
+    ]);
   });
 
   it('alerts again after the previous alert was read', async () => {
@@ -183,7 +181,7 @@ describe('low-stock alerts', () => {
 
     await postAdjustment(client, id, -1);
 
-    expect(await listAlerts(client)).toHaveLength(2);
+    expect(await listNotificationsOfKind(client, 'low_stock')).toHaveLength(2);
   });
 
   it.each([
@@ -199,7 +197,7 @@ describe('low-stock alerts', () => {
 
     await postAdjustment(admin, id, -11);
 
-    expect(await listAlerts(colleague)).toHaveLength(alertCount);
+    expect(await listNotificationsOfKind(colleague, 'low_stock')).toHaveLength(alertCount);
   });
 });
 

@@ -28,7 +28,17 @@ it('prints the key facts and warnings, and nothing private', async () => {
   expect(text).not.toMatch(/hospital|court|cruelty/i);
 });
 
-it("encodes the animal's address in the QR code", async () => {
+it.each([
+  ['2026-06-10', 'Newborn'],
+  ['2026-05-27', 'About 14 days'],
+])('prints the age for the birth date %s as "%s"', async (estimatedBirthDate, expectedAge) => {
+  const client = await createTestClient();
+  const { id } = await createAnimal(client, { estimatedBirthDate });
+
+  expect(await getPdfText(client, `/animals/${id}/kennel-card`)).toContain(expectedAge);
+});
+
+it("encodes the animal's URL in the QR code", async () => {
   const client = await createTestClient();
   const context = client.getContext();
   const { id } = await createAnimal(client);
@@ -62,7 +72,7 @@ it('refuses a ward without animals', async () => {
   });
 });
 
-it('answers another request while a batch is rendering', async () => {
+it('serves another request while a batch is rendering', async () => {
   const client = await createTestClient();
   const context = client.getContext();
   const animal = getRecord(context, animals, (await createAnimal(client)).id);

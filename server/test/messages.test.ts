@@ -8,9 +8,8 @@ import { createGatewaySmsSender } from '../src/integrations/sms-sender.ts';
 import { outboxMessages } from '../src/modules/messages/messages.tables.ts';
 import { enqueueEmail } from '../src/modules/messages/outbox.service.ts';
 import { createAnimal } from './support/animals.ts';
-import { listNotificationsOfKind } from './support/calendar.ts';
-import { listenOnLoopback, startUnresponsiveServer } from './support/loopback-servers.ts';
-import { deliverMessages } from './support/messages.ts';
+import { listenUntilTestEnds, startUnresponsiveServer } from './support/loopback-servers.ts';
+import { deliverMessages, listNotificationsOfKind } from './support/messages.ts';
 import { adoptAnimal } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
 import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
@@ -77,7 +76,7 @@ describe('email over SMTP', () => {
     expect(attachments.map(({ content }) => content.toString('latin1', 0, 4))).toEqual(['%PDF', '%PDF']);
   });
 
-  it('times out on a server that never answers, and schedules another attempt', async () => {
+  it('times out on a server that never responds, and schedules another attempt', async () => {
     const { port } = await startUnresponsiveServer();
     const client = await createSmtpClient(`smtp://127.0.0.1:${port}`, 50);
     enqueueEmail(client.getContext(), EMAIL);
@@ -99,7 +98,7 @@ describe('SMS gateway', () => {
       requests.push({ method: request.method, headers: request.headers, body: await json(request) });
       response.writeHead(status, { Connection: 'close', Location: '/' }).end();
     });
-    return { url: `http://127.0.0.1:${await listenOnLoopback(server)}`, requests };
+    return { url: `http://127.0.0.1:${await listenUntilTestEnds(server)}`, requests };
   }
 
   it('receives a JSON POST with the token and an idempotency key', async () => {

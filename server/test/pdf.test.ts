@@ -3,8 +3,9 @@ import type { PdfBlock } from '../src/pdf/blocks.ts';
 import { renderPdf } from '../src/pdf/render-pdf.ts';
 import { splitIntoRuns } from '../src/pdf/text-runs.ts';
 import { uploadPhoto } from './support/files.ts';
+import { updateOrganisation } from './support/organisations.ts';
 import { extractPdfText } from './support/pdf.ts';
-import { createTestClient, getSuccessBody } from './support/test-client.ts';
+import { createTestClient } from './support/test-client.ts';
 
 async function renderText(...blocks: PdfBlock[]): Promise<string> {
   const client = await createTestClient();
@@ -44,10 +45,7 @@ describe('renderPdf', () => {
 
   it("embeds the organisation's logo", async () => {
     const client = await createTestClient();
-    const { updatedAt } = await getSuccessBody(client.get('/orgs/current'));
-    await getSuccessBody(
-      client.patch('/orgs/current', { updatedAt, logoKey: (await uploadPhoto(client)).key }),
-    );
+    await updateOrganisation(client, { logoKey: (await uploadPhoto(client)).key });
 
     const content = await renderPdf(client.getContext(), { title: 'Statement', blocks: [] });
 

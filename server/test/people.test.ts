@@ -76,7 +76,7 @@ describe('GET /people/duplicates', () => {
     },
   );
 
-  it('finds nobody for contact details without a digit or an address', async () => {
+  it('returns no match for contact details without a digit or an address', async () => {
     const client = await createTestClient();
     await createPerson(client, { phone: 'none' });
 

@@ -1,4 +1,3 @@
-import { pino } from 'pino';
 import { describe, expect, it, vi } from 'vitest';
 import type { OrgContext } from '../src/context.ts';
 import { createSmtpMailer } from '../src/integrations/mailer.ts';
@@ -6,20 +5,20 @@ import type { OrganisationJob } from '../src/jobs/organisation-jobs.ts';
 import { createScheduler } from '../src/jobs/scheduler.ts';
 import { enqueueEmail } from '../src/modules/messages/outbox.service.ts';
 import { createAnimal } from './support/animals.ts';
-import { createEvent, listNotificationsOfKind } from './support/calendar.ts';
-import { createFtpTestClient, enableFeeds, saveFeedAccount } from './support/feeds.ts';
+import { createEvent } from './support/calendar.ts';
+import { createFtpTestClient, saveFeedAccount } from './support/feeds.ts';
 import { startFtpServer, startUnresponsiveServer } from './support/loopback-servers.ts';
-import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
-import { createTestServer } from './support/test-server.ts';
+import { listNotificationsOfKind } from './support/messages.ts';
+import { updateOrganisation } from './support/organisations.ts';
+import {
+  createClientWithoutLogging,
+  createTestClient,
+  getSuccessBody,
+  type TestClient,
+} from './support/test-client.ts';
 
 const POLL_OPTIONS = { timeout: 15_000 };
 const HOUR_MS = 3_600_000;
-
-async function createClientWithoutLogging(overrides: object = {}) {
-  return createTestClient({
-    server: await createTestServer({ logger: pino({ enabled: false }), ...overrides }),
-  });
-}
 
 /** Each instant gets a new scheduler, as after a restart. */
 async function runDailyJobAt({ server }: TestClient, run: OrganisationJob['run'], instants: string[]) {
@@ -158,11 +157,11 @@ describe('an unresponsive server', () => {
     const unresponsiveServer = await startUnresponsiveServer();
     const urls = { a: `ftp://127.0.0.1:${unresponsiveServer.port}`, b: (await startFtpServer()).url };
     const client = await createFtpTestClient(urls, HOUR_MS);
-    await enableFeeds(client, { feedAEnabled: true });
+    await updateOrganisation(client, { feedAEnabled: true });
     client.server.clock.advance({ minutes: 1 });
     const otherClient = await createTestClient({ server: client.server });
     await saveFeedAccount(otherClient, 'b');
-    await enableFeeds(otherClient, { feedBEnabled: true });
+    await updateOrganisation(otherClient, { feedBEnabled: true });
     client.server.clock.setTime('2026-06-11T06:00:00Z');
 
     const jobs = createScheduler(client.server).runDueJobs();

@@ -22,7 +22,7 @@ describe('GET /search', () => {
     ]);
   });
 
-  it('gives a volunteer no people', async () => {
+  it('omits people for a volunteer', async () => {
     const volunteer = createColleague(await createMatchingRecords(), 'volunteer');
 
     const response = await volunteer.get('/search', { search: 'zoe' });

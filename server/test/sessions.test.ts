@@ -60,7 +60,7 @@ describe('POST /auth/login', () => {
     expect(response.text).not.toContain('argon2');
   });
 
-  it('answers an unknown address like a wrong password', async () => {
+  it('returns the same error for an unknown email as for a wrong password', async () => {
     const client = await createTestClient();
 
     const wrongPassword = await signIn(client, 'incorrect');

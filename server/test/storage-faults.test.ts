@@ -1,18 +1,20 @@
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { pino } from 'pino';
 import { describe, expect, it, vi } from 'vitest';
 import { dumpDatabase } from '../scripts/dump/database-dump.ts';
 import { clearOrphanedFiles } from '../src/jobs/orphaned-files.ts';
-import { getDataPaths } from '../src/lib/data-paths.ts';
 import { createAdoptableAnimal } from './support/animals.ts';
-import { createImage, uploadFile, uploadPhoto } from './support/files.ts';
+import { createImage, listStoredKeys, uploadFile, uploadPhoto } from './support/files.ts';
 import { createStayCsv, importFile, uploadImport } from './support/imports.ts';
 import { sendSignature, startOutcome } from './support/outcomes.ts';
-import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
+import {
+  createClientWithoutLogging,
+  createTestClient,
+  getSuccessBody,
+  type TestClient,
+} from './support/test-client.ts';
 import { createTestServer, type TestServer } from './support/test-server.ts';
 
 const STORAGE_FULL_RESPONSE = {
@@ -29,15 +31,6 @@ const LONG_NOTES = 'n'.repeat(9000);
 const LONG_STROKES = [
   Array.from({ length: 500 }, (_, index) => ({ x: index / 1000, y: (index % 30) / 100 })),
 ];
-
-/** The server logs each of these faults as an error, which would clutter the test output. */
-async function createClientWithoutLogs() {
-  return createTestClient({ server: await createTestServer({ logger: pino({ enabled: false }) }) });
-}
-
-function listStoredKeys(server: TestServer): string[] {
-  return readdirSync(getDataPaths(server.dataDirectory).filesDirectory);
-}
 
 function getStoredState({ server }: TestClient) {
   return { database: dumpDatabase(server.db), keys: listStoredKeys(server) };
@@ -90,7 +83,7 @@ describe('a full disk', () => {
     ['the thumbnail of a photo', preparePhotoUpload, (server: TestServer) => limitFileStoreWrites(server, 1)],
     ['the file of an import', prepareImport, limitFileStoreWrites],
   ])('refuses %s, stores nothing, and accepts a later retry', async (_name, prepareRequest, limitStorage) => {
-    const client = await createClientWithoutLogs();
+    const client = await createClientWithoutLogging();
     const sendRequest = await prepareRequest(client);
     const liftLimit = limitStorage(client.server);
     const expectedState = getStoredState(client);
@@ -113,7 +106,7 @@ it('removes the temporary file of a failed write', async () => {
   expect(listStoredKeys(server)).toEqual(['key']);
 });
 
-describe('an upload that is cut off', () => {
+describe('a truncated upload', () => {
   it.each(['/files', '/imports'])('returns 400 from %s and stores nothing', async (requestPath) => {
     const client = await createTestClient();
     const expectedState = getStoredState(client);
@@ -131,7 +124,7 @@ describe('an upload that is cut off', () => {
     const client = await createTestClient();
     const { httpServer } = client.server;
     const expectedState = getStoredState(client);
-    const request = http.request(`http://127.0.0.1:${(httpServer.address() as AddressInfo).port}/api/files`, {
+    const request = http.request(`${client.server.origin}/api/files`, {
       method: 'POST',
       headers: {
         Authorization: `Bearer ${client.token}`,

@@ -191,7 +191,7 @@ describe('POST /tasks/:id/claim', () => {
     expect((await createColleague(admin, 'volunteer').post(`/tasks/${task.id}/claim`)).status).toBe(403);
   });
 
-  it('tells the second claimant who has the task', async () => {
+  it('names the assignee in the error for a second claim', async () => {
     const admin = await createTestClient();
     const task = await createTask(admin, { role: 'vet' });
     await createColleague(admin, 'vet').post(`/tasks/${task.id}/claim`);
@@ -275,7 +275,7 @@ describe('a recurring task', () => {
     expect(await listOpenTasks(client)).toMatchObject([{ notes: 'Use the new soap' }]);
   });
 
-  it('waits for its role again after a claimed occurrence', async () => {
+  it('has an unassigned next occurrence after a claimed one', async () => {
     const client = await createTestClient({ role: 'staff' });
     const { id } = await createTask(client, { recurrence: 'daily', role: 'staff' });
 

@@ -15,7 +15,7 @@ describe('PATCH /users/:id', () => {
     expect((await colleague.get('/people')).status).toBe(403);
   });
 
-  it('does not revive a session when the user is reactivated', async () => {
+  it('does not restore a session when the user is reactivated', async () => {
     const admin = await createTestClient();
     const colleague = createColleague(admin, 'staff');
     const user = await getSuccessBody(updateUser(admin, colleague, { isActive: false }));

@@ -93,7 +93,7 @@ describe('video downloads', () => {
     },
   );
 
-  it('answers a range request without a session', async () => {
+  it('serves a range request without a session', async () => {
     const anonymous = createHttpClient(await createTestServer());
 
     const response = await anonymous.get('/training-videos/intake/video.mp4').set('Range', 'bytes=4-7');

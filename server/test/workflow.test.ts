@@ -188,7 +188,7 @@ describe('closing a stay', () => {
     expect(await getCurrentStepName(client, id)).toBe('Home');
   });
 
-  it('omits check-ins that a late-entered adoption has long passed', async () => {
+  it('omits check-ins that are over 14 days overdue when an adoption is entered', async () => {
     const client = await createTestClient();
     const { id } = await createAnimal(client, { intakeDate: '2026-03-01' });
 
@@ -221,7 +221,7 @@ describe('closing a stay', () => {
     expect(await listOpenTaskTitles(client)).toEqual(CHECK_IN_TITLES);
   });
 
-  it('cancels the check-ins of an adopted animal that is brought back dead', async () => {
+  it('cancels the check-ins of an adopted animal whose re-intake is dead on arrival', async () => {
     const client = await createTestClient();
     const { animal } = await adoptAnimal(client, (await createAnimal(client)).id);
 
@@ -337,7 +337,7 @@ describe('workflow set-up', () => {
     expect(await listBoardEntries(client, 'Medical')).toHaveLength(1);
   });
 
-  it('keeps one hold step when the mark is moved', async () => {
+  it('keeps one hold step when isHoldStep is set on another', async () => {
     const client = await createTestClient();
 
     await patchStep(client, 'Medical', { isHoldStep: true });

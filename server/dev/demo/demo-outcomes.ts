@@ -4,17 +4,7 @@ import { getOutcomePersonName } from '../../src/modules/outcomes/outcome-records
 import type { CreateOutcomeInput } from '../../src/modules/outcomes/outcomes.schemas.ts';
 import { createOutcome } from '../../src/modules/outcomes/outcomes.service.ts';
 import type { Outcome } from '../../src/modules/outcomes/outcomes.tables.ts';
-import { listPeople } from '../../src/modules/people/people.service.ts';
 import { createSampleSignature } from '../sample-signature.ts';
-
-export function listDemoContacts(context: RequestContext) {
-  const people = listPeople(context, { limit: 200 }).items.filter((person) => !person.isDoNotAdopt);
-  return {
-    partners: people.filter((person) => person.roles.includes('rescue_partner')),
-    volunteers: people.filter((person) => person.roles.includes('volunteer')),
-    residents: people.filter((person) => !person.roles.includes('rescue_partner')),
-  };
-}
 
 /** Records an outcome and signs its contract. It queues no email, because it is in the past. */
 export async function completeDemoOutcome(

@@ -1,5 +1,5 @@
 import { createRequestContext, type Dependencies, type RequestContext } from '../../src/context.ts';
-import { addDays, getNow, getToday, toInstant } from '../../src/lib/dates.ts';
+import { addDays, getNow, toInstant, toLocalDate } from '../../src/lib/dates.ts';
 import {
   getOrganisation,
   updateOrganisation,
@@ -50,7 +50,9 @@ export async function createDemoShelter(dependencies: Dependencies): Promise<Dem
   }
 
   const now = getNow(context);
-  const getDate = (dayOffset: number) => addDays(getToday(context), dayOffset);
+  // Read once, so that a seed that runs past midnight dates nothing after `now`.
+  const today = toLocalDate(now, timezone);
+  const getDate = (dayOffset: number) => addDays(today, dayOffset);
   return {
     random: createRandom(1),
     getDate,

@@ -3,13 +3,13 @@ import { setAdoptability } from '../../src/modules/animals/animals.service.ts';
 import type { IntakeInput } from '../../src/modules/intake/intake.schemas.ts';
 import { recordIntake } from '../../src/modules/intake/intake.service.ts';
 import { listKennels } from '../../src/modules/kennels/kennels.service.ts';
-import { listPeople } from '../../src/modules/people/people.service.ts';
 import type { Random } from '../random.ts';
 import { STREET_NAMES } from '../sample-names.ts';
 import type { DemoAnimal } from './demo-animal.ts';
 import { DEMO_CATS } from './demo-cats.ts';
 import { DEMO_DOGS } from './demo-dogs.ts';
 import { DEMO_KITTENS, DEMO_PUPPIES } from './demo-litters.ts';
+import { listDemoContacts } from './demo-lookups.ts';
 import { uploadPortrait } from './demo-photos.ts';
 import { DEMO_RABBITS } from './demo-rabbits.ts';
 import type { DemoShelter } from './demo-shelter.ts';
@@ -42,9 +42,7 @@ function createAssessment(random: Random): Partial<IntakeInput> {
 export async function seedAnimals({ random, getContext, getDate }: DemoShelter): Promise<void> {
   const staffContext = getContext('staff');
   const kennels = listKennels(staffContext, { limit: 200 }).items;
-  const people = listPeople(staffContext, { limit: 200 }).items;
-  const partners = people.filter((person) => person.roles.includes('rescue_partner'));
-  const residents = people.filter((person) => !person.roles.includes('rescue_partner'));
+  const { partners, residents } = listDemoContacts(staffContext);
   const litterIds: Record<string, string> = {};
 
   const demoAnimals = await Promise.all(

@@ -1,7 +1,6 @@
-import { writeFileContent } from '../../src/modules/files/file-content.ts';
 import { createAttachment } from '../../src/modules/files/files.service.ts';
 import { createFolder } from '../../src/modules/files/folders.service.ts';
-import { renderPdf } from '../../src/pdf/render-pdf.ts';
+import { writeDemoDocument } from './demo-documents.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
 const DEMO_FOLDERS = [
@@ -48,10 +47,7 @@ export async function seedFiles({ random, getContext }: DemoShelter): Promise<vo
     const folder = createFolder(getContext('admin', { daysAgo: 90 }), fields);
     for (const [title, text] of Object.entries(documents)) {
       const context = getContext('admin', { daysAgo: random.nextInteger(1, 40) });
-      const content = await renderPdf(context, { title, blocks: [{ type: 'paragraph', text }] });
-      createAttachment(context, await writeFileContent(context, { name: `${title}.pdf`, content }), {
-        folderId: folder.id,
-      });
+      createAttachment(context, await writeDemoDocument(context, title, text), { folderId: folder.id });
     }
   }
 }

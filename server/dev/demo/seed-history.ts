@@ -5,7 +5,8 @@ import { recordAdoptionReturn } from '../../src/modules/outcomes/adoption-return
 import type { CreateOutcomeInput } from '../../src/modules/outcomes/outcomes.schemas.ts';
 import { STREET_NAMES } from '../sample-names.ts';
 import { CAT_COATS, DOG_COATS, RABBIT_COATS } from './demo-coats.ts';
-import { completeDemoOutcome, listDemoContacts } from './demo-outcomes.ts';
+import { listDemoContacts } from './demo-lookups.ts';
+import { completeDemoOutcome } from './demo-outcomes.ts';
 import { uploadPortrait } from './demo-photos.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 import { completeDemoTasks } from './demo-workflow.ts';

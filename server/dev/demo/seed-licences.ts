@@ -1,9 +1,9 @@
 import { createOwnedAnimal } from '../../src/modules/animals/animals.service.ts';
 import { createLicence, renewLicence } from '../../src/modules/licences/licences.service.ts';
 import { CAT_COATS, DOG_COATS } from './demo-coats.ts';
+import { listDemoContacts } from './demo-lookups.ts';
 import { uploadPortrait } from './demo-photos.ts';
 import type { DemoShelter } from './demo-shelter.ts';
-import { listResidents } from './seed-people.ts';
 
 const LICENCE_TERM_DAYS = 365;
 const RENEWED_BEFORE_DAY_OFFSET = -100;
@@ -20,7 +20,7 @@ const LICENSED_PETS = [
 ] as const;
 
 export async function seedLicences({ random, getContext, getDate }: DemoShelter): Promise<void> {
-  const residents = listResidents(getContext('officer'));
+  const { residents } = listDemoContacts(getContext('officer'));
   for (const [index, { coat, expiryDayOffset, ...profile }] of LICENSED_PETS.entries()) {
     const daysAgo = LICENCE_TERM_DAYS - expiryDayOffset;
     const context = getContext('officer', { daysAgo });

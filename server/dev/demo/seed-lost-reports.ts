@@ -9,10 +9,9 @@ import type { CreateLostReportInput } from '../../src/modules/lost-reports/lost-
 import { createLostReport } from '../../src/modules/lost-reports/lost-reports.service.ts';
 import type { LostReport } from '../../src/modules/lost-reports/lost-reports.tables.ts';
 import { CAT_COATS, DOG_COATS, RABBIT_COATS, type Coat } from './demo-coats.ts';
-import { getCurrentAnimalId } from './demo-lookups.ts';
+import { getCurrentAnimalId, listDemoContacts } from './demo-lookups.ts';
 import { uploadPortrait } from './demo-photos.ts';
 import type { DemoShelter } from './demo-shelter.ts';
-import { listResidents } from './seed-people.ts';
 
 interface DemoReport extends CreateLostReportInput {
   coat: Coat;
@@ -117,7 +116,7 @@ async function uploadReportPhoto(context: RequestContext, coat: Coat, variant: n
 export async function seedLostReports(shelter: DemoShelter): Promise<void> {
   const { random, getContext, getDate } = shelter;
   const todayContext = getContext('staff');
-  const residents = listResidents(todayContext);
+  const { residents } = listDemoContacts(todayContext);
   for (const [index, { coat, daysAgo, matchedAnimalName, resolution, ...fields }] of DEMO_REPORTS.entries()) {
     const context = getContext('staff', { daysAgo });
     const { id } = createLostReport(context, {

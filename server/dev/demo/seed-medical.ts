@@ -1,13 +1,12 @@
-import { and, eq } from 'drizzle-orm';
 import { countDaysBetween, toInstant } from '../../src/lib/dates.ts';
-import { animals, hasCurrentStatus, type Animal } from '../../src/modules/animals/animals.tables.ts';
+import type { Animal } from '../../src/modules/animals/animals.tables.ts';
 import { createProcedure } from '../../src/modules/medical/procedures.service.ts';
 import { listVaccinationProposals } from '../../src/modules/medical/protocols.service.ts';
 import { createVaccination } from '../../src/modules/medical/vaccinations.service.ts';
 import { createVetOffice } from '../../src/modules/medical/vet-offices.service.ts';
 import { createVetVisit } from '../../src/modules/medical/vet-visits.service.ts';
 import { createWeight } from '../../src/modules/medical/weights.service.ts';
-import { getCurrentAnimalId } from './demo-lookups.ts';
+import { getCurrentAnimalId, listCurrentAnimals } from './demo-lookups.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 import { DEMO_VET_OFFICES, DEMO_VET_VISITS } from './demo-vet-visits.ts';
 
@@ -86,14 +85,7 @@ function addVetVisits(shelter: DemoShelter): void {
 }
 
 export function seedMedical(shelter: DemoShelter): void {
-  const { db, orgId } = shelter.getContext('vet');
-  const currentAnimals = db
-    .select()
-    .from(animals)
-    .where(and(eq(animals.orgId, orgId), hasCurrentStatus))
-    .orderBy(animals.sequenceNumber)
-    .all();
-  for (const animal of currentAnimals) {
+  for (const animal of listCurrentAnimals(shelter.getContext('vet'))) {
     const stayDayCount = countDaysAgo(shelter, animal.latestIntakeDate);
     if (stayDayCount === 0) continue;
     for (const vaccine of Object.entries(LOTS_BY_PRODUCT))

@@ -5,14 +5,13 @@ import { createCaseNote } from '../../src/modules/cases/case-notes.service.ts';
 import { addCaseOffender } from '../../src/modules/cases/case-offenders.service.ts';
 import { closeCase, updateCase } from '../../src/modules/cases/cases.service.ts';
 import type { Case } from '../../src/modules/cases/cases.tables.ts';
-import { writeFileContent } from '../../src/modules/files/file-content.ts';
 import { createCaseAttachment } from '../../src/modules/files/files.service.ts';
 import { createMileageEntry } from '../../src/modules/mileage/mileage.service.ts';
 import { createPerson } from '../../src/modules/people/people.service.ts';
-import { renderPdf } from '../../src/pdf/render-pdf.ts';
 import { STREET_NAMES } from '../sample-names.ts';
 import { DEMO_CALLS } from './demo-calls.ts';
 import { DEMO_CASES, type DemoCase } from './demo-cases.ts';
+import { writeDemoDocument } from './demo-documents.ts';
 import { getCurrentAnimalId } from './demo-lookups.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
@@ -34,10 +33,7 @@ async function createDemoCase(shelter: DemoShelter, demoCase: DemoCase): Promise
   for (const [noteDaysAgo, body] of Object.entries(notes))
     createCaseNote(shelter.getContext('officer', { daysAgo: Number(noteDaysAgo) }), id, { body });
   for (const [name, text] of Object.entries(documents)) {
-    const content = await renderPdf(context, { title: name, blocks: [{ type: 'paragraph', text }] });
-    createCaseAttachment(context, await writeFileContent(context, { name: `${name}.pdf`, content }), {
-      caseId: id,
-    });
+    createCaseAttachment(context, await writeDemoDocument(context, name, text), { caseId: id });
   }
   if (offender)
     addCaseOffender(context, id, createPerson(context, { ...offender, address: call.location }).id);

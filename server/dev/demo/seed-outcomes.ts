@@ -1,8 +1,7 @@
-import { and, eq } from 'drizzle-orm';
 import { countDaysBetween } from '../../src/lib/dates.ts';
-import { animals, hasCurrentStatus } from '../../src/modules/animals/animals.tables.ts';
 import { createOutcome } from '../../src/modules/outcomes/outcomes.service.ts';
-import { completeDemoOutcome, listDemoContacts } from './demo-outcomes.ts';
+import { listCurrentAnimals, listDemoContacts } from './demo-lookups.ts';
+import { completeDemoOutcome } from './demo-outcomes.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
 const FOSTER_HOME_COUNT = 5;
@@ -12,12 +11,7 @@ const PENDING_ADOPTION_COUNT = 2;
 export async function seedOutcomes({ random, getContext, getDate }: DemoShelter): Promise<void> {
   const context = getContext('coordinator');
   const { volunteers, residents } = listDemoContacts(context);
-  const currentAnimals = context.db
-    .select()
-    .from(animals)
-    .where(and(eq(animals.orgId, context.orgId), hasCurrentStatus))
-    .orderBy(animals.sequenceNumber)
-    .all();
+  const currentAnimals = listCurrentAnimals(context);
   const unhousedAnimals = currentAnimals.filter((animal) => animal.kennelId === null);
   const groupIds = new Set(unhousedAnimals.map((animal) => animal.litterId ?? animal.id));
 

@@ -1,18 +1,11 @@
-import type { RequestContext } from '../../src/context.ts';
 import { normaliseText } from '../../src/lib/text.ts';
-import { addPersonRole, createPerson, listPeople } from '../../src/modules/people/people.service.ts';
+import { addPersonRole, createPerson } from '../../src/modules/people/people.service.ts';
 import { FAMILY_NAMES, GIVEN_NAMES, STREET_NAMES } from '../sample-names.ts';
 import type { DemoShelter } from './demo-shelter.ts';
 
 const RESIDENT_COUNT = 88;
 const VOLUNTEER_COUNT = 8;
 const RESCUE_PARTNERS = ['North Coast Hound Rescue', 'Redwood Cat Alliance', 'Hoppy Endings Rabbit Rescue'];
-
-export function listResidents(context: RequestContext) {
-  return listPeople(context, { limit: 200 }).items.filter(
-    (person) => !person.roles.includes('rescue_partner'),
-  );
-}
 
 export function seedPeople({ random, getContext }: DemoShelter): void {
   const context = getContext('coordinator', { daysAgo: 370 });

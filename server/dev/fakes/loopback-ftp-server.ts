@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { FtpSrv } from 'ftp-srv';
 import { pino } from 'pino';
-import { findFreePort } from '../free-port.ts';
+import { findFreePort } from '../loopback.ts';
 
 const FTP_SERVER_SIGNALS = ['SIGTERM', 'SIGINT', 'SIGQUIT'] as const;
 

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { listenOnLoopback } from '../loopback.ts';
 import type { ReceivedMessage } from './message-recorder.ts';
 
 function toReceivedMessage(mail: ParsedMail, recipient: string): ReceivedMessage {
@@ -34,9 +33,7 @@ export async function startLoopbackSmtpServer(receivedMessages: ReceivedMessage[
     },
   });
   smtpServer.on('error', (error) => console.error('Loopback SMTP server:', error.message));
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
+  const port = await listenOnLoopback(smtpServer.server);
 
   return {
     url: `smtp://127.0.0.1:${port}`,

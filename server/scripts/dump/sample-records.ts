@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { createApiClient, type ApiClient } from '../../bench/api-client.ts';
 import { benchmarkCases } from '../../bench/cases/index.ts';
 import { generateOrganisation } from '../../bench/generate-database.ts';
+import { listenOnLoopback } from '../../dev/loopback.ts';
 import { createRandom } from '../../dev/random.ts';
 import { createApp } from '../../src/app.ts';
 import type { Dependencies, RequestContext } from '../../src/context.ts';
@@ -77,9 +78,8 @@ async function importSampleSheet({ tools, measureSuccess }: ApiClient): Promise<
 }
 
 async function sendSampleRequests(dependencies: Dependencies, context: RequestContext): Promise<void> {
-  const server = createApp(dependencies).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const server = createServer(createApp(dependencies));
+  const port = await listenOnLoopback(server);
   const client = createApiClient(`http://127.0.0.1:${port}`, context, createRandom(1));
   const { tools, measureSuccess } = client;
 

@@ -1,9 +1,9 @@
+import { updateOrganisation } from './organisations.ts';
 import { createPerson } from './people.ts';
 import { getSuccessBody, type TestClient } from './test-client.ts';
 
-export async function setTaxRate(admin: TestClient, taxRatePercent: number) {
-  const { updatedAt } = await getSuccessBody(admin.get('/orgs/current'));
-  return getSuccessBody(admin.patch('/orgs/current', { taxRatePercent, updatedAt }));
+export function setTaxRate(admin: TestClient, taxRatePercent: number) {
+  return updateOrganisation(admin, { taxRatePercent });
 }
 
 /** Creates a draft with one taxable line of 50.00 for a person with an email address, unless `fields` say otherwise. */

@@ -1,4 +1,3 @@
-import { createScheduler } from '../../src/jobs/scheduler.ts';
 import { getSuccessBody, type TestClient } from './test-client.ts';
 
 /** Creates an event at 14:00 on the test clock's first day, three hours after the clock's initial time. */
@@ -9,15 +8,4 @@ export function createEvent(client: TestClient, fields: object = {}) {
     endsAt: '2026-06-10T20:00:00.000Z',
   };
   return getSuccessBody(client.post('/events', { ...defaults, ...fields }));
-}
-
-/** Runs the jobs due at `instant` on a new scheduler, so that each call is also a server restart. */
-export function runJobsAt({ server }: TestClient, instant: string): Promise<void> {
-  server.clock.setTime(instant);
-  return createScheduler(server).runDueJobs();
-}
-
-export async function listNotificationsOfKind(client: TestClient, kind: string) {
-  const { items } = await getSuccessBody(client.get('/notifications'));
-  return items.filter((notification: { kind: string }) => notification.kind === kind);
 }

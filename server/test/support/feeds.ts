@@ -1,4 +1,3 @@
-import { pino } from 'pino';
 import { FTP_LOGIN } from '../../dev/fakes/loopback-ftp-server.ts';
 import { adoptAPetSite } from '../../src/integrations/listing-feeds/adopt-a-pet.ts';
 import { createFtpListingFeed } from '../../src/integrations/listing-feeds/ftp-listing-feed.ts';
@@ -6,8 +5,7 @@ import type { FeedTarget } from '../../src/integrations/listing-feeds/listing-fe
 import { petfinderSite } from '../../src/integrations/listing-feeds/petfinder.ts';
 import { createAdoptableAnimal } from './animals.ts';
 import { uploadPhoto } from './files.ts';
-import { createTestClient, getSuccessBody, type TestClient } from './test-client.ts';
-import { createTestServer } from './test-server.ts';
+import { createClientWithoutLogging, getSuccessBody, type TestClient } from './test-client.ts';
 
 /** Creates an adoptable animal that both sites accept. */
 export async function createListableAnimal(client: TestClient, fields: object = {}) {
@@ -33,23 +31,13 @@ export function saveFeedAccount(client: TestClient, target: FeedTarget, fields: 
   return getSuccessBody(client.put('/feed-account', { ...FTP_LOGIN, target, shelterId: 'tx123', ...fields }));
 }
 
-export async function enableFeeds(
-  client: TestClient,
-  switches: { feedAEnabled?: boolean; feedBEnabled?: boolean },
-) {
-  const { updatedAt } = await getSuccessBody(client.get('/orgs/current'));
-  await getSuccessBody(client.patch('/orgs/current', { ...switches, updatedAt }));
-}
-
 /** Returns an admin on a server with the real adapters, which upload to `urls`. Both accounts are saved. */
 export async function createFtpTestClient(urls: Record<FeedTarget, string>, timeoutMs?: number) {
   const listingFeeds = {
     a: createFtpListingFeed(petfinderSite, { url: urls.a, timeoutMs }),
     b: createFtpListingFeed(adoptAPetSite, { url: urls.b, timeoutMs }),
   };
-  const client = await createTestClient({
-    server: await createTestServer({ listingFeeds, logger: pino({ enabled: false }) }),
-  });
+  const client = await createClientWithoutLogging({ listingFeeds });
   await saveFeedAccount(client, 'a');
   await saveFeedAccount(client, 'b');
   return client;

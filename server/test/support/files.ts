@@ -1,5 +1,8 @@
+import { readdirSync } from 'node:fs';
 import sharp from 'sharp';
+import { getDataPaths } from '../../src/lib/data-paths.ts';
 import { getSuccessBody, type TestClient } from './test-client.ts';
+import type { TestServer } from './test-server.ts';
 
 export function createImage(width = 64, height = 48) {
   return sharp({ create: { width, height, channels: 3, background: 'orange' } });
@@ -16,4 +19,8 @@ export function uploadFile(
 
 export async function uploadPhoto(client: TestClient) {
   return getSuccessBody(uploadFile(client, 'photo.jpg', await createImage().jpeg().toBuffer()));
+}
+
+export function listStoredKeys(server: TestServer): string[] {
+  return readdirSync(getDataPaths(server.dataDirectory).filesDirectory);
 }

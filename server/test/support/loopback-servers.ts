@@ -1,13 +1,13 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { createServer, type Server, type Socket } from 'node:net';
 import { onTestFinished } from 'vitest';
 import { startLoopbackFtpServer } from '../../dev/fakes/loopback-ftp-server.ts';
+import { listenOnLoopback } from '../../dev/loopback.ts';
 
 /** Starts `server` on a free loopback port until the test finishes, and returns the port. */
-export async function listenOnLoopback(server: Server): Promise<number> {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+export async function listenUntilTestEnds(server: Server): Promise<number> {
   onTestFinished(() => void server.close());
-  return (server.address() as AddressInfo).port;
+  return listenOnLoopback(server);
 }
 
 /** Starts a server that accepts connections and never answers. */
@@ -19,7 +19,7 @@ export async function startUnresponsiveServer() {
     for (const socket of sockets) socket.destroy();
   }
   onTestFinished(close);
-  return { port: await listenOnLoopback(server), firstConnection: once(server, 'connection'), close };
+  return { port: await listenUntilTestEnds(server), firstConnection: once(server, 'connection'), close };
 }
 
 export async function startFtpServer() {

@@ -3,7 +3,7 @@ import { getAnimal } from './animals.ts';
 import { createPerson } from './people.ts';
 import { getSuccessBody, type TestClient } from './test-client.ts';
 
-export const TEST_SIGNATURE = createSampleSignature('Sam Rivera');
+const TEST_SIGNATURE = createSampleSignature('Sam Rivera');
 
 /** Sends POST /outcomes. `fields` default to an adoption by a new person. */
 export async function startOutcome(client: TestClient, animalId: string, fields: object = {}) {

@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import { createApiClient } from '../../bench/api-client.ts';
 import { generateOrganisation } from '../../bench/generate-database.ts';
 import { createRandom } from '../../dev/random.ts';
@@ -9,6 +8,5 @@ export async function createPopulatedOrganisation(server: TestServer, seed: numb
   // Thousands of requests follow, and these tests do not depend on durability.
   server.db.$client.pragma('synchronous = OFF');
   const context = await generateOrganisation(server, { name: `populated${seed}`, scale: 0.1, seed });
-  const { port } = server.httpServer.address() as AddressInfo;
-  return createApiClient(`http://127.0.0.1:${port}`, context, createRandom(seed));
+  return createApiClient(server.origin, context, createRandom(seed));
 }

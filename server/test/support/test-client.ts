@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pino } from 'pino';
 import supertest from 'supertest';
 import { runInTransaction } from '../../src/db/connection.ts';
 import { authenticateToken, createSession } from '../../src/modules/sessions/sessions.service.ts';
@@ -70,6 +71,12 @@ export async function createTestClient({
   const { user } = runInTransaction(testServer.db, () => createOrganisation(testServer, input, passwordHash));
   const admin = signInUser(testServer, user);
   return role === 'admin' ? admin : createColleague(admin, role);
+}
+
+/** Signs in an admin on a server that logs nothing, for a test that causes an error on purpose. */
+export async function createClientWithoutLogging(overrides?: Parameters<typeof createTestServer>[0]) {
+  const server = await createTestServer({ logger: pino({ enabled: false }), ...overrides });
+  return createTestClient({ server });
 }
 
 /** Returns the body of a successful response. Throws with the error body otherwise, so a failed set-up is visible. */

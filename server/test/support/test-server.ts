@@ -1,17 +1,12 @@
-import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
+import { createFakeServices } from '../../dev/dev-dependencies.ts';
 import { createAdjustableClock } from '../../dev/fakes/adjustable-clock.ts';
-import { createFakeBilling } from '../../dev/fakes/fake-billing.ts';
-import { createFakeListingFeeds } from '../../dev/fakes/fake-listing-feeds.ts';
-import {
-  createRecordingMailer,
-  createRecordingSmsSender,
-  type ReceivedMessage,
-} from '../../dev/fakes/message-recorder.ts';
+import { listenOnLoopback } from '../../dev/loopback.ts';
 import { createApp } from '../../src/app.ts';
 import type { Dependencies } from '../../src/context.ts';
 import { openDatabase } from '../../src/db/connection.ts';
@@ -36,23 +31,18 @@ export async function createTestServer(overrides: Partial<Omit<Dependencies, 'cl
   const { databasePath, filesDirectory } = getDataPaths(dataDirectory);
   writeFileSync(databasePath, migratedDatabaseImage);
 
-  const receivedMessages: ReceivedMessage[] = [];
   const dependencies = {
     db: openDatabase(databasePath),
     clock: createAdjustableClock(TEST_START_INSTANT),
     logger: pino({ level: 'error' }),
     fileStore: createDiskFileStore(filesDirectory),
-    billing: createFakeBilling(),
-    mailer: createRecordingMailer(receivedMessages),
-    smsSender: createRecordingSmsSender(receivedMessages),
-    receivedMessages,
-    listingFeeds: createFakeListingFeeds(),
+    ...createFakeServices(),
     publicUrl: 'https://shelter.example',
     encryptionKey: Buffer.alloc(32, 'test'),
     ...overrides,
   };
-  const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
+  const httpServer = createServer(createApp(dependencies));
+  const origin = `http://127.0.0.1:${await listenOnLoopback(httpServer)}`;
 
   onTestFinished(() => {
     httpServer.close();
@@ -60,7 +50,7 @@ export async function createTestServer(overrides: Partial<Omit<Dependencies, 'cl
     dependencies.db.$client.close();
     rmSync(dataDirectory, { recursive: true, force: true });
   });
-  return { ...dependencies, httpServer, dataDirectory };
+  return { ...dependencies, httpServer, origin, dataDirectory };
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;

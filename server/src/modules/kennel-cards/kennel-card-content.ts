@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
@@ -27,14 +28,18 @@ function describeAvailability(context: OrgContext, animal: Animal): string {
   return animal.status === 'adoptable' ? 'Ready for adoption' : '';
 }
 
+function describeAge(birthDate: string | null, today: string): string {
+  if (!birthDate) return 'Unknown';
+  if (birthDate >= today) return 'Newborn';
+  // date-fns corrects for the server's daylight saving, so it needs the local midnights that parseISO returns.
+  return `About ${formatDistanceStrict(parseISO(today), parseISO(birthDate), { roundingMethod: 'floor' })}`;
+}
+
 function listFacts(context: OrgContext, animal: Animal): KennelCardContent['facts'] {
   const { estimatedBirthDate, latestIntakeDate } = animal;
-  const age =
-    estimatedBirthDate &&
-    formatDistanceStrict(getToday(context), estimatedBirthDate, { roundingMethod: 'floor' });
   return [
     { label: 'Sex', value: SEX_LABELS[animal.sex] },
-    { label: 'Age', value: age ? `About ${age}` : 'Unknown' },
+    { label: 'Age', value: describeAge(estimatedBirthDate, getToday(context)) },
     { label: 'Colour', value: animal.colour || 'Unknown' },
     { label: 'Arrived', value: latestIntakeDate ? formatDate(context.organisation, latestIntakeDate) : '–' },
     { label: 'Sterilised', value: TRI_STATE_LABELS[animal.sterilised] },
