@@ -13,7 +13,7 @@ const listOperationIds = (selectedRoutes) => selectedRoutes.map((route) => route
 const isPermitted = (role, route) =>
   [route.permission].flat().some((permission) => ROLE_PERMISSIONS[role].includes(permission));
 
-/** Calls each route with an empty body and returns the ids of those that answer `status`. */
+/** Calls each route with an empty body and returns the ids of those that return `status`. */
 async function listOperationsWithStatus(client, selectedRoutes, status) {
   const matchingRoutes = [];
   for (const route of selectedRoutes) {

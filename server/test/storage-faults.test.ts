@@ -36,14 +36,14 @@ function getStoredState({ server }: TestClient) {
   return { database: dumpDatabase(server.db), keys: listStoredKeys(server) };
 }
 
-/** Returns a function that lifts the limit. SQLite raises a `max_page_count` below the current size to that size. */
+/** Returns a function that removes the limit. SQLite raises a `max_page_count` below the current size to that size. */
 function limitDatabaseSize({ db }: TestServer): () => void {
   db.$client.exec('VACUUM');
   db.$client.pragma('max_page_count = 1');
   return () => db.$client.pragma('max_page_count = 1000000');
 }
 
-/** Fails every write after the first `successCount` with ENOSPC. Returns a function that lifts the limit. */
+/** Fails every write after the first `successCount` with ENOSPC. Returns a function that removes the limit. */
 function limitFileStoreWrites({ fileStore }: TestServer, successCount = 0): () => void {
   const { write } = fileStore;
   const error = Object.assign(new Error('ENOSPC: no space left on device, write'), { code: 'ENOSPC' });

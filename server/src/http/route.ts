@@ -66,7 +66,7 @@ interface RouteInput<
 }
 
 interface JsonHandlers<Input, Response, Prepared> {
-  /** Fields absent from this schema are removed from the response. Without a schema the route answers 204. */
+  /** Fields absent from this schema are removed from the response. Without a schema the route returns 204. */
   response?: Response;
   /** Overrides 201 for a POST that creates no resource. */
   status?: 200;

@@ -26,7 +26,7 @@ function isRightToLeft(line: string): boolean {
   return countMatches(/\p{sc=Arabic}/gu) > countMatches(/\p{L}/gu) * MIN_RIGHT_TO_LEFT_FRACTION;
 }
 
-/** pdfkit omits a character that the font lacks, which would change the text without a trace. */
+/** pdfkit omits a character that the font lacks, which would change the text silently. */
 function replaceMissingGlyphs({ text, script }: TextRun): TextRun {
   const font = getFont(script);
   const replacement = script === 'latin' ? '\ufffd' : '?';

@@ -10,7 +10,7 @@ export async function listenUntilTestEnds(server: Server): Promise<number> {
   return listenOnLoopback(server);
 }
 
-/** Starts a server that accepts connections and never answers. */
+/** Starts a server that accepts connections and never responds. */
 export async function startUnresponsiveServer() {
   const sockets: Socket[] = [];
   const server = createServer((socket) => sockets.push(socket));

@@ -67,7 +67,7 @@ export function sendInvitation(context: RequestContext, user: User): void {
   });
 }
 
-/** Behaves the same towards the caller whether or not `email` has an account. */
+/** Has the same response whether or not `email` has an account. */
 export function requestPasswordReset(dependencies: Dependencies, email: string): void {
   if (!isEmailConfigured(dependencies)) {
     throw new BusinessRuleError(

@@ -46,7 +46,7 @@ export const adoptabilitySchema = z.object({ isAdoptable: z.boolean() });
 export const listAnimalsQuerySchema = pageQuerySchema.extend({
   search: freeText().optional(),
   status: animalStatusSchema.optional(),
-  /** `current` is every animal with an open stay; `on_site` leaves out those in foster homes. */
+  /** `current` is every animal with an open stay; `on_site` excludes those in foster homes. */
   scope: z.enum(['current', 'on_site']).meta({ id: 'AnimalScope' }).optional(),
   species: speciesSchema.optional(),
   kennelId: idSchema.optional(),

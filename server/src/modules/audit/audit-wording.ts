@@ -1,4 +1,4 @@
-/** Columns that only change along with another column, and so tell a reader nothing more. */
+/** Columns that only change along with another column, and are omitted from the activity log. */
 const DERIVED_FIELDS = [
   'sortKey',
   'wardSortKey',

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { countRecords } from '../../db/records.ts';
 import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';

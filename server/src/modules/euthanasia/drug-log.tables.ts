@@ -27,7 +27,7 @@ export const drugBottles = sqliteTable(
   (table) => [tenantPrimaryKey(table), uniqueIndex('drug_bottles_number').on(table.orgId, table.number)],
 );
 
-/** Append-only: no row is updated or deleted. A mistake is answered with a 'correction' entry. */
+/** Append-only: no row is updated or deleted. An error is corrected with a 'correction' entry. */
 export const drugLogEntries = sqliteTable(
   'drug_log_entries',
   {

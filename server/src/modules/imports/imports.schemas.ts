@@ -19,7 +19,7 @@ const valueMappingSchema = z.object({
   target: targetSchema.nullable(),
 });
 
-/** A part that is left out is proposed by the server. */
+/** An omitted field is proposed by the server. */
 export const mappingInputSchema = z
   .object({
     recordType: recordTypeSchema,

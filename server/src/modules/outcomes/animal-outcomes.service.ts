@@ -19,7 +19,7 @@ import {
 } from './outcome-records.ts';
 import { isSignedOutcomeType, OUTCOME_PERMISSIONS } from './outcome-types.ts';
 import type { OutcomeDefaultsQuery } from './outcomes.schemas.ts';
-import { findIntakeVoidRefusal } from './void.service.ts';
+import { findIntakeVoidRefusal } from './void-intake.service.ts';
 
 const LARGEST_PAGE = { limit: 200 };
 

@@ -1,20 +1,12 @@
-import { z } from 'zod';
 import type { RequestContext } from '../../context.ts';
 import { assertNotStale, updateRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { verifyPassword } from '../users/passwords.ts';
-import { updateUserSchema } from '../users/users.schemas.ts';
 import { parseUserPhone } from '../users/users.service.ts';
 import { users, type User } from '../users/users.tables.ts';
+import type { UpdateProfileInput } from './profile.schemas.ts';
 
-export const updateProfileSchema = updateUserSchema
-  .pick({ name: true, phone: true, updatedAt: true })
-  .extend({ isEmailEnabled: z.boolean().optional(), isSmsEnabled: z.boolean().optional() });
-
-export function updateProfile(
-  context: RequestContext,
-  { updatedAt, ...changes }: z.output<typeof updateProfileSchema>,
-): User {
+export function updateProfile(context: RequestContext, { updatedAt, ...changes }: UpdateProfileInput): User {
   assertNotStale(context.user, updatedAt);
   return updateRecord(context, users, context.userId, {
     ...changes,

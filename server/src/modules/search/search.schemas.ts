@@ -28,7 +28,7 @@ export const searchQuerySchema = pageQuerySchema.extend({
 export const searchResultsSchema = createPageSchema(searchResultSchema).extend({
   /** The types that the user may search. */
   permittedTypes: z.array(searchTypeSchema),
-  /** The types of which a search without `type` left matches out. */
+  /** The types whose matches a search without `type` truncated. */
   truncatedTypes: z.array(searchTypeSchema),
 });
 

@@ -20,7 +20,7 @@ export const tasks = sqliteTable(
     status: text({ enum: TASK_STATUSES }).notNull().default('open'),
     dueAt: text().notNull(),
     assigneeId: text(),
-    /** The role that the task waits for while `assigneeId` is null. */
+    /** The role that can claim the task while `assigneeId` is null. */
     role: text({ enum: ROLES }),
     animalId: text(),
     stayId: text(),

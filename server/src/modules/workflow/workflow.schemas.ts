@@ -43,7 +43,7 @@ export const updateWorkflowStepSchema = createWorkflowStepSchema
   .extend({
     /** The zero-based index among the steps that precede an adoption. */
     position: z.int().min(0).max(MAX_STEP_COUNT),
-    /** Moves the mark from the step that has it. */
+    /** Clears `isHoldStep` on every other step. */
     isHoldStep: z.literal(true),
   })
   .partial()

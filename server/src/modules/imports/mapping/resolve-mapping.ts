@@ -8,7 +8,7 @@ import { createFieldReader } from './field-reader.ts';
 import { DATE_FIELDS, listFields } from './import-fields.ts';
 import { createValueCollector } from './value-mapping.ts';
 
-/** Completes `input` with a proposal for every part that it leaves out. */
+/** Completes `input` with a proposal for every field that it omits. */
 export async function resolveMapping(sheet: Sheet, input: MappingInput) {
   const recordType = input.recordType ?? detectRecordType(sheet.headers);
   const columns = input.columns ?? proposeColumns(recordType, sheet.headers);

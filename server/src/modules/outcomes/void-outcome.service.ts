@@ -4,27 +4,16 @@ import { getRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { getNow } from '../../lib/dates.ts';
 import { changeAnimalStatus } from '../animals/animal-status.ts';
-import { stays, type Stay } from '../animals/animals.tables.ts';
-import { addTimelineEntry } from '../animals/timeline.service.ts';
+import { stays } from '../animals/animals.tables.ts';
 import { resumeAnimalCare } from '../care/stay-care.ts';
 import { contracts, type Contract } from '../contracts/contracts.tables.ts';
 import { assertNotCremated } from '../euthanasia/cremations.service.ts';
 import { applyStrayHold } from '../holds/holds.service.ts';
 import { voidOutcomeInvoice } from '../invoices/outcome-invoices.ts';
-import {
-  listMatchedReports,
-  reopenLostReport,
-  restoreMatchedLostReports,
-} from '../lost-reports/lost-report-status.ts';
+import { restoreMatchedLostReports } from '../lost-reports/lost-report-status.ts';
 import { removePersonRole } from '../people/people.service.ts';
 import { resumeStayWorkflow, startStayWorkflow } from '../workflow/stay-workflow.service.ts';
-import { stopStayActivity } from './outcome-completion.ts';
-import {
-  addOutcomeTimelineEntry,
-  findLatestCompletedOutcome,
-  findLatestOutcome,
-  listContractOutcomes,
-} from './outcome-records.ts';
+import { addOutcomeTimelineEntry, findLatestOutcome, listContractOutcomes } from './outcome-records.ts';
 import { OUTCOME_LABELS, SIGNER_ROLES } from './outcome-types.ts';
 import { outcomes, type Outcome } from './outcomes.tables.ts';
 
@@ -86,30 +75,4 @@ export function voidOutcome(context: OrgContext, id: string, reason: string): Ou
   if (contractId) voidUnusedContract(context, contractId, reason);
   addOutcomeTimelineEntry(context, outcome, { title: `${OUTCOME_LABELS[type]} voided`, detail: reason });
   return outcome;
-}
-
-/** Returns why the intake of `stay` cannot be voided, or null when it can. */
-export function findIntakeVoidRefusal(context: OrgContext, stay: Stay): string | null {
-  if (stay.voidedAt) return 'This intake is already voided.';
-  if (stay.outcomeDate) return 'This stay has ended. Void its outcome first.';
-  if (findLatestCompletedOutcome(context, stay.id))
-    return 'This stay has a signed contract, so its intake cannot be voided.';
-  return null;
-}
-
-export function voidIntake(context: OrgContext, stayId: string, reason: string): Stay {
-  const stay = getRecord(context, stays, stayId);
-  const refusal = findIntakeVoidRefusal(context, stay);
-  if (refusal) throw new BusinessRuleError('invalid_transition', refusal);
-  changeAnimalStatus(context, stay.animalId, 'void_intake', { reason });
-  stopStayActivity(context, stay);
-  for (const report of listMatchedReports(context, stay.animalId)) reopenLostReport(context, report.id);
-  addTimelineEntry(context, {
-    animalId: stay.animalId,
-    kind: 'intake',
-    title: 'Intake voided',
-    detail: reason,
-    readPermission: 'outcomes:read',
-  });
-  return getRecord(context, stays, stayId);
 }
