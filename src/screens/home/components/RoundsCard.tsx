@@ -24,11 +24,11 @@ function getActionLabel(
 }
 
 export function RoundsCard({ rounds, canRecord, onOpen }: RoundsCardProps) {
+  const { hasLargeText } = useLayout();
   const { period, animalCount, doneCount, dueDoseCount } = rounds;
   const action = getActionLabel(rounds, canRecord);
   if (animalCount === 0 && dueDoseCount === 0) return null;
 
-  const { hasLargeText } = useLayout();
   const openButton = (
     <Button
       label={action}
