@@ -1,6 +1,7 @@
 import { VideoView, type VideoPlayer } from 'expo-video';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/shared/AppText';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { TrainingVideo } from '@/services/api';
@@ -51,11 +52,16 @@ export function PlayerFrame({ video, player, hasStarted, isLoading }: PlayerFram
           role="button"
           aria-label={t('training.play')}
           onPress={() => player.play()}
-          className="absolute inset-0 justify-center bg-header-inset active:opacity-90"
+          className="absolute inset-0 justify-center gap-4 bg-header-inset p-4 active:opacity-90"
         >
-          <VideoPoster video={video}>
-            <PlayGlyph isLoading={isLoading} />
-          </VideoPoster>
+          <View className="overflow-hidden rounded-field">
+            <VideoPoster video={video}>
+              <PlayGlyph isLoading={isLoading} />
+            </VideoPoster>
+          </View>
+          <AppText variant="rowTitle" color="onHeader" className="text-center">
+            {video.summary}
+          </AppText>
         </Pressable>
       )}
     </View>
