@@ -1,16 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { darkColors, lightColors, type Colors } from './colors';
 import { fontFamilies } from './typography';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Colors): MD3Theme {
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme, so importing one bundles every component.
+function createPaperTheme(colors: Colors, inverseColors: Colors): MD3Theme {
   const fonts = configureFonts({
     config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
   });
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: colors === darkColors,
     fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, fontFamily: fontFamilies.semibold } },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,
@@ -25,12 +27,12 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Co
       inverseSurface: inverseColors.surface,
       inverseOnSurface: inverseColors.text,
       inversePrimary: inverseColors.primary,
-      elevation: { ...baseTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
+      elevation: { ...DefaultTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
     },
   };
 }
 
 export const themes = {
-  light: { colors: lightColors, paperTheme: createPaperTheme(MD3LightTheme, lightColors, darkColors) },
-  dark: { colors: darkColors, paperTheme: createPaperTheme(MD3DarkTheme, darkColors, lightColors) },
+  light: { colors: lightColors, paperTheme: createPaperTheme(lightColors, darkColors) },
+  dark: { colors: darkColors, paperTheme: createPaperTheme(darkColors, lightColors) },
 };
