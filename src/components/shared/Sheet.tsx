@@ -76,7 +76,10 @@ function SheetPanel({
       >
         <View
           {...(!isWide && dragProps)}
-          className="flex-row items-center gap-3 py-3 pl-4 pr-2 web:touch-none"
+          className={clsx(
+            'flex-row items-center gap-3 pb-3 pl-4 pr-2 web:touch-none',
+            isWide ? 'pt-3' : 'pt-5',
+          )}
         >
           {!isWide && (
             <View className="absolute left-0 right-0 top-1.5 items-center">
