@@ -59,15 +59,16 @@ CREATE TABLE `animals` (
 	`description` text DEFAULT '' NOT NULL,
 	`staff_notes` text DEFAULT '' NOT NULL,
 	`archived_at` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`kennel_id`,`org_id`) REFERENCES `kennels`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `animals_sequence` ON `animals` (`org_id`,`sequence_number`);--> statement-breakpoint
-CREATE INDEX `animals_status` ON `animals` (`org_id`,`status`,`latest_intake_date`,`sequence_number`,`kennel_id`,`id`);--> statement-breakpoint
-CREATE INDEX `animals_intake` ON `animals` (`org_id`,`latest_intake_date`,`sequence_number`,`species`);--> statement-breakpoint
-CREATE INDEX `animals_name` ON `animals` (`org_id`,`sort_key`,`sequence_number`,`species`,`status`);--> statement-breakpoint
+CREATE INDEX `animals_status` ON `animals` (`org_id`,`status`,`latest_intake_date`,`sequence_number`,`kennel_id`,`id`,`archived_at`);--> statement-breakpoint
+CREATE INDEX `animals_intake` ON `animals` (`org_id`,`latest_intake_date`,`sequence_number`,`species`,`search_terms`);--> statement-breakpoint
+CREATE INDEX `animals_name` ON `animals` (`org_id`,`sort_key`,`sequence_number`,`species`,`status`,`search_terms`);--> statement-breakpoint
 CREATE INDEX `animals_current_intake` ON `animals` (`org_id`,`latest_intake_date`,`sequence_number`) WHERE status in ('in_care', 'adoptable', 'fostered');--> statement-breakpoint
 CREATE INDEX `animals_current_name` ON `animals` (`org_id`,`sort_key`,`sequence_number`) WHERE status in ('in_care', 'adoptable', 'fostered');--> statement-breakpoint
 CREATE INDEX `animals_species_birth` ON `animals` (`id`,`species`,`estimated_birth_date`);--> statement-breakpoint
@@ -177,13 +178,14 @@ CREATE TABLE `calls` (
 	`description` text DEFAULT '' NOT NULL,
 	`action_taken` text DEFAULT '' NOT NULL,
 	`case_id` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`officer_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`case_id`,`org_id`) REFERENCES `cases`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `calls_received` ON `calls` (`org_id`,`received_at`,`id`);--> statement-breakpoint
+CREATE INDEX `calls_received` ON `calls` (`org_id`,`received_at`,`id`,`search_terms`);--> statement-breakpoint
 CREATE INDEX `calls_status` ON `calls` (`org_id`,`status`,`received_at`,`id`);--> statement-breakpoint
 CREATE INDEX `calls_location` ON `calls` (`org_id`,`normalised_location`,`received_at`);--> statement-breakpoint
 CREATE INDEX `calls_case` ON `calls` (`org_id`,`case_id`,`received_at`) WHERE case_id is not null;--> statement-breakpoint
@@ -273,6 +275,7 @@ CREATE TABLE `cases` (
 	`opened_date` text NOT NULL,
 	`closed_date` text,
 	`resolution` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`officer_id`,`org_id`) REFERENCES `users`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
@@ -552,6 +555,7 @@ CREATE TABLE `files` (
 	`case_id` text,
 	`folder_id` text,
 	`uploaded_by_id` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
@@ -562,11 +566,11 @@ CREATE TABLE `files` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `files_key` ON `files` (`key`);--> statement-breakpoint
-CREATE INDEX `files_created` ON `files` (`org_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `files_created` ON `files` (`org_id`,`created_at`,`id`,`size`,`search_terms`);--> statement-breakpoint
 CREATE INDEX `files_animal` ON `files` (`org_id`,`animal_id`,`created_at`,`id`) WHERE animal_id is not null;--> statement-breakpoint
 CREATE INDEX `files_person` ON `files` (`org_id`,`person_id`,`created_at`,`id`) WHERE person_id is not null;--> statement-breakpoint
 CREATE INDEX `files_case` ON `files` (`org_id`,`case_id`,`created_at`,`id`) WHERE case_id is not null;--> statement-breakpoint
-CREATE INDEX `files_folder` ON `files` (`org_id`,`folder_id`,`created_at`,`id`) WHERE folder_id is not null;--> statement-breakpoint
+CREATE INDEX `files_folder` ON `files` (`org_id`,`folder_id`,`created_at`,`id`,`read_permission`) WHERE folder_id is not null;--> statement-breakpoint
 CREATE TABLE `folders` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
@@ -647,6 +651,7 @@ CREATE TABLE `inventory_items` (
 	`is_officer_kit` integer DEFAULT false NOT NULL,
 	`notes` text DEFAULT '' NOT NULL,
 	`archived_at` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action
 );
@@ -742,6 +747,7 @@ CREATE TABLE `kennels` (
 	`capacity` integer DEFAULT 1 NOT NULL,
 	`species` text,
 	`archived_at` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action
 );
@@ -763,6 +769,7 @@ CREATE TABLE `licences` (
 	`notes` text DEFAULT '' NOT NULL,
 	`previous_licence_id` text,
 	`is_renewed` integer DEFAULT false NOT NULL,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`animal_id`,`org_id`) REFERENCES `animals`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
@@ -770,7 +777,7 @@ CREATE TABLE `licences` (
 	FOREIGN KEY (`previous_licence_id`,`org_id`) REFERENCES `licences`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `licences_current` ON `licences` (`org_id`,`is_renewed`,`expiry_date`,`id`) WHERE voided_at is null;--> statement-breakpoint
+CREATE INDEX `licences_current` ON `licences` (`org_id`,`is_renewed`,`expiry_date`,`id`,`animal_id`,`search_terms`) WHERE voided_at is null;--> statement-breakpoint
 CREATE INDEX `licences_number` ON `licences` (`org_id`,`number`,`is_renewed`,`expiry_date`) WHERE voided_at is null;--> statement-breakpoint
 CREATE INDEX `licences_animal` ON `licences` (`org_id`,`animal_id`,`expiry_date`,`id`);--> statement-breakpoint
 CREATE INDEX `licences_owner` ON `licences` (`org_id`,`owner_id`,`issue_date`,`id`) WHERE owner_id is not null;--> statement-breakpoint
@@ -794,6 +801,7 @@ CREATE TABLE `lost_reports` (
 	`contact_person_id` text,
 	`matched_animal_id` text,
 	`resolution` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`contact_person_id`,`org_id`) REFERENCES `people`(`id`,`org_id`) ON UPDATE no action ON DELETE no action,
@@ -877,6 +885,7 @@ CREATE TABLE `vet_offices` (
 	`email` text,
 	`address` text DEFAULT '' NOT NULL,
 	`archived_at` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action
 );
@@ -1043,7 +1052,7 @@ CREATE TABLE `notifications` (
 );
 --> statement-breakpoint
 CREATE INDEX `notifications_inbox` ON `notifications` (`user_id`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `notifications_unread` ON `notifications` (`user_id`,`is_read`,`created_at`);--> statement-breakpoint
+CREATE INDEX `notifications_unread` ON `notifications` (`user_id`,`is_read`,`created_at`,`id`,`read_permission`);--> statement-breakpoint
 CREATE INDEX `notifications_replacement` ON `notifications` (`user_id`,`replacement_key`,`is_read`) WHERE replacement_key is not null;--> statement-breakpoint
 CREATE TABLE `organisations` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -1134,12 +1143,15 @@ CREATE TABLE `people` (
 	`is_do_not_adopt` integer DEFAULT false NOT NULL,
 	`do_not_adopt_reason` text DEFAULT '' NOT NULL,
 	`archived_at` text,
+	`search_terms` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`id`, `org_id`),
 	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `people_sort` ON `people` (`org_id`,`sort_key`,`id`,`roles`);--> statement-breakpoint
-CREATE INDEX `people_archived` ON `people` (`org_id`,`sort_key`,`id`) WHERE archived_at is not null;--> statement-breakpoint
+CREATE INDEX `people_sort` ON `people` (`org_id`,`sort_key`,`id`,`roles`,`search_terms`);--> statement-breakpoint
+CREATE INDEX `people_search_terms` ON `people` (`id`,`search_terms`);--> statement-breakpoint
+CREATE INDEX `people_org` ON `people` (`org_id`);--> statement-breakpoint
+CREATE INDEX `people_archived` ON `people` (`org_id`,`sort_key`,`id`,`archived_at`) WHERE archived_at is not null;--> statement-breakpoint
 CREATE INDEX `people_do_not_adopt` ON `people` (`org_id`,`is_do_not_adopt`,`sort_key`,`id`) WHERE is_do_not_adopt = 1;--> statement-breakpoint
 CREATE INDEX `people_email` ON `people` (`email`,`org_id`) WHERE email is not null;--> statement-breakpoint
 CREATE INDEX `people_phone` ON `people` (`normalised_phone`,`org_id`) WHERE normalised_phone is not null;--> statement-breakpoint
@@ -1180,7 +1192,6 @@ CREATE TABLE `search_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `search_entries_record` ON `search_entries` (`record_id`);--> statement-breakpoint
-CREATE INDEX `search_entries_terms` ON `search_entries` (`org_id`,`entity`,`terms`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -1228,7 +1239,7 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE INDEX `tasks_open` ON `tasks` (`org_id`,`due_at`,`sequence_number`,`assignee_id`,`role`,`is_overdue_notified`) WHERE status in ('open', 'in_progress');--> statement-breakpoint
-CREATE INDEX `tasks_completed` ON `tasks` (`org_id`,`completed_at`,`sequence_number`,`due_at`) WHERE completed_at is not null;--> statement-breakpoint
+CREATE INDEX `tasks_completed` ON `tasks` (`org_id`,`completed_at`,`sequence_number`,`due_at`,`animal_id`) WHERE completed_at is not null;--> statement-breakpoint
 CREATE INDEX `tasks_completed_by` ON `tasks` (`org_id`,`completed_by_id`,`completed_at`,`sequence_number`) WHERE completed_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `tasks_sequence` ON `tasks` (`org_id`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `tasks_animal` ON `tasks` (`animal_id`,`org_id`,`due_at`,`sequence_number`);--> statement-breakpoint
@@ -1283,6 +1294,7 @@ CREATE TABLE `step_periods` (
 --> statement-breakpoint
 CREATE INDEX `step_periods_stay` ON `step_periods` (`stay_id`,`org_id`);--> statement-breakpoint
 CREATE INDEX `step_periods_step` ON `step_periods` (`org_id`,`left_at`,`step_id`,`entered_at`,`stay_id`);--> statement-breakpoint
+CREATE INDEX `step_periods_duration` ON `step_periods` (`step_id`,`left_at`,`entered_at`,`stay_id`) WHERE left_at is not null;--> statement-breakpoint
 CREATE TABLE `task_templates` (
 	`id` text NOT NULL,
 	`org_id` text NOT NULL,
