@@ -26,7 +26,7 @@ test('acceptance 12: reducing a medication at its reorder level creates a low-st
 
   await expect(getVisibleText(page, '19.5 tablets')).toBeVisible();
   await page.goto('/notifications');
-  await expect(getVisibleText(page, 'Amoxicillin is running low')).toBeVisible();
+  await expect(getVisibleText(page, 'Running low: Amoxicillin')).toBeVisible();
 });
 
 test('an officer uses, undoes and restocks a kit item in one tap each', async ({ page }) => {

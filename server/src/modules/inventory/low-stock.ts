@@ -28,7 +28,7 @@ export function alertLowStock(context: OrgContext, item: InventoryItem): void {
   const recipients = listActiveUsers(context).filter((user) => isAlertRecipient(context, user, item));
   notifyUsers(context, recipients, {
     kind: 'low_stock',
-    title: item.quantity > 0 ? `${item.name} is running low` : `${item.name} has run out`,
+    title: item.quantity > 0 ? `Running low: ${item.name}` : `Out of stock: ${item.name}`,
     body: `${item.name} (${item.unit}): ${Math.max(item.quantity, 0)} left, reorder at ${item.reorderAt}`,
     link: { type: 'inventory_item', id: item.id },
     readPermission: 'inventory:read',
