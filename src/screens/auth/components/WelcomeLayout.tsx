@@ -42,24 +42,32 @@ function BrandPanel() {
   );
 }
 
+/** Puts the brand panel beside `children` on a desktop. */
+export function BrandFrame({ children }: { children: ReactNode }) {
+  const { isDesktop } = useLayout();
+  return (
+    <View className="flex-1 flex-row bg-background">
+      {isDesktop && <BrandPanel />}
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+}
+
 /** The brand panel above the form on a phone, and beside it on a desktop. */
 export function WelcomeLayout({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const { isDesktop } = useLayout();
   return (
-    <View className="flex-1 flex-row bg-background">
-      {isDesktop && <BrandPanel />}
-      <View className="flex-1">
-        <ScreenScrollView isRefreshable={false} isPadded={false}>
-          {!isDesktop && <BrandPanel />}
-          <View
-            className={clsx('grow bg-background', isDesktop ? 'justify-center' : '-mt-6 rounded-t-sheet')}
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="w-full max-w-[440px] gap-4 self-center px-4 pt-6">{children}</View>
-          </View>
-        </ScreenScrollView>
-      </View>
-    </View>
+    <BrandFrame>
+      <ScreenScrollView isRefreshable={false} isPadded={false}>
+        {!isDesktop && <BrandPanel />}
+        <View
+          className={clsx('grow bg-background', isDesktop ? 'justify-center' : '-mt-6 rounded-t-sheet')}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="w-full max-w-[440px] gap-4 self-center px-4 pt-6">{children}</View>
+        </View>
+      </ScreenScrollView>
+    </BrandFrame>
   );
 }

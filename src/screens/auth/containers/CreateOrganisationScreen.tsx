@@ -14,6 +14,7 @@ import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { emailSchema, newPasswordSchema, requiredTextSchema } from '@/lib/form-schemas';
 import { createOrganisationMutation } from '@/services/api';
+import { BrandFrame } from '../components/WelcomeLayout';
 
 const organisationFormSchema = z.object({
   organisationName: requiredTextSchema,
@@ -47,48 +48,50 @@ export function CreateOrganisationScreen() {
   const { save, isSaving } = useSave(createOrganisationMutation(), { form, onSuccess: signIn });
 
   return (
-    <FormScreen
-      title={t('auth.createOrganisationTitle')}
-      onBack={() => navigation.popTo('SignIn')}
-      form={form}
-      submitLabel={t('auth.createOrganisation')}
-      isSaving={isSaving}
-      onSubmit={form.handleSubmit((values) => save({ body: { ...values, ...getRegionalSettings() } }))}
-    >
-      <View className="flex-row items-end overflow-hidden rounded-card bg-success-tint pr-1">
-        <View className="flex-1 gap-0.5 self-center py-4 pl-4">
-          <AppText variant="heading">{t('auth.welcome')}</AppText>
-          <AppText color="textMuted">{t('auth.createOrganisationIntro')}</AppText>
+    <BrandFrame>
+      <FormScreen
+        title={t('auth.createOrganisationTitle')}
+        onBack={() => navigation.popTo('SignIn')}
+        form={form}
+        submitLabel={t('auth.createOrganisation')}
+        isSaving={isSaving}
+        onSubmit={form.handleSubmit((values) => save({ body: { ...values, ...getRegionalSettings() } }))}
+      >
+        <View className="flex-row items-end overflow-hidden rounded-card bg-success-tint pr-1">
+          <View className="flex-1 gap-0.5 self-center py-4 pl-4">
+            <AppText variant="heading">{t('auth.welcome')}</AppText>
+            <AppText color="textMuted">{t('auth.createOrganisationIntro')}</AppText>
+          </View>
+          <Image source={ILLUSTRATIONS.goldenDog} accessibilityLabel="" style={{ width: 100, height: 100 }} />
         </View>
-        <Image source={ILLUSTRATIONS.goldenDog} accessibilityLabel="" style={{ width: 100, height: 100 }} />
-      </View>
-      <TextField
-        control={form.control}
-        name="organisationName"
-        label={t('auth.organisationName')}
-        kind="name"
-      />
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('auth.yourName')}
-        kind="name"
-        autoComplete="name"
-      />
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        kind="email"
-        autoComplete="email"
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        hint={t('auth.passwordHint')}
-        autoComplete="new-password"
-      />
-    </FormScreen>
+        <TextField
+          control={form.control}
+          name="organisationName"
+          label={t('auth.organisationName')}
+          kind="name"
+        />
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('auth.yourName')}
+          kind="name"
+          autoComplete="name"
+        />
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          kind="email"
+          autoComplete="email"
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.passwordHint')}
+          autoComplete="new-password"
+        />
+      </FormScreen>
+    </BrandFrame>
   );
 }

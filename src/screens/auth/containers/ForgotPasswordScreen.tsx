@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { TextField } from '@/components/shared/fields/TextField';
-import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -12,6 +10,7 @@ import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { emailSchema } from '@/lib/form-schemas';
 import { requestPasswordResetMutation } from '@/services/api';
+import { WelcomeLayout } from '../components/WelcomeLayout';
 
 const resetFormSchema = z.object({ email: emailSchema });
 
@@ -24,31 +23,17 @@ export function ForgotPasswordScreen() {
     onSuccess: (_response, { body }) => setRequestedEmail(body.email),
   });
   const submitForm = form.handleSubmit((body) => save({ body }));
-  const openSignIn = () => navigation.popTo('SignIn');
 
   return (
-    <ScreenScaffold
-      title={t('auth.resetTitle')}
-      isNarrow
-      isRefreshable={false}
-      onBack={openSignIn}
-      footer={
-        !requestedEmail && (
-          <Button label={t('auth.sendResetLink')} isFlexible isBusy={isSaving} onPress={submitForm} />
-        )
-      }
-    >
-      {requestedEmail ? (
-        <EmptyState
-          icon="mail"
-          animals={['husky', 'calicoCat']}
-          title={t('auth.checkEmail')}
-          message={t('auth.checkEmailMessage', { email: requestedEmail })}
-          action={{ label: t('auth.backToSignIn'), onPress: openSignIn }}
-        />
-      ) : (
+    <WelcomeLayout>
+      <AppText role="heading" variant="figure">
+        {t(requestedEmail ? 'auth.checkEmail' : 'auth.resetTitle')}
+      </AppText>
+      <AppText color="textMuted">
+        {requestedEmail ? t('auth.checkEmailMessage', { email: requestedEmail }) : t('auth.resetIntro')}
+      </AppText>
+      {!requestedEmail && (
         <>
-          <AppText color="textMuted">{t('auth.resetIntro')}</AppText>
           <TextField
             control={form.control}
             name="email"
@@ -58,8 +43,10 @@ export function ForgotPasswordScreen() {
             enterKeyHint="send"
             onSubmitEditing={() => submitForm()}
           />
+          <Button label={t('auth.sendResetLink')} isBusy={isSaving} onPress={submitForm} />
         </>
       )}
-    </ScreenScaffold>
+      <Button label={t('auth.backToSignIn')} variant="secondary" onPress={() => navigation.popTo('SignIn')} />
+    </WelcomeLayout>
   );
 }
