@@ -79,7 +79,12 @@ function HeaderRow({ title, overline, subtitle, actions = [], primaryAction, onB
       <View className={clsx('flex-row items-center justify-end gap-2', isCompact && 'min-w-11')}>
         {actions.map((action) =>
           isDesktop && action.icon !== 'ellipsis-horizontal' ? (
-            <Button key={action.label} {...action} variant="secondary" size="small" />
+            <Button
+              key={action.label}
+              {...action}
+              variant={action.icon === 'trash-outline' ? 'danger' : 'secondary'}
+              size="small"
+            />
           ) : (
             <IconButton key={action.label} {...action} variant="header" />
           ),
