@@ -52,6 +52,18 @@ test('a deep link opens after sign-in', async ({ page }) => {
   await expect(getControl(page, 'Users and roles', 'heading')).toBeVisible();
 });
 
+test('an admin who gives up the role returns to Home', async ({ page }) => {
+  const admin = await createOrganisation();
+  await createColleague(admin, 'admin');
+  await openApp(page, admin, '/admin/users');
+  await getControl(page, /^Alex Admin/).tap();
+  await getControl(page, /^Bookkeeper/, 'radio').tap();
+
+  await getControl(page, 'Save').tap();
+
+  await expect(getControl(page, 'Home', 'tab')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('an invited user joins with the chosen role', async ({ page }) => {
   const email = `${randomUUID()}@test.example`;
   await openApp(page, await createOrganisation(), '/admin/users/new');

@@ -10,6 +10,18 @@ import {
   test,
 } from './support/app';
 
+test('a cremated animal shows its record in place of the cremation form', async ({ page }) => {
+  const admin = await createOrganisation();
+  const { id } = await admin.post('/animals', { name: 'Mabel', species: 'cat', intakeType: 'surrender' });
+  const { date } = await admin.post('/outcomes', { animalId: id, type: 'died_in_care' });
+  await admin.post(`/animals/${id}/cremation`, { date, provider: 'Quiet Meadow' });
+
+  await openApp(page, admin, `/animals/${id}/cremation`);
+
+  await expect(getVisibleText(page, 'Mabel already has a cremation record')).toBeVisible();
+  await expect(getControl(page, 'Edit the cremation record of Mabel')).toBeVisible();
+});
+
 test('a vet records a euthanasia with its drug, then the cremation', async ({ page }) => {
   const vet = await createColleague(await createOrganisation(), 'vet');
   const animal = await vet.post('/animals', {

@@ -10,6 +10,18 @@ import {
 } from './support/app';
 import { uploadDocument } from './support/files';
 
+test('Add file on Files opens the file sources in the chosen folder', async ({ page }) => {
+  const admin = await createOrganisation();
+  const folder = await admin.post('/folders', { name: 'Guides', audience: 'everyone' });
+  await openApp(page, admin, '/files');
+
+  await getControl(page, 'Add file').click();
+  await getControl(page, 'Guides Everyone').click();
+
+  await expect(getControl(page, 'Choose documents')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`/files/${folder.id}`));
+});
+
 test('a document is uploaded, renamed, moved, opened and deleted', async ({ page }) => {
   const admin = await createOrganisation();
   await admin.post('/folders', { name: 'Guides', audience: 'everyone' });
@@ -18,6 +30,7 @@ test('a document is uploaded, renamed, moved, opened and deleted', async ({ page
   await getControl(page, 'New folder').click();
   await fillField(page, 'Folder name', 'Drafts');
   await getControl(page, 'Save folder').click();
+  await expect(getVisibleText(page, 'This folder is empty')).toBeVisible();
   await uploadDocument(page, 'scan.pdf');
   await getControl(page, 'Actions for scan.pdf').click();
   await getControl(page, 'Rename').click();
