@@ -9,8 +9,15 @@ import { createSecurityHeaders } from './http/security-headers.ts';
 import { createWebAppRouter } from './http/web-app.ts';
 import { listRoutes } from './routes.ts';
 
-/** For JSON that is mostly ids, the default levels take two to three times as long and save almost no bytes. */
-const API_COMPRESSION = { level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } };
+/**
+ * For JSON that is mostly ids, the default levels take two to three times as long and save almost no bytes.
+ * A response below `threshold` fits in TCP's initial window uncompressed.
+ */
+const API_COMPRESSION = {
+  threshold: '4kb',
+  level: 1,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export interface AppOptions {
   /** Number of reverse proxies whose X-Forwarded-For entries are trusted. */
