@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, createColleague, createOrganisation, TEST_PASSWORD } from '../dev/test-api';
 import {
   expect,
+  expectAccessibleScreens,
   fillField,
-  findAccessibilityViolations,
   getControl,
   getVisibleText,
   openApp,
@@ -111,10 +111,10 @@ test('a cancelled subscription hides editing under a banner', async ({ page }) =
 });
 
 test('the admin and profile screens have no serious accessibility violation', async ({ page }) => {
-  await openApp(page, await signInToDemoShelter(), '/profile');
-
-  for (const path of ['/profile', '/admin', '/admin/organisation', '/admin/users/new']) {
-    await page.goto(path);
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  await expectAccessibleScreens(page, await signInToDemoShelter(), [
+    '/profile',
+    '/admin',
+    '/admin/organisation',
+    '/admin/users/new',
+  ]);
 });

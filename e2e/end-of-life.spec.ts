@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createColleague, createOrganisation } from '../dev/test-api';
+import { createAccount, createOrganisation } from '../dev/test-api';
 import {
   expect,
   fillField,
@@ -9,6 +9,7 @@ import {
   openApp,
   test,
 } from './support/app';
+import { downloadFile } from './support/files';
 
 test('a cremated animal shows its record in place of the cremation form', async ({ page }) => {
   const admin = await createOrganisation();
@@ -23,7 +24,7 @@ test('a cremated animal shows its record in place of the cremation form', async 
 });
 
 test('a vet records a euthanasia with its drug, then the cremation', async ({ page }) => {
-  const vet = await createColleague(await createOrganisation(), 'vet');
+  const vet = await createAccount('vet');
   const animal = await vet.post('/animals', {
     name: 'Mabel',
     species: 'cat',
@@ -82,10 +83,7 @@ test('a bottle is received, counted and exported', async ({ page }) => {
   await fillField(page, 'Notes', 'Hub loss');
   await getControl(page, 'Save entry').click();
   await expect(getVisibleText(page, '−0.2 mL')).toBeVisible();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getControl(page, 'Export as CSV').click(),
-  ]);
+  const download = await downloadFile(page, 'Export as CSV');
 
   expect(await readFile(await download.path(), 'utf8')).toMatch(/KT-7.*count.*-0\.2,9\.8,mL.*Hub loss/);
   expect(await findAccessibilityViolations(page)).toEqual([]);

@@ -8,7 +8,7 @@ import {
   openApp,
   test,
 } from './support/app';
-import { uploadDocument } from './support/files';
+import { downloadFile, uploadDocument } from './support/files';
 
 test('Add file on Files opens the file sources in the chosen folder', async ({ page }) => {
   const admin = await createOrganisation();
@@ -43,10 +43,7 @@ test('a document is uploaded, renamed, moved, opened and deleted', async ({ page
 
   await getControl(page, 'Edit folder').click();
   await getControl(page, 'Delete folder').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getControl(page, /^Dog walking\.pdf Guides/).click(),
-  ]);
+  const download = await downloadFile(page, /^Dog walking\.pdf Guides/);
   expect(download.suggestedFilename()).toBe('Dog walking.pdf');
   expect(await findAccessibilityViolations(page)).toEqual([]);
 

@@ -1,12 +1,5 @@
 import { createOrganisation } from '../dev/test-api';
-import {
-  expect,
-  findAccessibilityViolations,
-  getControl,
-  getVisibleText,
-  openApp,
-  test,
-} from './support/app';
+import { expect, expectAccessibleScreens, getControl, getVisibleText, openApp, test } from './support/app';
 
 test('each video plays, is marked watched at its end and leads to the next', async ({ page }) => {
   const admin = await createOrganisation();
@@ -46,8 +39,5 @@ test('a video that failed to load plays after "Try again"', async ({ page }) => 
 test('the training screens have no serious accessibility violations', async ({ page }) => {
   const admin = await createOrganisation();
 
-  for (const path of ['/training', '/training/setup']) {
-    await openApp(page, admin, path);
-    expect(await findAccessibilityViolations(page), path).toEqual([]);
-  }
+  await expectAccessibleScreens(page, admin, ['/training', '/training/setup']);
 });

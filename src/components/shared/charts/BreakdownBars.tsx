@@ -9,7 +9,7 @@ import { ProgressBar } from '../ProgressBar';
 /** An upper bound on the width of a digit, so that every row reserves the same space for its value. */
 const VALUE_CHARACTER_WIDTH = 9;
 
-export interface BreakdownRow {
+interface BreakdownRow {
   key: string;
   label: string;
   value: number;
