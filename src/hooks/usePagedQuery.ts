@@ -31,7 +31,7 @@ export interface PagedQuery<Item> {
 /** Loads a cursor-paginated list from generated options: `usePagedQuery(listPeopleInfiniteOptions({ query }))`. */
 export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>(
   { queryKey, queryFn }: PagedQueryOptions<Data, Key, PageParam>,
-  options: { enabled?: boolean; refetchInterval?: number } = {},
+  options: { refetchInterval?: number } = {},
 ): PagedQuery<Data['items'][number]> & { firstPage: Data | undefined } {
   const query = useInfiniteQuery({
     ...options,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { getPresetRange, isSameRange, type DateRange, type DateRangePreset } from '@/lib/date-ranges';
@@ -10,12 +10,10 @@ const PRESETS: DateRangePreset[] = ['thisMonth', 'sixMonths', 'twelveMonths'];
 interface DateRangeChipsProps {
   value: DateRange;
   onChange: (range: DateRange) => void;
-  /** Further chips after the presets. */
-  children?: ReactNode;
 }
 
 /** Chooses a preset or a custom date range. `useDateRange` holds its value. */
-export function DateRangeChips({ value, onChange, children }: DateRangeChipsProps) {
+export function DateRangeChips({ value, onChange }: DateRangeChipsProps) {
   const today = useFormat().getToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -29,9 +27,7 @@ export function DateRangeChips({ value, onChange, children }: DateRangeChipsProp
         onChange={(preset) =>
           preset === 'custom' ? setIsSheetOpen(true) : onChange(getPresetRange(preset, today))
         }
-      >
-        {children}
-      </FilterChips>
+      />
       {isSheetOpen && (
         <DateRangeSheet value={value} onSelect={onChange} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { useColors } from '@/context/ColorContext';
 import { formatDate, formatNumber } from '@/lib/format';
-import type { ColorName } from '@/theme/colors';
 import { AppText } from '../AppText';
 
+const PLOT_HEIGHT = 120;
 const PLOT_PADDING = 8;
 const MAX_MARKER_COUNT = 24;
 
@@ -19,8 +19,6 @@ interface LineChartProps {
   /** In date order. */
   points: LinePoint[];
   formatValue?: (value: number) => string;
-  color?: ColorName;
-  height?: number;
 }
 
 /** Returns a linear scale from the extent of `values` to [start, end]. Equal values map to the midpoint. */
@@ -31,12 +29,7 @@ function createScale(values: number[], start: number, end: number): (value: numb
 }
 
 /** A value over time, labelled with its extremes and its first and last dates. */
-export function LineChart({
-  points,
-  formatValue = formatNumber,
-  color = 'primary',
-  height = 120,
-}: LineChartProps) {
+export function LineChart({ points, formatValue = formatNumber }: LineChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const firstPoint = points[0];
@@ -50,7 +43,7 @@ export function LineChart({
     width - PLOT_PADDING,
   );
   const getX = (point: LinePoint) => scaleTime(Date.parse(point.date));
-  const getY = createScale(values, height - PLOT_PADDING, PLOT_PADDING);
+  const getY = createScale(values, PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING);
   const vertices = points.map((point) => `${getX(point)},${getY(point.value)}`).join(' ');
   const axisValues = [...new Set([Math.max(...values), Math.min(...values)])];
   const axisDates = [...new Set([firstPoint.date, lastPoint.date])];
@@ -60,7 +53,10 @@ export function LineChart({
 
   return (
     <View accessible role="img" aria-label={description} className="flex-row gap-2">
-      <View className={axisValues.length > 1 ? 'justify-between' : 'justify-center'} style={{ height }}>
+      <View
+        className={axisValues.length > 1 ? 'justify-between' : 'justify-center'}
+        style={{ height: PLOT_HEIGHT }}
+      >
         {axisValues.map((value) => (
           <AppText key={value} variant="badge" weight="regular" color="textMuted" className="text-right">
             {formatValue(value)}
@@ -68,9 +64,9 @@ export function LineChart({
         ))}
       </View>
       <View className="flex-1 gap-1">
-        <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View style={{ height: PLOT_HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           {width > 0 && (
-            <Svg width={width} height={height}>
+            <Svg width={width} height={PLOT_HEIGHT}>
               {axisValues.map((value) => (
                 <Line
                   key={value}
@@ -83,14 +79,14 @@ export function LineChart({
                 />
               ))}
               <Polygon
-                points={`${getX(firstPoint)},${height} ${vertices} ${getX(lastPoint)},${height}`}
-                fill={colors[color]}
+                points={`${getX(firstPoint)},${PLOT_HEIGHT} ${vertices} ${getX(lastPoint)},${PLOT_HEIGHT}`}
+                fill={colors.primary}
                 fillOpacity={0.1}
               />
               <Polyline
                 points={vertices}
                 fill="none"
-                stroke={colors[color]}
+                stroke={colors.primary}
                 strokeWidth={2.5}
                 strokeLinecap="round"
                 strokeLinejoin="round"
@@ -101,8 +97,8 @@ export function LineChart({
                   cx={getX(point)}
                   cy={getY(point.value)}
                   r={4}
-                  fill={point === lastPoint ? colors[color] : colors.surface}
-                  stroke={colors[color]}
+                  fill={point === lastPoint ? colors.primary : colors.surface}
+                  stroke={colors.primary}
                   strokeWidth={2}
                 />
               ))}
