@@ -1,5 +1,6 @@
-import { eq, getTableName } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import type { Dependencies, OrgContext, RequestContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { assertNotStale, getNextUpdatedAt, pickChangedFields } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { writeAuditEntry } from '../audit/audit.service.ts';
@@ -7,8 +8,16 @@ import { claimPhoto } from '../files/files.service.ts';
 import type { UpdateOrganisationInput } from './organisations.schemas.ts';
 import { organisations, type Organisation } from './organisations.tables.ts';
 
+const getOrganisationQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .prepare(),
+);
+
 export function getOrganisation({ db }: Dependencies, orgId: string): Organisation {
-  const organisation = db.select().from(organisations).where(eq(organisations.id, orgId)).get();
+  const organisation = getOrganisationQuery(db).get({ orgId });
   if (!organisation) throw new NotFoundError();
   return organisation;
 }

@@ -1,13 +1,22 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Dependencies, OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { insertRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { toE164 } from '../../lib/phone.ts';
 import type { CreateUserInput } from './users.schemas.ts';
 import { ROLES, users, type Role, type User } from './users.tables.ts';
 
+const getUserByEmailQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.email, sql.placeholder('email')))
+    .prepare(),
+);
+
 export function findUserByEmail({ db }: Dependencies, email: string): User | undefined {
-  return db.select().from(users).where(eq(users.email, email)).get();
+  return getUserByEmailQuery(db).get({ email });
 }
 
 export function listActiveUsers(context: OrgContext, roles: readonly Role[] = ROLES): User[] {
