@@ -6,6 +6,9 @@ import { IconTile } from '@/components/shared/IconTile';
 import { useLayout } from '@/hooks/useLayout';
 import type { Tone } from '@/theme/colors';
 
+/** The longest value that fits a phone's tile at full size. A browser ignores `adjustsFontSizeToFit`. */
+const MAX_FIGURE_LENGTH = 7;
+
 export interface HeaderCount {
   label: string;
   /** Undefined while loading. */
@@ -36,7 +39,7 @@ export function HeaderCounts({ counts }: { counts: HeaderCount[] }) {
           {isDesktop && <IconTile icon={icon} tone={tone} size={48} />}
           <View className="flex-1">
             <AppText
-              variant="figure"
+              variant={isDesktop || value.length <= MAX_FIGURE_LENGTH ? 'figure' : 'rowTitle'}
               color={isDesktop ? 'text' : 'onHeader'}
               numberOfLines={1}
               adjustsFontSizeToFit
