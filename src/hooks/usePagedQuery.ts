@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   type QueryKey,
@@ -21,6 +22,8 @@ interface PagedQueryOptions<Data, Key extends QueryKey, PageParam> {
 export interface PagedQuery<Item> {
   /** The items of every loaded page; undefined until the first page arrives. */
   data: Item[] | undefined;
+  /** Changes with the search, filter or sort order. */
+  queryHash: string;
   error: unknown;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -48,6 +51,7 @@ export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam
   return {
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     firstPage: pages?.[0],
+    queryHash: hashKey(queryKey),
     error: query.error,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { use, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
@@ -10,6 +10,7 @@ import { getVisibleData, QueryBoundary } from './QueryBoundary';
 import { BottomClearanceContext } from './ScreenScrollView';
 import { SectionHeader } from './Section';
 import { ShowMoreButton } from './ShowMoreButton';
+import { VirtualisedList } from './VirtualisedList';
 
 const ITEM_GAP = 10;
 
@@ -59,6 +60,11 @@ export function PaginatedList<Item extends { id: string }>({
   const cells = createCells(getVisibleData(query) ?? [], getGroupTitle);
   const numColumns = columnCount ?? (isWide && !getGroupTitle ? 2 : 1);
   const cellStyle = { paddingHorizontal: ITEM_GAP / 2, paddingBottom: ITEM_GAP };
+  const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query.queryHash]);
 
   function renderCell({ item: cell }: { item: ListCell<Item> }) {
     if ('groupTitle' in cell) {
@@ -76,8 +82,9 @@ export function PaginatedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualisedList
       {...refreshProps}
+      ref={listRef}
       key={numColumns}
       data={cells}
       numColumns={numColumns}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { use, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterChips } from '@/components/shared/FilterChips';
@@ -7,6 +6,7 @@ import { formatWardName, hasLongCode } from '@/components/shared/kennels/kennel-
 import { getVisibleData, QueryBoundary, type QueryState } from '@/components/shared/QueryBoundary';
 import { BottomClearanceContext } from '@/components/shared/ScreenScrollView';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
+import { VirtualisedList } from '@/components/shared/VirtualisedList';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { ALL_OPTION } from '@/lib/options';
@@ -98,7 +98,7 @@ export function WardList({ query, renderHeading, renderKennel, emptyState, banne
   }
 
   return (
-    <FlashList
+    <VirtualisedList
       {...refreshProps}
       data={rows}
       keyExtractor={(row) => row.key}

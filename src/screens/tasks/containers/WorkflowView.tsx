@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -6,6 +5,7 @@ import { PaginatedList } from '@/components/shared/PaginatedList';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { SectionHeader } from '@/components/shared/Section';
 import { ListSkeleton } from '@/components/shared/Skeleton';
+import { VirtualisedList } from '@/components/shared/VirtualisedList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { useLayout } from '@/hooks/useLayout';
@@ -61,7 +61,7 @@ function StepColumn({ step }: { step: BoardStep }) {
       <View className="px-1">
         <SectionHeader title={step.name} note={formatNumber(step.animalCount)} />
       </View>
-      <FlashList
+      <VirtualisedList
         {...refreshProps}
         data={query.data ?? []}
         keyExtractor={(entry) => entry.id}

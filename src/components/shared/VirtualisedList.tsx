@@ -1,0 +1,1 @@
+export { FlashList as VirtualisedList } from '@shopify/flash-list';
