@@ -74,6 +74,7 @@ describe('roles', () => {
           "setVideoWatched",
           "signOut",
           "signOutEverywhere",
+          "unclaimTask",
           "updateProfile",
           "updateTask",
         ]
