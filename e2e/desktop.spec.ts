@@ -1,5 +1,15 @@
 import { createOrganisation } from '../dev/test-api';
-import { expect, fillField, getControl, openApp, test } from './support/app';
+import { navigation } from '../src/i18n/en/navigation';
+import {
+  expect,
+  fillField,
+  findAccessibilityViolations,
+  getControl,
+  getVisibleText,
+  openApp,
+  signInToDemoShelter,
+  test,
+} from './support/app';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
@@ -39,4 +49,37 @@ test('an Undo message does not follow the user to the next screen', async ({ pag
 
   await expect(getControl(page, 'Save intake')).toBeVisible();
   expect(await getControl(page, 'Undo').count()).toBe(0);
+});
+
+test('every sidebar destination opens without an error or an accessibility violation', async ({ page }) => {
+  test.slow();
+  const failedUrls: string[] = [];
+  page.on('response', (response) => {
+    if (response.status() >= 400) failedUrls.push(response.url());
+  });
+  await openApp(page, await signInToDemoShelter(), '/profile');
+  const sidebar = getControl(page, navigation.mainMenu, 'navigation');
+  const labels = Object.values(navigation.destinations).filter(
+    (label) => label !== navigation.destinations.More,
+  );
+
+  for (const label of labels) {
+    await test.step(label, async () => {
+      await sidebar.getByRole('link', { name: label, exact: true }).click();
+
+      await expect(page).toHaveTitle(`${label} · Tailstead`);
+      expect(await findAccessibilityViolations(page)).toEqual([]);
+      await expect(getVisibleText(page, /^(Try again|Not allowed)$/)).toHaveCount(0);
+      expect(failedUrls).toEqual([]);
+    });
+  }
+});
+
+test('top bar search finds and opens an animal', async ({ page }) => {
+  await openApp(page, await signInToDemoShelter(), '/profile');
+
+  await page.getByRole('banner').getByRole('searchbox').fill('985112004567893');
+  await getControl(page, /^Juno/).click();
+
+  await expect(getControl(page, 'Juno', 'heading')).toBeVisible();
 });
