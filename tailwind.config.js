@@ -13,6 +13,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour placeholders with gray-400, whose default has too little contrast.
+      gray: { 400: 'var(--textMuted)' },
       ...Object.fromEntries(Object.keys(lightColors).map((name) => [toKebabCase(name), `var(--${name})`])),
     },
     fontFamily: fontFamilies,
