@@ -32,7 +32,7 @@ export const admin = {
     region: 'Region and units',
     country: 'Country',
     timezone: 'Timezone',
-    timezoneHint: 'Dates, doses and reminders follow this timezone on every device.',
+    timezoneHint: 'Used on every device. Changing it does not move doses or events already scheduled.',
     currency: 'Currency',
     currencyHint: 'Amounts already recorded are not converted.',
     weightUnit: 'Weight',
