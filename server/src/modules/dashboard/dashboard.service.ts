@@ -1,8 +1,11 @@
-import { count, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { countRecords } from '../../db/records.ts';
 import { getAnimalCounts } from '../animals/animal-counts.service.ts';
+import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
+import { animals } from '../animals/animals.tables.ts';
 import { listAgendaEntries } from '../calendar/calendar.service.ts';
-import { isActiveKennel, isEmptyKennel } from '../kennels/kennels.service.ts';
+import { isActiveKennel } from '../kennels/kennels.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { countUnreadNotifications, listNotifications } from '../notifications/notifications.service.ts';
 import { NOTIFICATION_KINDS } from '../notifications/notifications.tables.ts';
@@ -22,14 +25,14 @@ const ALERT_KINDS = NOTIFICATION_KINDS.filter((kind) => kind !== 'task_assigned'
 
 function countKennels(context: OrgContext): NonNullable<Dashboard['kennels']> {
   const row = context.db
-    .select({
-      kennelCount: count(),
-      occupiedCount: sql<number>`count(*) filter (where not ${isEmptyKennel})`,
-    })
-    .from(kennels)
-    .where(isActiveKennel(context))
+    .select({ occupiedCount: countDistinct(animals.kennelId) })
+    .from(animals)
+    .where(and(eq(animals.orgId, context.orgId), inArray(animals.status, ON_SITE_STATUSES)))
     .get();
-  return row ?? { kennelCount: 0, occupiedCount: 0 };
+  return {
+    kennelCount: countRecords(context, kennels, isActiveKennel(context)),
+    occupiedCount: row?.occupiedCount ?? 0,
+  };
 }
 
 /** An admin oversees every task; other roles see their own. */

@@ -10,13 +10,14 @@ import { feedBreedMappings } from './feeds.tables.ts';
 /** Returns the breeds of the animals offered for adoption with the name that `target` receives, unmatched ones first. */
 export function listFeedBreeds(context: OrgContext, target: FeedTarget): FeedBreed[] {
   const breeds = new Map<string, FeedBreed>();
-  for (const { traits, mappingKey } of assessCandidates(context, target, listFeedCandidates(context))) {
+  const assessed = assessCandidates(context, target, listFeedCandidates(context));
+  for (const { candidate, mappingKey, mappedBreed } of assessed) {
     const breed = breeds.get(mappingKey) ?? {
-      species: traits.species,
-      breed: traits.breed,
+      species: candidate.species,
+      breed: candidate.breed,
       animalCount: 0,
-      siteBreed: context.listingFeeds[target].matchBreed(traits)?.primary ?? null,
-      isMapped: traits.mappedBreed !== null,
+      siteBreed: context.listingFeeds[target].matchBreed({ ...candidate, mappedBreed })?.primary ?? null,
+      isMapped: mappedBreed !== null,
     };
     breed.animalCount += 1;
     breeds.set(mappingKey, breed);

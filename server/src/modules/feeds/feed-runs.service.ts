@@ -15,7 +15,7 @@ import { getErrorMessage } from '../../lib/error-message.ts';
 import { createKeyedLock } from '../../lib/keyed-lock.ts';
 import { resolveNotifications } from '../notifications/notifications.service.ts';
 import { loadFeedAccount, markLoginRejected } from './feed-accounts.service.ts';
-import { assessCandidates, listFeedCandidates, type AssessedCandidate } from './feed-candidates.ts';
+import { assessCandidates, listCandidateProfiles, type AssessedCandidate } from './feed-candidates.ts';
 import type { ListFeedRunsQuery } from './feeds.schemas.ts';
 import { feedRuns, type FeedRun } from './feeds.tables.ts';
 import { createPhotoUrlIssuer, revokeUnlistedPhotoTokens } from './listing-photos.ts';
@@ -33,9 +33,9 @@ const runExclusively = createKeyedLock();
 function buildListings(context: OrgContext, target: FeedTarget, eligible: AssessedCandidate[]): Listing[] {
   const today = getToday(context);
   const issuePhotoUrls = createPhotoUrlIssuer(context, target);
-  return eligible.map(({ candidate, traits }) => ({
+  return eligible.map(({ candidate, mappedBreed }) => ({
     ...candidate,
-    mappedBreed: traits.mappedBreed,
+    mappedBreed,
     listingId: `A${candidate.sequenceNumber}`,
     ageYears: candidate.estimatedBirthDate
       ? countDaysBetween(candidate.estimatedBirthDate, today) / daysInYear
@@ -56,7 +56,7 @@ function describeFailure(siteName: string, error: unknown): Pick<UploadResult, '
 
 async function buildAndUpload(context: OrgContext, target: FeedTarget): Promise<UploadResult> {
   const feed = context.listingFeeds[target];
-  const assessed = assessCandidates(context, target, listFeedCandidates(context));
+  const assessed = assessCandidates(context, target, listCandidateProfiles(context));
   const eligible = assessed.filter(({ reasons }) => reasons.length === 0);
   const excludedCount = assessed.length - eligible.length;
   const listings = runInTransaction(context.db, () => buildListings(context, target, eligible));

@@ -64,11 +64,12 @@ export function listFeedExclusions(
       target,
       reasons: assessed[index]?.reasons ?? [],
     }));
+    if (siteReasons.every((site) => site.reasons.length === 0)) return [];
     const reasons = [...new Set(siteReasons.flatMap((site) => site.reasons))].map((reason) => ({
       reason,
       targets: siteReasons.filter((site) => site.reasons.includes(reason)).map((site) => site.target),
     }));
-    return reasons.length > 0 ? { animal, breed: animal.breed, reasons } : [];
+    return { animal, breed: animal.breed, reasons };
   });
   const lastItem = exclusions.length > limit ? exclusions[limit - 1] : undefined;
   return {

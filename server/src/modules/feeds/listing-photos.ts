@@ -8,7 +8,11 @@ import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.t
 import { generateToken } from '../../lib/tokens.ts';
 import { resizeToJpeg } from '../files/images.ts';
 import { getOrganisation } from '../organisations/organisations.service.ts';
-import { listCommonExclusionReasons, listFeedCandidates, type FeedCandidate } from './feed-candidates.ts';
+import {
+  listCandidateProfiles,
+  listCommonExclusionReasons,
+  type CandidateProfile,
+} from './feed-candidates.ts';
 import { feedListings } from './feeds.tables.ts';
 
 const MAX_PHOTO_EDGE = 1600;
@@ -25,7 +29,7 @@ function toPhotoFileName(photoKey: string): string {
 export function createPhotoUrlIssuer(
   context: OrgContext,
   target: FeedTarget,
-): (animal: FeedCandidate) => string[] {
+): (animal: CandidateProfile) => string[] {
   const rows = context.db.select().from(feedListings).where(isListedOn(context, target)).all();
   const storedTokens = new Map(rows.map(({ animalId, photoToken }) => [animalId, photoToken]));
   const insertQuery = context.db
@@ -72,7 +76,7 @@ export async function downloadListingPhoto(
     .get();
   if (!listing) throw new NotFoundError();
   const context = createOrgContext(dependencies, getOrganisation(dependencies, listing.orgId));
-  const [candidate] = listFeedCandidates(context, listing.animalId);
+  const [candidate] = listCandidateProfiles(context, listing.animalId);
   if (!candidate || listCommonExclusionReasons(candidate).length > 0) throw new NotFoundError();
   const photoKey = candidate.photoKeys.find((key) => toPhotoFileName(key) === fileName);
   if (!photoKey) throw new NotFoundError();
