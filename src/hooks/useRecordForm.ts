@@ -16,7 +16,7 @@ export function useRecordForm<
   const [isReloadRequested, setIsReloadRequested] = useState(false);
   const form = useAppForm(schema, toFormValues(baseRecord));
 
-  if (isReloadRequested || (!form.isDirty && record.updatedAt !== baseRecord.updatedAt)) {
+  if ((isReloadRequested || !form.isDirty) && record.updatedAt !== baseRecord.updatedAt) {
     setBaseRecord(record);
     setIsReloadRequested(false);
   }
