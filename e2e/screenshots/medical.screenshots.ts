@@ -17,7 +17,7 @@ test('vet visits', async ({ page }) => {
   await openApp(page, await signInToDemoShelter('vet'), '/medical');
   await getControl(page, 'Visits', 'tab').click();
   await saveScreenshot(page, 'medical/visits');
-  await getControl(page, /^Otis/).click();
+  await getControl(page, /^Neuter Otis/).click();
   await saveScreenshot(page, 'medical/visit-planned');
   await getControl(page, 'Back').click();
   await getControl(page, 'Add vet visit').click();
