@@ -24,7 +24,7 @@ test('vet visits', async ({ page }) => {
   await saveScreenshot(page, 'medical/visit-new');
   await getControl(page, 'Back').click();
   await getControl(page, 'Finished', 'radio').click();
-  await getControl(page, /^Cleo/).click();
+  await getControl(page, /Cleo ·/).click();
   await saveScreenshot(page, 'medical/visit-finished');
   await getControl(page, 'Record procedure').click();
   await saveScreenshot(page, 'medical/record-procedure');
