@@ -7,4 +7,12 @@
   :where(.flex-1, .shrink) {
     min-width: 0;
   }
+
+  /* Every control that has a pressed state also responds to a mouse. The gradient is a layer over its own colour. */
+  @media (hover: hover) {
+    :where([class*='active:opacity']:hover) {
+      border-radius: 8px;
+      background-image: linear-gradient(var(--hoverLayer), var(--hoverLayer));
+    }
+  }
 }

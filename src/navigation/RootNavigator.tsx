@@ -94,7 +94,7 @@ export function RootNavigator() {
         <AppFrame hasNavigation={isSignedIn && !isFullScreen} activeRoute={activeRoute}>
           <StackNavigator isSignedIn={isSignedIn} />
         </AppFrame>
-        {isSignedIn && activeRoute && <BackgroundTasks />}
+        {isSignedIn && activeRoute && <BackgroundTasks canOpenRecords={!isFullScreen} />}
       </Portal.Host>
     </NavigationContainer>
   );

@@ -17,6 +17,8 @@ export const lightColors = {
   textMuted: '#56675F',
   border: '#DFE8E3',
   inputBorder: '#7E8F87',
+  /** Over a control while the mouse points at it. */
+  hoverLayer: 'rgba(20, 33, 28, 0.04)',
   /** Behind sheets and dialogs, and under labels on a photo. */
   scrim: 'rgba(8, 18, 14, 0.62)',
   onScrim: '#FFFFFF',
@@ -57,6 +59,7 @@ export const darkColors: Colors = {
   textMuted: '#9DB0A7',
   border: '#2A3833',
   inputBorder: '#6C7F76',
+  hoverLayer: 'rgba(255, 255, 255, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.68)',
   onScrim: '#FFFFFF',
   success: '#5AD8B2',

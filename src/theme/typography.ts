@@ -7,6 +7,9 @@ export const fontFamilies = {
 /** The largest accessibility size of iOS scales text 3.6 times, at which single words no longer fit a phone. */
 export const MAX_FONT_SCALE = 2;
 
+/** For headers, footers and banners, which do not scroll and so take space from the content. */
+export const MAX_PINNED_FONT_SCALE = 1.4;
+
 export const textVariants = {
   title: { fontSize: 28, lineHeight: 34, fontFamily: fontFamilies.bold },
   figure: { fontSize: 22, lineHeight: 28, fontFamily: fontFamilies.bold },

@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@/components/shared/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { IconButton, type IconAction } from '@/components/shared/IconButton';
 import { ColorScope, useColors } from '@/context/ColorContext';
@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { DESTINATIONS, isTabRoute } from '@/navigation/destinations';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/typography';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -20,7 +21,10 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Round buttons at the right. */
   actions?: IconAction[];
-  /** A floating button on a phone or tablet; a button beside the title on a desktop. */
+  /**
+   * A floating button on a phone or tablet; a button beside the title on a desktop.
+   * It is hidden while an illustrated EmptyState offers an action of the same label.
+   */
   primaryAction?: IconAction;
   /** Content below the title, such as a SearchBar, a SegmentedControl or a HeaderProgress. */
   headerContent?: ReactNode;
@@ -60,7 +64,6 @@ function HeaderRow({ title, overline, subtitle, actions = [], primaryAction, onB
           variant={isCompact ? 'heading' : 'title'}
           color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
           className={alignment}
         >
           {title}
@@ -104,8 +107,10 @@ export function BrandHeader(props: ScreenHeaderProps) {
       className="gap-3 bg-header pb-10"
       style={{ paddingTop: insets.top + 16, paddingHorizontal: gutter }}
     >
-      <HeaderRow {...props} />
-      {props.headerContent}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        <HeaderRow {...props} />
+        {props.headerContent}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { useOptionalSession } from '@/context/SessionContext';
@@ -13,14 +14,16 @@ export function StatusBanners() {
   const isOnline = useIsOnline();
   const { gutter } = useLayout();
   const queuedSignatureBanner = useQueuedSignatureBanner();
+  const isShownToSigner = useRoute().name === 'SignContract';
   if (!session) return null;
 
-  const isSubscriptionLapsed = ['past_due', 'cancelled'].includes(session.subscription.planStatus);
-  if (isOnline && !isSubscriptionLapsed && !queuedSignatureBanner) return null;
+  const hasSubscriptionBanner =
+    !isShownToSigner && ['past_due', 'cancelled'].includes(session.subscription.planStatus);
+  if (isOnline && !hasSubscriptionBanner && !queuedSignatureBanner) return null;
   return (
     <View className="gap-2 pt-4" style={{ paddingHorizontal: gutter }}>
       {!isOnline && <OfflineBanner />}
-      {isSubscriptionLapsed && <SubscriptionBanner />}
+      {hasSubscriptionBanner && <SubscriptionBanner />}
       {queuedSignatureBanner && <Banner {...queuedSignatureBanner} />}
     </View>
   );

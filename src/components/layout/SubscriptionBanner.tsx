@@ -6,9 +6,6 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import type { Subscription } from '@/services/api';
 
-/** On SignContract the signer holds the phone and must not reach other screens. */
-const ROUTES_WITHOUT_LINK = ['Subscription', 'SignContract'];
-
 function getBannerTitle({ planStatus, graceDaysLeft }: Subscription): string {
   if (planStatus === 'cancelled') return t('subscription.readOnlyCancelled');
   return graceDaysLeft
@@ -21,7 +18,7 @@ export function SubscriptionBanner() {
   const { subscription } = useSession();
   const navigation = useAppNavigation();
   const { hasPermission } = usePermissions();
-  const hasLink = !ROUTES_WITHOUT_LINK.includes(useRoute().name) && hasPermission('subscription:manage');
+  const hasLink = useRoute().name !== 'Subscription' && hasPermission('subscription:manage');
   return (
     <Banner
       tone={subscription.isReadOnly ? 'danger' : 'warning'}

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { createContext, use, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import type { ColorName } from '@/theme/colors';
@@ -15,13 +15,17 @@ interface AppTextProps extends TextProps {
 /** Like the platforms' own text styles, headings scale less than body text. */
 const MAX_SCALED_FONT_SIZE = 32;
 
+/** Limits how far the system's text size enlarges the text of all descendants. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 /** All text. Size, weight and colour come from props; `className` is for layout and alignment. */
 export function AppText({ variant = 'body', color = 'text', weight, style, ...textProps }: AppTextProps) {
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   const weightStyle = weight && { fontFamily: fontFamilies[weight] };
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize)}
       {...textProps}
       style={[textVariants[variant], { color: colors[color] }, weightStyle, style]}
     />

@@ -1,12 +1,10 @@
 import { Pressable, View } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import type { Tone } from '@/theme/colors';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/typography';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
-
-/** Status banners are pinned above a screen's content, which larger text would leave no space for. */
-const MAX_BANNER_FONT_SCALE = 1.4;
 
 interface BannerProps {
   tone: Tone;
@@ -26,11 +24,11 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
     >
       <Icon name={icon} color={tone} size={20} />
       <View className="flex-1 py-2.5">
-        <AppText maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE} variant="label" color={tone}>
+        <AppText maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} variant="label" color={tone}>
           {title}
         </AppText>
         {message ? (
-          <AppText maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE} variant="caption" color={tone}>
+          <AppText maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} variant="caption" color={tone}>
             {message}
           </AppText>
         ) : null}
@@ -42,7 +40,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
           className="min-h-11 min-w-11 max-w-[40%] items-center justify-center active:opacity-60"
         >
           <AppText
-            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             variant="label"
             weight="bold"
             color={tone}

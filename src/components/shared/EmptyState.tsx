@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { createContext, use, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme/colors';
@@ -8,6 +9,9 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
+
+/** Tells the screen the label of the action that its illustrated EmptyState offers. */
+export const EmptyActionContext = createContext<((label: string | undefined) => void) | null>(null);
 
 interface EmptyStateProps {
   title: string;
@@ -60,6 +64,14 @@ export function EmptyState({
   isCompact = false,
   tone = 'success',
 }: EmptyStateProps) {
+  const setEmptyActionLabel = use(EmptyActionContext);
+  const actionLabel = isCompact ? undefined : action?.label;
+  useLayoutEffect(() => {
+    if (!actionLabel) return;
+    setEmptyActionLabel?.(actionLabel);
+    return () => setEmptyActionLabel?.(undefined);
+  }, [actionLabel, setEmptyActionLabel]);
+
   return (
     <View className={isCompact ? 'w-full' : 'w-full max-w-[440px] self-center py-6'}>
       <Card className="items-center gap-1.5 px-6 py-6" isPadded={false}>

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
@@ -13,7 +14,7 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Like `trailing`, but on a phone or tablet it moves below a long title, which then has the full width. */
   badge?: ReactNode;
-  /** A separate control at the end of the row, outside its pressable area. */
+  /** A separate control at the end of the row, outside its pressable area. With large text a wide one moves below. */
   control?: ReactNode;
   onPress?: () => void;
   /** Further content below the subtitle. */
@@ -21,7 +22,6 @@ export interface ListRowProps {
 }
 
 const MAX_SHORT_TITLE_LENGTH = 24;
-const CONTENT_CLASS = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
 
 /** One row of a ListGroup. */
 export function ListRow({
@@ -37,6 +37,10 @@ export function ListRow({
   const { isDesktop, hasLargeText } = useLayout();
   const isBadgeBelowTitle = !isDesktop && title.length > MAX_SHORT_TITLE_LENGTH;
   const chevron = onPress && !control && <Icon name="chevron-forward" size={18} />;
+  const contentClass = clsx(
+    'min-h-14 flex-row items-center gap-3 py-3',
+    hasLargeText ? 'shrink grow basis-2/3' : 'flex-1',
+  );
   const content = (
     <>
       {leading}
@@ -63,15 +67,23 @@ export function ListRow({
     </>
   );
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={clsx('flex-row items-center justify-end gap-x-2', hasLargeText && 'flex-wrap')}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={`${CONTENT_CLASS} active:opacity-60`}>
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className={clsx(contentClass, 'rounded-field active:opacity-60 web:-mx-2 web:px-2')}
+        >
           {content}
         </Pressable>
       ) : (
-        <View className={CONTENT_CLASS}>{content}</View>
+        <View className={contentClass}>{content}</View>
       )}
-      {control}
+      {control ? (
+        <View className={clsx('max-w-full flex-row items-center gap-2', hasLargeText && 'py-2')}>
+          {control}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { LIST_KEYBOARD_DISMISS_MODE } from '@/services/device/keyboard';
 import { CardStretchContext } from './Card';
 import { getVisibleData, QueryBoundary } from './QueryBoundary';
-import { BottomClearanceContext } from './ScreenScrollView';
+import { BottomClearanceContext, ColumnStyleContext } from './ScreenScrollView';
 import { SectionHeader } from './Section';
 import { ShowMoreButton } from './ShowMoreButton';
 import { VirtualisedList } from './VirtualisedList';
@@ -57,6 +57,7 @@ export function PaginatedList<Item extends { id: string }>({
   const { gutter, isWide } = useLayout();
   const refreshProps = useRefreshControl();
   const bottomClearance = use(BottomClearanceContext);
+  const columnStyle = use(ColumnStyleContext);
   const cells = createCells(getVisibleData(query) ?? [], getGroupTitle);
   const numColumns = columnCount ?? (isWide && !getGroupTitle ? 2 : 1);
   const cellStyle = { paddingHorizontal: ITEM_GAP / 2, paddingBottom: ITEM_GAP };
@@ -100,6 +101,7 @@ export function PaginatedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={LIST_KEYBOARD_DISMISS_MODE}
       contentContainerStyle={{
+        ...columnStyle,
         paddingHorizontal: gutter - ITEM_GAP / 2,
         paddingTop: 16,
         paddingBottom: bottomClearance + 16,

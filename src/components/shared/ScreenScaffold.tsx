@@ -1,24 +1,24 @@
 import { useRoute } from '@react-navigation/native';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandHeader, DesktopHeader, type ScreenHeaderProps } from '@/components/layout/ScreenHeader';
 import { StatusBanners } from '@/components/layout/StatusBanners';
 import { useLayout } from '@/hooks/useLayout';
 import { isTabRoute } from '@/navigation/destinations';
-import { Button } from './Button';
+import { EmptyActionContext } from './EmptyState';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 import { ScreenFooter } from './ScreenFooter';
-import { BottomClearanceContext, ScreenScrollView } from './ScreenScrollView';
+import { BottomClearanceContext, ColumnStyleContext, ScreenScrollView } from './ScreenScrollView';
 
-const FLOATING_BUTTON_CLEARANCE = 68;
-const MAX_NARROW_WIDTH = 720;
-const MAX_CONTENT_WIDTH = 1400;
+const WIDE_COLUMN_STYLE: ViewStyle = { width: '100%', maxWidth: 1400, alignSelf: 'center' };
+const NARROW_COLUMN_STYLE: ViewStyle = { ...WIDE_COLUMN_STYLE, maxWidth: 720 };
 
 export interface ScreenScaffoldProps extends ScreenHeaderProps {
   /** Buttons pinned above the bottom inset and the keyboard, in a row. Give each `isFlexible`. */
   footer?: ReactNode;
-  /** Set to false when the content scrolls by itself, as a PaginatedList does. */
+  /** Set to false when the content scrolls by itself and applies ColumnStyleContext, as a PaginatedList does. */
   isScrollable?: boolean;
   /** Set to false to turn off pull to refresh. */
   isRefreshable?: boolean;
@@ -33,6 +33,7 @@ export function ScreenScaffold({
   isScrollable = true,
   isRefreshable = true,
   isNarrow = false,
+  primaryAction,
   children,
   ...headerProps
 }: ScreenScaffoldProps) {
@@ -40,41 +41,36 @@ export function ScreenScaffold({
   const insets = useSafeAreaInsets();
   const hasTabBar = isTabRoute(useRoute().name) && !isWide;
   const bottomInset = hasTabBar || footer ? 0 : insets.bottom;
-  const floatingAction = isDesktop ? undefined : headerProps.primaryAction;
-  const maxWidth = isNarrow ? MAX_NARROW_WIDTH : MAX_CONTENT_WIDTH;
+  const [emptyActionLabel, setEmptyActionLabel] = useState<string>();
+  const visibleAction = primaryAction?.label === emptyActionLabel ? undefined : primaryAction;
+  const floatingAction = isDesktop ? undefined : visibleAction;
+  const columnStyle = isNarrow ? NARROW_COLUMN_STYLE : WIDE_COLUMN_STYLE;
 
   return (
     <View className="flex-1 bg-background">
       {isDesktop ? (
-        <View className="w-full self-center" style={{ maxWidth }}>
-          <DesktopHeader {...headerProps} />
+        <View style={columnStyle}>
+          <DesktopHeader {...headerProps} primaryAction={visibleAction} />
         </View>
       ) : (
         <BrandHeader {...headerProps} />
       )}
       <View className={clsx('flex-1 overflow-hidden bg-background', !isDesktop && '-mt-6 rounded-t-sheet')}>
-        <View className="w-full self-center" style={{ maxWidth }}>
+        <View style={columnStyle}>
           <StatusBanners />
         </View>
         <BottomClearanceContext value={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)}>
-          {isScrollable ? (
-            <ScreenScrollView isRefreshable={isRefreshable} maxContentWidth={maxWidth}>
-              {children}
-            </ScreenScrollView>
-          ) : (
-            <View className="w-full flex-1 self-center" style={{ maxWidth }}>
-              {children}
-            </View>
-          )}
+          <ColumnStyleContext value={columnStyle}>
+            <EmptyActionContext value={setEmptyActionLabel}>
+              {isScrollable ? (
+                <ScreenScrollView isRefreshable={isRefreshable}>{children}</ScreenScrollView>
+              ) : (
+                children
+              )}
+            </EmptyActionContext>
+          </ColumnStyleContext>
         </BottomClearanceContext>
-        {floatingAction && (
-          <View
-            className="absolute rounded-field"
-            style={{ right: gutter, bottom: bottomInset + 16, boxShadow: '0 6px 16px rgba(0, 0, 0, 0.22)' }}
-          >
-            <Button {...floatingAction} />
-          </View>
-        )}
+        {floatingAction && <FloatingButton action={floatingAction} hasTabBar={hasTabBar} />}
       </View>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, View, type ViewStyle } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScrollToView } from '@/hooks/useScrollToView';
@@ -11,6 +11,9 @@ const FOCUSED_FIELD_CLEARANCE = 130;
 /** The height at the bottom of the screen that the safe area and a floating button cover. */
 export const BottomClearanceContext = createContext(0);
 
+/** The style that centres content in the screen's column. Apply it inside a scroll view, so that the margins scroll too. */
+export const ColumnStyleContext = createContext<ViewStyle>({});
+
 /** Scrolls a descendant of the screen's or sheet's scroll view into view. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
@@ -18,8 +21,6 @@ interface ScreenScrollViewProps {
   isRefreshable: boolean;
   /** Set to false for content that reaches the edges, such as a photo header. */
   isPadded?: boolean;
-  /** Centres the content in a column. The margins beside it still scroll. */
-  maxContentWidth?: number;
   onScroll?: (offsetY: number) => void;
   children: ReactNode;
 }
@@ -27,12 +28,12 @@ interface ScreenScrollViewProps {
 export function ScreenScrollView({
   isRefreshable,
   isPadded = true,
-  maxContentWidth,
   onScroll,
   children,
 }: ScreenScrollViewProps) {
   const { gutter } = useLayout();
   const refreshProps = useRefreshControl();
+  const columnStyle = use(ColumnStyleContext);
   const paddingBottom = use(BottomClearanceContext) + 24;
   const { scrollViewRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
 
@@ -50,7 +51,8 @@ export function ScreenScrollView({
         ref={contentRef}
         collapsable={false}
         style={[
-          { flexGrow: 1, paddingBottom, width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
+          columnStyle,
+          { flexGrow: 1, paddingBottom },
           isPadded && { gap: 16, paddingTop: 16, paddingHorizontal: gutter },
         ]}
       >

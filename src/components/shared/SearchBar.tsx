@@ -2,11 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '@/context/ColorContext';
 import { t } from '@/i18n';
-import { MAX_FONT_SCALE } from '@/theme/typography';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/typography';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
 
 const DEBOUNCE_MS = 200;
+/** Unlike typed text, a placeholder cannot be scrolled, so it must fit. */
+const MAX_PLACEHOLDER_SCALE = 1.2;
 
 interface SearchBarProps {
   placeholder: string;
@@ -34,7 +36,7 @@ export function SearchBar({ placeholder, value, onSearch, action, autoFocus }: S
   }, [text]);
 
   return (
-    <View className="min-h-12 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-4 pr-1 lg:max-w-[656px]">
+    <View className="min-h-12 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-4 pr-1 web:focus-within:border-primary lg:max-w-[656px]">
       <Icon name="search-outline" size={20} />
       <TextInput
         role="searchbox"
@@ -48,7 +50,7 @@ export function SearchBar({ placeholder, value, onSearch, action, autoFocus }: S
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={text ? MAX_PINNED_FONT_SCALE : MAX_PLACEHOLDER_SCALE}
         className="min-w-0 flex-1 self-stretch font-regular text-[16px] text-text web:outline-none"
       />
       {text ? (

@@ -11,8 +11,10 @@ import { t } from '@/i18n';
 import { getFocusedInput, useKeyboardHeight } from '@/services/device/keyboard';
 import { useModalKeyboard } from '@/services/device/modal-keyboard';
 import { useScreenReaderLayer } from '@/services/device/screen-reader';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { PinnedButtonRow } from './PinnedButtonRow';
 import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps {
@@ -88,11 +90,16 @@ function SheetPanel({
           )}
           {leading}
           <View className="flex-1">
-            <AppText ref={titleRef} role="heading" variant="heading">
+            <AppText
+              ref={titleRef}
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="textMuted">
+              <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {subtitle}
               </AppText>
             ) : null}
@@ -101,7 +108,11 @@ function SheetPanel({
         </View>
         {headerContent ? <View className="gap-3 px-4 pb-3">{headerContent}</View> : null}
         <SheetScrollView>{children}</SheetScrollView>
-        {footer ? <View className="flex-row gap-2.5 border-t border-border px-4 py-3">{footer}</View> : null}
+        {footer ? (
+          <View className="border-t border-border px-4">
+            <PinnedButtonRow>{footer}</PinnedButtonRow>
+          </View>
+        ) : null}
       </View>
     </Modal>
   );

@@ -4,7 +4,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
-type DateFieldProps<Values extends FieldValues> = FieldProps<Values> &
+export type DateFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Partial<Pick<DateTimeInputProps, 'mode' | 'isOptional' | 'minDate' | 'maxDate'>>;
 
 /** Holds YYYY-MM-DD, or HH:mm with `mode="time"`, or '' when empty. */
