@@ -17,6 +17,15 @@ function countStays(context: OrgContext, measure: StayMeasure, query: ReportQuer
   );
 }
 
+export function getLiveReleaseRate(context: OrgContext, query: ReportQuery): number | null {
+  const counts = context.db
+    .select({ outcomeCount: count(), liveCount: countWhere(hasLiveOutcome) })
+    .from(stays)
+    .where(matchesMeasure(context, 'outcomes', query))
+    .get();
+  return counts ? calculateRatio(counts.liveCount, counts.outcomeCount) : null;
+}
+
 export function getReportSummary(context: OrgContext, query: ReportQuery): ReportSummary {
   const stayLengths = context.db
     .select({ value: stayDays, count: count(), liveCount: countWhere(hasLiveOutcome) })
