@@ -4,7 +4,7 @@ import { createUploadOptions } from './uploads';
 
 async function uploadPhoto(photo: FormPhoto): Promise<string> {
   if ('key' in photo) return photo.key;
-  const options = await createUploadOptions(photo.file, {});
+  const options = await createUploadOptions(photo.file, { kind: 'photo' } as const);
   const headers = { ...options.headers, 'Idempotency-Key': photo.uploadId };
   const { data } = await uploadFile({ ...options, headers });
   return data.key;
