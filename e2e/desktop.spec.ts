@@ -83,3 +83,17 @@ test('top bar search finds and opens an animal', async ({ page }) => {
 
   await expect(getControl(page, 'Juno', 'heading')).toBeVisible();
 });
+
+test('a narrow list scrolls while the pointer is beside its column', async ({ page }) => {
+  const admin = await createOrganisation();
+  for (let number = 1; number <= 30; number++) await admin.post('/people', { name: `Walker ${number}` });
+  await openApp(page, admin, '/search?search=Walker');
+  const firstName = await getVisibleText(page, /^Walker \d+$/)
+    .first()
+    .innerText();
+
+  await page.mouse.move(1400, 500);
+  await page.mouse.wheel(0, 800);
+
+  await expect(getVisibleText(page, firstName)).not.toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import { createOrganisation } from '../dev/test-api';
-import { expect, getControl, getVisibleText, openApp, test } from './support/app';
+import { expect, fillField, getControl, getVisibleText, openApp, test } from './support/app';
 
 test('the kennel board stays virtualised while another screen covers it', async ({ page }) => {
   const admin = await createOrganisation();
@@ -25,4 +25,20 @@ test('a search scrolls a long list back to its first row', async ({ page }) => {
   await page.getByRole('searchbox').fill('walker');
 
   await expect(getVisibleText(page, 'Walker 1')).toBeInViewport();
+});
+
+test("the snackbar appears above a list's floating button", async ({ page }) => {
+  const admin = await createOrganisation();
+  await admin.post('/kennel-batches', { ward: 'Dog ward', codePrefix: 'D', kennelCount: 3 });
+  await openApp(page, admin, '/kennels/setup');
+  const floatingButton = getControl(page, 'Add kennels');
+  await floatingButton.click();
+  await fillField(page, 'Number of kennels', '2');
+
+  await getControl(page, 'Add').click();
+
+  const messageBottom = await getVisibleText(page, /kennels added/).evaluate(
+    (element) => element.getBoundingClientRect().bottom,
+  );
+  expect((await floatingButton.boundingBox())?.y).toBeGreaterThan(messageBottom);
 });

@@ -10,8 +10,9 @@ import { ThemeProvider } from '@/context/ThemeContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useConnectivityMonitor } from '@/services/api/connectivity';
 import { queryClient } from '@/services/api/query-client';
-import { fontSources } from '@/theme/fonts';
 import { KeyboardProvider } from '@/services/device/keyboard';
+import { usePageEvents } from '@/services/device/page-events';
+import { fontSources } from '@/theme/fonts';
 
 // RootNavigator hides the splash screen once the first screen is ready.
 void SplashScreen.preventAutoHideAsync();
@@ -19,6 +20,7 @@ void SplashScreen.preventAutoHideAsync();
 export function App() {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   useConnectivityMonitor();
+  usePageEvents();
   if (!areFontsLoaded && !fontError) return null;
 
   return (

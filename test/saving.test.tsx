@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createOrganisation } from '../dev/test-api';
+import { createOrganisation, TEST_PASSWORD } from '../dev/test-api';
 import {
   dropNextPostResponse,
   fillField,
@@ -68,6 +68,18 @@ it('creates one record when a save is retried after a lost response', async () =
 
   await screen.findByText('Sam Rivera added');
   expect((await admin.get('/people')).items).toHaveLength(1);
+});
+
+it('keeps a changed form while the user renews an expired session', async () => {
+  const { admin } = await openEditedPersonForm();
+  await admin.delete('/auth/sessions');
+  await pressControl('Save');
+
+  await fillField('Password', TEST_PASSWORD);
+  await pressControl('Sign in');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 it('asks before leaving a changed form', async () => {

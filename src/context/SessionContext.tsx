@@ -4,23 +4,35 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { t } from '@/i18n';
 import { getSessionOptions, signOut as requestSignOut, type NewSession, type Session } from '@/services/api';
 import { getAuthorizationHeaders, subscribeToSessionExpiry } from '@/services/api/http-client';
-import { clearSession, loadSession, saveSessionDetails, startSession } from '@/services/session-storage';
+import { queryClient } from '@/services/api/query-client';
+import {
+  clearSession,
+  loadSession,
+  saveSessionDetails,
+  saveSessionToken,
+  startSession,
+} from '@/services/session-storage';
+import { hasUnsavedForm } from '@/services/unsaved-forms';
 import { useSnackbar } from './SnackbarContext';
 
 interface SessionActions {
   signIn: (newSession: NewSession) => Promise<void>;
+  /** Replaces the same user's expired token, and keeps the open screens. */
+  renewSession: (newSession: NewSession) => Promise<void>;
   signOut: () => Promise<void>;
 }
 
 export const SessionContext = createContext<Session | null>(null);
 const SessionActionsContext = createContext<SessionActions | null>(null);
 const SignInCountContext = createContext(0);
+const IsSessionExpiredContext = createContext(false);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const showSnackbar = useSnackbar();
   // Undefined until the device's storage has been read; null when signed out.
   const [storedSession, setStoredSession] = useState<Session | null>();
   const [signInCount, setSignInCount] = useState(0);
+  const [isExpired, setIsExpired] = useState(false);
   const { data: fetchedSession } = useQuery({ ...getSessionOptions(), enabled: Boolean(storedSession) });
 
   const actions = useMemo<SessionActions>(
@@ -28,6 +40,12 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       async signIn(newSession) {
         setStoredSession(await startSession(newSession));
         setSignInCount((count) => count + 1);
+        setIsExpired(false);
+      },
+      async renewSession({ token }) {
+        await saveSessionToken(token);
+        setIsExpired(false);
+        void queryClient.invalidateQueries();
       },
       async signOut() {
         // Signing out on the device does not wait for the server, which may be unreachable.
@@ -42,6 +60,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     void loadSession().then(setStoredSession, () => setStoredSession(null));
     return subscribeToSessionExpiry(() => {
+      if (hasUnsavedForm()) return setIsExpired(true);
       setStoredSession(null);
       showSnackbar(t('common.sessionExpired'));
       void clearSession();
@@ -59,7 +78,9 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   return (
     <SessionActionsContext value={actions}>
       <SignInCountContext value={signInCount}>
-        <SessionContext value={session}>{children}</SessionContext>
+        <IsSessionExpiredContext value={isExpired}>
+          <SessionContext value={session}>{children}</SessionContext>
+        </IsSessionExpiredContext>
       </SignInCountContext>
     </SessionActionsContext>
   );
@@ -77,6 +98,11 @@ export function useOptionalSession(): Session | null {
 /** Changes with every sign-in, also when the same user signs in again through a reset link. */
 export function useSignInCount(): number {
   return use(SignInCountContext);
+}
+
+/** True when the server rejects the token while a form has unsaved changes. Without any, the user is signed out. */
+export function useIsSessionExpired(): boolean {
+  return use(IsSessionExpiredContext);
 }
 
 export function useSessionActions(): SessionActions {

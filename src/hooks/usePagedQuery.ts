@@ -3,11 +3,16 @@ import {
   hashKey,
   keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type QueryKey,
   type QueryFunction,
   type SkipToken,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { dropExcessPages, hasExcessPages } from '@/services/api/retained-pages';
+
+/** How long the previous items stay on screen after a search or filter changes, before a skeleton replaces them. */
+const PLACEHOLDER_TIMEOUT_MS = 600;
 
 interface Page {
   items: unknown[];
@@ -31,6 +36,30 @@ export interface PagedQuery<Item> {
   refetch: () => unknown;
 }
 
+function useIsPlaceholderExpired(isPlaceholderData: boolean): boolean {
+  const [isExpired, setIsExpired] = useState(false);
+  if (isExpired && !isPlaceholderData) setIsExpired(false);
+  useEffect(() => {
+    if (!isPlaceholderData) return;
+    const timeout = setTimeout(() => setIsExpired(true), PLACEHOLDER_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [isPlaceholderData]);
+  return isExpired;
+}
+
+/** Drops the excess pages of the query when its list is closed or changes to another query. */
+function usePageCleanup(queryHash: string): void {
+  const queryCache = useQueryClient().getQueryCache();
+  useEffect(
+    () => () => {
+      const query = queryCache.get(queryHash);
+      if (query && hasExcessPages(query.state.data))
+        query.setState({ data: dropExcessPages(query.state.data) });
+    },
+    [queryCache, queryHash],
+  );
+}
+
 /** Loads a cursor-paginated list from generated options: `usePagedQuery(listPeopleInfiniteOptions({ query }))`. */
 export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>(
   { queryKey, queryFn }: PagedQueryOptions<Data, Key, PageParam>,
@@ -46,18 +75,32 @@ export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });
-  const pages = query.data?.pages;
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(queryKey);
+  const pages = useIsPlaceholderExpired(query.isPlaceholderData) ? undefined : query.data?.pages;
+  const [isAwaitingRefresh, setIsAwaitingRefresh] = useState(false);
+  const isFetchingNextPage = isAwaitingRefresh || query.isFetchingNextPage;
+  usePageCleanup(queryHash);
+
+  async function fetchNextPage() {
+    if (!query.hasNextPage || isFetchingNextPage) return;
+    // A query runs one fetch at a time, and cancelling a refresh would leave the loaded pages stale.
+    if (queryClient.isFetching({ queryKey, exact: true }) > 0) {
+      setIsAwaitingRefresh(true);
+      await query.refetch({ cancelRefetch: false });
+      setIsAwaitingRefresh(false);
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   return {
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
-    firstPage: pages?.[0],
-    queryHash: hashKey(queryKey),
+    firstPage: query.data?.pages[0],
+    queryHash,
     error: query.error,
     hasNextPage: query.hasNextPage,
-    isFetchingNextPage: query.isFetchingNextPage,
-    fetchNextPage() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    isFetchingNextPage,
+    fetchNextPage,
     refetch: query.refetch,
   };
 }

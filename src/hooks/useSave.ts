@@ -1,13 +1,14 @@
 import { useMutation, useQueryClient, type UseMutationOptions } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useConfirmation, type DialogOptions } from '@/context/DialogContext';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { t } from '@/i18n';
 import type { ErrorBody } from '@/services/api';
 import { getErrorBody } from '@/services/api/errors';
+import { createSubmissionTracker } from '@/services/api/submissions';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/device/haptics';
 import type { FormHandle } from './useAppForm';
+import { useScreenClosedCheck } from './useScreenClosedCheck';
 import { useSaveErrorReporter } from './useSaveErrorReporter';
 
 /** A generated mutation whose request has the `id` of one record in its path, and `Fields` beside it. */
@@ -43,7 +44,8 @@ export function useSave<Data, MutationError, Variables extends { headers?: unkno
   const requestConfirmation = useConfirmation();
   const reportSaveError = useSaveErrorReporter();
   const mutation = useMutation(mutationOptions);
-  const submissions = useRef(new Map<string, { idempotencyKey: string; isInProgress: boolean }>());
+  const isScreenClosed = useScreenClosedCheck();
+  const [submissions] = useState(createSubmissionTracker);
 
   function completeSave(data: Data, variables: Variables, message: string | undefined): Data {
     playSuccessHaptic();
@@ -51,26 +53,23 @@ export function useSave<Data, MutationError, Variables extends { headers?: unkno
     if (message)
       showSnackbar(message, onUndo && { label: t('common.undo'), onPress: () => onUndo(data, variables) });
     void queryClient.invalidateQueries();
-    onSuccess?.(data, variables);
+    // After a slow response, navigation in `onSuccess` would act on the screen that the user has moved to.
+    if (!isScreenClosed()) onSuccess?.(data, variables);
     return data;
   }
 
   async function save(variables: Variables): Promise<Data | undefined> {
     if (confirmation && !(await requestConfirmation(confirmation))) return undefined;
 
-    // A form keeps its key until it is saved, even if it is edited between attempts.
-    const submissionId = form ? 'form' : JSON.stringify(variables);
-    const submission = submissions.current.get(submissionId) ?? {
-      idempotencyKey: randomUUID(),
-      isInProgress: false,
-    };
-    if (submission.isInProgress) return undefined;
-    submissions.current.set(submissionId, { ...submission, isInProgress: true });
+    const submission = form
+      ? submissions.startFormSubmission()
+      : submissions.startActionSubmission(variables);
+    if (!submission) return undefined;
 
     try {
       const headers = Object.assign({ 'Idempotency-Key': submission.idempotencyKey }, variables.headers);
       const data = await mutation.mutateAsync({ ...variables, headers });
-      submissions.current.delete(submissionId);
+      submission.markSaved();
       return completeSave(
         data,
         variables,
@@ -80,11 +79,11 @@ export function useSave<Data, MutationError, Variables extends { headers?: unkno
       const body = getErrorBody(error);
       if (body?.code === 'idempotency_key_reused') {
         // An earlier attempt reached the server, but its response was lost.
-        submissions.current.delete(submissionId);
+        submission.markSaved();
         return completeSave(body.details?.savedResponse as Data, variables, body.message);
       }
 
-      submissions.current.set(submissionId, submission);
+      submission.markFailed();
       playErrorHaptic();
       // A refusal often means that the screen shows outdated data.
       if (body && !body.fieldErrors) void queryClient.invalidateQueries();

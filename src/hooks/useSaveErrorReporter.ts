@@ -15,6 +15,8 @@ export function useSaveErrorReporter() {
     if (isConnectionError(error)) return showSnackbar(t('common.noConnectionNotSaved'));
 
     const body = getErrorBody(error);
+    // SessionProvider asks the user to sign in again.
+    if (body?.code === 'unauthenticated') return;
     if (body?.code === 'stale_update') {
       const isConfirmed = await requestConfirmation({
         title: t('common.staleTitle'),

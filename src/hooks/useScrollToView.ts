@@ -1,5 +1,6 @@
 import { useCallback, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
+import { scrollToOffset } from '@/services/device/motion';
 
 const TOP_MARGIN = 16;
 
@@ -11,7 +12,7 @@ export function useScrollToView<ScrollViewRef extends ScrollView = ScrollView>()
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - TOP_MARGIN) }),
+      scrollToOffset(scrollViewRef.current, { y: Math.max(0, top - TOP_MARGIN) }),
     );
   }, []);
 

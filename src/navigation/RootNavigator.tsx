@@ -9,8 +9,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { AppFrame } from '@/components/layout/AppFrame';
+import { SessionExpiredSheet } from '@/components/layout/SessionExpiredSheet';
 import { useColors } from '@/context/ColorContext';
-import { useOptionalSession, useSignInCount } from '@/context/SessionContext';
+import { useIsSessionExpired, useOptionalSession, useSignInCount } from '@/context/SessionContext';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import { BackgroundTasks } from './BackgroundTasks';
@@ -60,6 +61,7 @@ function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
 
 export function RootNavigator() {
   const isSignedIn = useOptionalSession() !== null;
+  const isSessionExpired = useIsSessionExpired();
   const { background } = useColors();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [activeRoute, setActiveRoute] = useState<RouteName>();
@@ -95,6 +97,7 @@ export function RootNavigator() {
           <StackNavigator isSignedIn={isSignedIn} />
         </AppFrame>
         {isSignedIn && activeRoute && <BackgroundTasks canOpenRecords={!isFullScreen} />}
+        {isSignedIn && isSessionExpired && <SessionExpiredSheet />}
       </Portal.Host>
     </NavigationContainer>
   );

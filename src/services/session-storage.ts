@@ -21,10 +21,14 @@ export function saveSessionDetails(session: Session): Promise<void> {
   return AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
 }
 
+export function saveSessionToken(token: string): Promise<void> {
+  setSessionToken(token);
+  return saveToken(token);
+}
+
 export async function startSession({ token, ...session }: NewSession): Promise<Session> {
   await clearSession();
-  await Promise.all([saveToken(token), saveSessionDetails(session)]);
-  setSessionToken(token);
+  await Promise.all([saveSessionToken(token), saveSessionDetails(session)]);
   return session;
 }
 

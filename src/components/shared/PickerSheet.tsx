@@ -23,6 +23,8 @@ interface PickerSheetProps<Item> {
   /** FilterChips above the records. */
   filters?: ReactNode;
   createAction?: ButtonAction;
+  /** A choice that is not a record, such as "No kennel". */
+  footerAction?: ButtonAction;
   onClose: () => void;
 }
 
@@ -37,6 +39,7 @@ export function PickerSheet<Item extends { id: string }>({
   emptyMessage,
   filters,
   createAction,
+  footerAction,
   onClose,
 }: PickerSheetProps<Item>) {
   return (
@@ -45,7 +48,14 @@ export function PickerSheet<Item extends { id: string }>({
       title={title}
       onClose={onClose}
       headerContent={<SearchBar placeholder={searchPlaceholder} value={search} onSearch={onSearch} />}
-      footer={createAction && <Button icon="add" {...createAction} variant="secondary" isFlexible />}
+      footer={
+        (createAction ?? footerAction) && (
+          <>
+            {footerAction && <Button {...footerAction} variant="neutral" isFlexible />}
+            {createAction && <Button icon="add" {...createAction} variant="secondary" isFlexible />}
+          </>
+        )
+      }
     >
       {filters}
       <PagedGroup

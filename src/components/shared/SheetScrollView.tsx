@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useScrollToView } from '@/hooks/useScrollToView';
 import { getFocusedInput } from '@/services/device/keyboard';
+import { scrollToOffset } from '@/services/device/motion';
 import { ScrollToViewContext } from './ScreenScrollView';
 
 /** Keeps the hint or error of a focused field visible. */
@@ -17,7 +18,7 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
     if (!contentRef.current || viewportHeight.current === 0) return;
     getFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = Math.min(top, top + height + FOCUSED_FIELD_CLEARANCE - viewportHeight.current);
-      if (minOffset > scrollOffset.current) scrollViewRef.current?.scrollTo({ y: minOffset });
+      if (minOffset > scrollOffset.current) void scrollToOffset(scrollViewRef.current, { y: minOffset });
     });
   }
 

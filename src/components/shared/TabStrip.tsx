@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
+import { scrollToOffset } from '@/services/device/motion';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { TabsProps } from './SegmentedControl';
@@ -22,7 +23,7 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
   const hasHiddenTabs = scrollOffset + viewportWidth < contentWidth - gutter / 2;
 
   function scrollToTab(tab: Value) {
-    scrollViewRef.current?.scrollTo({
+    void scrollToOffset(scrollViewRef.current, {
       x: Math.max(0, (tabOffsets.current.get(tab) ?? 0) - SELECTED_TAB_OFFSET),
     });
   }
@@ -78,7 +79,9 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
           role="button"
           aria-label={t('animals.moreTabs')}
           hitSlop={{ left: 20 }}
-          onPress={() => scrollViewRef.current?.scrollToEnd()}
+          onPress={() =>
+            scrollToOffset(scrollViewRef.current, { x: scrollOffset + viewportWidth - SELECTED_TAB_OFFSET })
+          }
           className="absolute bottom-[3px] right-0 top-0 w-6 items-center justify-center bg-background active:opacity-60"
         >
           <Icon name="chevron-forward" size={16} />

@@ -54,6 +54,8 @@ export const common = {
   readOnlyMessage: 'Your subscription is read-only, so records cannot be changed.',
   notFound: 'Not found',
   sessionExpired: 'You were signed out. Please sign in again.',
+  signInAgain: 'Sign in again',
+  signInAgainMessage: 'You were signed out, but what you entered is still here. Sign in, then save it.',
   nothingToChoose: 'Nothing to choose from yet',
   searchForMore: 'Search to see the rest.',
   noResults: 'No results',

@@ -1,0 +1,2 @@
+/** Only a browser has page events. */
+export function usePageEvents(): void {}
