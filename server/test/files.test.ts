@@ -60,6 +60,33 @@ describe('file access', () => {
   });
 });
 
+describe('a photo uploaded for a form', () => {
+  it('is not listed', async () => {
+    const client = await createTestClient();
+
+    await uploadPhoto(client, { kind: 'photo' });
+
+    expect((await client.get('/files')).body.items).toEqual([]);
+  });
+
+  it('must be an image', async () => {
+    const client = await createTestClient();
+
+    const response = await uploadFile(client, 'photo.jpg', Buffer.from('%PDF-1.7'), { kind: 'photo' });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'not_an_image' } });
+  });
+
+  it('cannot name an owner', async () => {
+    const client = await createTestClient();
+    const fields = { kind: 'photo', folderId: (await createFolder(client, 'staff')).id };
+
+    const response = await uploadFile(client, 'photo.png', await createImage().png().toBuffer(), fields);
+
+    expect(response.body.fieldErrors).toHaveProperty('kind');
+  });
+});
+
 describe('PATCH /files/:key', () => {
   it('makes the file searchable by its new name', async () => {
     const client = await createTestClient();

@@ -5,6 +5,7 @@ import { expireHolds } from '../modules/holds/holds.jobs.ts';
 import { notifyDueVaccinations } from '../modules/medical/vaccinations.jobs.ts';
 import { sendDueDoseReminders } from '../modules/reminders/dose-reminders.ts';
 import { notifyOverdueTasks } from '../modules/tasks/tasks.jobs.ts';
+import { deleteUnreferencedPhotos } from './unreferenced-photos.ts';
 
 /** `dailyAt` is HH:mm in the organisation's timezone. A job with `everyMinutes` also runs at each server start. */
 type Schedule = { everyMinutes: number } | { dailyAt: string };
@@ -38,5 +39,11 @@ export const ORGANISATION_JOBS: OrganisationJob[] = [
     isPausedWhenReadOnly: true,
     schedule: { dailyAt: '02:00' },
     run: (context) => runNightlyFeed(context, 'b'),
+  },
+  {
+    name: 'unreferenced-photos',
+    isPausedWhenReadOnly: true,
+    schedule: { dailyAt: '04:00' },
+    run: deleteUnreferencedPhotos,
   },
 ];

@@ -17,8 +17,8 @@ export function uploadFile(
   return client.post('/files').field(fields).attach('file', content, name);
 }
 
-export async function uploadPhoto(client: TestClient) {
-  return getSuccessBody(uploadFile(client, 'photo.jpg', await createImage().jpeg().toBuffer()));
+export async function uploadPhoto(client: TestClient, fields?: Record<string, string>) {
+  return getSuccessBody(uploadFile(client, 'photo.jpg', await createImage().jpeg().toBuffer(), fields));
 }
 
 export function listStoredKeys(server: TestServer): string[] {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { RequestContext } from '../../context.ts';
+import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, deleteRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { indexRecord } from '../search-index/search-index.service.ts';
@@ -36,10 +36,14 @@ export function updateFile(
   return file;
 }
 
-export function deleteFile(context: RequestContext, key: string): void {
-  const { id } = getEditableFile(context, key);
+/** Leaves the file's content in the file store. Remove that once the transaction has committed. */
+export function deleteFileRow(context: OrgContext, id: string): void {
   deleteRecord(context, files, id);
   context.db.delete(searchEntries).where(eq(searchEntries.recordId, id)).run();
+}
+
+export function deleteFile(context: RequestContext, key: string): void {
+  deleteFileRow(context, getEditableFile(context, key).id);
 
   // Runs once the synchronous transaction has ended. After a rollback the row exists and keeps its content.
   queueMicrotask(async () => {

@@ -29,11 +29,18 @@ export const fileListItemSchema = z
   })
   .meta({ id: 'FileListItem' });
 
-export const fileOwnerSchema = z.object({
+const fileOwnerSchema = z.object({
   animalId: idSchema.optional(),
   personId: idSchema.optional(),
   caseId: idSchema.optional(),
   folderId: idSchema.optional(),
+});
+
+export const uploadFileSchema = fileOwnerSchema.extend({
+  kind: z
+    .enum(['attachment', 'photo'])
+    .optional()
+    .describe('A photo has no owner, is not listed, and is deleted once no record has used it for 30 days.'),
 });
 
 export const updateFileSchema = z.object({
@@ -52,6 +59,7 @@ export const downloadFileQuerySchema = z.object({
 });
 
 export type FileOwner = z.output<typeof fileOwnerSchema>;
+export type UploadFileInput = z.output<typeof uploadFileSchema>;
 export type UpdateFileInput = z.output<typeof updateFileSchema>;
 export type ListFilesQuery = z.output<typeof listFilesQuerySchema>;
 export type FileVariant = z.output<typeof downloadFileQuerySchema>['variant'];

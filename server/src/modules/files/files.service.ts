@@ -12,7 +12,7 @@ import { indexRecord, matchesSearch } from '../search-index/search-index.service
 import { assertPermission, hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getThumbnailKey, type FileContent } from './file-content.ts';
-import type { FileOwner, FileVariant, ListFilesQuery } from './files.schemas.ts';
+import type { FileOwner, FileVariant, ListFilesQuery, UploadFileInput } from './files.schemas.ts';
 import { files, folders, type StoredFile } from './files.tables.ts';
 import { AUDIENCE_PERMISSIONS } from './folders.service.ts';
 
@@ -65,6 +65,27 @@ export function createCaseAttachment(
   return insertFile(context, content, { ...owner, kind: 'attachment', readPermission: 'cases:read' });
 }
 
+function assertIsImage({ isImage, name }: FileContent): void {
+  if (!isImage) throw new BusinessRuleError('not_an_image', `${name} is not a photo.`);
+}
+
+export function createUploadedFile(
+  context: RequestContext,
+  content: FileContent,
+  { kind, ...owner }: UploadFileInput,
+): StoredFile {
+  if (kind !== 'photo') {
+    return owner.caseId
+      ? createCaseAttachment(context, content, owner)
+      : createAttachment(context, content, owner);
+  }
+  assertIsImage(content);
+  if (Object.values(owner).some(Boolean)) {
+    throw new ValidationError({ kind: 'Upload a photo without a folder or a record' });
+  }
+  return insertFile(context, content, { kind, readPermission: 'files:readStaff' });
+}
+
 export function findFile(context: OrgContext, key: string): StoredFile | undefined {
   return context.db
     .select()
@@ -87,7 +108,7 @@ export function claimPhoto(
   { readPermission, animalId = null }: { readPermission: Permission; animalId?: string | null },
 ): void {
   const file = getReadableFile(context, key);
-  if (!file.isImage) throw new BusinessRuleError('not_an_image', `${file.name} is not a photo.`);
+  assertIsImage(file);
   const hasOtherOwner =
     file.personId !== null ||
     file.folderId !== null ||
@@ -97,7 +118,7 @@ export function claimPhoto(
   if (hasOtherOwner || hasOtherAudience) {
     throw new BusinessRuleError('file_in_use', `${file.name} belongs to another record.`);
   }
-  updateRecord(context, files, file.id, { kind: 'photo', readPermission, animalId });
+  updateRecord(context, files, file.id, { kind: 'photo', readPermission, animalId, unreferencedSince: null });
 }
 
 export function listFiles(context: RequestContext, query: ListFilesQuery) {

@@ -46,6 +46,8 @@ export const files = sqliteTable(
     caseId: text(),
     folderId: text(),
     uploadedById: text(),
+    /** The instant at which a daily job first found no reference to this photo. Null while it is in use. */
+    unreferencedSince: text(),
     searchTerms: searchTermsColumn(),
   },
   (table) => [

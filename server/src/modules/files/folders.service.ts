@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
@@ -24,15 +24,25 @@ function assertNameIsAvailable(context: OrgContext, sortKey: string): void {
   if (existingFolder) throw new ValidationError({ name: 'There is already a folder with this name' });
 }
 
-export function listFolders(context: RequestContext, query: PageQuery) {
+function isReadableFolder(context: RequestContext): SQL | undefined {
   const audiences = FOLDER_AUDIENCES.filter((audience) =>
     hasPermission(context, AUDIENCE_PERMISSIONS[audience]),
   );
+  return and(eq(folders.orgId, context.orgId), inArray(folders.audience, audiences));
+}
+
+/** Counts the files in the folders that the user may read. */
+export function countSharedFiles(context: RequestContext): number {
+  const rows = context.db.select({ fileCount }).from(folders).where(isReadableFolder(context)).all();
+  return rows.reduce((total, row) => total + row.fileCount, 0);
+}
+
+export function listFolders(context: RequestContext, query: PageQuery) {
   const keyset = createKeyset(query, 'asc', [folders.sortKey, folders.id]);
   const rows = context.db
     .select({ folder: folders, fileCount, cursor: keyset.cursor })
     .from(folders)
-    .where(and(eq(folders.orgId, context.orgId), inArray(folders.audience, audiences), keyset.condition))
+    .where(and(isReadableFolder(context), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
