@@ -27,6 +27,24 @@ describe('GET /people', () => {
     expect(secondPage.body).toMatchObject({ items: [{ name: 'Cara' }], nextCursor: null });
   });
 
+  it('lists the names that start with the search before other matches, across pages', async () => {
+    const client = await createTestClient();
+    for (const name of ['Zoe Samuels', 'Samira Ito', 'Abe Sampson', 'Sam Rivera'])
+      await createPerson(client, { name });
+    const getPage = async (limit: number, cursor?: string) =>
+      (await client.get('/people', { search: 'sam', limit, cursor })).body;
+
+    const firstPage = await getPage(1);
+    const secondPage = await getPage(2, firstPage.nextCursor);
+    const thirdPage = await getPage(2, secondPage.nextCursor);
+
+    expect([firstPage, secondPage, thirdPage]).toMatchObject([
+      { items: [{ name: 'Sam Rivera' }] },
+      { items: [{ name: 'Samira Ito' }, { name: 'Abe Sampson' }] },
+      { items: [{ name: 'Zoe Samuels' }], nextCursor: null },
+    ]);
+  });
+
   it("omits another organisation's people", async () => {
     const client = await createTestClient();
     await createPerson(await createTestClient({ server: client.server }), { name: 'Sam Rivera' });

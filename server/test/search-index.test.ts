@@ -26,11 +26,28 @@ it.each(['bi', 'bis'])(
 it.each([
   ['Mary Jane', 'mary-jane'],
   ['Mary-Jane', 'mary jane'],
+  ['Mary-Jo', 'Mary-Jo'],
+  ['Mary-Jo', 'maryjo'],
+  ['Mary-Jo', 'j'],
+  ['MaryJo', 'mary j'],
+  ['Mary Jane', 'mary-j'],
+  ["O'Malley", 'o m'],
+  ['Éclair', 'e'],
+  ['Ольга', 'о'],
+  ['李明', '明'],
 ])('finds %j by %j', async (name, search) => {
   const client = await createTestClient();
   const { id } = await createAnimal(client, { name });
 
   expect((await client.get('/animals', { search })).body.items).toMatchObject([{ id }]);
+});
+
+it('matches one letter at the start of a word only', async () => {
+  const client = await createTestClient();
+  await createAnimal(client, { name: 'Biscuit' });
+  const { id } = await createAnimal(client, { name: 'Sir Toby' });
+
+  expect((await client.get('/animals', { search: 't' })).body.items).toMatchObject([{ id }]);
 });
 
 it.each(['qq', '"*', 'near AND -'])('returns no record for %j', async (search) => {

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
@@ -17,6 +17,7 @@ import type {
 import { people, type Person, type PersonRole } from './people.tables.ts';
 
 const MAX_DUPLICATE_COUNT = 5;
+const MAX_CODE_POINT = '\u{10FFFF}';
 
 function hasRole(role: PersonRole): SQL {
   return sql`instr(${people.roles}, ${JSON.stringify(role)}) > 0`;
@@ -63,26 +64,37 @@ function resolveRoles(
   return [...roles];
 }
 
+/** Lists people by name. With `query.search`, those whose name starts with it come first. */
 export function listPeople(context: RequestContext, query: ListPeopleQuery) {
   if (query.role === 'offender') assertPermission(context, 'cases:read');
-  const keyset = createKeyset(query, 'asc', [people.sortKey, people.id]);
+  const prefix = toSortKey(query.search ?? '');
+  const hasPrefix = between(people.sortKey, prefix, prefix + MAX_CODE_POINT);
+  const rankColumns = prefix ? [not(hasPrefix)] : [];
+  const keyset = createKeyset(query, 'asc', [...rankColumns, people.sortKey, people.id]);
   const search = planSearch(context, people, query.search);
-  const rows = context.db
-    .select({ person: people, cursor: keyset.cursor })
-    .from(people)
-    .where(
-      and(
-        matchesOrganisation(context, people, search.isSelective),
-        query.isArchived ? isNotNull(people.archivedAt) : isNull(people.archivedAt),
-        query.isDoNotAdopt ? sql`${people.isDoNotAdopt} = 1` : undefined,
-        query.role && hasRole(query.role),
-        search.condition,
-        keyset.condition,
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.limit)
-    .all();
+  const selectRows = (rankCondition: SQL | undefined, limit: number) =>
+    context.db
+      .select({ person: people, cursor: keyset.cursor })
+      .from(people)
+      .where(
+        and(
+          matchesOrganisation(context, people, search.isSelective),
+          query.isArchived ? isNotNull(people.archivedAt) : isNull(people.archivedAt),
+          query.isDoNotAdopt ? sql`${people.isDoNotAdopt} = 1` : undefined,
+          query.role && hasRole(query.role),
+          rankCondition,
+          search.condition,
+          keyset.condition,
+        ),
+      )
+      .orderBy(people.sortKey, people.id)
+      .limit(limit)
+      .all();
+
+  // Each rank has its own query, because only that can follow the sort index.
+  const rows = selectRows(prefix ? hasPrefix : undefined, keyset.limit);
+  if (prefix && rows.length < keyset.limit)
+    rows.push(...selectRows(not(hasPrefix), keyset.limit - rows.length));
   return keyset.toPage(rows, (row) => redactPerson(context, row.person));
 }
 

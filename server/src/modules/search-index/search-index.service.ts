@@ -1,4 +1,4 @@
-import { and, eq, getTableName, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery, defineTableQuery } from '../../db/connection.ts';
@@ -7,6 +7,7 @@ import { normaliseText } from '../../lib/text.ts';
 import { searchEntries } from './search-index.tables.ts';
 
 const TRIGRAM_LENGTH = 3;
+const HYPHEN_BETWEEN_WORDS = /(?<=[\p{L}\p{M}]{2})\p{Pd}(?=\p{L})/gu;
 /** At 50,000 records, listing this many matches costs about as much as scanning for one page of them. */
 export const MAX_LISTED_MATCH_COUNT = 200;
 
@@ -43,10 +44,16 @@ function normaliseTerms(text: string): string {
  * One or two Latin letters occur in most records, so they get a leading space and match only the start of a word.
  */
 function splitSearchWords(search: string): string[] {
-  return normaliseTerms(search.replace(/(?<=\p{L}{2})\p{Pd}(?=\p{L}{2})/gu, ' '))
+  return normaliseTerms(search.replace(HYPHEN_BETWEEN_WORDS, ' '))
     .split(' ')
     .filter(Boolean)
     .map((word) => (/^[a-z]{1,2}$/.test(word) ? ` ${word}` : word));
+}
+
+/** Adds the parts of a hyphenated name as words, so "Mary-Jo" is found by "maryjo" and by "jo". */
+function toIndexedTerms(value: string): string {
+  const variants = new Set([value, value.replace(HYPHEN_BETWEEN_WORDS, ' ')]);
+  return [...variants].map((variant) => ` ${normaliseTerms(variant)}`).join('');
 }
 
 /** Sets the `values` by which the record is found. Call it after every write that changes one of them. */
@@ -56,14 +63,23 @@ export function indexRecord(
   recordId: string,
   values: (string | null | undefined)[],
 ): void {
-  const terms = values.map((value) => (value ? ` ${normaliseTerms(value)}` : '')).join('');
+  const terms = values.map((value) => (value ? toIndexedTerms(value) : '')).join('');
   const entry = { orgId: context.orgId, entity: getTableName(table), recordId, terms };
   getUpdateQuery(context.db, table).run(entry);
   getUpsertQuery(context.db).run(entry);
 }
 
+/** A word that must start a word may instead directly follow the previous one, so "mary jo" finds "MaryJo". */
 function containsEveryWord(terms: AnySQLiteColumn, words: string[]): SQL | undefined {
-  return and(...words.map((word) => sql`instr(${terms}, ${word}) > 0`));
+  const containsText = (text: string) => sql`instr(${terms}, ${text}) > 0`;
+  return and(
+    ...words.map((word, index) => {
+      const previousWord = words[index - 1];
+      return previousWord && word.startsWith(' ')
+        ? or(containsText(word), containsText(previousWord + word.trim()))
+        : containsText(word);
+    }),
+  );
 }
 
 /** Returns the ids of the matching records, or null when they are many or every word is shorter than a trigram. */
