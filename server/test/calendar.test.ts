@@ -103,6 +103,20 @@ describe('calendar', () => {
     ]);
   });
 
+  it('counts a vet visit on its local date across a change to standard time', async () => {
+    const client = await createTestClient({ timezone: 'America/New_York' });
+    const { id: animalId } = await createAnimal(client);
+    for (const startsAt of ['2026-11-01T04:00:00Z', '2026-11-02T04:59:00Z', '2026-11-02T05:00:00Z'])
+      await getSuccessBody(client.post('/vet-visits', { animalId, startsAt, reason: 'Dental' }));
+
+    const response = await client.get('/calendar-days', { startDate: '2026-10-30', endDate: '2026-11-03' });
+
+    expect(response.body.items).toMatchObject([
+      { date: '2026-11-01', vetVisitCount: 2 },
+      { date: '2026-11-02', vetVisitCount: 1 },
+    ]);
+  });
+
   it("hides a vet visit's reason from a volunteer", async () => {
     const client = await createTestClient();
     await createVetVisit(client, '2026-06-13T15:00:00Z');

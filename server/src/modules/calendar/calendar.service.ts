@@ -1,23 +1,18 @@
-import { and, count, eq, gt, gte, lt, lte, ne, notInArray, or, sql, type Placeholder } from 'drizzle-orm';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, count, eq, gt, gte, inArray, lt, ne, notInArray, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { createKeyset } from '../../http/pagination.ts';
-import {
-  addDays,
-  addMinutes,
-  getNow,
-  getStartOfTomorrow,
-  toInstantRange,
-  toLocalDate,
-} from '../../lib/dates.ts';
+import { addDays, addMinutes, getNow, getStartOfTomorrow, toInstantRange } from '../../lib/dates.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
+import { createWallTimeConverter } from '../medications/wall-clock.ts';
 import {
   hasRecipient,
   selectDueAt,
+  selectLatestStart,
   shiftInstant,
   type EntryTable,
 } from '../reminders/reminder-conditions.ts';
-import { MAX_REMIND_MINUTES } from '../reminders/reminders.schemas.ts';
 import {
   MAX_EVENT_DAYS,
   type CalendarDay,
@@ -34,7 +29,7 @@ const DAY_TITLE_LIMIT = 2;
 const VET_VISIT_MINUTES = 120;
 
 /** The half-open instant range [startsAt, endsAt) within one organisation. */
-type EntryRange = Record<'orgId' | 'startsAt' | 'endsAt', string | Placeholder>;
+type EntryRange = Record<'orgId' | 'startsAt' | 'endsAt', string | SQLWrapper>;
 
 function toEntryRange({ orgId, organisation }: OrgContext, { startDate, endDate }: CalendarRange) {
   return { orgId, ...toInstantRange(startDate, endDate, organisation.timezone) };
@@ -75,56 +70,64 @@ export function listCalendarEntries(context: RequestContext, query: ListCalendar
   );
 }
 
+const getDayQueries = definePreparedQuery((db) => {
+  const range = {
+    orgId: sql.placeholder('orgId'),
+    startsAt: sql.placeholder('startsAt'),
+    endsAt: sql.placeholder('endsAt'),
+  };
+  return {
+    eventQuery: db
+      .select({ title: events.title, startsAt: events.startsAt, endsAt: events.endsAt })
+      .from(events)
+      .where(and(isEventInRange(range), eq(events.status, 'planned')))
+      .orderBy(events.startsAt)
+      .prepare(),
+    vetVisitCountQuery: db
+      .select({ vetVisitCount: count() })
+      .from(vetVisits)
+      .where(and(isVetVisitInRange(range), inArray(vetVisits.status, ['planned', 'completed'])))
+      .prepare(),
+  };
+});
+
 /** Returns the dates of the range that have entries. An event counts on every date that it covers. */
 export function listCalendarDays(context: OrgContext, { startDate, endDate }: CalendarRange): CalendarDay[] {
   const { timezone } = context.organisation;
+  const { eventQuery, vetVisitCountQuery } = getDayQueries(context.db);
   const range = toEntryRange(context, { startDate, endDate });
-  const eventSpans = context.db
-    .select({ title: events.title, startsAt: events.startsAt, endsAt: events.endsAt })
-    .from(events)
-    .where(and(isEventInRange(range), eq(events.status, 'planned')))
-    .orderBy(events.startsAt)
-    .all()
-    .map(({ title, startsAt, endsAt }) => ({
-      title,
-      firstDate: toLocalDate(startsAt, timezone),
-      // `endsAt` is exclusive: an event that ends at midnight does not cover the next date.
-      lastDate: toLocalDate(addMinutes(endsAt, -1), timezone),
-    }));
-  const vetVisitCounts = context.db
-    .select({ date: vetVisits.date, vetVisitCount: count() })
-    .from(vetVisits)
-    .where(and(isVetVisitInRange(range), ne(vetVisits.status, 'cancelled')))
-    .groupBy(vetVisits.date)
-    .all();
+  const rangeEvents = eventQuery.all(range);
+  const toTimestamp = createWallTimeConverter();
 
   const days: CalendarDay[] = [];
+  let { startsAt } = range;
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-    const dayEvents = eventSpans.filter(
-      ({ firstDate, lastDate }) => date === firstDate || (date > firstDate && date <= lastDate),
+    const endsAt = new Date(toTimestamp(Date.parse(date) + millisecondsInDay, timezone)).toISOString();
+    const dayEvents = rangeEvents.filter(
+      (event) => event.startsAt < endsAt && (event.endsAt > startsAt || event.startsAt === startsAt),
     );
-    const eventCount = dayEvents.length;
-    const eventTitles = dayEvents.slice(0, DAY_TITLE_LIMIT).map(({ title }) => title);
-    const vetVisitCount = vetVisitCounts.find((row) => row.date === date)?.vetVisitCount ?? 0;
-    if (eventCount + vetVisitCount > 0) days.push({ date, eventCount, eventTitles, vetVisitCount });
+    days.push({
+      date,
+      eventCount: dayEvents.length,
+      eventTitles: dayEvents.slice(0, DAY_TITLE_LIMIT).map(({ title }) => title),
+      vetVisitCount: vetVisitCountQuery.get({ ...range, startsAt, endsAt })?.vetVisitCount ?? 0,
+    });
+    startsAt = endsAt;
   }
-  return days;
+  return days.filter(({ eventCount, vetVisitCount }) => eventCount + vetVisitCount > 0);
 }
 
 const getAgendaQueries = definePreparedQuery((db) => {
-  const range = {
-    orgId: sql.placeholder('orgId'),
-    startsAt: sql.placeholder('now'),
-    endsAt: sql.placeholder('endsAt'),
-  };
-  const vetVisitRange = { ...range, startsAt: sql.placeholder('earliestVisitStart') };
+  const orgId = sql.placeholder('orgId');
   const endOfToday = sql.placeholder('endOfToday');
+  const range = { orgId, startsAt: sql.placeholder('now'), endsAt: selectLatestStart(orgId, endOfToday) };
+  const vetVisitRange = { ...range, startsAt: sql.placeholder('earliestVisitStart') };
   const isOnAgenda = (entry: EntryTable) =>
     and(
       notInArray(entry.status, ['cancelled', 'completed']),
       or(
         lt(entry.startsAt, endOfToday),
-        and(lte(selectDueAt(entry), endOfToday), hasRecipient(sql.placeholder('userId'))),
+        and(lt(selectDueAt(entry), endOfToday), hasRecipient(sql.placeholder('userId'))),
       ),
     );
   return {
@@ -150,7 +153,6 @@ export function listAgendaEntries(context: RequestContext): CalendarEntry[] {
     userId: context.userId,
     now,
     endOfToday,
-    endsAt: addMinutes(endOfToday, MAX_REMIND_MINUTES),
     earliestVisitStart: addMinutes(now, -VET_VISIT_MINUTES),
   };
   const { eventQuery, vetVisitQuery } = getAgendaQueries(context.db);

@@ -16,7 +16,7 @@ export const events = sqliteTable(
   },
   (table) => [
     tenantPrimaryKey(table),
-    index('events_start').on(table.orgId, table.startsAt, table.id, table.endsAt),
+    index('events_start').on(table.orgId, table.startsAt, table.id, table.endsAt, table.status, table.title),
   ],
 );
 

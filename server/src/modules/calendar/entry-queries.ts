@@ -48,9 +48,9 @@ export function selectVetVisitRows({ db }: Pick<Dependencies, 'db'>) {
       reminder: reminderColumns,
     })
     .from(vetVisits)
+    .leftJoin(reminders, belongsToEntry(vetVisits))
     .innerJoin(animals, eq(animals.id, vetVisits.animalId))
-    .leftJoin(vetOffices, eq(vetOffices.id, vetVisits.vetOfficeId))
-    .leftJoin(reminders, belongsToEntry(vetVisits));
+    .leftJoin(vetOffices, eq(vetOffices.id, vetVisits.vetOfficeId));
 }
 
 export type EntryRow = Awaited<ReturnType<typeof selectEventRows | typeof selectVetVisitRows>>[number];

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import type { RecordLink } from '../../http/record-link.ts';
 import { addMinutes, getNow } from '../../lib/dates.ts';
 import { formatCount, formatTime } from '../../lib/format.ts';
@@ -24,6 +25,14 @@ const EMAIL_DOSE_LIMIT = 50;
 const ROUNDS_LINK: RecordLink = { type: 'rounds', id: null };
 
 type DueDose = ReturnType<typeof listDosesDueBetween>[number];
+
+const getCursorQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(doseReminderCursors)
+    .where(eq(doseReminderCursors.orgId, sql.placeholder('orgId')))
+    .prepare(),
+);
 
 function formatTitle(doseCount: number): string {
   return `${formatCount(doseCount, 'dose')} due`;
@@ -54,7 +63,7 @@ function createDoseMessage({ organisation }: OrgContext, doses: DueDose[]): Remi
       subject: `Medication: ${title}`,
       paragraphs: [formatDoseLines(doses, EMAIL_DOSE_LIMIT, formatTimedDose).join('\n')],
       actionLabel: 'Open rounds',
-      actionPath: '/rounds',
+      actionPath: '/rounds?filter=doses',
     },
   };
 }
@@ -65,7 +74,7 @@ export function sendDueDoseReminders(context: OrgContext): void {
   // The range excludes its end, and a dose is due at exactly `now`.
   const remindedUntil = new Date(context.clock.now().getTime() + 1).toISOString();
   const earliestDueAt = addMinutes(remindedUntil, -CATCH_UP_MINUTES);
-  const cursor = db.select().from(doseReminderCursors).where(eq(doseReminderCursors.orgId, orgId)).get();
+  const cursor = getCursorQuery(db).get({ orgId });
   const startsAt = cursor && cursor.remindedUntil > earliestDueAt ? cursor.remindedUntil : earliestDueAt;
   const doses = listDosesDueBetween(context, startsAt, remindedUntil);
   if (doses.length === 0) return;

@@ -22,13 +22,14 @@ import { reminders } from './reminders.tables.ts';
 const UPCOMING_PERIOD_MINUTES = 30 * 24 * 60;
 
 const getDueOrganisationsQuery = definePreparedQuery((db) => {
+  const now = sql.placeholder('now');
   const hasDueReminder = (entry: EntryTable) =>
     exists(
       db
         .select({ id: reminders.id })
         .from(entry)
         .innerJoin(reminders, belongsToEntry(entry))
-        .where(and(eq(entry.orgId, organisations.id), isReminderDueBy(entry, sql.placeholder('now')))),
+        .where(isReminderDueBy(entry, organisations.id, now, now)),
     );
   return db
     .select()
@@ -41,13 +42,21 @@ export function listOrganisationsWithDueReminders(dependencies: Dependencies) {
   return getDueOrganisationsQuery(dependencies.db).all({ now: getNow(dependencies) });
 }
 
-function listRemindersDueBy(context: OrgContext, dueBy: string) {
+const getDueEntryQueries = definePreparedQuery((db) => {
   const isDue = (entry: EntryTable) =>
-    and(eq(entry.orgId, context.orgId), isReminderDueBy(entry, getNow(context), dueBy));
-  return mergeEntryRows(
-    selectEventRows(context).where(isDue(events)).all(),
-    selectVetVisitRows(context).where(isDue(vetVisits)).all(),
-  ).flatMap((row) => (row.reminder ? { row, reminder: row.reminder } : []));
+    isReminderDueBy(entry, sql.placeholder('orgId'), sql.placeholder('now'), sql.placeholder('dueBy'));
+  return {
+    eventQuery: selectEventRows({ db }).where(isDue(events)).prepare(),
+    vetVisitQuery: selectVetVisitRows({ db }).where(isDue(vetVisits)).prepare(),
+  };
+});
+
+function listRemindersDueBy(context: OrgContext, dueBy: string) {
+  const parameters = { orgId: context.orgId, now: getNow(context), dueBy };
+  const { eventQuery, vetVisitQuery } = getDueEntryQueries(context.db);
+  return mergeEntryRows(eventQuery.all(parameters), vetVisitQuery.all(parameters)).flatMap((row) =>
+    row.reminder ? { row, reminder: row.reminder } : [],
+  );
 }
 
 function getEmailAction({ link }: CalendarEntry) {

@@ -1,7 +1,6 @@
 import { and, eq, gte, lte, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { events } from '../calendar/calendar.tables.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
-import { MAX_REMIND_MINUTES } from './reminders.schemas.ts';
 import { reminders } from './reminders.tables.ts';
 
 // Conditions for a query that joins `reminders` to the table of its entry.
@@ -36,16 +35,33 @@ export function isReminderScheduled(entry: EntryTable): SQL {
   return sql`(+${entry.status} = 'planned' and not ${isReminderSent(entry)} and ${entry.startsAt} >= ${shiftInstant(savedAt, -1)})`;
 }
 
-/** Matches scheduled reminders due at or before `dueBy`. The bounds on `startsAt` keep the query on its index. */
-export function isReminderDueBy(entry: EntryTable, now: string | Placeholder, dueBy = now): SQL | undefined {
+/**
+ * Returns the latest start of an entry whose reminder can be due at or before `dueBy`.
+ * The due time is derived, so this bound on `startsAt` is what keeps a query within a short index range.
+ */
+export function selectLatestStart(orgId: SQLWrapper, dueBy: Placeholder): SQL<string> {
+  return shiftInstant(
+    dueBy,
+    sql`select coalesce(max(longest.remind_minutes), 0) from ${reminders} longest where longest.org_id = ${orgId}`,
+  );
+}
+
+/** Matches the organisation's scheduled reminders that are due at or before `dueBy`. */
+export function isReminderDueBy(
+  entry: EntryTable,
+  orgId: SQLWrapper,
+  now: Placeholder,
+  dueBy: Placeholder,
+): SQL | undefined {
   return and(
+    eq(entry.orgId, orgId),
     gte(entry.startsAt, shiftInstant(now, -CATCH_UP_MINUTES)),
-    lte(entry.startsAt, shiftInstant(dueBy, MAX_REMIND_MINUTES)),
+    lte(entry.startsAt, selectLatestStart(orgId, dueBy)),
     lte(selectDueAt(entry), dueBy),
     isReminderScheduled(entry),
   );
 }
 
-export function hasRecipient(userId: string | Placeholder): SQL {
+export function hasRecipient(userId: Placeholder): SQL {
   return sql`exists (select 1 from json_each(${reminders.recipientIds}) where value = ${userId})`;
 }

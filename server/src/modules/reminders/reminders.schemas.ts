@@ -3,7 +3,7 @@ import { recordLinkSchema } from '../../http/record-link.ts';
 import { idSchema, requiredText } from '../../http/schemas.ts';
 import { channelSchema } from '../messages/messages.schemas.ts';
 
-export const MAX_REMIND_MINUTES = 30 * 24 * 60;
+const MAX_REMIND_MINUTES = 30 * 24 * 60;
 
 export const reminderInputSchema = z.object({
   /** Null removes the reminder. */

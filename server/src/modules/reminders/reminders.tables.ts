@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { orgIdColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { events } from '../calendar/calendar.tables.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
@@ -25,6 +25,7 @@ export const reminders = sqliteTable(
     tenantForeignKey(table, table.vetVisitId, vetVisits),
     uniqueIndex('reminders_event').on(table.eventId),
     uniqueIndex('reminders_vet_visit').on(table.vetVisitId),
+    index('reminders_lead_time').on(table.orgId, table.remindMinutes),
     check('reminders_one_entry', sql`(event_id is null) <> (vet_visit_id is null)`),
   ],
 );
