@@ -1,5 +1,6 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord, updateRecord } from '../../db/records.ts';
 import { getToday, toInstantRange } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
@@ -12,6 +13,20 @@ import { refreshAnimalStep } from '../workflow/step-periods.service.ts';
 import { HOLD_LABELS, listActiveHolds } from './active-holds.ts';
 import { addHoldTimelineEntry } from './holds.service.ts';
 import { holds, type Hold } from './holds.tables.ts';
+
+const getExpiredHoldsQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: holds.id, endDate: sql<string>`${holds.endDate}` })
+    .from(holds)
+    .where(
+      and(
+        eq(holds.orgId, sql.placeholder('orgId')),
+        sql`${holds.status} = 'active'`,
+        lt(holds.endDate, sql.placeholder('today')),
+      ),
+    )
+    .prepare(),
+);
 
 function notifyHoldEnded(context: OrgContext, hold: Hold, endDate: string): void {
   const name = getDisplayName(getRecord(context, animals, hold.animalId));
@@ -28,18 +43,10 @@ function notifyHoldEnded(context: OrgContext, hold: Hold, endDate: string): void
 
 /** Marks each hold whose `endDate` has passed as expired, advances the animal's step and notifies staff. */
 export function expireHolds(context: OrgContext): void {
-  const expiredHolds = context.db
-    .select({ id: holds.id, endDate: sql<string>`${holds.endDate}` })
-    .from(holds)
-    .where(
-      and(
-        eq(holds.orgId, context.orgId),
-        sql`${holds.status} = 'active'`,
-        lt(holds.endDate, getToday(context)),
-      ),
-    )
-    .all();
-
+  const expiredHolds = getExpiredHoldsQuery(context.db).all({
+    orgId: context.orgId,
+    today: getToday(context),
+  });
   for (const { id, endDate } of expiredHolds) {
     const hold = updateRecord(context, holds, id, { status: 'expired' });
     const { endsAt } = toInstantRange(endDate, endDate, context.organisation.timezone);

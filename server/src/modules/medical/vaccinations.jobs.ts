@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getToday } from '../../lib/dates.ts';
 import { formatCount } from '../../lib/format.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
@@ -11,19 +12,23 @@ import { vaccinations } from './medical.tables.ts';
 
 const MAX_NAMED_COUNT = 3;
 
-/** Sends one inbox entry for all the vaccinations that have become due since the previous run. */
-export function notifyDueVaccinations(context: OrgContext): void {
-  const rows = context.db
+const getNewlyDueQuery = definePreparedQuery((db) =>
+  db
     .select({ vaccination: vaccinations, animalName: animalReferenceColumns.displayName })
     .from(animals)
     .crossJoin(vaccinations)
     .where(
       and(
-        isVaccinationDueBy(context, getToday(context)),
+        isVaccinationDueBy(sql.placeholder('orgId'), sql.placeholder('today')),
         sql`${vaccinations.notifiedDueDate} is not ${vaccinations.nextDueDate}`,
       ),
     )
-    .all();
+    .prepare(),
+);
+
+/** Sends one inbox entry for all the vaccinations that have become due since the previous run. */
+export function notifyDueVaccinations(context: OrgContext): void {
+  const rows = getNewlyDueQuery(context.db).all({ orgId: context.orgId, today: getToday(context) });
   if (rows.length === 0) return;
 
   const labels = rows

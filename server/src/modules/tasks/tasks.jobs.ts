@@ -1,5 +1,6 @@
-import { and, count, eq, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getNow } from '../../lib/dates.ts';
 import { formatCount } from '../../lib/format.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
@@ -10,9 +11,21 @@ import { tasks, type Task } from './tasks.tables.ts';
 
 const MAX_SUMMARY_TITLE_COUNT = 3;
 
-function isOverdue(context: OrgContext): SQL | undefined {
-  return and(eq(tasks.orgId, context.orgId), isOpenTask, lt(tasks.dueAt, getNow(context)));
+function isOverdue(orgId: string | Placeholder, now: string | Placeholder): SQL | undefined {
+  return and(eq(tasks.orgId, orgId), isOpenTask, lt(tasks.dueAt, now));
 }
+
+// `updatedAt` is unchanged, so that the job does not make a user's next save stale.
+const getMarkNotifiedQuery = definePreparedQuery((db) =>
+  db
+    .update(tasks)
+    .set({ isOverdueNotified: true })
+    .where(
+      and(isOverdue(sql.placeholder('orgId'), sql.placeholder('now')), eq(tasks.isOverdueNotified, false)),
+    )
+    .returning()
+    .prepare(),
+);
 
 /** Sends one summary for the role, because a day's intakes can leave dozens of tasks overdue at midnight. */
 function notifyRoleOfOverdueTasks(context: OrgContext, role: Role | null, newlyOverdueTasks: Task[]): void {
@@ -21,7 +34,11 @@ function notifyRoleOfOverdueTasks(context: OrgContext, role: Role | null, newlyO
       .select({ overdueCount: count() })
       .from(tasks)
       .where(
-        and(isOverdue(context), isNull(tasks.assigneeId), role ? eq(tasks.role, role) : isNull(tasks.role)),
+        and(
+          isOverdue(context.orgId, getNow(context)),
+          isNull(tasks.assigneeId),
+          role ? eq(tasks.role, role) : isNull(tasks.role),
+        ),
       )
       .get() ?? {};
   const [firstTask] = newlyOverdueTasks;
@@ -40,14 +57,7 @@ function notifyRoleOfOverdueTasks(context: OrgContext, role: Role | null, newlyO
 
 /** Notifies the assignee, or the role, of each task once after it has become overdue. */
 export function notifyOverdueTasks(context: OrgContext): void {
-  // `updatedAt` is unchanged, so that the job does not make a user's next save stale.
-  const overdueTasks = context.db
-    .update(tasks)
-    .set({ isOverdueNotified: true })
-    .where(and(isOverdue(context), eq(tasks.isOverdueNotified, false)))
-    .returning()
-    .all();
-
+  const overdueTasks = getMarkNotifiedQuery(context.db).all({ orgId: context.orgId, now: getNow(context) });
   for (const task of overdueTasks.filter(({ assigneeId }) => assigneeId)) notifyTaskOverdue(context, task);
 
   const unassignedTasks = overdueTasks.filter(({ assigneeId }) => !assigneeId);
