@@ -86,6 +86,17 @@ describe('invitation', () => {
     expect((await redeemToken(admin, await readEmailedToken(admin.server))).status).toBe(200);
   });
 
+  it('is replaced when the admin corrects the email address', async () => {
+    const admin = await createTestClient();
+    const { id, updatedAt } = await getSuccessBody(admin.post('/users', INVITEE));
+    const earlierToken = await readEmailedToken(admin.server);
+
+    await getSuccessBody(admin.patch(`/users/${id}`, { email: 'ivy.lee@test.example', updatedAt }));
+
+    expect((await deliverMessages(admin.server)).at(-1)?.recipient).toBe('ivy.lee@test.example');
+    expect((await redeemToken(admin, earlierToken)).body.code).toBe('link_expired');
+  });
+
   it('invalidates the link of a deactivated user', async () => {
     const admin = await createTestClient();
     const { id, updatedAt } = await getSuccessBody(admin.post('/users', INVITEE));

@@ -52,12 +52,23 @@ describe('PATCH /users/:id', () => {
     },
   );
 
-  it('stores a phone number in E.164', async () => {
+  it.each([
+    { input: '707.555.0142', phone: '+17075550142', formattedPhone: '(707) 555-0142' },
+    { input: '+447700900123', phone: '+447700900123', formattedPhone: '+44 7700 900123' },
+  ])('returns $input in E.164 and as people write it', async ({ input, ...expected }) => {
     const admin = await createTestClient();
 
-    const response = await updateUser(admin, admin, { phone: '(707) 555-0142' });
+    const response = await updateUser(admin, admin, { phone: input });
 
-    expect(response.body.phone).toBe('+17075550142');
+    expect(response.body).toMatchObject(expected);
+  });
+
+  it("refuses another user's email address", async () => {
+    const admin = await createTestClient();
+
+    const response = await updateUser(admin, createColleague(admin, 'staff'), { email: admin.user.email });
+
+    expect(response).toMatchObject({ status: 422, body: { fieldErrors: { email: expect.any(String) } } });
   });
 });
 

@@ -4,6 +4,7 @@ import { runInTransaction } from '../db/connection.ts';
 import { addMinutes, getNow } from '../lib/dates.ts';
 import { getErrorMessage } from '../lib/error-message.ts';
 import { renderEmailBody } from '../modules/messages/email-template.ts';
+import { formatRecipient } from '../modules/messages/messages.service.ts';
 import { outboxMessages, type Channel, type OutboxMessage } from '../modules/messages/messages.tables.ts';
 import { notifyUsers } from '../modules/notifications/notify-users.ts';
 import { listActiveUsers } from '../modules/users/users.service.ts';
@@ -81,7 +82,7 @@ function recordFailedAttempt(context: OrgContext, message: OutboxMessage, error:
   notifyUsers(context, listActiveUsers(context, ['admin']), {
     kind: 'delivery_failed',
     title: 'A message could not be sent',
-    body: `“${message.subject}” did not reach ${message.recipient}.`,
+    body: `“${message.subject}” did not reach ${formatRecipient(context, message)}.`,
     link: { type: 'message_log', id: null },
     readPermission: 'organisation:configure',
     replacementKey: 'delivery_failed',

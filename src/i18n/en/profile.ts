@@ -3,6 +3,7 @@ export const profile = {
   edit: 'Edit profile',
   appearance: 'Appearance',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  contactDetails: 'Contact details',
   reminders: 'Reminders',
   byEmail: 'By email',
   bySms: 'By text message',

@@ -5,6 +5,8 @@ export const users = {
   newUser: 'New user',
   name: 'Full name',
   email: 'Email',
+  emailHint: 'They sign in with it. Changing it signs them out on every device.',
+  invitedEmailHint: 'Changing it sends a new invitation, and the earlier one stops working.',
   phone: 'Mobile number',
   phoneHint: 'For reminders by text message. Optional.',
   role: 'Role',

@@ -4,12 +4,18 @@ import { getRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { getNow } from '../../lib/dates.ts';
+import { formatPhone } from '../users/format-phone.ts';
 import type { ListMessagesQuery, MessageSummary } from './messages.schemas.ts';
 import { outboxMessages, type OutboxMessage } from './messages.tables.ts';
 
-function toMessageSummary(message: OutboxMessage): MessageSummary {
+export function formatRecipient({ organisation }: OrgContext, { channel, recipient }: OutboxMessage): string {
+  return channel === 'sms' ? formatPhone(organisation, recipient) : recipient;
+}
+
+function toMessageSummary(context: OrgContext, message: OutboxMessage): MessageSummary {
   return {
     ...message,
+    recipient: formatRecipient(context, message),
     nextAttemptAt: message.status === 'pending' ? message.nextAttemptAt : null,
     canRetry: message.status === 'failed' && !message.isSensitive,
   };
@@ -30,7 +36,7 @@ export function listMessages(context: OrgContext, query: ListMessagesQuery) {
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => toMessageSummary(row.message));
+  return keyset.toPage(rows, (row) => toMessageSummary(context, row.message));
 }
 
 export function retryMessage(context: OrgContext, id: string): MessageSummary {
@@ -45,6 +51,7 @@ export function retryMessage(context: OrgContext, id: string): MessageSummary {
     );
   }
   return toMessageSummary(
+    context,
     updateRecord(context, outboxMessages, id, {
       status: 'pending',
       attemptCount: 0,

@@ -10,7 +10,7 @@ import { organisations } from '../organisations/organisations.tables.ts';
 import { getSubscription } from '../subscription/subscription-status.ts';
 import { verifyPassword } from '../users/passwords.ts';
 import { ROLE_PERMISSIONS } from '../users/permissions.ts';
-import { findUserByEmail } from '../users/users.service.ts';
+import { findUserByEmail, toUserDetail } from '../users/users.service.ts';
 import { users, type User } from '../users/users.tables.ts';
 import type { Credentials } from './sessions.schemas.ts';
 import { sessions } from './sessions.tables.ts';
@@ -58,7 +58,7 @@ export async function verifyCredentials(
 
 export function describeSession(context: RequestContext) {
   return {
-    user: context.user,
+    user: toUserDetail(context, context.user),
     organisation: getCurrentOrganisation(context),
     subscription: getSubscription(context),
     permissions: ROLE_PERMISSIONS[context.user.role],

@@ -9,11 +9,17 @@ import { isAssignableOfficer, unassignOpenIncidents } from '../cases/officers.ts
 import { assertSubscriptionIsWritable } from '../subscription/subscription-status.ts';
 import { unassignOpenTasks } from '../tasks/task-assignment.ts';
 import type { CreateUserInput, UpdateUserInput } from '../users/users.schemas.ts';
-import { createUser, listActiveUsers, parseUserPhone } from '../users/users.service.ts';
+import {
+  assertEmailIsUnused,
+  createUser,
+  listActiveUsers,
+  parseUserPhone,
+  toUserDetail,
+} from '../users/users.service.ts';
 import { users, type User } from '../users/users.tables.ts';
 
-export function toManagedUser(user: User) {
-  return { ...user, isInvited: user.passwordHash === null };
+export function toManagedUser(context: OrgContext, user: User) {
+  return { ...toUserDetail(context, user), isInvited: user.passwordHash === null };
 }
 
 export function listUsers(context: OrgContext, query: PageQuery) {
@@ -25,14 +31,14 @@ export function listUsers(context: OrgContext, query: PageQuery) {
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => toManagedUser(row.user));
+  return keyset.toPage(rows, (row) => toManagedUser(context, row.user));
 }
 
 /** Without `passwordHash` the user is invited by email. */
 export function addUser(context: RequestContext, input: CreateUserInput, passwordHash: string | null) {
   const user = createUser(context, input, passwordHash);
   if (!passwordHash) sendInvitation(context, user);
-  return toManagedUser(user);
+  return toManagedUser(context, user);
 }
 
 export function resendInvitation(context: RequestContext, id: string): void {
@@ -49,13 +55,14 @@ export function resendInvitation(context: RequestContext, id: string): void {
   });
 }
 
-export function updateUser(context: OrgContext, id: string, { updatedAt, ...input }: UpdateUserInput) {
+export function updateUser(context: RequestContext, id: string, { updatedAt, ...input }: UpdateUserInput) {
   const previous = getRecord(context, users, id);
   const changes = { ...input, phone: parseUserPhone(context, input.phone) };
   const isDeactivation = previous.isActive && changes.isActive === false;
   const isOnlyDeactivation = isDeactivation && Object.keys(pickChangedFields(previous, changes)).length === 1;
   if (!isOnlyDeactivation) assertSubscriptionIsWritable(context);
   assertNotStale(previous, updatedAt);
+  if (input.email && input.email !== previous.email) assertEmailIsUnused(context, input.email);
 
   const user = updateRecord(context, users, id, changes);
   if (!listActiveUsers(context, ['admin']).some((admin) => admin.passwordHash)) {
@@ -66,7 +73,12 @@ export function updateUser(context: OrgContext, id: string, { updatedAt, ...inpu
     revokeAccess(context, id);
     unassignOpenTasks(context, id);
   }
-  return toManagedUser(user);
+  if (user.email !== previous.email) {
+    // A link that was sent to the previous address must stop working.
+    revokeAccess(context, id, context.sessionId);
+    if (user.isActive && !user.passwordHash) sendInvitation(context, user);
+  }
+  return toManagedUser(context, user);
 }
 
 export function setUserPassword(context: RequestContext, id: string, passwordHash: string): void {

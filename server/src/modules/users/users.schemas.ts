@@ -13,7 +13,10 @@ export const userSchema = z
     email: z.string(),
     name: z.string(),
     role: roleSchema,
+    /** E.164. */
     phone: z.string().nullable(),
+    /** `phone` as people write it: "(707) 555-0142". */
+    formattedPhone: z.string().nullable(),
     isActive: z.boolean(),
     isEmailEnabled: z.boolean(),
     isSmsEnabled: z.boolean(),
@@ -29,11 +32,15 @@ export const teamMemberSchema = z
   .object({ id: z.string(), name: z.string(), role: roleSchema, hasPhone: z.boolean() })
   .meta({ id: 'TeamMember' });
 
-const editableFields = { name: requiredText(), role: roleSchema, phone: freeText(40).nullish() };
+const editableFields = {
+  email: emailSchema,
+  name: requiredText(),
+  role: roleSchema,
+  phone: freeText(40).nullish(),
+};
 
 export const createUserSchema = z.object({
   ...editableFields,
-  email: emailSchema,
   initialPassword: passwordSchema.optional(),
 });
 

@@ -4,6 +4,7 @@ import { definePreparedQuery } from '../../db/connection.ts';
 import { insertRecord } from '../../db/records.ts';
 import { ValidationError } from '../../http/errors.ts';
 import { toE164 } from '../../lib/phone.ts';
+import { formatPhone } from './format-phone.ts';
 import type { CreateUserInput } from './users.schemas.ts';
 import { ROLES, users, type Role, type User } from './users.tables.ts';
 
@@ -28,6 +29,15 @@ export function listActiveUsers(context: OrgContext, roles: readonly Role[] = RO
     .all();
 }
 
+export function toUserDetail({ organisation }: OrgContext, user: User) {
+  return { ...user, formattedPhone: user.phone && formatPhone(organisation, user.phone) };
+}
+
+export function assertEmailIsUnused(dependencies: Dependencies, email: string): void {
+  if (findUserByEmail(dependencies, email))
+    throw new ValidationError({ email: 'This email address already has an account' });
+}
+
 /** Converts a typed `phone` to E.164. Undefined means unchanged; empty text clears the number. */
 export function parseUserPhone(
   context: OrgContext,
@@ -45,8 +55,7 @@ export function createUser(
   { email, name, role, phone }: Omit<CreateUserInput, 'initialPassword'>,
   passwordHash: string | null,
 ): User {
-  if (findUserByEmail(context, email))
-    throw new ValidationError({ email: 'This email address already has an account' });
+  assertEmailIsUnused(context, email);
   return insertRecord(context, users, {
     email,
     name,

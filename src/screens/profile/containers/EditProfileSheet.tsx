@@ -11,9 +11,9 @@ import { updateProfileMutation } from '@/services/api';
 const profileFormSchema = z.object({ name: requiredTextSchema, phone: textSchema });
 
 export function EditProfileSheet({ onClose }: { onClose: () => void }) {
-  const form = useRecordForm(profileFormSchema, useSession().user, ({ name, phone }) => ({
+  const form = useRecordForm(profileFormSchema, useSession().user, ({ name, formattedPhone }) => ({
     name,
-    phone: phone ?? '',
+    phone: formattedPhone ?? '',
   }));
   const { save, isSaving } = useSave(updateProfileMutation(), {
     form,

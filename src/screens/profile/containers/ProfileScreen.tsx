@@ -6,8 +6,10 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
+import { DetailRow } from '@/components/shared/DetailRow';
 import type { IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
+import { ListGroup } from '@/components/shared/ListGroup';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
 import { useSession } from '@/context/SessionContext';
@@ -65,7 +67,16 @@ export function ProfileScreen() {
           ))}
         </View>
       </Section>
-      {!subscription.isReadOnly && <ReminderChannelsSection onAddPhone={() => setIsEditing(true)} />}
+      {subscription.isReadOnly ? (
+        <Section title={t('profile.contactDetails')}>
+          <ListGroup>
+            <DetailRow label={t('users.email')} value={user.email} />
+            <DetailRow label={t('users.phone')} value={user.formattedPhone} />
+          </ListGroup>
+        </Section>
+      ) : (
+        <ReminderChannelsSection onAddPhone={() => setIsEditing(true)} />
+      )}
       <SecuritySection />
       <AppText variant="caption" color="textMuted" className="text-center">
         {t('profile.version', { version: Constants.expoConfig?.version })}

@@ -13,7 +13,7 @@ import { queryClient } from '@/services/api/query-client';
 
 export function ReminderChannelsSection({ onAddPhone }: { onAddPhone: () => void }) {
   const session = useSession();
-  const { email, phone, updatedAt, isEmailEnabled, isSmsEnabled } = session.user;
+  const { email, formattedPhone, updatedAt, isEmailEnabled, isSmsEnabled } = session.user;
   const channels = useApiQuery(getMessageChannelsOptions()).data;
   const { save, pendingVariables } = useSave(updateProfileMutation(), {
     // The next toggle needs the new `updatedAt` before the session has been fetched again.
@@ -23,7 +23,7 @@ export function ReminderChannelsSection({ onAddPhone }: { onAddPhone: () => void
     isConfigured === false ? t('profile.channelNotConfigured') : address;
   const smsRowProps = {
     title: t('profile.bySms'),
-    subtitle: describeChannel(channels?.isSmsConfigured, phone ?? t('profile.noPhone')),
+    subtitle: describeChannel(channels?.isSmsConfigured, formattedPhone ?? t('profile.noPhone')),
     leading: <IconTile icon="chatbubble-outline" tone="tertiary" />,
   };
 
@@ -37,7 +37,7 @@ export function ReminderChannelsSection({ onAddPhone }: { onAddPhone: () => void
           value={pendingVariables?.body.isEmailEnabled ?? isEmailEnabled}
           onChange={(value) => save({ body: { isEmailEnabled: value, updatedAt } })}
         />
-        {phone ? (
+        {formattedPhone ? (
           <SwitchRow
             {...smsRowProps}
             value={pendingVariables?.body.isSmsEnabled ?? isSmsEnabled}

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { Banner } from '@/components/shared/Banner';
+import { DetailRow } from '@/components/shared/DetailRow';
 import { RadioField } from '@/components/shared/fields/RadioField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
+import { ListGroup } from '@/components/shared/ListGroup';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useSession } from '@/context/SessionContext';
@@ -12,7 +14,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { requiredTextSchema, textSchema } from '@/lib/form-schemas';
+import { emailSchema, requiredTextSchema, textSchema } from '@/lib/form-schemas';
 import {
   getUserOptions,
   resendInvitationMutation,
@@ -24,14 +26,21 @@ import { UserRow } from '../components/UserRow';
 import { ROLE_OPTIONS } from '../role-options';
 import { UserAccountSection } from './UserAccountSection';
 
-const userFormSchema = z.object({ name: requiredTextSchema, phone: textSchema, role: z.custom<Role>() });
+const userFormSchema = z.object({
+  name: requiredTextSchema,
+  email: emailSchema,
+  phone: textSchema,
+  role: z.custom<Role>(),
+});
 
 function UserForm({ user, isCurrentUser }: { user: ManagedUser; isCurrentUser: boolean }) {
   const navigation = useAppNavigation();
   const path = { id: user.id };
-  const form = useRecordForm(userFormSchema, user, ({ name, phone, role }) => ({
+  const emailHint = t(user.isInvited ? 'users.invitedEmailHint' : 'users.emailHint');
+  const form = useRecordForm(userFormSchema, user, ({ name, email, formattedPhone, role }) => ({
     name,
-    phone: phone ?? '',
+    email,
+    phone: formattedPhone ?? '',
     role,
   }));
   const { save, isSaving } = useSave(updateUserMutation(), {
@@ -66,6 +75,13 @@ function UserForm({ user, isCurrentUser }: { user: ManagedUser; isCurrentUser: b
       <TextField control={form.control} name="name" label={t('users.name')} kind="name" />
       <TextField
         control={form.control}
+        name="email"
+        label={t('users.email')}
+        hint={isCurrentUser ? undefined : emailHint}
+        kind="email"
+      />
+      <TextField
+        control={form.control}
         name="phone"
         label={t('users.phone')}
         hint={t('users.phoneHint')}
@@ -88,6 +104,9 @@ export function UserScreen() {
         session.subscription.isReadOnly ? (
           <ScreenScaffold title={t('users.user')} isNarrow>
             <UserRow user={user} />
+            <ListGroup>
+              <DetailRow label={t('users.phone')} value={user.formattedPhone} />
+            </ListGroup>
             {!isCurrentUser && <UserAccountSection user={user} isReadOnly />}
           </ScreenScaffold>
         ) : (
