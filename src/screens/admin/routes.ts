@@ -17,7 +17,6 @@ export const adminScreens: ScreenDefinitions<AdminRoutes> = {
   OrganisationSettings: {
     path: 'admin/organisation',
     access: 'organisation:configure',
-    isEditor: true,
     component: createLazyScreen(
       () => import('./containers/OrganisationSettingsScreen'),
       'OrganisationSettingsScreen',
@@ -26,7 +25,6 @@ export const adminScreens: ScreenDefinitions<AdminRoutes> = {
   TaxSettings: {
     path: 'admin/tax',
     access: 'organisation:configure',
-    isEditor: true,
     component: createLazyScreen(() => import('./containers/TaxSettingsScreen'), 'TaxSettingsScreen'),
   },
   Subscription: {

@@ -28,14 +28,14 @@ interface AdminLink {
 
 const LINKS: Record<GroupName, AdminLink[]> = {
   organisation: [
-    { route: 'OrganisationSettings', icon: 'business-outline', tone: 'success', isEditor: true },
+    { route: 'OrganisationSettings', icon: 'business-outline', tone: 'success' },
     { route: 'Users', icon: 'people-outline', tone: 'info' },
-    { route: 'TaxSettings', icon: 'receipt-outline', tone: 'warning', isEditor: true },
+    { route: 'TaxSettings', icon: 'receipt-outline', tone: 'warning' },
     { route: 'Subscription', icon: 'card-outline', tone: 'tertiary' },
   ],
   work: [
     { route: 'KennelSetup', icon: 'grid-outline', tone: 'warning', isEditor: true },
-    { route: 'WorkflowSetup', icon: 'git-commit-outline', tone: 'success', isEditor: true },
+    { route: 'WorkflowSetup', icon: 'git-commit-outline', tone: 'success' },
     { route: 'ContractTemplates', icon: 'document-text-outline', tone: 'info' },
     { route: 'MedicalProtocols', icon: 'medkit-outline', tone: 'danger' },
     { route: 'ListingFeeds', icon: 'globe-outline', tone: 'tertiary' },

@@ -22,7 +22,7 @@ export function LogoField<Values extends FieldValues>(props: FieldProps<Values>)
     await save(
       await createUploadOptions(
         { uri: asset.uri, name: asset.fileName ?? 'logo', type: asset.mimeType ?? 'image/png' },
-        {},
+        { kind: 'photo' } as const,
       ),
     );
   }

@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { DetailRow } from '@/components/shared/DetailRow';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
+import { ListGroup } from '@/components/shared/ListGroup';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useSession } from '@/context/SessionContext';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createNumberSchema, textSchema } from '@/lib/form-schemas';
+import { formatNumber } from '@/lib/format';
 import { toNumberInput } from '@/lib/numbers';
 import { updateOrganisationMutation, type Organisation } from '@/services/api';
 
@@ -19,8 +23,23 @@ function toTaxFormValues({ taxId, taxRatePercent, taxStatusStatement }: Organisa
   return { taxId, taxRatePercent: toNumberInput(taxRatePercent), taxStatusStatement };
 }
 
-export function TaxSettingsScreen() {
-  const { organisation } = useSession();
+function TaxDetails({ organisation }: { organisation: Organisation }) {
+  const rate = formatNumber(organisation.taxRatePercent / 100, {
+    style: 'percent',
+    maximumFractionDigits: 3,
+  });
+  return (
+    <ScreenScaffold title={t('admin.links.TaxSettings.title')} isNarrow>
+      <ListGroup>
+        <DetailRow label={t('admin.tax.taxId')} value={organisation.taxId} />
+        <DetailRow label={t('admin.tax.rate')} value={rate} />
+        <DetailRow label={t('admin.tax.statement')} value={organisation.taxStatusStatement} />
+      </ListGroup>
+    </ScreenScaffold>
+  );
+}
+
+function TaxForm({ organisation }: { organisation: Organisation }) {
   const form = useRecordForm(taxFormSchema, organisation, toTaxFormValues);
   const { save, isSaving } = useSaveAndGoBack(updateOrganisationMutation(), { form });
 
@@ -55,5 +74,14 @@ export function TaxSettingsScreen() {
         multiline
       />
     </FormScreen>
+  );
+}
+
+export function TaxSettingsScreen() {
+  const { organisation, subscription } = useSession();
+  return subscription.isReadOnly ? (
+    <TaxDetails organisation={organisation} />
+  ) : (
+    <TaxForm organisation={organisation} />
   );
 }
