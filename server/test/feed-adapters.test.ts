@@ -8,7 +8,7 @@ import { runJobsAt } from './support/jobs.ts';
 import { startFtpServer, startUnresponsiveServer } from './support/loopback-servers.ts';
 import { listNotificationsOfKind } from './support/messages.ts';
 import { updateOrganisation } from './support/organisations.ts';
-import { getSuccessBody } from './support/test-client.ts';
+import { createColleague, getSuccessBody } from './support/test-client.ts';
 
 const PETFINDER_PATH = 'import/TX123.csv';
 const PROFILE = {
@@ -95,8 +95,9 @@ describe('both sites', () => {
 
   it.each([
     ['unknown_sex', ['a', 'b'], { sex: 'unknown' }],
-    ['no_size', ['a', 'b'], { size: null }],
-    ['no_size', ['a'], { size: null, species: 'cat', breed: 'Siamese' }],
+    ['no_size', ['a'], { size: null }],
+    ['no_size', ['a', 'b'], { size: null, breed: '' }],
+    ['no_size', ['a', 'b'], { size: null, breed: 'Terrier' }],
     ['no_age', ['a'], { estimatedBirthDate: null }],
     ['unmatched_breed', ['b'], { breed: 'Aussiedoodle' }],
     ['unsupported_species', ['a', 'b'], { species: 'other' }],
@@ -107,6 +108,17 @@ describe('both sites', () => {
     const { items } = await getSuccessBody(client.get('/feed-exclusions'));
 
     expect(items).toMatchObject([{ reasons: [{ reason, targets }] }]);
+  });
+
+  it("name an animal's missing details to staff, for the sites that the shelter uses", async () => {
+    const { client } = await setUpFtp();
+    await client.delete('/feed-account?target=a');
+    const animal = await createListableAnimal(client, { sex: 'unknown', estimatedBirthDate: null });
+    const staff = await createColleague(client, 'staff');
+
+    const { items } = await getSuccessBody(staff.get(`/animals/${animal.id}/listing-gaps`));
+
+    expect(items).toEqual([{ reason: 'unknown_sex', targets: ['b'] }]);
   });
 
   it('receive the breed that an admin mapped', async () => {

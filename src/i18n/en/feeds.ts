@@ -49,6 +49,10 @@ export const feeds = {
   noExclusionsTitle: 'Nobody is left out',
   noExclusionsMessage: 'An adoptable animal that cannot be listed appears here, with the fix.',
   onlyOnSite: 'Only affects {{site}}',
+  notListed: 'Left out of the listing sites',
+  notListedOnSite: 'Left out of {{site}}',
+  siteReason: '{{description}} ({{site}})',
+  fillIn: 'Fill in',
   reason: {
     on_hold: 'On hold',
     no_photo: 'No photo',

@@ -2,6 +2,7 @@ import { useConfirmation } from '@/context/DialogContext';
 import { useSession } from '@/context/SessionContext';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
 import { createFeedRunMutation, updateOrganisationMutation, type FeedStatus } from '@/services/api';
 import { TRANSFER_TIMEOUT_MS } from '@/services/api/http-client';
 
@@ -12,9 +13,12 @@ export function useFeedActions({ target, hasDelivered }: FeedStatus) {
   const switchField = target === 'a' ? 'feedAEnabled' : 'feedBEnabled';
 
   const feedRun = useSave(createFeedRunMutation({ timeout: TRANSFER_TIMEOUT_MS }), {
-    successMessage: ({ status, animalCount }) =>
+    successMessage: ({ status, animalCount, excludedCount }) =>
       status === 'ok'
-        ? t('feeds.delivered', { count: animalCount, site })
+        ? joinDetails(
+            t('feeds.delivered', { count: animalCount, site }),
+            excludedCount > 0 && t('feeds.excludedCount', { count: excludedCount }),
+          )
         : t('feeds.notDelivered', { site }),
   });
   const settings = useSave(updateOrganisationMutation(), {

@@ -43,9 +43,8 @@ const GENERIC_DOG_BREEDS: Record<AnimalSize, string> = {
 };
 const BOOLEAN_CODES: Record<TriState, string> = { yes: '1', no: '0', unknown: '' };
 
-// A dog without a size is excluded as `no_size`, so the 'medium' default is never uploaded.
 const matchBreed = createBreedMatcher(vocabulary.breeds, ({ species, size }) =>
-  species === 'dog' ? GENERIC_DOG_BREEDS[size ?? 'medium'] : GENERIC_BREEDS[species],
+  species === 'dog' && size ? GENERIC_DOG_BREEDS[size] : GENERIC_BREEDS[species],
 );
 const matchColour = createColourMatcher(vocabulary.colours);
 
@@ -101,10 +100,13 @@ export const adoptAPetSite: ListingSite = {
   matchBreed,
   listExclusionReasons(traits) {
     if (!TYPES[traits.species]) return ['unsupported_species'];
+    const isUnmatched = !matchBreed(traits);
+    // The Size column may be empty, but some breed names contain a size, as in "Mixed Breed (Small)".
+    const needsSize = isUnmatched && !traits.size && matchBreed({ ...traits, size: 'small' }) !== null;
     return selectReasons({
-      unknown_sex: traits.sex === 'unknown',
-      no_size: traits.species === 'dog' && !traits.size,
-      unmatched_breed: !matchBreed(traits),
+      unknown_sex: !traits.hasSex,
+      no_size: needsSize,
+      unmatched_breed: isUnmatched && !needsSize,
     });
   },
   formatFiles: (listings, account) => [

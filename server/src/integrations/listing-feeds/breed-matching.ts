@@ -1,5 +1,6 @@
+import { memoise } from '../../lib/memoise.ts';
 import { normaliseText } from '../../lib/text.ts';
-import type { BreedMatch, ListingTraits, Vocabulary } from './listing-feed.ts';
+import type { BreedMatch, BreedTraits, Vocabulary } from './listing-feed.ts';
 
 const MIX_WORDS = /\b(mixed breed|crossbreed|mixed|mix|cross|mutt|unknown)\b|\bx$/gi;
 const BREED_SEPARATOR = /[/,&+]|\s(?:x|and)\s/i;
@@ -32,9 +33,7 @@ const SYNONYMS = new Map([
 ]);
 
 /** Returns a key that ignores case, accents, punctuation and spaces. */
-export function toBreedKey(breed: string): string {
-  return normaliseText(breed).replaceAll(' ', '');
-}
+export const toBreedKey = memoise((breed: string) => normaliseText(breed).replaceAll(' ', ''));
 
 /** "Lop, Holland" yields "Holland Lop"; "Sphynx / Hairless Cat" yields each half; "German Shepherd Dog" loses "Dog". */
 function listAliases(siteBreed: string): string[] {
@@ -60,13 +59,13 @@ function createBreedIndex(siteBreeds: string[]): Map<string, string | null> {
 /** Returns a function that translates a free-text breed. `getGenericBreed` applies when the text names no breed. */
 export function createBreedMatcher(
   vocabulary: Vocabulary,
-  getGenericBreed: (traits: ListingTraits) => string | undefined,
-): (traits: ListingTraits) => BreedMatch | null {
+  getGenericBreed: (traits: BreedTraits) => string | undefined,
+): (traits: BreedTraits) => BreedMatch | null {
   const indexes = new Map(
     Object.entries(vocabulary).map(([species, breeds]) => [species, createBreedIndex(breeds)]),
   );
 
-  return function matchBreed(traits) {
+  function matchBreed(traits: BreedTraits): BreedMatch | null {
     function findSiteBreed(text = ''): string | null {
       const key = toBreedKey(text);
       // Adopt-a-Pet divides some groups by size, as in "Terrier (Unknown Type, Small)".
@@ -88,5 +87,9 @@ export function createBreedMatcher(
       secondary: secondary === primary ? null : secondary,
       isMix: isUnspecified || breedText !== traits.breed || parts.length > 1,
     };
-  };
+  }
+
+  return memoise(matchBreed, ({ species, breed, size, mappedBreed }) =>
+    JSON.stringify([species, breed, size, mappedBreed]),
+  );
 }

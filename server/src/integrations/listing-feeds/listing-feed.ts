@@ -14,17 +14,21 @@ export const SITE_EXCLUSION_REASONS = [
 ] as const;
 export type SiteExclusionReason = (typeof SITE_EXCLUSION_REASONS)[number];
 
-/** The fields that decide whether a site accepts an animal. */
-export interface ListingTraits extends Pick<
-  Animal,
-  'species' | 'breed' | 'sex' | 'size' | 'estimatedBirthDate'
-> {
+export interface BreedTraits extends Pick<Animal, 'species' | 'breed' | 'size'> {
   /** The site's breed name that an admin chose for `breed`. */
   mappedBreed: string | null;
 }
 
+/** The facts that decide whether a site accepts an animal. */
+export interface ListingTraits extends BreedTraits {
+  hasSex: boolean;
+  hasBirthDate: boolean;
+}
+
 type ProfileField =
   | 'shortId'
+  | 'sex'
+  | 'estimatedBirthDate'
   | 'colour'
   | 'description'
   | 'sterilised'
@@ -35,7 +39,7 @@ type ProfileField =
   | 'hasSpecialNeeds'
   | 'adoptionFeeCents';
 
-export interface Listing extends ListingTraits, Pick<Animal, ProfileField> {
+export interface Listing extends BreedTraits, Pick<Animal, ProfileField> {
   /** Letters and digits only; never changes. */
   listingId: string;
   displayName: string;
@@ -70,7 +74,7 @@ export type Vocabulary = Partial<Record<Species, string[]>>;
 export interface ListingSite {
   name: string;
   breeds: Vocabulary;
-  matchBreed(traits: ListingTraits): BreedMatch | null;
+  matchBreed(traits: BreedTraits): BreedMatch | null;
   listExclusionReasons(traits: ListingTraits): SiteExclusionReason[];
   /** Returns the files in upload order. */
   formatFiles(listings: Listing[], account: FeedAccount): FeedFile[];

@@ -105,9 +105,9 @@ export const petfinderSite: ListingSite = {
   listExclusionReasons(traits) {
     if (!TYPES[traits.species]) return ['unsupported_species'];
     return selectReasons({
-      unknown_sex: traits.sex === 'unknown',
+      unknown_sex: !traits.hasSex,
       no_size: !traits.size,
-      no_age: !traits.estimatedBirthDate,
+      no_age: !traits.hasBirthDate,
       unmatched_breed: !matchBreed(traits),
     });
   },

@@ -3,24 +3,28 @@ import type { OrgContext } from '../../context.ts';
 import { deleteRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { toBreedKey } from '../../integrations/listing-feeds/breed-matching.ts';
 import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
-import { assessCandidates, listFeedCandidates } from './feed-candidates.ts';
+import { listCandidateGroups } from './feed-candidates.ts';
+import { createSiteRules, toMappingKey } from './feed-eligibility.ts';
 import type { FeedBreed, SaveBreedMappingInput } from './feeds.schemas.ts';
 import { feedBreedMappings } from './feeds.tables.ts';
 
 /** Returns the breeds of the animals offered for adoption with the name that `target` receives, unmatched ones first. */
 export function listFeedBreeds(context: OrgContext, target: FeedTarget): FeedBreed[] {
   const breeds = new Map<string, FeedBreed>();
-  const assessed = assessCandidates(context, target, listFeedCandidates(context));
-  for (const { candidate, mappingKey, mappedBreed } of assessed) {
-    const breed = breeds.get(mappingKey) ?? {
-      species: candidate.species,
-      breed: candidate.breed,
-      animalCount: 0,
-      siteBreed: context.listingFeeds[target].matchBreed({ ...candidate, mappedBreed })?.primary ?? null,
+  const { getMappedBreed } = createSiteRules(context, target);
+  for (const { species, breed, size, sequenceNumbers } of listCandidateGroups(context)) {
+    const mappingKey = toMappingKey({ species, breed });
+    const mappedBreed = getMappedBreed({ species, breed });
+    const match = context.listingFeeds[target].matchBreed({ species, breed, size, mappedBreed });
+    const previous = breeds.get(mappingKey);
+    breeds.set(mappingKey, {
+      species,
+      breed,
+      animalCount: (previous?.animalCount ?? 0) + sequenceNumbers.length,
+      // A match can depend on the size, and a breed needs attention while any of its animals has none.
+      siteBreed: match && previous?.siteBreed !== null ? match.primary : null,
       isMapped: mappedBreed !== null,
-    };
-    breed.animalCount += 1;
-    breeds.set(mappingKey, breed);
+    });
   }
   return [...breeds.values()]
     .filter(({ species }) => species in context.listingFeeds[target].breeds)

@@ -1,131 +1,129 @@
-import { and, eq, exists, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { toBreedKey } from '../../integrations/listing-feeds/breed-matching.ts';
-import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { hasActiveHold } from '../holds/hold-conditions.ts';
+import { hasListableStatus, LISTING_FLAGS } from '../animals/listing-index.ts';
+import { hasActiveHold, isActiveHold } from '../holds/hold-conditions.ts';
+import { holds } from '../holds/holds.tables.ts';
 import { isActiveFoster } from '../outcomes/outcome-conditions.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
-import type { ExclusionReason } from './feeds.schemas.ts';
-import { feedBreedMappings } from './feeds.tables.ts';
+
+const orgId = sql.placeholder('orgId');
+const today = sql.placeholder('today');
 
 /** Matches the animals offered for adoption: adoptable ones, and fostered ones that are kept listed. */
-function isOffered(context: OrgContext) {
-  const keptListedPlacements = context.db
-    .select({ id: outcomes.id })
-    .from(outcomes)
-    .where(and(eq(outcomes.animalId, animals.id), isActiveFoster, eq(outcomes.isKeptListed, true)));
-  return and(
-    eq(animals.orgId, context.orgId),
-    inArray(animals.status, ['adoptable', 'fostered']),
-    isNull(animals.archivedAt),
-    or(eq(animals.status, 'adoptable'), exists(keptListedPlacements)),
+const isOffered = and(
+  hasListableStatus,
+  or(
+    sql`+${animals.status} = 'adoptable'`,
+    sql`${animals.id} in (select ${outcomes.animalId} from ${outcomes}
+      where ${outcomes.orgId} = ${orgId} and ${isActiveFoster} and ${outcomes.isKeptListed})`,
+  ),
+);
+const isInOrganisation = eq(animals.orgId, orgId);
+const heldAnimalIds = sql`(select ${holds.animalId} from ${holds} where ${holds.orgId} = ${orgId} and ${isActiveHold(today)})`;
+
+const traitColumns = { species: animals.species, breed: animals.breed, size: animals.size, ...LISTING_FLAGS };
+const candidateColumns = {
+  ...animalReferenceColumns,
+  ...traitColumns,
+  sequenceNumber: animals.sequenceNumber,
+  isOnHold: hasActiveHold(today).mapWith(Boolean),
+};
+
+function defineGroupsQuery(isOnHold: boolean, condition: SQL | undefined) {
+  return definePreparedQuery((db) =>
+    db
+      .select({
+        ...traitColumns,
+        isOnHold: sql`${Number(isOnHold)}`.mapWith(Boolean),
+        sequenceNumbers: sql`json_group_array(${animals.sequenceNumber})`.mapWith((json): number[] =>
+          JSON.parse(json),
+        ),
+      })
+      .from(animals)
+      .where(and(isOffered, condition))
+      .groupBy(...Object.values(traitColumns))
+      .prepare(),
   );
 }
 
-// The unary plus keeps SQLite off the sequence index, which also holds every past animal.
-const candidateOrder = sql`+${animals.sequenceNumber}`;
-
-function getCandidateColumns(context: OrgContext) {
-  return {
-    ...animalReferenceColumns,
-    sequenceNumber: animals.sequenceNumber,
-    breed: animals.breed,
-    sex: animals.sex,
-    size: animals.size,
-    estimatedBirthDate: animals.estimatedBirthDate,
-    description: animals.description,
-    isOnHold: hasActiveHold(getToday(context)).mapWith(Boolean),
-  };
-}
-
-/** Returns the offered animals with the fields that decide whether a site accepts them. */
-export function listFeedCandidates(context: OrgContext) {
-  return context.db
-    .select(getCandidateColumns(context))
-    .from(animals)
-    .where(isOffered(context))
-    .orderBy(candidateOrder)
-    .all();
-}
-
-/** Like `listFeedCandidates`, with every field of a listing. */
-export function listCandidateProfiles(context: OrgContext, animalId?: string) {
-  return context.db
-    .select({
-      ...getCandidateColumns(context),
-      colour: animals.colour,
-      sterilised: animals.sterilised,
-      goodWithDogs: animals.goodWithDogs,
-      goodWithCats: animals.goodWithCats,
-      goodWithChildren: animals.goodWithChildren,
-      houseTrained: animals.houseTrained,
-      hasSpecialNeeds: animals.hasSpecialNeeds,
-      adoptionFeeCents: animals.adoptionFeeCents,
-      photoKeys: animals.photoKeys,
-      intakeDate: animals.latestIntakeDate,
-    })
-    .from(animals)
-    .where(and(isOffered(context), animalId ? eq(animals.id, animalId) : undefined))
-    .orderBy(candidateOrder)
-    .all();
-}
-
-export type CandidateProfile = ReturnType<typeof listCandidateProfiles>[number];
-export type FeedCandidate = ReturnType<typeof listFeedCandidates>[number];
-
-/** Returns the reasons that exclude `candidate` from every site. */
-export function listCommonExclusionReasons(candidate: FeedCandidate): ExclusionReason[] {
-  const reasons: ExclusionReason[] = [];
-  if (candidate.isOnHold) reasons.push('on_hold');
-  if (!candidate.photoKey) reasons.push('no_photo');
-  if (candidate.description.trim() === '') reasons.push('no_description');
-  return reasons;
-}
-
-/** Adds to each candidate its breed mapping for `target`, and the reasons that exclude it from that site. */
-export function assessCandidates<Candidate extends FeedCandidate>(
-  context: OrgContext,
-  target: FeedTarget,
-  candidates: Candidate[],
-) {
-  const mappings = context.db
-    .select()
-    .from(feedBreedMappings)
-    .where(and(eq(feedBreedMappings.orgId, context.orgId), eq(feedBreedMappings.target, target)))
-    .all();
-  const mappedBreeds = new Map(
-    mappings.map(({ species, breedKey, siteBreed }) => [`${species}:${breedKey}`, siteBreed]),
+function defineProfilesQuery(condition?: SQL) {
+  return definePreparedQuery((db) =>
+    db
+      .select({
+        ...candidateColumns,
+        sex: animals.sex,
+        estimatedBirthDate: animals.estimatedBirthDate,
+        description: animals.description,
+        colour: animals.colour,
+        sterilised: animals.sterilised,
+        goodWithDogs: animals.goodWithDogs,
+        goodWithCats: animals.goodWithCats,
+        goodWithChildren: animals.goodWithChildren,
+        houseTrained: animals.houseTrained,
+        hasSpecialNeeds: animals.hasSpecialNeeds,
+        adoptionFeeCents: animals.adoptionFeeCents,
+        photoKeys: animals.photoKeys,
+        intakeDate: animals.latestIntakeDate,
+      })
+      .from(animals)
+      .where(and(isInOrganisation, isOffered, condition))
+      // The unary plus keeps SQLite off the sequence index, which also holds every past animal.
+      .orderBy(sql`+${animals.sequenceNumber}`)
+      .prepare(),
   );
+}
 
-  function assessTraits({ species, breed, sex, size, estimatedBirthDate }: FeedCandidate) {
-    const mappingKey = `${species}:${toBreedKey(breed)}`;
-    const mappedBreed = mappedBreeds.get(mappingKey) ?? null;
-    const traits = { species, breed, sex, size, estimatedBirthDate, mappedBreed };
-    return {
-      mappingKey,
-      mappedBreed,
-      siteReasons: context.listingFeeds[target].listExclusionReasons(traits),
-    };
-  }
+// A hold is not in the index, so grouping by it would need a sort. The few held animals are looked up by id instead.
+const GROUPS_QUERIES = [
+  defineGroupsQuery(false, and(isInOrganisation, sql`${animals.id} not in ${heldAnimalIds}`)),
+  defineGroupsQuery(true, sql`${animals.id} in ${heldAnimalIds}`),
+];
+const getProfilesQuery = defineProfilesQuery();
+const getProfileQuery = defineProfilesQuery(eq(animals.id, sql.placeholder('animalId')));
+const getCandidatesQuery = definePreparedQuery((db) =>
+  db
+    .select(candidateColumns)
+    .from(animals)
+    .where(
+      and(
+        isInOrganisation,
+        sql`${animals.sequenceNumber} in (select value from json_each(${sql.placeholder('sequenceNumbers')}))`,
+      ),
+    )
+    .orderBy(animals.sequenceNumber)
+    .prepare(),
+);
 
-  // Breed matching is slow, so equal traits are assessed once. A site only requires that a birth date exists.
-  const assessments = new Map<string, ReturnType<typeof assessTraits>>();
-  return candidates.map((candidate) => {
-    const { species, breed, sex, size, estimatedBirthDate } = candidate;
-    const traitsKey = [species, breed, sex, size, estimatedBirthDate === null].join();
-    const assessment = assessments.get(traitsKey) ?? assessTraits(candidate);
-    assessments.set(traitsKey, assessment);
-    const { mappingKey, mappedBreed, siteReasons } = assessment;
-    return {
-      candidate,
-      mappingKey,
-      mappedBreed,
-      reasons: [...listCommonExclusionReasons(candidate), ...siteReasons],
-    };
+function getParameters(context: OrgContext) {
+  return { orgId: context.orgId, today: getToday(context) };
+}
+
+/** Returns the offered animals, grouped by the traits that decide whether a site accepts them. */
+export function listCandidateGroups(context: OrgContext) {
+  return GROUPS_QUERIES.flatMap((getQuery) => getQuery(context.db).all(getParameters(context)));
+}
+
+export function listCandidates(context: OrgContext, sequenceNumbers: number[]) {
+  return getCandidatesQuery(context.db).all({
+    ...getParameters(context),
+    sequenceNumbers: JSON.stringify(sequenceNumbers),
   });
 }
 
-export type AssessedCandidate = ReturnType<typeof assessCandidates<CandidateProfile>>[number];
+/** Returns the offered animals with every field of a listing. */
+export function listCandidateProfiles(context: OrgContext) {
+  return getProfilesQuery(context.db).all(getParameters(context));
+}
+
+/** Returns undefined when the animal is not offered. */
+export function findCandidateProfile(context: OrgContext, animalId: string) {
+  return getProfileQuery(context.db).get({ ...getParameters(context), animalId });
+}
+
+export type CandidateGroup = ReturnType<typeof listCandidateGroups>[number];
+export type CandidateTraits = Omit<CandidateGroup, 'sequenceNumbers'>;
+export type CandidateProfile = ReturnType<typeof listCandidateProfiles>[number];

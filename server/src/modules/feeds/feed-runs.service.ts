@@ -15,7 +15,8 @@ import { getErrorMessage } from '../../lib/error-message.ts';
 import { createKeyedLock } from '../../lib/keyed-lock.ts';
 import { resolveNotifications } from '../notifications/notifications.service.ts';
 import { loadFeedAccount, markLoginRejected } from './feed-accounts.service.ts';
-import { assessCandidates, listCandidateProfiles, type AssessedCandidate } from './feed-candidates.ts';
+import { listCandidateProfiles, type CandidateProfile } from './feed-candidates.ts';
+import { createSiteRules, type SiteRules } from './feed-eligibility.ts';
 import type { ListFeedRunsQuery } from './feeds.schemas.ts';
 import { feedRuns, type FeedRun } from './feeds.tables.ts';
 import { createPhotoUrlIssuer, revokeUnlistedPhotoTokens } from './listing-photos.ts';
@@ -30,12 +31,12 @@ export interface UploadResult extends Pick<
 
 const runExclusively = createKeyedLock();
 
-function buildListings(context: OrgContext, target: FeedTarget, eligible: AssessedCandidate[]): Listing[] {
+function buildListings(context: OrgContext, rules: SiteRules, eligible: CandidateProfile[]): Listing[] {
   const today = getToday(context);
-  const issuePhotoUrls = createPhotoUrlIssuer(context, target);
-  return eligible.map(({ candidate, mappedBreed }) => ({
+  const issuePhotoUrls = createPhotoUrlIssuer(context, rules.target);
+  return eligible.map((candidate) => ({
     ...candidate,
-    mappedBreed,
+    mappedBreed: rules.getMappedBreed(candidate),
     listingId: `A${candidate.sequenceNumber}`,
     ageYears: candidate.estimatedBirthDate
       ? countDaysBetween(candidate.estimatedBirthDate, today) / daysInYear
@@ -56,10 +57,11 @@ function describeFailure(siteName: string, error: unknown): Pick<UploadResult, '
 
 async function buildAndUpload(context: OrgContext, target: FeedTarget): Promise<UploadResult> {
   const feed = context.listingFeeds[target];
-  const assessed = assessCandidates(context, target, listCandidateProfiles(context));
-  const eligible = assessed.filter(({ reasons }) => reasons.length === 0);
-  const excludedCount = assessed.length - eligible.length;
-  const listings = runInTransaction(context.db, () => buildListings(context, target, eligible));
+  const rules = createSiteRules(context, target);
+  const candidates = listCandidateProfiles(context);
+  const eligible = candidates.filter((candidate) => rules.listReasons(candidate).length === 0);
+  const excludedCount = candidates.length - eligible.length;
+  const listings = runInTransaction(context.db, () => buildListings(context, rules, eligible));
   try {
     await feed.upload(listings, loadFeedAccount(context, target));
   } catch (error) {
@@ -70,7 +72,7 @@ async function buildAndUpload(context: OrgContext, target: FeedTarget): Promise<
   revokeUnlistedPhotoTokens(
     context,
     target,
-    eligible.map(({ candidate }) => candidate.id),
+    eligible.map(({ id }) => id),
   );
   return {
     target,

@@ -43,11 +43,15 @@ export const feedStatusSchema = z
   })
   .meta({ id: 'FeedStatus' });
 
+export const listingGapSchema = z
+  .object({ reason: exclusionReasonSchema, targets: z.array(feedTargetSchema) })
+  .meta({ id: 'ListingGap' });
+
 export const feedExclusionSchema = z
   .object({
     animal: animalReferenceSchema,
     breed: z.string(),
-    reasons: z.array(z.object({ reason: exclusionReasonSchema, targets: z.array(feedTargetSchema) })),
+    reasons: z.array(listingGapSchema),
   })
   .meta({ id: 'FeedExclusion' });
 
@@ -89,6 +93,7 @@ export const saveBreedMappingSchema = siteBreedsQuerySchema.extend({
 });
 
 export type ExclusionReason = z.output<typeof exclusionReasonSchema>;
+export type ListingGap = z.output<typeof listingGapSchema>;
 export type FeedStatus = z.output<typeof feedStatusSchema>;
 export type FeedExclusion = z.output<typeof feedExclusionSchema>;
 export type FeedBreed = z.output<typeof feedBreedSchema>;

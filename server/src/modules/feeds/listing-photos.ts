@@ -8,11 +8,8 @@ import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.t
 import { generateToken } from '../../lib/tokens.ts';
 import { resizeToJpeg } from '../files/images.ts';
 import { getOrganisation } from '../organisations/organisations.service.ts';
-import {
-  listCandidateProfiles,
-  listCommonExclusionReasons,
-  type CandidateProfile,
-} from './feed-candidates.ts';
+import { findCandidateProfile, type CandidateProfile } from './feed-candidates.ts';
+import { listCommonReasons } from './feed-eligibility.ts';
 import { feedListings } from './feeds.tables.ts';
 
 const MAX_PHOTO_EDGE = 1600;
@@ -76,8 +73,8 @@ export async function downloadListingPhoto(
     .get();
   if (!listing) throw new NotFoundError();
   const context = createOrgContext(dependencies, getOrganisation(dependencies, listing.orgId));
-  const [candidate] = listCandidateProfiles(context, listing.animalId);
-  if (!candidate || listCommonExclusionReasons(candidate).length > 0) throw new NotFoundError();
+  const candidate = findCandidateProfile(context, listing.animalId);
+  if (!candidate || listCommonReasons(candidate).length > 0) throw new NotFoundError();
   const photoKey = candidate.photoKeys.find((key) => toPhotoFileName(key) === fileName);
   if (!photoKey) throw new NotFoundError();
 

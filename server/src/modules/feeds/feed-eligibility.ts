@@ -1,0 +1,51 @@
+import { and, eq } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { toBreedKey } from '../../integrations/listing-feeds/breed-matching.ts';
+import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
+import type { CandidateTraits } from './feed-candidates.ts';
+import type { ExclusionReason } from './feeds.schemas.ts';
+import { feedBreedMappings } from './feeds.tables.ts';
+
+type SpeciesBreed = Pick<CandidateTraits, 'species' | 'breed'>;
+
+export function toMappingKey({ species, breed }: SpeciesBreed): string {
+  return `${species}:${toBreedKey(breed)}`;
+}
+
+/** Returns the reasons that exclude an animal from every site. */
+export function listCommonReasons(traits: CandidateTraits): ExclusionReason[] {
+  const reasons: ExclusionReason[] = [];
+  if (traits.isOnHold) reasons.push('on_hold');
+  if (!traits.hasPhoto) reasons.push('no_photo');
+  if (!traits.hasDescription) reasons.push('no_description');
+  return reasons;
+}
+
+/** Combines the rules of the site `target` with the organisation's breed mappings for it. */
+export function createSiteRules(context: OrgContext, target: FeedTarget) {
+  const mappings = context.db
+    .select()
+    .from(feedBreedMappings)
+    .where(and(eq(feedBreedMappings.orgId, context.orgId), eq(feedBreedMappings.target, target)))
+    .all();
+  const mappedBreeds = new Map(
+    mappings.map(({ species, breedKey, siteBreed }) => [
+      toMappingKey({ species, breed: breedKey }),
+      siteBreed,
+    ]),
+  );
+
+  function getMappedBreed(traits: SpeciesBreed): string | null {
+    return mappedBreeds.get(toMappingKey(traits)) ?? null;
+  }
+
+  function listReasons(traits: CandidateTraits): ExclusionReason[] {
+    const { species, breed, size, hasSex, hasBirthDate } = traits;
+    const siteTraits = { species, breed, size, hasSex, hasBirthDate, mappedBreed: getMappedBreed(traits) };
+    return [...listCommonReasons(traits), ...context.listingFeeds[target].listExclusionReasons(siteTraits)];
+  }
+
+  return { target, getMappedBreed, listReasons };
+}
+
+export type SiteRules = ReturnType<typeof createSiteRules>;
