@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { parseDate } from '../src/modules/imports/mapping/parse-date.ts';
+import { convertUpload } from '../src/modules/imports/sheets/convert-upload.ts';
 import { readSheet } from '../src/modules/imports/sheets/read-sheet.ts';
 import {
   createStayCsv,
@@ -12,7 +13,7 @@ import {
   STAY_HEADER,
   uploadImport,
 } from './support/imports.ts';
-import { createTestClient } from './support/test-client.ts';
+import { createTestClient, type TestClient } from './support/test-client.ts';
 
 const HEADERS = STAY_HEADER.split(',');
 
@@ -23,8 +24,18 @@ const ENCODERS = {
   windows1252: (text: string) => Buffer.from(text.replaceAll('’', '\x92').replaceAll('€', '\x80'), 'latin1'),
 };
 
+/** Returns the cells of the header and of each row. */
+async function readCells({ server: { fileStore } }: TestClient, upload: Buffer): Promise<string[][]> {
+  await fileStore.write('upload', (await convertUpload(upload)).content);
+  const sheet = await readSheet(fileStore.getPath('upload'));
+  const rows = [sheet.headers];
+  await sheet.forEachRow((row) => rows.push(row.cells));
+  return rows;
+}
+
 describe('readSheet', () => {
   it('returns the same cells for any separator, encoding, line end, padding, title and empty marker', async () => {
+    const client = await createTestClient();
     const cellArbitrary = fc.constantFrom(
       '',
       '007',
@@ -58,23 +69,20 @@ describe('readSheet', () => {
           newline: style.newline,
         });
 
-        const sheet = await readSheet(style.encode(text));
-
-        expect([sheet.headers, ...sheet.rows.map((row) => row.cells)]).toEqual([HEADERS, ...rows]);
+        expect(await readCells(client, style.encode(text))).toEqual([HEADERS, ...rows]);
       }),
       { seed: 7 },
     );
   });
 
-  it('reads quoted cells that span chunk boundaries', async () => {
-    const rows = Array.from({ length: 8000 }, (_, index) => [
-      `X${index}`,
-      `Rex, "no. ${index}"\nof Elm Street`,
-    ]);
+  it('reads quoted cells, line ends and accents that span chunk boundaries', async () => {
+    const client = await createTestClient();
+    const rows = [
+      ['Animal ID', 'Name'],
+      ...Array.from({ length: 20_000 }, (_, index) => [`X${index}`, `Zoë, "no. ${index}"\n€€`]),
+    ];
 
-    const sheet = await readSheet(Buffer.from(Papa.unparse([['Animal ID', 'Name'], ...rows])));
-
-    expect(sheet.rows.map((row) => row.cells)).toEqual(rows);
+    expect(await readCells(client, Buffer.from(Papa.unparse(rows)))).toEqual(rows);
   });
 });
 
@@ -225,6 +233,10 @@ describe('POST /imports', () => {
     {
       expectedText: 'Line 2 has a quotation mark',
       createContent: () => createStayCsv('X1,"Rex,Dog', 'X2,Tom,Cat'),
+    },
+    {
+      expectedText: 'Line 2 is longer than 1 MB',
+      createContent: () => createStayCsv(`X1,"Rex${'\nX2,Tom,Cat'.repeat(100_000)}`),
     },
     { expectedText: 'could not read this workbook', createContent: () => 'PK\x03\x04 truncated' },
     {

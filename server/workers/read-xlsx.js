@@ -1,5 +1,6 @@
 // Plain JavaScript, because a worker thread does not inherit the TypeScript loader of the dev server or the tests.
 import { Readable } from 'node:stream';
+import { TextEncoder } from 'node:util';
 import { parentPort, workerData } from 'node:worker_threads';
 import { Buffer } from 'node:buffer';
 import Papa from 'papaparse';
@@ -30,15 +31,17 @@ function formatCell(cell) {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : cell;
 }
 
-async function convertLargestSheet() {
+async function postLargestSheet() {
   const sheets = (await readXlsxFile(content)).filter(({ data }) => data.length > 0);
   const [largestSheet] = sheets.toSorted((first, second) => second.data.length - first.data.length);
   const rows = largestSheet?.data.map((row) => row.map(formatCell)) ?? [];
-  return {
-    text: Papa.unparse(rows, { newline: '\n' }),
-    sheetName: sheets.length > 1 ? largestSheet.sheet : null,
-  };
+  const text = Papa.unparse(rows, { newline: '\n' });
+  // Cells can share one stored string, so the text can be larger than the unpacked workbook.
+  if (text.length > maxUnpackedBytes) return parentPort.postMessage({ exceededLimit: 'unpackedSize' });
+  const bytes = new TextEncoder().encode(text).buffer;
+  parentPort.postMessage({ bytes, sheetName: sheets.length > 1 ? largestSheet.sheet : null }, [bytes]);
 }
 
 const exceededLimit = await findExceededLimit();
-parentPort.postMessage(exceededLimit ? { exceededLimit } : await convertLargestSheet());
+if (exceededLimit) parentPort.postMessage({ exceededLimit });
+else await postLargestSheet();

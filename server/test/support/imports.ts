@@ -4,6 +4,8 @@ import { createZipStream } from '../../src/modules/exports/zip-stream.ts';
 import { getSuccessBody, type TestClient } from './test-client.ts';
 
 export const STAY_HEADER = 'Animal ID,Name,Species,Intake Date,Intake Type,Outcome Date,Outcome Type';
+export const ADOPTED_ROW = 'X001,Biscuit,Dog,2025-01-05,Stray,2025-01-20,Adoption';
+export const RETURNED_ROW = 'X001,Biscuit,Dog,2025-03-01,Adoption Return,,';
 
 export function createStayCsv(...rows: string[]): string {
   return [STAY_HEADER, ...rows].join('\n');

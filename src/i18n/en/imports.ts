@@ -32,7 +32,7 @@ export const imports = {
   discardMessage: 'The uploaded file and your choices are removed. No animal or person is deleted.',
   columns: {
     recordType: 'This file lists',
-    recordTypes: { animals: 'Animals', people: 'People' },
+    recordTypes: { animals: 'Animals', outcomes: 'Outcomes', people: 'People' },
     mapped: 'Imported columns',
     unmapped: 'Left out',
     mappedCount: '{{mappedCount, number}} of {{columnCount, number}}',
@@ -87,7 +87,7 @@ export const imports = {
     },
     runAgain: 'Run it again',
     downloadRejected: 'Download rejected rows',
-    open: { animals: 'See animals', people: 'See people' },
+    open: { animals: 'See animals', outcomes: 'See animals', people: 'See people' },
   },
   fields: {
     externalId: 'Animal ID',

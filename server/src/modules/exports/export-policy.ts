@@ -24,6 +24,7 @@ export const EXPORTED_TABLES = [
   'files',
   'folders',
   'holds',
+  'import_pending_intakes',
   'imports',
   'inventory_items',
   'invoices',

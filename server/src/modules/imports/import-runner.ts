@@ -7,7 +7,8 @@ import { importSheet } from './import-sheet.ts';
 import { createImportTally } from './import-tally.ts';
 import type { ImportStatus } from './imports.schemas.ts';
 import { imports, type Import } from './imports.tables.ts';
-import { writeRejectedRows } from './rejected-rows.ts';
+import { createRejectedRowsFile, getRejectedRowsKey } from './rejected-rows.ts';
+import { withScratchDatabase, type ScratchDatabase } from './scratch-database.ts';
 import { readSheet } from './sheets/read-sheet.ts';
 
 /** Held in memory only, so an import that a restart interrupted reports 'failed'. */
@@ -25,9 +26,10 @@ export function hasRunningImport(context: OrgContext): boolean {
   return runningImportIdsByOrgId.has(context.orgId);
 }
 
-async function writeRecords(context: OrgContext, record: Import): Promise<void> {
-  const sheet = await readSheet(await context.fileStore.read(record.sourceKey));
-  const tally = createImportTally();
+async function writeRecords(context: OrgContext, record: Import, scratch: ScratchDatabase): Promise<void> {
+  const sheet = await readSheet(context.fileStore.getPath(record.sourceKey));
+  const rejectedRowsFile = createRejectedRowsFile(scratch, sheet.headers);
+  const tally = createImportTally(rejectedRowsFile.addRow);
 
   function runSlice(processSlice: () => void): void {
     runInTransaction(context.db, () => {
@@ -40,8 +42,9 @@ async function writeRecords(context: OrgContext, record: Import): Promise<void> 
     });
   }
 
-  await importSheet({ context, tally, isDryRun: false, runSlice }, sheet, record.mapping);
-  await writeRejectedRows(context, record, sheet.headers, tally.rejectedRows);
+  await importSheet({ context, sheet, mapping: record.mapping, tally, scratch, isDryRun: false, runSlice });
+  if (tally.rowCounts.rejectedRowCount > 0)
+    await context.fileStore.write(getRejectedRowsKey(record), rejectedRowsFile.readChunks());
   runInTransaction(context.db, () =>
     updateRecord(context, imports, record.id, { ...tally.rowCounts, completedAt: getNow(context) }),
   );
@@ -50,7 +53,7 @@ async function writeRecords(context: OrgContext, record: Import): Promise<void> 
 /** Imports the file of `record` in the background, in one short transaction per slice. */
 export function startImport(context: OrgContext, record: Import): void {
   runningImportIdsByOrgId.set(context.orgId, record.id);
-  writeRecords(context, record)
+  withScratchDatabase((scratch) => writeRecords(context, record, scratch))
     .finally(() => runningImportIdsByOrgId.delete(context.orgId))
     .then(() => context.fileStore.remove(record.sourceKey))
     .catch((error: unknown) => context.logger.error({ err: error, importId: record.id }, 'Import failed'));

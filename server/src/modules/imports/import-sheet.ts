@@ -1,60 +1,31 @@
 import type { OrgContext } from '../../context.ts';
-import { getToday } from '../../lib/dates.ts';
-import { createImportTally, type ValidRow } from './import-tally.ts';
-import type { ImportMapping, ImportPreview, MappingInput } from './imports.schemas.ts';
+import { createImportTally } from './import-tally.ts';
+import type { ImportPreview, MappingInput } from './imports.schemas.ts';
+import type { RecordType } from './mapping/import-fields.ts';
 import { resolveMapping } from './mapping/resolve-mapping.ts';
 import { importAnimals } from './records/animal-importer.ts';
 import type { ImportRun } from './records/import-run.ts';
+import { importOutcomes } from './records/outcome-importer.ts';
 import { importPeople } from './records/person-importer.ts';
-import { parsePersonRow } from './rows/parse-person.ts';
-import { parseStayRow } from './rows/parse-stay.ts';
-import { createRowParserFactory, RowRejection, type RowParser } from './rows/row-parser.ts';
-import { readSheet, type Sheet, type SheetRow } from './sheets/read-sheet.ts';
-import { processInSlices } from './slices.ts';
+import { withScratchDatabase } from './scratch-database.ts';
+import { readSheet, type Sheet } from './sheets/read-sheet.ts';
 
-const SAMPLED_ROW_COUNT = 100;
 const SAMPLES_PER_COLUMN = 3;
 const MAX_SAMPLE_LENGTH = 60;
 
-function assertRowShape(headers: string[], { cells }: SheetRow): void {
-  const surplusCell = cells.slice(headers.length).find(Boolean);
-  if (surplusCell) throw new RowRejection('The row has more cells than there are columns', surplusCell);
-  if (headers.every((header, index) => header === cells[index]))
-    throw new RowRejection('The row repeats the column names');
+const IMPORTERS: Record<RecordType, (run: ImportRun) => Promise<void>> = {
+  animals: importAnimals,
+  outcomes: importOutcomes,
+  people: importPeople,
+};
+
+export function importSheet(run: ImportRun): Promise<void> {
+  return IMPORTERS[run.mapping.recordType](run);
 }
 
-async function parseRows<Value>(
-  { context, tally }: ImportRun,
-  sheet: Sheet,
-  mapping: ImportMapping,
-  parseRow: (parser: RowParser) => Value,
-): Promise<ValidRow<Value>[]> {
-  const createRowParser = createRowParserFactory(sheet.headers, mapping, getToday(context));
-  const validRows: ValidRow<Value>[] = [];
-  await processInSlices(sheet.rows, (row) => {
-    try {
-      assertRowShape(sheet.headers, row);
-      const parser = createRowParser(row);
-      validRows.push({ source: row, value: parseRow(parser), notes: parser.notes });
-    } catch (error) {
-      if (!(error instanceof RowRejection)) throw error;
-      tally.countRejected(row, error);
-    }
-  });
-  return validRows;
-}
-
-export async function importSheet(run: ImportRun, sheet: Sheet, mapping: ImportMapping): Promise<void> {
-  if (mapping.recordType === 'people')
-    await importPeople(run, await parseRows(run, sheet, mapping, parsePersonRow));
-  else await importAnimals(run, await parseRows(run, sheet, mapping, parseStayRow));
-}
-
-function sampleColumns({ headers, rows }: Sheet): ImportPreview['columns'] {
+function sampleColumns({ headers, firstRows }: Sheet): ImportPreview['columns'] {
   return headers.map((header, index) => {
-    const texts = rows
-      .slice(0, SAMPLED_ROW_COUNT)
-      .flatMap((row) => row.cells[index]?.slice(0, MAX_SAMPLE_LENGTH) || []);
+    const texts = firstRows.flatMap((row) => row.cells[index]?.slice(0, MAX_SAMPLE_LENGTH) || []);
     return {
       header: header.slice(0, MAX_SAMPLE_LENGTH),
       samples: [...new Set(texts)].slice(0, SAMPLES_PER_COLUMN),
@@ -62,19 +33,25 @@ function sampleColumns({ headers, rows }: Sheet): ImportPreview['columns'] {
   });
 }
 
-/** Reads `content`, completes `mappingInput` and makes a dry run. */
-export async function analyseFile(context: OrgContext, content: Buffer, mappingInput: MappingInput = {}) {
-  const sheet = await readSheet(content);
+/** Reads the stored file `sourceKey`, completes `mappingInput` and makes a dry run. */
+export async function analyseFile(
+  context: OrgContext,
+  { sourceKey, sheetName }: { sourceKey: string; sheetName: string | null },
+  mappingInput: MappingInput = {},
+) {
+  const sheet = await readSheet(context.fileStore.getPath(sourceKey));
   const { mapping, ambiguousDate } = await resolveMapping(sheet, mappingInput);
   const tally = createImportTally();
-  await importSheet({ context, tally, isDryRun: true }, sheet, mapping);
+  await withScratchDatabase((scratch) =>
+    importSheet({ context, sheet, mapping, tally, scratch, isDryRun: true }),
+  );
   const preview: ImportPreview = {
     ...tally.getSummary(),
-    sheetName: sheet.name,
+    sheetName,
     columns: sampleColumns(sheet),
     ambiguousDate,
   };
-  return { mapping, preview, rowCount: sheet.rows.length };
+  return { mapping, preview, rowCount: sheet.rowCount };
 }
 
 export type FileAnalysis = Awaited<ReturnType<typeof analyseFile>>;

@@ -1,6 +1,6 @@
 import type { ImportIssue, RowCounts } from './imports.schemas.ts';
 import type { RowIssue } from './rows/row-parser.ts';
-import type { SheetRow } from './sheets/read-sheet.ts';
+import type { SheetRow } from './sheets/stream-rows.ts';
 
 const MAX_VALUE_LENGTH = 60;
 
@@ -33,17 +33,15 @@ function sortIssues(issues: Map<string, ImportIssue>): ImportIssue[] {
 }
 
 /** Counts each row as imported, duplicate or rejected, and groups notes and rejections by message. */
-export function createImportTally() {
+export function createImportTally(onRejectedRow?: (row: RejectedRow) => void) {
   const rowCounts: RowCounts = { importedRowCount: 0, duplicateRowCount: 0, rejectedRowCount: 0 };
   const recordCounts = { newAnimalCount: 0, newPersonCount: 0, openStayCount: 0 };
   const notes = new Map<string, ImportIssue>();
   const rejections = new Map<string, ImportIssue>();
-  const rejectedRows: RejectedRow[] = [];
 
   return {
     rowCounts,
     recordCounts,
-    rejectedRows,
     countImported(row: ValidRow<unknown>): void {
       rowCounts.importedRowCount++;
       for (const note of row.notes) countIssue(notes, note, row.source.lineNumber);
@@ -54,7 +52,7 @@ export function createImportTally() {
     countRejected(row: SheetRow, issue: RowIssue): void {
       rowCounts.rejectedRowCount++;
       countIssue(rejections, issue, row.lineNumber);
-      rejectedRows.push({
+      onRejectedRow?.({
         ...row,
         reason: issue.value ? `${issue.message}: ${issue.value.slice(0, MAX_VALUE_LENGTH)}` : issue.message,
       });

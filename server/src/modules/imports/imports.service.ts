@@ -11,6 +11,7 @@ import { analyseFile, type FileAnalysis } from './import-sheet.ts';
 import type { ImportMapping, MappingInput } from './imports.schemas.ts';
 import { imports, type Import } from './imports.tables.ts';
 import { listChoiceFields, listFields, listTargets, REQUIRED_FIELDS } from './mapping/import-fields.ts';
+import { convertUpload } from './sheets/convert-upload.ts';
 
 const MAX_FILE_NAME_LENGTH = 200;
 
@@ -60,11 +61,22 @@ export function listImports(context: OrgContext, query: PageQuery) {
   return keyset.toPage(rows, (row) => ({ ...row, status: getImportStatus(row) }));
 }
 
-export async function storeUpload(context: OrgContext, file: UploadedFile) {
-  const analysis = await analyseFile(context, file.content);
+async function writeSourceFile(context: OrgContext, file: UploadedFile) {
+  const { content, sheetName } = await convertUpload(file.content);
   const sourceKey = `import-${randomUUID()}`;
-  await context.fileStore.write(sourceKey, file.content);
-  return { ...analysis, sourceKey, fileName: file.name.slice(-MAX_FILE_NAME_LENGTH) };
+  await context.fileStore.write(sourceKey, content);
+  return { sourceKey, sheetName };
+}
+
+export async function storeUpload(context: OrgContext, file: UploadedFile) {
+  const source = await writeSourceFile(context, file);
+  try {
+    const analysis = await analyseFile(context, source);
+    return { ...analysis, sourceKey: source.sourceKey, fileName: file.name.slice(-MAX_FILE_NAME_LENGTH) };
+  } catch (error) {
+    await context.fileStore.remove(source.sourceKey);
+    throw error;
+  }
 }
 
 export function createImport(context: OrgContext, upload: Awaited<ReturnType<typeof storeUpload>>) {
@@ -77,9 +89,10 @@ export async function reanalyseImport(
   id: string,
   changes: MappingInput | undefined,
 ): Promise<FileAnalysis | undefined> {
-  const { sourceKey, mapping } = getPendingImport(context, id);
+  const { sourceKey, mapping, preview } = getPendingImport(context, id);
   return (
-    changes && analyseFile(context, await context.fileStore.read(sourceKey), mergeMapping(mapping, changes))
+    changes &&
+    analyseFile(context, { sourceKey, sheetName: preview.sheetName }, mergeMapping(mapping, changes))
   );
 }
 

@@ -6,26 +6,34 @@ import type { Download } from '../../http/route.ts';
 import { BYTE_ORDER_MARK, CSV_CONTENT_TYPE, formatCsvRows } from '../../lib/csv.ts';
 import type { RejectedRow } from './import-tally.ts';
 import { imports, type Import } from './imports.tables.ts';
-import { processInSlices } from './slices.ts';
+import type { ScratchDatabase } from './scratch-database.ts';
+
+const LINES_PER_CHUNK = 500;
 
 export function getRejectedRowsKey({ sourceKey }: Pick<Import, 'sourceKey'>): string {
   return `${sourceKey}-rejected`;
 }
 
-/** Stores `rows` with their original columns, so that the file can be corrected and imported. */
-export async function writeRejectedRows(
-  context: OrgContext,
-  record: Import,
-  headers: string[],
-  rows: RejectedRow[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  const lines = [BYTE_ORDER_MARK, formatCsvRows([['Line', 'Rejection reason', ...headers]])];
-  await processInSlices(
-    rows.toSorted((first, second) => first.lineNumber - second.lineNumber),
-    ({ lineNumber, reason, cells }) => lines.push(formatCsvRows([[lineNumber, reason, ...cells]])),
-  );
-  await context.fileStore.write(getRejectedRowsKey(record), Buffer.from(lines.join('')));
+/** Collects rejected rows with their original columns, so that the file can be corrected and imported. */
+export function createRejectedRowsFile(scratch: ScratchDatabase, headers: string[]) {
+  scratch.exec('create table rejected_rows (line_number integer primary key, csv_line text)');
+  const insertLine = scratch.prepare<[number, string]>('insert into rejected_rows values (?, ?)');
+  const selectLines = scratch
+    .prepare<[], string>('select csv_line from rejected_rows order by line_number')
+    .pluck();
+
+  return {
+    addRow({ lineNumber, reason, cells }: RejectedRow): void {
+      insertLine.run(lineNumber, formatCsvRows([[lineNumber, reason, ...cells]]));
+    },
+    *readChunks(): Generator<string> {
+      const lines = [BYTE_ORDER_MARK + formatCsvRows([['Line', 'Rejection reason', ...headers]])];
+      for (const line of selectLines.iterate()) {
+        if (lines.push(line) === LINES_PER_CHUNK) yield lines.splice(0).join('');
+      }
+      yield lines.join('');
+    },
+  };
 }
 
 export function downloadRejectedRows(context: OrgContext, id: string): Download {

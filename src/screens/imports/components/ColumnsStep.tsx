@@ -11,7 +11,11 @@ import { toOptions } from '@/lib/options';
 import { isRequiredFieldMissing, type MappingStepProps } from '../import-steps';
 import { MappingRow } from './MappingRow';
 
-const RECORD_TYPE_ICONS = { animals: 'paw-outline', people: 'people-outline' } as const;
+const RECORD_TYPE_ICONS = {
+  animals: 'paw-outline',
+  outcomes: 'heart-outline',
+  people: 'people-outline',
+} as const;
 
 export function ColumnsStep({ record, onChange }: MappingStepProps) {
   const { mapping, preview, options } = record;

@@ -1,5 +1,5 @@
 import { normaliseText } from '../../../lib/text.ts';
-import { listFields, RECORD_TYPES, type ImportField, type RecordType } from './import-fields.ts';
+import { hasOutcomeColumn, listFields, type ImportField, type RecordType } from './import-fields.ts';
 import { HEADER_SYNONYMS, splitSynonyms } from './synonyms.ts';
 
 interface HeaderMatch {
@@ -28,7 +28,11 @@ function indexHeaders(recordType: RecordType): Map<string, HeaderMatch> {
   );
 }
 
-const HEADER_INDEXES = { animals: indexHeaders('animals'), people: indexHeaders('people') };
+const HEADER_INDEXES = {
+  animals: indexHeaders('animals'),
+  outcomes: indexHeaders('outcomes'),
+  people: indexHeaders('people'),
+};
 
 export function matchHeader(recordType: RecordType, header: string): HeaderMatch | undefined {
   return HEADER_INDEXES[recordType].get(toHeaderKey(header));
@@ -55,12 +59,14 @@ function countFields(recordType: RecordType, headers: string[]): number {
 }
 
 export function countRecognisedHeaders(headers: string[]): number {
-  return Math.max(...RECORD_TYPES.map((recordType) => countFields(recordType, headers)));
+  return Math.max(countFields('animals', headers), countFields('people', headers));
 }
 
 export function detectRecordType(headers: string[]): RecordType {
-  return countFields('people', headers) >= countFields('animals', headers) &&
-    countFields('people', headers) > 0
-    ? 'people'
+  if (countFields('people', headers) >= Math.max(1, countFields('animals', headers))) return 'people';
+  const columns = proposeColumns('animals', headers);
+  const hasIntakeColumn = columns.includes('intakeDate') || columns.includes('intakeType');
+  return !hasIntakeColumn && hasOutcomeColumn(columns) && columns.includes('externalId')
+    ? 'outcomes'
     : 'animals';
 }

@@ -1,5 +1,5 @@
 import type { AmbiguousDate } from '../imports.schemas.ts';
-import { memoiseByText } from '../memoise.ts';
+import { memoise } from '../../../lib/memoise.ts';
 import { DATE_ORDERS, parseDateReadings, type DateOrder } from './parse-date.ts';
 
 /** The share of the decisive dates that must agree, so that a few typing errors do not block detection. */
@@ -7,7 +7,7 @@ const MIN_AGREEMENT = 0.95;
 
 /** Infers the order of day and month from the dates that are valid in one order only. */
 export function createDateOrderDetector() {
-  const getReadings = memoiseByText(parseDateReadings);
+  const getReadings = memoise(parseDateReadings);
   const decisiveCounts = { month_first: 0, day_first: 0 };
   let ambiguousDate: AmbiguousDate | null = null;
 

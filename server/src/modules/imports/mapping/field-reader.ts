@@ -1,4 +1,4 @@
-import type { SheetRow } from '../sheets/read-sheet.ts';
+import type { SheetRow } from '../sheets/stream-rows.ts';
 import { matchHeader } from './column-mapping.ts';
 import type { ChoiceField, ImportField, RecordType } from './import-fields.ts';
 

@@ -14,8 +14,16 @@ export const RECORD_TYPES = Object.keys(HEADER_SYNONYMS) as RecordType[];
 export const CHOICE_FIELDS = Object.keys(VALUE_SYNONYMS) as ChoiceField[];
 
 /** The field without which no row of a record type can be imported. */
-export const REQUIRED_FIELDS: Record<RecordType, ImportField> = { animals: 'intakeDate', people: 'name' };
+export const REQUIRED_FIELDS: Record<RecordType, ImportField> = {
+  animals: 'intakeDate',
+  outcomes: 'outcomeDate',
+  people: 'name',
+};
 export const DATE_FIELDS: ImportField[] = ['intakeDate', 'outcomeDate', 'birthDate', 'deceasedDate'];
+
+export function hasOutcomeColumn(columns: (ImportField | null)[]): boolean {
+  return columns.includes('outcomeDate');
+}
 
 export function listFields(recordType: RecordType): ImportField[] {
   return Object.keys(HEADER_SYNONYMS[recordType]) as ImportField[];

@@ -1,11 +1,10 @@
 import { ValidationError } from '../../../http/errors.ts';
 import type { ImportMapping, MappingInput } from '../imports.schemas.ts';
 import type { Sheet } from '../sheets/read-sheet.ts';
-import { processInSlices } from '../slices.ts';
 import { detectRecordType, proposeColumns } from './column-mapping.ts';
 import { createDateOrderDetector } from './date-order.ts';
 import { createFieldReader } from './field-reader.ts';
-import { DATE_FIELDS, listFields } from './import-fields.ts';
+import { DATE_FIELDS, listFields, REQUIRED_FIELDS } from './import-fields.ts';
 import { createValueCollector } from './value-mapping.ts';
 
 /** Completes `input` with a proposal for every field that it omits. */
@@ -22,9 +21,9 @@ export async function resolveMapping(sheet: Sheet, input: MappingInput) {
   const reader = createFieldReader(recordType, sheet.headers, columns);
   const valueCollector = createValueCollector(recordType, reader, input.values ?? []);
   const dateOrderDetector = createDateOrderDetector();
-  await processInSlices(sheet.rows, (row) => {
+  await sheet.forEachRow((row) => {
     // A totals row or a repeated header is rejected whatever its values mean, so the user is not asked about them.
-    if (recordType === 'animals' && !/\p{N}/u.test(reader.getText(row, 'intakeDate'))) return;
+    if (recordType !== 'people' && !/\p{N}/u.test(reader.getText(row, REQUIRED_FIELDS[recordType]))) return;
     valueCollector.addRow(row);
     for (const field of DATE_FIELDS) dateOrderDetector.addDate(reader.getText(row, field));
   });

@@ -18,6 +18,8 @@ const NAME_PARTS = [
   'first name, name first, given name, forename, first, full name, name, contact name',
   'last name, name last, surname, family name, last',
 ];
+const ID_HEADERS =
+  'animal code, shelter code, animal id, animal number, petstablished id, pet id, shelter id, animal id number, id, id number, arn';
 const SOURCE_PREFIXES = "admitter's, admitter, intake from, intake person, finder, surrenderer";
 const RECIPIENT_PREFIXES = 'out, outcome person, outcome to person, outcome to, adopter, person, new owner';
 
@@ -34,15 +36,33 @@ function addPrefixes(prefixes: string, parts: string[]): string[] {
   );
 }
 
+const OUTCOME_HEADERS = {
+  outcomeDate: [
+    'outcome date, date of outcome, date out, out date, movement date, disposition date, departure date, exit date, release date, adoption/foster date, adoption date',
+  ],
+  outcomeType: [
+    'outcome type, type of outcome, out type, outcome, movement type, disposition, current status, status (current), status',
+  ],
+  outcomeNotes: splitSynonyms(
+    'outcome notes, outcome subtype, outcome condition, outcome reason, animal deceased reason, outcome by',
+  ),
+  recipientName: [
+    'person first name, adopter first name, outcome person name, outcome to person name, current foster/adopter, adopter name, adopter, adopted by, new owner',
+    'person last name, adopter last name',
+  ],
+  recipientOrganisation: ['outcome agency name, transfer to, transferred to, rescue partner'],
+  recipientEmail: addPrefixes(RECIPIENT_PREFIXES, [EMAIL_HEADERS]),
+  recipientPhone: addPrefixes(RECIPIENT_PREFIXES, PHONE_PARTS),
+  recipientAddress: addPrefixes(RECIPIENT_PREFIXES, ADDRESS_PARTS),
+};
+
 /**
  * Each field has one or more parts, in reading order. A part takes at most one column: the one whose header comes
  * first in its list.
  */
 export const HEADER_SYNONYMS = {
   animals: {
-    externalId: [
-      'animal code, shelter code, animal id, animal number, petstablished id, pet id, shelter id, animal id number, id, id number, arn',
-    ],
+    externalId: [ID_HEADERS],
     name: ['animal name, pet name, name, dog name, cat name'],
     species: ['species, animal species, species name, animal type, pet type, type of animal, type, kind'],
     breed: [
@@ -87,27 +107,12 @@ export const HEADER_SYNONYMS = {
     sourceEmail: addPrefixes(SOURCE_PREFIXES, [EMAIL_HEADERS]),
     sourcePhone: addPrefixes(SOURCE_PREFIXES, PHONE_PARTS),
     sourceAddress: addPrefixes(`${SOURCE_PREFIXES}, `, ADDRESS_PARTS),
-    outcomeDate: [
-      'outcome date, date of outcome, date out, out date, movement date, disposition date, departure date, exit date, release date, adoption/foster date, adoption date',
-    ],
-    outcomeType: [
-      'outcome type, type of outcome, out type, outcome, movement type, disposition, current status, status (current), status',
-    ],
-    outcomeNotes: splitSynonyms(
-      'outcome notes, outcome subtype, outcome condition, outcome reason, animal deceased reason, outcome by',
-    ),
+    ...OUTCOME_HEADERS,
     deceasedDate: ['animal deceased date, deceased date, date of death'],
     wasEuthanised: ['animal euthanized, euthanized, euthanised, put to sleep'],
     isInCare: ['in custody, in care, animal non shelter'],
-    recipientName: [
-      'person first name, adopter first name, outcome person name, outcome to person name, current foster/adopter, adopter name, adopter, adopted by, new owner',
-      'person last name, adopter last name',
-    ],
-    recipientOrganisation: ['outcome agency name, transfer to, transferred to, rescue partner'],
-    recipientEmail: addPrefixes(RECIPIENT_PREFIXES, [EMAIL_HEADERS]),
-    recipientPhone: addPrefixes(RECIPIENT_PREFIXES, PHONE_PARTS),
-    recipientAddress: addPrefixes(RECIPIENT_PREFIXES, ADDRESS_PARTS),
   },
+  outcomes: { externalId: [ID_HEADERS], ...OUTCOME_HEADERS },
   people: {
     name: addPrefixes(', person, contact, owner, donor, adopter, volunteer', NAME_PARTS),
     email: addPrefixes(', person, contact', [EMAIL_HEADERS]),

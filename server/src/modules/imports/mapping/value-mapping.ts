@@ -1,6 +1,6 @@
 import type { ValueMapping } from '../imports.schemas.ts';
-import { memoiseByText } from '../memoise.ts';
-import type { SheetRow } from '../sheets/read-sheet.ts';
+import { memoise } from '../../../lib/memoise.ts';
+import type { SheetRow } from '../sheets/stream-rows.ts';
 import type { FieldReader } from './field-reader.ts';
 import {
   listChoiceFields,
@@ -11,11 +11,12 @@ import {
 } from './import-fields.ts';
 import { splitSynonyms, VALUE_SYNONYMS } from './synonyms.ts';
 
-/** Bounds the response when a free-text column is mapped to a choice field by mistake. */
+/** These bound memory and the response when a free-text column is mapped to a choice field by mistake. */
+const MAX_COUNTED_VALUE_COUNT = 1000;
 const MAX_LISTED_VALUE_COUNT = 100;
 
 function createLookupKeyBuilder(): (field: string, text: string) => string {
-  const getValueKey = memoiseByText(toValueKey);
+  const getValueKey = memoise(toValueKey);
   return (field, text) => `${field}:${getValueKey(text)}`;
 }
 
@@ -58,30 +59,33 @@ export function createTargetResolver(overrides: ValueMapping[]) {
 export function createValueCollector(recordType: RecordType, reader: FieldReader, overrides: ValueMapping[]) {
   const toLookupKey = createLookupKeyBuilder();
   const resolveTarget = createTargetResolver(overrides);
-  const fields = listChoiceFields(recordType);
-  const valuesByKey = new Map<string, ValueMapping & { rowCount: number }>();
+  const collections = listChoiceFields(recordType).map((field) => ({
+    field,
+    valuesByKey: new Map<string, ValueMapping & { rowCount: number }>(),
+  }));
 
   return {
     addRow(row: SheetRow): void {
-      for (const field of fields) {
+      for (const { field, valuesByKey } of collections) {
         for (const cell of reader.listSourceValues(row, field)) {
           const key = toLookupKey(field, cell.text);
-          const value = valuesByKey.get(key) ?? {
-            field,
-            source: cell.text,
-            target: resolveTarget(field, cell),
-            rowCount: 0,
-          };
-          value.rowCount++;
-          valuesByKey.set(key, value);
+          const value = valuesByKey.get(key);
+          if (value) value.rowCount++;
+          else if (valuesByKey.size < MAX_COUNTED_VALUE_COUNT)
+            valuesByKey.set(key, {
+              field,
+              source: cell.text,
+              target: resolveTarget(field, cell),
+              rowCount: 1,
+            });
         }
       }
     },
-    listValues() {
-      const values = [...valuesByKey.values()].sort((first, second) => second.rowCount - first.rowCount);
-      return fields.flatMap((field) =>
-        values.filter((value) => value.field === field).slice(0, MAX_LISTED_VALUE_COUNT),
-      );
-    },
+    listValues: () =>
+      collections.flatMap(({ valuesByKey }) =>
+        [...valuesByKey.values()]
+          .sort((first, second) => second.rowCount - first.rowCount)
+          .slice(0, MAX_LISTED_VALUE_COUNT),
+      ),
   };
 }

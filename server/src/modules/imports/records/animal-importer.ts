@@ -1,75 +1,88 @@
+import { hashSha256 } from '../../../lib/tokens.ts';
 import { mergeProfiles } from '../rows/parse-profile.ts';
-import type { ParsedStay } from '../rows/parse-stay.ts';
-import { processInSlices } from '../slices.ts';
-import { compareStays, groupRowsByAnimal, type AnimalGroup, type StayRow } from './animal-groups.ts';
-import { findStoredAnimal, type StoredAnimal } from './find-stored-animal.ts';
+import { parseStayRow, type ParsedStay } from '../rows/parse-stay.ts';
+import { findStoredAnimal, type AnimalIdentity, type StoredAnimal } from './find-stored-animal.ts';
 import type { ImportRun } from './import-run.ts';
 import { createPersonResolver, type PersonResolver } from './person-importer.ts';
-import { selectNewStays } from './select-new-stays.ts';
-import { applyLatestStay, insertImportedAnimal, insertImportedStay } from './write-animal.ts';
+import { collectAnimalRows, importSortedRows } from './row-groups.ts';
+import { selectNewStays, type NewStay, type StayRow } from './select-new-stays.ts';
+import { getEndDate } from './stay-periods.ts';
+import { insertImportedAnimal, refreshStoredAnimal } from './write-animal.ts';
+import { insertPendingIntake, writeStays, type LinkedStay } from './write-stays.ts';
 
-/** More rows than this under one ID mean that the wrong column is mapped to the ID. */
-const MAX_STAYS_PER_ANIMAL = 200;
-
-function findGroupRejection(
-  { rows }: AnimalGroup,
-  storedAnimal: StoredAnimal | undefined,
-): string | undefined {
-  if (rows.length > MAX_STAYS_PER_ANIMAL) return `More than ${MAX_STAYS_PER_ANIMAL} rows have this animal ID`;
-  if (storedAnimal && !rows.some((row) => row.value.profile.species === storedAnimal.species)) {
-    const sharesIntakeDate = storedAnimal.stays.some((stay) =>
-      rows.some((row) => row.value.intakeDate === stay.intakeDate),
-    );
-    if (!sharesIntakeDate) return 'An animal of another species already has this ID';
-  }
-  return undefined;
+function hashDescription({ profile, intakeDate, intakeType }: ParsedStay): string {
+  const { name, species, sex, breed, colour, microchip } = profile;
+  return hashSha256(
+    JSON.stringify([name, species, sex, breed, colour, microchip, intakeDate, intakeType]).toUpperCase(),
+  );
 }
 
-function resolvePersonIds(resolvePerson: PersonResolver, { sourcePerson, recipient }: ParsedStay) {
+function isAnotherAnimal({ species, stays }: StoredAnimal, rows: StayRow[]): boolean {
+  return rows.every(
+    ({ value }) =>
+      value.profile.species !== species && !stays.some((stay) => stay.intakeDate === value.intakeDate),
+  );
+}
+
+function linkPeople(resolvePerson: PersonResolver, stay: NewStay): LinkedStay {
   return {
-    sourcePersonId: sourcePerson && resolvePerson(sourcePerson).id,
-    recipientId: recipient && resolvePerson(recipient).id,
+    ...stay,
+    sourcePersonId: stay.sourcePerson && resolvePerson(stay.sourcePerson).id,
+    recipientId: stay.recipient && resolvePerson(stay.recipient).id,
   };
 }
 
 function importAnimal(
-  { context, tally, isDryRun }: ImportRun,
+  run: ImportRun,
   resolvePerson: PersonResolver,
-  group: AnimalGroup,
+  identity: AnimalIdentity,
+  rows: StayRow[],
 ): void {
-  const storedAnimal = findStoredAnimal(context, group);
-  const message = findGroupRejection(group, storedAnimal);
-  if (message) {
-    for (const row of group.rows)
-      tally.countRejected(row.source, { message, value: row.value.externalId ?? '' });
+  const { context, tally } = run;
+  const storedAnimal = findStoredAnimal(context, identity);
+  if (storedAnimal && isAnotherAnimal(storedAnimal, rows)) {
+    const message = 'An animal of another species already has this ID';
+    for (const row of rows) tally.countRejected(row.source, { message, value: row.value.externalId ?? '' });
     return;
   }
 
-  const storedStays = storedAnimal?.stays ?? [];
-  const newStays = selectNewStays(tally, group.rows, storedStays).map((row) => row.value);
+  const { newStays, earlierIntakes } = selectNewStays(run, rows, storedAnimal);
   const latestStay = newStays.at(-1);
-  if (!latestStay) return;
-  if (!storedAnimal) tally.recordCounts.newAnimalCount++;
-  if (!latestStay.outcomeDate) tally.recordCounts.openStayCount++;
-  const linkedStays = newStays.map((stay) => ({ stay, ...resolvePersonIds(resolvePerson, stay) }));
-  if (isDryRun) return;
+  if (latestStay && !storedAnimal) tally.recordCounts.newAnimalCount++;
+  if (latestStay && !latestStay.outcomeDate) tally.recordCounts.openStayCount++;
+  const linkedIntakes = earlierIntakes.map((stay) => linkPeople(resolvePerson, stay));
+  const linkedStays = newStays.map((stay) => linkPeople(resolvePerson, stay));
+  if (run.isDryRun) return;
 
-  const profile = newStays.map((stay) => stay.profile).reduce(mergeProfiles);
-  const animalId = storedAnimal?.id ?? insertImportedAnimal(context, group.identity, profile, latestStay);
-  const history = [...storedStays.filter((stay) => !stay.voidedAt), ...newStays].sort(compareStays);
-  const stayIds = linkedStays.map(({ stay, ...personIds }) => {
-    const previousStay = history[history.indexOf(stay) - 1];
-    return insertImportedStay(context, stay, { ...personIds, animalId, previousStay });
-  });
-  if (storedAnimal) applyLatestStay(context, animalId, stayIds);
+  const profiles = [...earlierIntakes, ...newStays].map((stay) => stay.profile);
+  const animalId =
+    storedAnimal?.id ??
+    (latestStay && insertImportedAnimal(context, identity, profiles.reduce(mergeProfiles), latestStay));
+  if (!animalId) return;
+  for (const intake of linkedIntakes) insertPendingIntake(context, animalId, intake);
+  const stayIds = writeStays(context, animalId, linkedStays, storedAnimal);
+  if (storedAnimal) refreshStoredAnimal(context, animalId, stayIds);
 }
 
-/** Each animal is written whole within one slice, so an interrupted import leaves no partial animal. */
-export async function importAnimals(run: ImportRun, rows: StayRow[]): Promise<void> {
+/**
+ * Imports animals in the order of their first intake. A row without an ID is an animal of its own, identified by its
+ * description and its index among identical rows, so that unnamed littermates stay separate.
+ */
+export function importAnimals(run: ImportRun): Promise<void> {
   const resolvePerson = createPersonResolver(run);
-  await processInSlices(
-    await groupRowsByAnimal(rows),
-    (group) => importAnimal(run, resolvePerson, group),
-    run.runSlice,
+  const collectRow = collectAnimalRows<ParsedStay>(run, (externalId, rows) =>
+    importAnimal(run, resolvePerson, { externalId }, rows),
   );
+  return importSortedRows(run, {
+    parseRow: parseStayRow,
+    getKeys: (stay) => ({
+      groupKey: stay.externalId ?? hashDescription(stay),
+      sortKey: stay.intakeDate + getEndDate(stay),
+    }),
+    importRow(row, position) {
+      if (row.value.externalId) return collectRow(row, position);
+      const fingerprint = `${position.groupKey}:${position.indexInGroup}`;
+      importAnimal(run, resolvePerson, { fingerprint }, [row]);
+    },
+  });
 }

@@ -1,22 +1,18 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../../context.ts';
 import { definePreparedQuery } from '../../../db/connection.ts';
+import { generateId } from '../../../db/insert-row.ts';
 import { insertRecord, updateRecord } from '../../../db/records.ts';
 import { normaliseText } from '../../../lib/text.ts';
 import { addPersonRole, getDerivedPersonColumns, indexPerson } from '../../people/people.service.ts';
 import { people, type Person } from '../../people/people.tables.ts';
-import type { ValidRow } from '../import-tally.ts';
-import type { ParsedPerson } from '../rows/parse-person.ts';
-import { processInSlices } from '../slices.ts';
+import { parsePersonRow, type ParsedPerson } from '../rows/parse-person.ts';
+import { createContactIndex } from './contact-index.ts';
 import type { ImportRun } from './import-run.ts';
+import { importSortedRows } from './row-groups.ts';
 
 /** The contact key of a person who has no contact details. */
 const NO_CONTACT_KEY = '';
-
-/** `id` is null for a person whom a dry run would create. */
-interface KnownPerson {
-  id: string | null;
-}
 
 const getPeopleByNameQuery = definePreparedQuery((db) =>
   db
@@ -58,54 +54,45 @@ function addPersonTags(context: OrgContext, id: string, { roles, isDoNotAdopt }:
  * Returns a function that finds or creates a person. A match has the same name and the same email or phone number.
  * A row with neither matches by address or, without that too, the only person of that name.
  */
-export function createPersonResolver({ context, tally, isDryRun }: ImportRun) {
-  const candidatesBySortKey = new Map<string, Map<string, KnownPerson>>();
+export function createPersonResolver({ context, tally, scratch, isDryRun }: ImportRun) {
+  const contactIndex = createContactIndex(scratch);
 
-  function loadCandidates(sortKey: string): Map<string, KnownPerson> {
-    const storedPeople = getPeopleByNameQuery(context.db).all({ orgId: context.orgId, sortKey });
-    const candidates = new Map(
-      storedPeople.flatMap((person) => listContactKeys(person).map((key) => [key, person])),
-    );
-    candidatesBySortKey.set(sortKey, candidates);
-    return candidates;
+  function indexStoredPeople(sortKey: string): void {
+    for (const person of getPeopleByNameQuery(context.db).all({ orgId: context.orgId, sortKey }))
+      contactIndex.addPerson(sortKey, listContactKeys(person), person.id);
   }
 
-  function findMatch(
-    candidates: Map<string, KnownPerson>,
-    person: Pick<Person, 'email' | 'normalisedPhone' | 'address'>,
-  ) {
-    const keys = listContactKeys(
-      person.email || person.normalisedPhone ? { ...person, address: '' } : person,
-    );
-    const match = keys.map((key) => candidates.get(key)).find(Boolean);
-    if (match || keys[0] !== NO_CONTACT_KEY) return match;
-    const [onlyCandidate, ...otherCandidates] = new Set(candidates.values());
-    return otherCandidates.length === 0 ? onlyCandidate : undefined;
+  function findPersonId(person: Pick<Person, 'sortKey' | 'email' | 'normalisedPhone' | 'address'>) {
+    const { sortKey, email, normalisedPhone } = person;
+    if (!contactIndex.hasName(sortKey)) indexStoredPeople(sortKey);
+    const keys = listContactKeys(email || normalisedPhone ? { ...person, address: '' } : person);
+    const personId = keys.map((key) => contactIndex.findByContact(sortKey, key)).find(Boolean);
+    return personId ?? (keys[0] === NO_CONTACT_KEY ? contactIndex.findByName(sortKey) : undefined);
   }
 
-  return function resolvePerson(person: ParsedPerson): KnownPerson & { isNew: boolean } {
+  return function resolvePerson(person: ParsedPerson): { id: string; isNew: boolean } {
     const values = { ...person, ...getDerivedPersonColumns(context, person) };
-    const candidates = candidatesBySortKey.get(values.sortKey) ?? loadCandidates(values.sortKey);
-    const match = findMatch(candidates, values);
-    if (match) {
-      if (match.id && !isDryRun) addPersonTags(context, match.id, person);
-      return { id: match.id, isNew: false };
+    const matchedId = findPersonId(values);
+    if (matchedId) {
+      if (!isDryRun) addPersonTags(context, matchedId, person);
+      return { id: matchedId, isNew: false };
     }
 
-    const newPerson = { id: isDryRun ? null : insertPerson(context, values) };
-    for (const key of listContactKeys(values)) candidates.set(key, newPerson);
+    const id = isDryRun ? generateId() : insertPerson(context, values);
+    contactIndex.addPerson(values.sortKey, listContactKeys(values), id);
     tally.recordCounts.newPersonCount++;
-    return { ...newPerson, isNew: true };
+    return { id, isNew: true };
   };
 }
 
 export type PersonResolver = ReturnType<typeof createPersonResolver>;
 
-export function importPeople(run: ImportRun, rows: ValidRow<ParsedPerson>[]): Promise<void> {
+export function importPeople(run: ImportRun): Promise<void> {
   const resolvePerson = createPersonResolver(run);
-  return processInSlices(
-    rows,
-    (row) => (resolvePerson(row.value).isNew ? run.tally.countImported(row) : run.tally.countDuplicate()),
-    run.runSlice,
-  );
+  return importSortedRows(run, {
+    parseRow: parsePersonRow,
+    getKeys: () => ({ groupKey: '', sortKey: '' }),
+    importRow: (row) =>
+      resolvePerson(row.value).isNew ? run.tally.countImported(row) : run.tally.countDuplicate(),
+  });
 }

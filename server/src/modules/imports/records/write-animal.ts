@@ -1,38 +1,25 @@
 import type { OrgContext } from '../../../context.ts';
-import { getRecord, insertRecord, updateRecord } from '../../../db/records.ts';
+import { insertRow } from '../../../db/insert-row.ts';
+import { insertRecord, updateRecord } from '../../../db/records.ts';
 import { toSortKey } from '../../../lib/text.ts';
 import type { AnimalStatus } from '../../animals/animal-enums.ts';
 import { getOutcomeStatus } from '../../animals/animal-status.ts';
 import { ANIMAL_SEQUENCE, formatShortId, indexAnimal } from '../../animals/animals.service.ts';
 import { animals, stays } from '../../animals/animals.tables.ts';
-import { findLatestStay } from '../../animals/stays.service.ts';
-import { addTimelineEntry } from '../../animals/timeline.service.ts';
-import { INTAKE_TITLES } from '../../intake/intake.service.ts';
+import { listValidStays } from '../../animals/stays.service.ts';
 import { reserveSequenceNumbers } from '../../organisations/sequences.service.ts';
-import { OUTCOME_LABELS } from '../../outcomes/outcome-types.ts';
-import { outcomes } from '../../outcomes/outcomes.tables.ts';
-import { refreshStayStep } from '../../workflow/step-periods.service.ts';
 import { importFingerprints } from '../fingerprints.tables.ts';
 import type { ParsedProfile } from '../rows/parse-profile.ts';
-import type { ParsedStay, StayPeriod } from '../rows/parse-stay.ts';
-import type { AnimalGroup } from './animal-groups.ts';
+import type { StayPeriod } from '../rows/parse-stay.ts';
+import type { AnimalIdentity } from './find-stored-animal.ts';
 
-const TIMELINE_DETAIL = 'Imported from a spreadsheet';
-
-interface StayLinks {
-  animalId: string;
-  sourcePersonId: string | null;
-  recipientId: string | null;
-  previousStay: StayPeriod | undefined;
-}
-
-function getStatusAfter(stay: StayPeriod): AnimalStatus {
+export function getStatusAfter(stay: StayPeriod): AnimalStatus {
   return stay.outcomeType ? getOutcomeStatus(stay.outcomeType) : 'in_care';
 }
 
 export function insertImportedAnimal(
   context: OrgContext,
-  identity: AnimalGroup['identity'],
+  identity: AnimalIdentity,
   profile: ParsedProfile,
   latestStay: StayPeriod,
 ): string {
@@ -50,67 +37,20 @@ export function insertImportedAnimal(
   const animal = insertRecord(context, animals, values);
   indexAnimal(context, animal);
   if ('fingerprint' in identity)
-    context.db
-      .insert(importFingerprints)
-      .values({ ...identity, orgId: context.orgId, animalId: animal.id })
-      .run();
+    insertRow(context.db, importFingerprints, { ...identity, orgId: context.orgId, animalId: animal.id });
   return animal.id;
 }
 
-export function insertImportedStay(context: OrgContext, stay: ParsedStay, links: StayLinks): string {
-  const { intakeDate, intakeType, outcomeDate, outcomeType, foundLocation } = stay;
-  const { animalId, sourcePersonId, recipientId, previousStay } = links;
-  const { id: stayId } = insertRecord(context, stays, {
-    animalId,
-    intakeDate,
-    intakeType,
-    outcomeDate,
-    outcomeType,
-    foundLocation,
-    sourcePersonId,
-    previousStatus: previousStay ? getStatusAfter(previousStay) : null,
-  });
-  addTimelineEntry(context, {
-    animalId,
-    kind: 'intake',
-    title: INTAKE_TITLES[intakeType],
-    detail: TIMELINE_DETAIL,
-    date: intakeDate,
-    readPermission: 'animals:read',
-  });
-  if (!outcomeType || !outcomeDate) {
-    refreshStayStep(context, getRecord(context, stays, stayId));
-    return stayId;
-  }
-
-  const { id: outcomeId } = insertRecord(context, outcomes, {
-    animalId,
-    stayId,
-    type: outcomeType,
-    status: 'completed',
-    date: outcomeDate,
-    personId: recipientId,
-    notes: stay.outcomeNotes,
-  });
-  addTimelineEntry(context, {
-    animalId,
-    kind: getStatusAfter(stay) === 'deceased' ? 'end_of_life' : 'outcome',
-    title: OUTCOME_LABELS[outcomeType],
-    detail: TIMELINE_DETAIL,
-    date: outcomeDate,
-    link: { type: 'outcome', id: outcomeId },
-    readPermission: 'outcomes:read',
-  });
-  return stayId;
-}
-
-/** Updates a stored animal whose latest stay is now one of `importedStayIds`. */
-export function applyLatestStay(context: OrgContext, animalId: string, importedStayIds: string[]): void {
-  const stay = findLatestStay(context, animalId);
-  if (!stay || !importedStayIds.includes(stay.id)) return;
+/** Updates what a stored animal derives from its latest stays, after the stays `importedStayIds` were written. */
+export function refreshStoredAnimal(context: OrgContext, animalId: string, importedStayIds: string[]): void {
+  const [latestStay, previousStay] = importedStayIds.length > 0 ? listValidStays(context, animalId) : [];
+  if (!latestStay) return;
+  if (previousStay)
+    updateRecord(context, stays, latestStay.id, { previousStatus: getStatusAfter(previousStay) });
+  if (!importedStayIds.includes(latestStay.id)) return;
   updateRecord(context, animals, animalId, {
-    status: getStatusAfter(stay),
-    latestIntakeDate: stay.intakeDate,
+    status: getStatusAfter(latestStay),
+    latestIntakeDate: latestStay.intakeDate,
     archivedAt: null,
   });
 }

@@ -28,6 +28,12 @@ export interface ParsedStay extends StayPeriod {
   recipient: ParsedPerson | null;
 }
 
+export interface ParsedOutcome extends Pick<ParsedStay, 'outcomeNotes' | 'recipient'> {
+  externalId: string;
+  outcomeDate: string;
+  outcomeType: ClosingOutcomeType;
+}
+
 function parseRequiredDate(parser: RowParser, field: keyof typeof DATE_LABELS): string {
   const text = parser.readText(field);
   const date = parser.readDate(field);
@@ -85,6 +91,22 @@ function parseRecipient(parser: RowParser, outcomeType: ClosingOutcomeType | nul
     { name, email: 'recipientEmail', phone: 'recipientPhone', address: 'recipientAddress' },
     [role],
   );
+}
+
+export function parseOutcomeRow(parser: RowParser): ParsedOutcome {
+  const outcomeDate = parseRequiredDate(parser, 'outcomeDate');
+  const { outcomeType } = parseOutcome(parser);
+  if (!outcomeType)
+    throw new RowRejection('This outcome does not end a stay', parser.readText('outcomeType'));
+  const externalId = parseExternalId(parser);
+  if (!externalId) throw new RowRejection('No animal ID, so the intake cannot be found');
+  return {
+    externalId,
+    outcomeDate,
+    outcomeType,
+    outcomeNotes: parser.readNotes('outcomeNotes'),
+    recipient: parseRecipient(parser, outcomeType),
+  };
 }
 
 export function parseStayRow(parser: RowParser): ParsedStay {

@@ -3,8 +3,8 @@ import { createFieldReader } from '../mapping/field-reader.ts';
 import type { ChoiceField, ChoiceTarget, ImportField } from '../mapping/import-fields.ts';
 import { parseDate } from '../mapping/parse-date.ts';
 import { createTargetResolver } from '../mapping/value-mapping.ts';
-import { memoiseByText } from '../memoise.ts';
-import type { SheetRow } from '../sheets/read-sheet.ts';
+import { memoise } from '../../../lib/memoise.ts';
+import type { SheetRow } from '../sheets/stream-rows.ts';
 
 const MAX_NOTES_LENGTH = 10_000;
 
@@ -45,7 +45,7 @@ export function isScientificNotation(text: string): boolean {
 /** Returns a function that gives typed access to one row. Its readers throw RowRejection or append to `notes`. */
 export function createRowParserFactory(headers: string[], mapping: ImportMapping, today: string) {
   const reader = createFieldReader(mapping.recordType, headers, mapping.columns);
-  const getDate = memoiseByText((text) => parseDate(text, mapping.dateOrder));
+  const getDate = memoise((text: string) => parseDate(text, mapping.dateOrder));
   const resolveTarget = createTargetResolver(mapping.values);
 
   return function createRowParser(row: SheetRow) {
