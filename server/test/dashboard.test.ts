@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { notifyUsers } from '../src/modules/notifications/notify-users.ts';
 import { createAdoptableAnimal, createAnimal } from './support/animals.ts';
 import { createKennel } from './support/kennels.ts';
 import { updateOrganisation } from './support/organisations.ts';
@@ -69,6 +70,21 @@ describe('GET /dashboard', () => {
       alerts: [{ kind: 'low_stock' }],
       unreadCount: 1,
     });
+  });
+
+  it('omits from the alerts an event reminder, which the agenda covers', async () => {
+    const client = await createTestClient();
+    const context = client.getContext();
+
+    notifyUsers(context, [context.user], {
+      kind: 'event_reminder',
+      title: 'Event reminder',
+      body: 'Open day',
+      link: null,
+      readPermission: 'calendar:read',
+    });
+
+    expect(await getDashboard(client)).toMatchObject({ alerts: [], unreadCount: 1 });
   });
 
   it("omits the sections outside a bookkeeper's permissions", async () => {

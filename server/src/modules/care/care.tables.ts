@@ -27,7 +27,7 @@ export const careEntries = sqliteTable(
     tenantForeignKey(table, table.userId, users),
     index('care_entries_animal').on(table.animalId, table.createdAt),
     uniqueIndex('care_entries_round')
-      .on(table.orgId, table.roundKey, table.animalId, table.kind)
+      .on(table.orgId, table.roundKey, table.kind, table.animalId)
       .where(sql`round_key is not null`),
   ],
 );

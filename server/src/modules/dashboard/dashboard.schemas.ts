@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarEntrySchema } from '../calendar/calendar.schemas.ts';
 import { notificationSchema } from '../notifications/notifications.schemas.ts';
-import { roundsProgressSchema } from '../rounds/rounds-progress.ts';
+import { roundsProgressSchema } from '../rounds/rounds.schemas.ts';
 import { taskSchema, taskScopeSchema } from '../tasks/tasks.schemas.ts';
 
 /** A figure is absent when the user may not open its module, or when it has no value yet. */

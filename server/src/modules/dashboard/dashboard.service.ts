@@ -1,16 +1,15 @@
-import { and, countDistinct, eq, inArray } from 'drizzle-orm';
+import { and, countDistinct, eq, isNotNull } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { countRecords } from '../../db/records.ts';
 import { getAnimalCounts } from '../animals/animal-counts.service.ts';
-import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { listAgendaEntries } from '../calendar/calendar.service.ts';
 import { isActiveKennel } from '../kennels/kennels.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { countUnreadNotifications, listNotifications } from '../notifications/notifications.service.ts';
-import { NOTIFICATION_KINDS } from '../notifications/notifications.tables.ts';
+import { NOTIFICATION_KINDS, type Notification } from '../notifications/notifications.tables.ts';
 import { countOutcomes } from '../outcomes/outcome-list.service.ts';
-import { getRoundsProgress } from '../rounds/rounds-progress.ts';
+import { getRoundsProgress } from '../rounds/round-summary.service.ts';
 import { countDueTasks, listTasks } from '../tasks/task-views.service.ts';
 import { hasPermission } from '../users/permissions.ts';
 import type { Dashboard } from './dashboard.schemas.ts';
@@ -20,14 +19,20 @@ import { listSetupItems } from './setup-checklist.ts';
 const TASK_LIMIT = 4;
 const ALERT_LIMIT = 4;
 
-/** Tasks have their own section, so their notifications are not repeated as alerts. */
-const ALERT_KINDS = NOTIFICATION_KINDS.filter((kind) => kind !== 'task_assigned' && kind !== 'task_overdue');
+/** Tasks, doses and events have their own sections, so their notifications are not repeated as alerts. */
+const SECTION_KINDS: Notification['kind'][] = [
+  'task_assigned',
+  'task_overdue',
+  'medication_due',
+  'event_reminder',
+];
+const ALERT_KINDS = NOTIFICATION_KINDS.filter((kind) => !SECTION_KINDS.includes(kind));
 
 function countKennels(context: OrgContext): NonNullable<Dashboard['kennels']> {
   const row = context.db
     .select({ occupiedCount: countDistinct(animals.kennelId) })
     .from(animals)
-    .where(and(eq(animals.orgId, context.orgId), inArray(animals.status, ON_SITE_STATUSES)))
+    .where(and(eq(animals.orgId, context.orgId), isNotNull(animals.kennelId)))
     .get();
   return {
     kennelCount: countRecords(context, kennels, isActiveKennel(context)),

@@ -1,14 +1,13 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { countRecords } from '../../db/records.ts';
 import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
-import { animals } from '../animals/animals.tables.ts';
 import { listCalendarDays } from '../calendar/calendar.service.ts';
 import { calls } from '../calls/calls.tables.ts';
 import { cases } from '../cases/cases.tables.ts';
 import { listFeedRuns } from '../feeds/feed-runs.service.ts';
-import { files, folders } from '../files/files.tables.ts';
+import { countSharedFiles } from '../files/folders.service.ts';
 import { inventoryItems } from '../inventory/inventory.tables.ts';
 import { lowStockCondition } from '../inventory/low-stock.ts';
 import { invoices } from '../invoices/invoices.tables.ts';
@@ -17,10 +16,10 @@ import { lostReports } from '../lost-reports/lost-reports.tables.ts';
 import { isPending } from '../outcomes/outcome-conditions.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { people } from '../people/people.tables.ts';
-import { getReportSummary } from '../reports/summary.service.ts';
+import { getLiveReleaseRate } from '../reports/summary.service.ts';
+import { countRoundAnimals } from '../rounds/round-summary.service.ts';
 import { getRound } from '../rounds/round.ts';
-import { countDoneAnimals, isInRounds } from '../rounds/rounds-progress.ts';
-import { hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
+import { hasPermission, type Permission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { moduleFiguresSchema, type ModuleFigures } from './dashboard.schemas.ts';
 
@@ -44,12 +43,9 @@ function countListedAnimals(context: OrgContext): number {
   return Math.max(0, ...runs.map((run) => run.animalCount));
 }
 
-function countRemainingRounds(context: OrgContext): number | undefined {
-  return context.db
-    .select({ remainingCount: sql<number>`count(*) - ${countDoneAnimals(context, getRound(context))}` })
-    .from(animals)
-    .where(isInRounds(context))
-    .get()?.remainingCount;
+function countRemainingRounds(context: OrgContext): number {
+  const { animalCount, doneCount } = countRoundAnimals(context, getRound(context));
+  return animalCount - doneCount;
 }
 
 function getTodayEntryCounts(context: OrgContext) {
@@ -61,24 +57,11 @@ function getTodayEntryCounts(context: OrgContext) {
 
 function getLiveReleasePercent(context: OrgContext): number | undefined {
   const endDate = getToday(context);
-  const { liveReleaseRate } = getReportSummary(context, {
+  const liveReleaseRate = getLiveReleaseRate(context, {
     startDate: addDays(endDate, 1 - LIVE_RELEASE_DAYS),
     endDate,
   });
   return liveReleaseRate === null ? undefined : Math.round(liveReleaseRate * 100);
-}
-
-function countSharedFiles(context: RequestContext): number {
-  const folderIds = context.db
-    .select({ id: folders.id })
-    .from(folders)
-    .where(eq(folders.orgId, context.orgId));
-  const isReadable = inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]);
-  return countRecords(
-    context,
-    files,
-    and(inArray(files.folderId, folderIds), isNotNull(files.folderId), isReadable),
-  );
 }
 
 const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {

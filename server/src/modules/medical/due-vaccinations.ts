@@ -1,5 +1,4 @@
-import { and, eq, inArray, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
-import type { OrgContext } from '../../context.ts';
+import { and, eq, inArray, isNull, lte, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { vaccinations } from './medical.tables.ts';
@@ -19,9 +18,9 @@ export const isSuperseded = sql`exists (
  * The condition for `from(animals).crossJoin(vaccinations)` that selects the repeats due by `date` for animals in
  * care. The cross join makes SQLite start from those animals, not from the whole vaccination history.
  */
-export function isVaccinationDueBy(context: OrgContext, date: string): SQL | undefined {
+export function isVaccinationDueBy(orgId: string | Placeholder, date: string | Placeholder): SQL | undefined {
   return and(
-    eq(animals.orgId, context.orgId),
+    eq(animals.orgId, orgId),
     inArray(animals.status, CURRENT_STATUSES),
     isNull(animals.archivedAt),
     eq(vaccinations.animalId, animals.id),

@@ -79,7 +79,7 @@ function selectDueItems(context: OrgContext) {
       .select(vaccinationColumns)
       .from(animals)
       .crossJoin(vaccinations)
-      .where(isVaccinationDueBy(context, lastDate)),
+      .where(isVaccinationDueBy(orgId, lastDate)),
     db
       .select(doseColumns)
       .from(medications)

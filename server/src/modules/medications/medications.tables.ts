@@ -41,8 +41,20 @@ export const medications = sqliteTable(
     tenantForeignKey(table, table.replacementId, table),
     tenantForeignKey(table, table.stoppedByStayId, stays),
     index('medications_animal').on(table.animalId, table.orgId, table.nextDueAt),
+    // The trailing columns let pending doses be computed without reading the table.
     index('medications_next_due')
-      .on(table.orgId, table.nextDueAt)
+      .on(
+        table.orgId,
+        table.nextDueAt,
+        table.everyHours,
+        table.firstDoseTime,
+        table.endDate,
+        table.timezone,
+        table.replacedAt,
+        table.startDate,
+        table.id,
+        table.animalId,
+      )
       .where(sql`next_due_at is not null`),
   ],
 );

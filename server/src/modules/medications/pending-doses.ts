@@ -1,5 +1,6 @@
-import { and, count, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, count, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { DoseSchedule, formatInstant, type ScheduleFields } from './dose-schedule.ts';
@@ -41,33 +42,49 @@ function toPendingSchedule(
   };
 }
 
-function hasDoseDueBefore(context: OrgContext, endsAt: string) {
-  return and(eq(medications.orgId, context.orgId), lt(medications.nextDueAt, endsAt));
+/** Prepares a query that groups the courses with identical remaining doses, and selects `aggregate` per group. */
+function defineScheduleGroupQuery<Value>(aggregate: SQL<Value>, condition: SQL) {
+  // Given the other columns, the start date does not affect the doses from `nextDueAt` on.
+  const { startDate, ...groupColumns } = pendingScheduleColumns;
+  return definePreparedQuery((db) =>
+    db
+      .select({ aggregate, ...pendingScheduleColumns })
+      .from(medications)
+      .where(and(condition, lt(medications.nextDueAt, sql.placeholder('endsAt'))))
+      .groupBy(...Object.values(groupColumns))
+      .prepare(),
+  );
 }
+
+const isInOrganisation = eq(medications.orgId, sql.placeholder('orgId'));
+const idPairs = sql`json_group_array(json_array(${medications.id}, ${medications.animalId}))`.mapWith(
+  (json: string): [medicationId: string, animalId: string][] => JSON.parse(json),
+);
+const getCourseCountsQuery = defineScheduleGroupQuery(count(), isInOrganisation);
+const getCoursesQuery = defineScheduleGroupQuery(idPairs, isInOrganisation);
+const getAnimalCoursesQuery = defineScheduleGroupQuery(
+  idPairs,
+  sql`${medications.animalId} in (select value from json_each(${sql.placeholder('animalIds')}))`,
+);
 
 /** Returns the courses that have an unrecorded dose before the instant `endsAt`. */
 export function listPendingCourses(context: OrgContext, endsAt: string, animalIds?: string[]) {
   const toTimestamp = createWallTimeConverter();
-  return context.db
-    .select({ id: medications.id, animalId: medications.animalId, ...pendingScheduleColumns })
-    .from(medications)
-    .where(and(hasDoseDueBefore(context, endsAt), animalIds && inArray(medications.animalId, animalIds)))
-    .all()
-    .map((row) => ({ medicationId: row.id, animalId: row.animalId, ...toPendingSchedule(row, toTimestamp) }));
+  const rows = animalIds
+    ? getAnimalCoursesQuery(context.db).all({ endsAt, animalIds: JSON.stringify(animalIds) })
+    : getCoursesQuery(context.db).all({ endsAt, orgId: context.orgId });
+  return rows.flatMap((row) => {
+    const pending = toPendingSchedule(row, toTimestamp);
+    return row.aggregate.map(([medicationId, animalId]) => ({ medicationId, animalId, ...pending }));
+  });
 }
 
 /** Returns the same courses as `listPendingCourses`, with those that have identical remaining doses merged. */
 export function listDistinctPendingSchedules(context: OrgContext, endsAt: string) {
-  // Given the other columns, the start date does not affect the doses from `nextDueAt` on.
-  const { startDate, ...groupColumns } = pendingScheduleColumns;
   const toTimestamp = createWallTimeConverter();
-  return context.db
-    .select({ courseCount: count(), ...pendingScheduleColumns })
-    .from(medications)
-    .where(hasDoseDueBefore(context, endsAt))
-    .groupBy(...Object.values(groupColumns))
-    .all()
-    .map((row) => ({ courseCount: row.courseCount, ...toPendingSchedule(row, toTimestamp) }));
+  return getCourseCountsQuery(context.db)
+    .all({ endsAt, orgId: context.orgId })
+    .map((row) => ({ courseCount: row.aggregate, ...toPendingSchedule(row, toTimestamp) }));
 }
 
 /** Returns the first `limit` unrecorded dose times of `course` in [rangeStart, rangeEnd). */
@@ -84,14 +101,26 @@ export function listPendingTimes(
     .slice(0, limit);
 }
 
-/** Returns the medications with `medicationIds` and their animals, keyed by medication id. */
-export function loadMedicationsById(context: OrgContext, medicationIds: string[]) {
-  const rows = context.db
+const getMedicationsQuery = definePreparedQuery((db) =>
+  db
     .select({ medication: medications, animal: animalReferenceColumns })
     .from(medications)
     .innerJoin(animals, eq(animals.id, medications.animalId))
-    .where(and(inArray(medications.id, [...new Set(medicationIds)]), eq(medications.orgId, context.orgId)))
-    .all();
+    .where(
+      and(
+        sql`${medications.id} in (select value from json_each(${sql.placeholder('ids')}))`,
+        isInOrganisation,
+      ),
+    )
+    .prepare(),
+);
+
+/** Returns the medications with `medicationIds` and their animals, keyed by medication id. */
+export function loadMedicationsById(context: OrgContext, medicationIds: string[]) {
+  const rows = getMedicationsQuery(context.db).all({
+    ids: JSON.stringify(medicationIds),
+    orgId: context.orgId,
+  });
   return new Map(rows.map((row) => [row.medication.id, row]));
 }
 

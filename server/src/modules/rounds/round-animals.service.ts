@@ -1,35 +1,86 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, gte, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
-import { CURRENT_STATUSES, type Species } from '../animals/animal-enums.ts';
+import type { Species } from '../animals/animal-enums.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
-import { animals } from '../animals/animals.tables.ts';
+import { animals, hasCurrentStatus } from '../animals/animals.tables.ts';
 import { careEntries, ROUTINE_CARE_KINDS } from '../care/care.tables.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { formatInstant } from '../medications/dose-schedule.ts';
 import { users } from '../users/users.tables.ts';
+import { listAnimalIds } from './round-care.ts';
 import { listRoundEntries } from './round-checks.service.ts';
 import { listAnimalIdsWithDoses, listRoundDoses } from './round-doses.ts';
-import { wardKeyColumn, wardOrderColumns } from './round-summary.service.ts';
+import { isWardOccupant, listWardAnimalIds, NO_KENNEL_WARD_KEY, toWardKey } from './round-wards.ts';
 import { getRound, type Round } from './round.ts';
-import { isInRounds } from './rounds-progress.ts';
 import type { ListRoundAnimalsQuery, RoundAnimal } from './rounds.schemas.ts';
 
 const WALKED_SPECIES: Species[] = ['dog', 'equine'];
 
-function getAnimalCondition(
-  context: OrgContext,
-  round: Round,
-  query: ListRoundAnimalsQuery,
-): SQL | undefined {
-  const isCurrent = and(inArray(animals.status, CURRENT_STATUSES), isNull(animals.archivedAt));
-  if (query.animalId) return and(eq(animals.id, getRecord(context, animals, query.animalId).id), isCurrent);
-  if (query.hasDoses)
-    return and(isInLargeList(animals.id, listAnimalIdsWithDoses(context, round)), isCurrent);
-  return and(isInRounds(context), query.wardKey ? eq(wardKeyColumn, query.wardKey) : undefined);
+const KENNEL_ORDER = [kennels.wardSortKey, kennels.ward, kennels.sortKey];
+
+/** The same order for a left join of `kennels`. Animals without a kennel follow, and fostered ones sort last. */
+const ROUND_ORDER = [
+  sql`(${isNull(animals.kennelId)}) + (${eq(animals.status, 'fostered')})`,
+  ...KENNEL_ORDER.map((column) => sql`coalesce(${column}, '')`),
+  animals.sequenceNumber,
+];
+
+const roundAnimalColumns = {
+  ...animalReferenceColumns,
+  status: animals.status,
+  diet: animals.diet,
+  warnings: animals.warnings,
+  kennelCode: kennels.code,
+  wardName: kennels.ward,
+};
+
+type Keyset = ReturnType<typeof createKeyset>;
+
+function listRowsByIds(context: OrgContext, keyset: Keyset, animalIds: string[]) {
+  const isCurrent = and(hasCurrentStatus, isNull(animals.archivedAt));
+  return context.db
+    .select({ ...roundAnimalColumns, cursor: keyset.cursor })
+    .from(animals)
+    .leftJoin(kennels, eq(kennels.id, animals.kennelId))
+    .where(and(isInLargeList(animals.id, animalIds), isCurrent, keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit)
+    .all();
+}
+
+function listKennelledRows(context: OrgContext, keyset: Keyset, wardKey?: string) {
+  return context.db
+    .select({ ...roundAnimalColumns, cursor: keyset.cursor })
+    .from(kennels)
+    .crossJoin(animals)
+    .where(and(isWardOccupant(context, wardKey), keyset.condition))
+    .orderBy(...KENNEL_ORDER, animals.sequenceNumber)
+    .limit(keyset.limit)
+    .all();
+}
+
+/** Returns the animals that follow the wards: those on site without a kennel, and fostered ones with a dose. */
+function listUnkennelledAnimalIds(context: OrgContext, round: Round): string[] {
+  const fosteredAnimalIds = listAnimalIds(context, eq(animals.status, 'fostered'));
+  return [
+    ...listWardAnimalIds(context, NO_KENNEL_WARD_KEY),
+    ...listAnimalIdsWithDoses(context, round, fosteredAnimalIds),
+  ];
+}
+
+function listRows(context: OrgContext, round: Round, keyset: Keyset, query: ListRoundAnimalsQuery) {
+  const { animalId, hasDoses, wardKey } = query;
+  if (animalId) return listRowsByIds(context, keyset, [getRecord(context, animals, animalId).id]);
+  if (hasDoses) return listRowsByIds(context, keyset, listAnimalIdsWithDoses(context, round));
+  if (wardKey === NO_KENNEL_WARD_KEY)
+    return listRowsByIds(context, keyset, listWardAnimalIds(context, wardKey));
+  const rows = listKennelledRows(context, keyset, wardKey);
+  if (wardKey || rows.length === keyset.limit) return rows;
+  return [...rows, ...listRowsByIds(context, keyset, listUnkennelledAnimalIds(context, round))];
 }
 
 /** Returns each animal's latest entry with notes, keyed by animal id. */
@@ -40,7 +91,7 @@ function loadRecentNotes(context: OrgContext, round: Round, animalIds: string[])
     .innerJoin(users, eq(users.id, careEntries.userId))
     .where(
       and(
-        inArray(careEntries.animalId, animalIds),
+        isInLargeList(careEntries.animalId, animalIds),
         gte(careEntries.createdAt, formatInstant(round.start - millisecondsInDay)),
         ne(careEntries.notes, ''),
         isNull(careEntries.archivedAt),
@@ -54,27 +105,8 @@ function loadRecentNotes(context: OrgContext, round: Round, animalIds: string[])
 /** Lists the animals of a round by ward and kennel, each with its checks and doses. */
 export function listRoundAnimals(context: OrgContext, query: ListRoundAnimalsQuery): Page<RoundAnimal> {
   const round = getRound(context, query.period);
-  const keyset = createKeyset(query, 'asc', [
-    ...wardOrderColumns,
-    sql`coalesce(${kennels.sortKey}, '')`,
-    animals.sequenceNumber,
-  ]);
-  const rows = context.db
-    .select({
-      ...animalReferenceColumns,
-      status: animals.status,
-      diet: animals.diet,
-      warnings: animals.warnings,
-      kennelCode: kennels.code,
-      wardKey: wardKeyColumn,
-      cursor: keyset.cursor,
-    })
-    .from(animals)
-    .leftJoin(kennels, eq(kennels.id, animals.kennelId))
-    .where(and(getAnimalCondition(context, round, query), keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.limit)
-    .all();
+  const keyset = createKeyset(query, 'asc', ROUND_ORDER);
+  const rows = listRows(context, round, keyset, query);
 
   const animalIds = rows.map((row) => row.id);
   const entries = listRoundEntries(context, round, animalIds);
@@ -86,8 +118,8 @@ export function listRoundAnimals(context: OrgContext, query: ListRoundAnimalsQue
       ? []
       : ROUTINE_CARE_KINDS.filter((kind) => kind !== 'walked' || WALKED_SPECIES.includes(row.species));
     return {
-      ...row,
       period: round.period,
+      wardKey: toWardKey(row.wardName),
       isFostered,
       checks: careKinds.map((kind) => ({
         kind,
@@ -95,6 +127,7 @@ export function listRoundAnimals(context: OrgContext, query: ListRoundAnimalsQue
       })),
       recentNote: recentNotes.get(row.id) ?? null,
       doses: doses.filter((dose) => dose.animal.id === row.id),
+      ...row,
     };
   });
 }

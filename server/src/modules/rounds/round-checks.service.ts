@@ -1,16 +1,15 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord, insertRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { isOnSite } from '../animals/animal-enums.ts';
 import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { archiveCareEntry } from '../care/care.service.ts';
-import { careEntries } from '../care/care.tables.ts';
-import { kennels } from '../kennels/kennels.tables.ts';
-import { wardKeyColumn } from './round-summary.service.ts';
+import { careEntries, ROUTINE_CARE_KINDS } from '../care/care.tables.ts';
+import { listWardAnimalIds } from './round-wards.ts';
 import { getRound, type Round } from './round.ts';
-import { isInRounds } from './rounds-progress.ts';
 import type { CompleteWardCareInput, SetRoundChecksInput } from './rounds.schemas.ts';
 
 export function listRoundEntries(context: OrgContext, round: Round, animalIds: string[]) {
@@ -21,7 +20,8 @@ export function listRoundEntries(context: OrgContext, round: Round, animalIds: s
       and(
         eq(careEntries.orgId, context.orgId),
         eq(careEntries.roundKey, round.key),
-        inArray(careEntries.animalId, animalIds),
+        inArray(careEntries.kind, ROUTINE_CARE_KINDS),
+        isInLargeList(careEntries.animalId, animalIds),
       ),
     )
     .all();
@@ -58,15 +58,5 @@ export function setRoundChecks(
 }
 
 export function completeWardCare(context: RequestContext, { wardKey, ...check }: CompleteWardCareInput) {
-  const wardAnimals = context.db
-    .select({ id: animals.id })
-    .from(animals)
-    .leftJoin(kennels, eq(kennels.id, animals.kennelId))
-    .where(and(isInRounds(context), eq(wardKeyColumn, wardKey)))
-    .all();
-  return setRoundChecks(context, {
-    ...check,
-    animalIds: wardAnimals.map((animal) => animal.id),
-    isDone: true,
-  });
+  return setRoundChecks(context, { ...check, animalIds: listWardAnimalIds(context, wardKey), isDone: true });
 }

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, eq, gte, inArray, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, or } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { formatInstant } from '../medications/dose-schedule.ts';
 import {
@@ -47,7 +48,7 @@ function listRecordedRoundDoses(context: OrgContext, round: Round, animalIds?: s
   const rows = selectRecordedDoses(context)
     .where(
       and(
-        animalIds ? inArray(medications.animalId, animalIds) : eq(doses.orgId, context.orgId),
+        animalIds ? isInLargeList(medications.animalId, animalIds) : eq(doses.orgId, context.orgId),
         gte(doses.recordedAt, formatInstant(round.start - MAX_EARLY_HOURS * millisecondsInHour)),
         or(
           and(gte(doses.dueAt, startsAt), lt(doses.dueAt, formatInstant(round.end))),
@@ -62,8 +63,12 @@ function listRecordedRoundDoses(context: OrgContext, round: Round, animalIds?: s
   return [...carriedOverRows, ...rows.filter((row) => row.dueAt >= startsAt)];
 }
 
-export function listAnimalIdsWithDoses(context: OrgContext, round: Round): string[] {
-  const roundDoses = [...listPendingRoundDoses(context, round), ...listRecordedRoundDoses(context, round)];
+/** Returns the animals that have a dose in `round`, among `animalIds` or among all. */
+export function listAnimalIdsWithDoses(context: OrgContext, round: Round, animalIds?: string[]): string[] {
+  const roundDoses = [
+    ...listPendingRoundDoses(context, round, animalIds),
+    ...listRecordedRoundDoses(context, round, animalIds),
+  ];
   return [...new Set(roundDoses.map((dose) => dose.animalId))];
 }
 

@@ -1,50 +1,46 @@
-import { count, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { sumBy } from '../../lib/sum.ts';
-import { animals } from '../animals/animals.tables.ts';
-import { kennels } from '../kennels/kennels.tables.ts';
+import { listOnSiteAnimalIds, loadRoundCare } from './round-care.ts';
 import { countPendingRoundDoses } from './round-doses.ts';
-import { getRound, type RoundPeriod } from './round.ts';
-import { countAnimalsWithCare, countDoneAnimals, isInRounds } from './rounds-progress.ts';
-import type { RoundSummary } from './rounds.schemas.ts';
+import { listRoundWards, toWardKey } from './round-wards.ts';
+import { getRound, type Round, type RoundPeriod } from './round.ts';
+import type { RoundsProgress, RoundSummary } from './rounds.schemas.ts';
 
-/** Identifies the wards in a query that left-joins `kennels`. */
-export const wardKeyColumn = sql<string>`coalesce('in:' || ${kennels.ward}, 'none')`;
+export function countRoundAnimals(context: OrgContext, round: Round) {
+  const animalIds = listOnSiteAnimalIds(context);
+  const { isDone } = loadRoundCare(context, round);
+  return { animalCount: animalIds.length, doneCount: animalIds.filter(isDone).length };
+}
 
-/** Orders the wards in the same query. Animals without a kennel sort last. */
-export const wardOrderColumns = [sql`coalesce('in:' || ${kennels.wardSortKey}, 'none')`, wardKeyColumn];
-
-function getNextCareKind(ward: { animalCount: number; fedCount: number; doneCount: number }) {
-  if (ward.fedCount < ward.animalCount) return 'fed';
-  return ward.doneCount < ward.animalCount ? 'cleaned' : null;
+export function getRoundsProgress(context: OrgContext): RoundsProgress {
+  const round = getRound(context);
+  return {
+    period: round.period,
+    ...countRoundAnimals(context, round),
+    dueDoseCount: countPendingRoundDoses(context, round),
+  };
 }
 
 export function getRoundSummary(context: OrgContext, period?: RoundPeriod): RoundSummary {
   const round = getRound(context, period);
-  const wards = context.db
-    .select({
-      key: wardKeyColumn,
-      name: kennels.ward,
-      animalCount: count(),
-      fedCount: countAnimalsWithCare(context, round, ['fed']),
-      doneCount: countDoneAnimals(context, round),
-    })
-    .from(animals)
-    .leftJoin(kennels, eq(kennels.id, animals.kennelId))
-    .where(isInRounds(context))
-    .groupBy(...wardOrderColumns)
-    .orderBy(...wardOrderColumns)
-    .all();
+  const { isFed, isDone } = loadRoundCare(context, round);
+  const wards: RoundSummary['wards'] = listRoundWards(context).map(({ name, animalIds }) => {
+    const remainingIds = animalIds.filter((animalId) => !isDone(animalId));
+    const nextCareKind = remainingIds.every(isFed) ? 'cleaned' : 'fed';
+    return {
+      key: toWardKey(name),
+      name,
+      animalCount: animalIds.length,
+      remainingCount: remainingIds.length,
+      nextCareKind: remainingIds.length > 0 ? nextCareKind : null,
+    };
+  });
   return {
     period: round.period,
     hasStarted: round.hasStarted,
     animalCount: sumBy(wards, (ward) => ward.animalCount),
-    doneCount: sumBy(wards, (ward) => ward.doneCount),
+    doneCount: sumBy(wards, (ward) => ward.animalCount - ward.remainingCount),
     dueDoseCount: countPendingRoundDoses(context, round),
-    wards: wards.map((ward) => ({
-      ...ward,
-      remainingCount: ward.animalCount - ward.doneCount,
-      nextCareKind: getNextCareKind(ward),
-    })),
+    wards,
   };
 }

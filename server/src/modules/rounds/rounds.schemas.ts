@@ -1,15 +1,27 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { freeText, idSchema, queryBooleanSchema } from '../../http/schemas.ts';
+import { idSchema, queryBooleanSchema, requiredText } from '../../http/schemas.ts';
 import { animalReferenceSchema } from '../animals/animal-reference.ts';
 import { careEntrySchema, routineCareKindSchema } from '../care/care.schemas.ts';
 import { doseSchema } from '../medications/medications.schemas.ts';
-import { roundPeriodSchema, roundsProgressSchema } from './rounds-progress.ts';
+import { ROUND_PERIODS } from './round.ts';
 
 const MAX_ANIMAL_COUNT = 5000;
 
 /** `RoundWard.key`. */
-const wardKeySchema = freeText(300);
+const wardKeySchema = requiredText(300);
+
+const roundPeriodSchema = z.enum(ROUND_PERIODS).meta({ id: 'RoundPeriod' });
+
+export const roundsProgressSchema = z
+  .object({
+    period: roundPeriodSchema,
+    animalCount: z.int(),
+    /** The animals on site that have been fed and cleaned in this round. */
+    doneCount: z.int(),
+    dueDoseCount: z.int(),
+  })
+  .meta({ id: 'RoundsProgress' });
 
 const roundWardSchema = z
   .object({
@@ -71,6 +83,7 @@ export const roundChangeSchema = z
   .object({ changedAnimalIds: z.array(z.string()) })
   .meta({ id: 'RoundChange' });
 
+export type RoundsProgress = z.output<typeof roundsProgressSchema>;
 export type RoundSummary = z.output<typeof roundSummarySchema>;
 export type RoundAnimal = z.output<typeof roundAnimalSchema>;
 export type ListRoundAnimalsQuery = z.output<typeof listRoundAnimalsQuerySchema>;

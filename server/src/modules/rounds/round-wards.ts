@@ -1,0 +1,48 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { OrgContext } from '../../context.ts';
+import { animals } from '../animals/animals.tables.ts';
+import { isInWard } from '../kennels/kennels.service.ts';
+import { kennels } from '../kennels/kennels.tables.ts';
+import { aggregateIds, listOnSiteAnimalIds } from './round-care.ts';
+
+/** The key of the animals on site that have no kennel. */
+export const NO_KENNEL_WARD_KEY = 'none';
+const WARD_KEY_PREFIX = 'in:';
+
+/** `wardName` is null for an animal without a kennel, and empty for a kennel without a ward. */
+export function toWardKey(wardName: string | null): string {
+  return wardName === null ? NO_KENNEL_WARD_KEY : WARD_KEY_PREFIX + wardName;
+}
+
+/** The condition for `from(kennels).crossJoin(animals)`, in which SQLite reads the kennels in the board's order. */
+export function isWardOccupant(context: OrgContext, wardKey?: string): SQL | undefined {
+  return and(
+    eq(kennels.orgId, context.orgId),
+    wardKey ? isInWard(wardKey.slice(WARD_KEY_PREFIX.length)) : undefined,
+    eq(animals.kennelId, kennels.id),
+  );
+}
+
+function listOccupiedWards(context: OrgContext, wardKey?: string) {
+  return context.db
+    .select({ name: kennels.ward, animalIds: aggregateIds(animals.id) })
+    .from(kennels)
+    .crossJoin(animals)
+    .where(isWardOccupant(context, wardKey))
+    .groupBy(kennels.wardSortKey, kennels.ward)
+    .orderBy(kennels.wardSortKey, kennels.ward)
+    .all();
+}
+
+export function listWardAnimalIds(context: OrgContext, wardKey: string): string[] {
+  return wardKey === NO_KENNEL_WARD_KEY
+    ? listOnSiteAnimalIds(context, isNull(animals.kennelId))
+    : listOccupiedWards(context, wardKey).flatMap((ward) => ward.animalIds);
+}
+
+/** Returns the wards that have animals, followed by the animals without a kennel. */
+export function listRoundWards(context: OrgContext): { name: string | null; animalIds: string[] }[] {
+  const wards = listOccupiedWards(context);
+  const animalIds = listWardAnimalIds(context, NO_KENNEL_WARD_KEY);
+  return animalIds.length > 0 ? [...wards, { name: null, animalIds }] : wards;
+}
