@@ -46,3 +46,13 @@ export async function getCurrentStepName(client: TestClient, animalId: string): 
   const { steps } = await getSuccessBody(client.get(`/animals/${animalId}/journey`));
   return steps.find((step: { state: string }) => step.state === 'current')?.name;
 }
+
+export async function getStep(client: TestClient, name: string) {
+  const { steps } = await getSuccessBody(client.get('/workflow'));
+  return steps.find((step: { name: string }) => step.name === name);
+}
+
+export async function listBoardEntries(client: TestClient, stepName: string) {
+  const { id: stepId } = await getStep(client, stepName);
+  return (await getSuccessBody(client.get('/workflow/board', { stepId }))).items;
+}

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord, insertRecord, type RecordValues } from '../../db/records.ts';
+import type { Stay } from '../animals/animals.tables.ts';
 import { reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { users } from '../users/users.tables.ts';
 import { isOpenTask } from './task-conditions.ts';
@@ -17,6 +18,20 @@ const getAnimalTasksQuery = definePreparedQuery((db) =>
     .from(tasks)
     .where(and(eq(tasks.animalId, sql.placeholder('animalId')), eq(tasks.orgId, sql.placeholder('orgId'))))
     .orderBy(tasks.dueAt, tasks.sequenceNumber)
+    .prepare(),
+);
+
+const getOpenStepsQuery = definePreparedQuery((db) =>
+  db
+    .select({ stepId: tasks.stepId })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.animalId, sql.placeholder('animalId')),
+        eq(tasks.stayId, sql.placeholder('stayId')),
+        isOpenTask,
+      ),
+    )
     .prepare(),
 );
 
@@ -49,6 +64,13 @@ export function getReopenedValues(context: OrgContext, { assigneeId }: Task): Pa
 /** Returns the animal's tasks of every stay and status, earliest due first. */
 export function listAnimalTasks(context: OrgContext, animalId: string): Task[] {
   return getAnimalTasksQuery(context.db).all({ animalId, orgId: context.orgId });
+}
+
+/** Returns the step of each open task of `stay`. */
+export function listOpenStepIds(context: OrgContext, stay: Stay): Task['stepId'][] {
+  return getOpenStepsQuery(context.db)
+    .all({ animalId: stay.animalId, stayId: stay.id })
+    .map(({ stepId }) => stepId);
 }
 
 export function hasOpenCleaningTask(context: OrgContext, kennelId: string): boolean {

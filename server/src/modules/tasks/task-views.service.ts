@@ -44,23 +44,32 @@ const getTaskQuery = definePreparedQuery((db) =>
     .prepare(),
 );
 
-function getDueGroup(context: RequestContext, dueAt: string, dueDate: string): TaskView['dueGroup'] {
-  if (dueAt < getNow(context)) return 'overdue';
-  return dueDate === getToday(context) ? 'today' : 'later';
-}
+/** Returns a function that converts a row to its view. The current time is computed once for all rows. */
+function createTaskViewMapper(context: RequestContext): (row: TaskRow) => TaskView {
+  const { timezone } = context.organisation;
+  const now = getNow(context);
+  const today = getToday(context);
 
-function toTaskView(context: RequestContext, { task, animal, ...names }: TaskRow): TaskView {
-  const dueDate = toLocalDate(task.dueAt, context.organisation.timezone);
-  const dueTime = toLocalTime(task.dueAt, context.organisation.timezone);
-  return {
-    ...task,
-    ...names,
-    animal,
-    dueDate,
-    dueTime: dueTime === END_OF_DAY_TIME ? null : dueTime,
-    dueGroup: hasOpenStatus(task) ? getDueGroup(context, task.dueAt, dueDate) : null,
-    canUpdate: canUpdateTask(context, task),
-    canClaim: canClaimTask(context, task),
+  function getDueGroup(dueAt: string, dueDate: string): TaskView['dueGroup'] {
+    if (dueAt < now) return 'overdue';
+    return dueDate === today ? 'today' : 'later';
+  }
+
+  return ({ task, animal, assigneeName, completedByName, workflowStep }) => {
+    const dueDate = toLocalDate(task.dueAt, timezone);
+    const dueTime = toLocalTime(task.dueAt, timezone);
+    return {
+      animal,
+      assigneeName,
+      completedByName,
+      workflowStep,
+      dueDate,
+      dueTime: dueTime === END_OF_DAY_TIME ? null : dueTime,
+      dueGroup: hasOpenStatus(task) ? getDueGroup(task.dueAt, dueDate) : null,
+      canUpdate: canUpdateTask(context, task),
+      canClaim: canClaimTask(context, task),
+      ...task,
+    };
   };
 }
 
@@ -104,14 +113,14 @@ export function listTasks(context: RequestContext, query: ListTasksQuery): Page<
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => toTaskView(context, row));
+  return keyset.toPage(rows, createTaskViewMapper(context));
 }
 
 export function getTask(context: RequestContext, id: string): TaskView {
   const row = getTaskQuery(context.db).get({ id, orgId: context.orgId });
   if (!row) throw new NotFoundError();
   if (!canReadTask(context, row.task)) throw new ForbiddenError();
-  return toTaskView(context, row);
+  return createTaskViewMapper(context)(row);
 }
 
 /** `dueConditions` is required: without a range on `dueAt`, SQLite does not choose the `tasks_open` index. */

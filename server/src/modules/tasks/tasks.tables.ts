@@ -56,6 +56,7 @@ export const tasks = sqliteTable(
         table.assigneeId,
         table.role,
         table.isOverdueNotified,
+        table.status,
       )
       .where(sql`status in ('open', 'in_progress')`),
     index('tasks_completed')

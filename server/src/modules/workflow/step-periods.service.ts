@@ -6,8 +6,7 @@ import { addMinutes, getNow } from '../../lib/dates.ts';
 import type { Stay } from '../animals/animals.tables.ts';
 import { findOpenStay } from '../animals/stays.service.ts';
 import { listActiveHolds } from '../holds/active-holds.ts';
-import { hasOpenStatus } from '../tasks/task-conditions.ts';
-import { listAnimalTasks } from '../tasks/task-records.ts';
+import { listOpenStepIds } from '../tasks/task-records.ts';
 import { listStaySteps } from './workflow-definition.ts';
 import { stepPeriods, type StepPeriod, type WorkflowStep } from './workflow.tables.ts';
 
@@ -46,9 +45,7 @@ function clampToPeriod(instant: string, period: StepPeriod | undefined): string 
 export function findCurrentStep(context: OrgContext, stay: Stay): WorkflowStep | undefined {
   const steps = listStaySteps(context);
   const isHeld = listActiveHolds(context, stay.animalId).length > 0;
-  const openStepIds = listAnimalTasks(context, stay.animalId)
-    .filter((task) => task.stayId === stay.id && hasOpenStatus(task))
-    .map((task) => task.stepId);
+  const openStepIds = listOpenStepIds(context, stay);
   return steps.find((step) => openStepIds.includes(step.id) || (isHeld && step.isHoldStep)) ?? steps.at(-1);
 }
 

@@ -1,5 +1,6 @@
-import { and, count, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
@@ -13,8 +14,10 @@ import { tasks } from '../tasks/tasks.tables.ts';
 import { users } from '../users/users.tables.ts';
 import { listStaySteps } from './workflow-definition.ts';
 import { countPeriodDays, getTaskProgress } from './workflow-progress.ts';
-import type { WorkflowBoard, WorkflowBoardQuery } from './workflow.schemas.ts';
+import type { WorkflowBoard, WorkflowBoardQuery, WorkflowColumns } from './workflow.schemas.ts';
 import { stepPeriods, workflowSteps } from './workflow.tables.ts';
+
+const COLUMN_ENTRY_LIMIT = 12;
 
 function isCurrentPeriod(context: OrgContext): SQL | undefined {
   return and(eq(stepPeriods.orgId, context.orgId), isNull(stepPeriods.leftAt));
@@ -38,6 +41,7 @@ function listStaysInStep(context: OrgContext, stepId: string, query: PageQuery) 
   const rows = context.db
     .select({
       id: stepPeriods.stayId,
+      stepId: stepPeriods.stepId,
       enteredAt: stepPeriods.enteredAt,
       leftAt: stepPeriods.leftAt,
       animal: animalReferenceColumns,
@@ -54,13 +58,24 @@ function listStaysInStep(context: OrgContext, stepId: string, query: PageQuery) 
   return keyset.toPage(rows, (row) => row);
 }
 
-function listStepTasks(context: OrgContext, stepId: string, animalIds: string[]) {
+/** Returns the tasks of each stay's current step. */
+function listStepTasks(context: OrgContext, stayIds: string[]) {
   const { stayId, title, status, dueAt, assigneeId, role } = tasks;
   return context.db
     .select({ stayId, title, status, dueAt, assigneeId, role, assigneeName: users.name })
-    .from(tasks)
+    .from(stepPeriods)
+    .crossJoin(stays)
+    .crossJoin(tasks)
     .leftJoin(users, eq(users.id, assigneeId))
-    .where(and(inArray(tasks.animalId, animalIds), eq(tasks.stepId, stepId)))
+    .where(
+      and(
+        isInLargeList(stepPeriods.stayId, stayIds),
+        isNull(stepPeriods.leftAt),
+        eq(stays.id, stepPeriods.stayId),
+        eq(tasks.animalId, stays.animalId),
+        eq(tasks.stepId, stepPeriods.stepId),
+      ),
+    )
     .orderBy(dueAt, tasks.sequenceNumber)
     .all();
 }
@@ -69,9 +84,29 @@ function listAnimalHolds(context: OrgContext, animalIds: string[]) {
   return context.db
     .select({ animalId: holds.animalId, kind: holds.kind, endDate: holds.endDate })
     .from(holds)
-    .where(and(inArray(holds.animalId, animalIds), isActiveHold(getToday(context))))
+    .where(and(isInLargeList(holds.animalId, animalIds), isActiveHold(getToday(context))))
     .orderBy(latestEndFirst)
     .all();
+}
+
+function loadBoardEntries(context: OrgContext, rows: ReturnType<typeof listStaysInStep>['items']) {
+  const stayIds = rows.map(({ id }) => id);
+  const animalIds = rows.map(({ animal }) => animal.id);
+  const stepTasks = listStepTasks(context, stayIds);
+  const activeHolds = listAnimalHolds(context, animalIds);
+  const now = getNow(context);
+
+  return rows.map((row) => {
+    const stayTasks = stepTasks.filter((task) => task.stayId === row.id);
+    const nextTask = stayTasks.find(hasOpenStatus);
+    return {
+      ...row,
+      ...getTaskProgress(stayTasks),
+      dayCount: countPeriodDays(context, row),
+      hold: activeHolds.find((hold) => hold.animalId === row.animal.id) ?? null,
+      nextTask: nextTask ? { ...nextTask, isOverdue: nextTask.dueAt < now } : null,
+    };
+  });
 }
 
 /** Returns every step's animal count and one page of one step's animals, longest wait first. */
@@ -84,21 +119,18 @@ export function getWorkflowBoard(context: OrgContext, query: WorkflowBoardQuery)
     steps[0];
   if (!step) throw new NotFoundError();
 
-  const page = listStaysInStep(context, step.id, query);
-  const animalIds = page.items.map(({ animal }) => animal.id);
-  const stepTasks = listStepTasks(context, step.id, animalIds);
-  const activeHolds = listAnimalHolds(context, animalIds);
+  const { items, nextCursor } = listStaysInStep(context, step.id, query);
+  return { steps, stepId: step.id, items: loadBoardEntries(context, items), nextCursor };
+}
 
-  const items = page.items.map((row) => {
-    const stayTasks = stepTasks.filter((task) => task.stayId === row.id);
-    const nextTask = stayTasks.find(hasOpenStatus);
-    return {
-      ...row,
-      ...getTaskProgress(stayTasks),
-      dayCount: countPeriodDays(context, row),
-      hold: activeHolds.find((hold) => hold.animalId === row.animal.id) ?? null,
-      nextTask: nextTask ? { ...nextTask, isOverdue: nextTask.dueAt < getNow(context) } : null,
-    };
-  });
-  return { steps, stepId: step.id, items, nextCursor: page.nextCursor };
+/** Returns every step with its first animals. `getWorkflowBoard` lists all the animals of one step. */
+export function getWorkflowColumns(context: OrgContext): WorkflowColumns {
+  const steps = listStepsWithCounts(context);
+  const entries = loadBoardEntries(
+    context,
+    steps.flatMap(({ id }) => listStaysInStep(context, id, { limit: COLUMN_ENTRY_LIMIT }).items),
+  );
+  return {
+    steps: steps.map((step) => ({ ...step, entries: entries.filter(({ stepId }) => stepId === step.id) })),
+  };
 }

@@ -96,16 +96,23 @@ const boardEntrySchema = z
 /** An omitted or archived `stepId` selects the first step that has animals. */
 export const workflowBoardQuerySchema = pageQuerySchema.extend({ stepId: idSchema.optional() });
 
+const boardStepSchema = z.object({ id: z.string(), name: z.string(), animalCount: z.int() });
+
 export const workflowBoardSchema = createPageSchema(boardEntrySchema)
   .extend({
     stepId: z.string(),
-    steps: z.array(z.object({ id: z.string(), name: z.string(), animalCount: z.int() })),
+    steps: z.array(boardStepSchema),
   })
   .meta({ id: 'WorkflowBoard' });
+
+export const workflowColumnsSchema = z
+  .object({ steps: z.array(boardStepSchema.extend({ entries: z.array(boardEntrySchema) })) })
+  .meta({ id: 'WorkflowColumns' });
 
 export type CreateTaskTemplateInput = z.output<typeof createTaskTemplateSchema>;
 export type UpdateTaskTemplateInput = z.output<typeof updateTaskTemplateSchema>;
 export type UpdateWorkflowStepInput = z.output<typeof updateWorkflowStepSchema>;
 export type Journey = z.output<typeof journeySchema>;
 export type WorkflowBoardQuery = z.output<typeof workflowBoardQuerySchema>;
+export type WorkflowColumns = z.output<typeof workflowColumnsSchema>;
 export type WorkflowBoard = z.output<typeof workflowBoardSchema>;

@@ -39,13 +39,13 @@ export function WorkflowEntryCard({ entry, onPress }: { entry: WorkflowBoardEntr
         <AnimalPhoto animal={animal} size={48} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <AppText variant="rowTitle" numberOfLines={1} className="shrink">
+            <AppText variant="rowTitle" className="max-w-full">
               {animal.displayName}
             </AppText>
             <Badge tone={getWaitTone(entry)} label={t('workflow.daysInStep', { count: dayCount })} />
           </View>
           {waitText ? (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            <AppText variant="caption" color="textMuted">
               {waitText}
             </AppText>
           ) : null}
@@ -61,7 +61,7 @@ export function WorkflowEntryCard({ entry, onPress }: { entry: WorkflowBoardEntr
           <View className="max-w-[52%] flex-1">
             <ProgressBar value={doneTaskCount} total={taskCount} />
           </View>
-          <AppText variant="caption" color="textMuted" numberOfLines={1} className="max-w-[80%]">
+          <AppText variant="caption" color="textMuted" className="max-w-[75%] text-right">
             {joinDetails(
               t('workflow.stepProgress', { doneCount: doneTaskCount, taskCount }),
               formatOwner(nextTask),

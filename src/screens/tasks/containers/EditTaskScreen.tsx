@@ -8,9 +8,10 @@ import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { getTaskOptions, updateTaskMutation, type Task } from '@/services/api';
 import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
+import { useTaskChoices, type TaskChoices } from '../useTaskChoices';
 import { TaskFields } from './TaskFields';
 
-function EditTaskForm({ task }: { task: Task }) {
+function EditTaskForm({ task, choices }: { task: Task; choices: TaskChoices }) {
   const formatters = useFormat();
   const form = useRecordForm(taskFormSchema, task, toTaskFormValues);
   const { save, isSaving } = useSaveAndGoBack(updateTaskMutation(), { form });
@@ -26,7 +27,7 @@ function EditTaskForm({ task }: { task: Task }) {
 
   return (
     <FormScreen title={t('tasks.editTask')} form={form} isSaving={isSaving} onSubmit={submitChanges}>
-      <TaskFields form={form} />
+      <TaskFields form={form} choices={choices} />
     </FormScreen>
   );
 }
@@ -34,9 +35,10 @@ function EditTaskForm({ task }: { task: Task }) {
 export function EditTaskScreen() {
   const { taskId } = useRouteParams<'EditTask'>();
   const query = useApiQuery(getTaskOptions({ path: { id: taskId } }));
+  const choices = useTaskChoices();
   return (
     <QueryScreen title={t('tasks.editTask')} query={query}>
-      {(task) => <EditTaskForm task={task} />}
+      {(task) => <EditTaskForm task={task} choices={choices} />}
     </QueryScreen>
   );
 }

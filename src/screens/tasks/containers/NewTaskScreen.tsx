@@ -8,9 +8,10 @@ import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
 import { t } from '@/i18n';
 import { createTaskMutation, getAnimalOptions, type AnimalReference } from '@/services/api';
 import { taskFormSchema, toDueAt, toTaskBody, toTaskFormValues } from '../task-form';
+import { useTaskChoices, type TaskChoices } from '../useTaskChoices';
 import { TaskFields } from './TaskFields';
 
-function NewTaskForm({ animal }: { animal: AnimalReference | null }) {
+function NewTaskForm({ animal, choices }: { animal: AnimalReference | null; choices: TaskChoices }) {
   const formatters = useFormat();
   const assigneeId = useSession().user.id;
   const form = useAppForm(
@@ -34,20 +35,21 @@ function NewTaskForm({ animal }: { animal: AnimalReference | null }) {
       isSaving={isSaving}
       onSubmit={submitTask}
     >
-      <TaskFields form={form} />
+      <TaskFields form={form} choices={choices} />
     </FormScreen>
   );
 }
 
 export function NewTaskScreen() {
   const params = useRouteParams<'NewTask'>();
+  const choices = useTaskChoices();
   return (
     <OptionalRecordScreen
       title={t('tasks.newTask')}
       recordId={params?.animalId}
       getQueryOptions={getAnimalOptions}
     >
-      {(animal) => <NewTaskForm animal={animal} />}
+      {(animal) => <NewTaskForm animal={animal} choices={choices} />}
     </OptionalRecordScreen>
   );
 }

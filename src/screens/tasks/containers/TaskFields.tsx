@@ -1,21 +1,22 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { AnimalField } from '@/components/shared/fields/AnimalField';
 import { ChipsField } from '@/components/shared/fields/ChipsField';
-import { DateField } from '@/components/shared/fields/DateField';
+import { DateTimeFields } from '@/components/shared/fields/DateTimeFields';
 import { SelectField } from '@/components/shared/fields/SelectField';
 import { TextField } from '@/components/shared/fields/TextField';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
-import { getWorkflowOptions } from '@/services/api';
 import type { taskFormSchema } from '../task-form';
-import { TeamMemberField } from './TeamMemberField';
+import type { TaskChoices } from '../useTaskChoices';
 
-export function TaskFields({ form: { control } }: { form: FormOf<typeof taskFormSchema> }) {
+interface TaskFieldsProps {
+  form: FormOf<typeof taskFormSchema>;
+  choices: TaskChoices;
+}
+
+export function TaskFields({ form: { control }, choices }: TaskFieldsProps) {
   const [animal, assigneeId] = useWatch({ control, name: ['animal', 'assigneeId'] });
-  const steps = useApiQuery(getWorkflowOptions()).data?.steps ?? [];
 
   return (
     <>
@@ -27,25 +28,19 @@ export function TaskFields({ form: { control } }: { form: FormOf<typeof taskForm
         placeholder={t('tasks.fields.noAnimal')}
         isOptional
       />
-      <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">
-        <View className="grow basis-[170px]">
-          <DateField control={control} name="dueDate" label={t('tasks.fields.dueDate')} />
-        </View>
-        <View className="grow basis-[145px]">
-          <DateField
-            control={control}
-            name="dueTime"
-            label={t('tasks.fields.dueTime')}
-            mode="time"
-            isOptional
-          />
-        </View>
-      </View>
-      <TeamMemberField
+      <DateTimeFields
+        control={control}
+        dateName="dueDate"
+        timeName="dueTime"
+        dateLabel={t('tasks.fields.dueDate')}
+        timeLabel={t('tasks.fields.dueTime')}
+        isTimeOptional
+      />
+      <SelectField
         control={control}
         name="assigneeId"
         label={t('tasks.fields.assignee')}
-        noneLabel={t('tasks.fields.noAssignee')}
+        options={[{ value: null, label: t('tasks.fields.noAssignee') }, ...choices.assigneeOptions]}
       />
       {assigneeId === null && (
         <SelectField
@@ -73,10 +68,7 @@ export function TaskFields({ form: { control } }: { form: FormOf<typeof taskForm
           control={control}
           name="stepId"
           label={t('tasks.fields.step')}
-          options={[
-            { value: null, label: t('common.none') },
-            ...steps.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={[{ value: null, label: t('common.none') }, ...choices.stepOptions]}
         />
       )}
       <TextField control={control} name="notes" label={t('common.notes')} multiline />

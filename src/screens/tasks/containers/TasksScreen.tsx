@@ -10,17 +10,19 @@ import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
 import { useAddTaskAction } from '../useAddTaskAction';
 import { TaskList } from './TaskList';
-import { WorkflowView } from './WorkflowView';
+import { WorkflowColumnList } from './WorkflowColumnList';
+import { WorkflowStepList } from './WorkflowStepList';
 
 export function TasksScreen() {
   const navigation = useAppNavigation();
-  const { isDesktop } = useLayout();
+  const { isWide, isDesktop } = useLayout();
   const { hasPermission } = usePermissions();
   const requestedView = useRouteParams<'Tasks'>()?.view;
   const addAction = useAddTaskAction();
 
   const viewOptions = hasPermission('tasks:read') ? toOptions(t('tasks.views', { returnObjects: true })) : [];
   const view = viewOptions.find(({ value }) => value === requestedView)?.value ?? 'mine';
+  const WorkflowView = isWide ? WorkflowColumnList : WorkflowStepList;
 
   const actions: IconAction[] = [];
   if (view === 'workflow' && hasPermission('workflow:configure')) {
