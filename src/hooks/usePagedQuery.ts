@@ -77,7 +77,11 @@ export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam
   });
   const queryClient = useQueryClient();
   const queryHash = hashKey(queryKey);
-  const pages = useIsPlaceholderExpired(query.isPlaceholderData) ? undefined : query.data?.pages;
+  const firstPage = query.data?.pages[0];
+  const isPlaceholderExpired = useIsPlaceholderExpired(query.isPlaceholderData);
+  // An empty placeholder would show the empty state of the new search or filter before its result is known.
+  const isPlaceholderEmpty = query.isPlaceholderData && firstPage?.items.length === 0;
+  const pages = isPlaceholderExpired || isPlaceholderEmpty ? undefined : query.data?.pages;
   const [isAwaitingRefresh, setIsAwaitingRefresh] = useState(false);
   const isFetchingNextPage = isAwaitingRefresh || query.isFetchingNextPage;
   usePageCleanup(queryHash);
@@ -95,7 +99,7 @@ export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam
 
   return {
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
-    firstPage: query.data?.pages[0],
+    firstPage,
     queryHash,
     error: query.error,
     hasNextPage: query.hasNextPage,

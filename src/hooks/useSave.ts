@@ -87,6 +87,8 @@ export function useSave<Data, MutationError, Variables extends { headers?: unkno
       playErrorHaptic();
       // A refusal often means that the screen shows outdated data.
       if (body && !body.fieldErrors) void queryClient.invalidateQueries();
+      // Without a response the write may have been saved, so the data is refreshed on reconnection.
+      if (!body) void queryClient.invalidateQueries({ refetchType: 'none' });
       const handleRefusal = body && onRefusal?.[body.code];
       if (handleRefusal) handleRefusal(body, variables);
       else void reportSaveError(error, form);

@@ -8,10 +8,10 @@ export const OUTCOME_SYMBOLS: Record<OutcomeType, TonedIcon> = {
   foster: { icon: 'home-outline', tone: 'tertiary' },
   rescue: { icon: 'swap-horizontal-outline', tone: 'info' },
   return_to_owner: { icon: 'people-outline', tone: 'warning' },
-  return_to_field: { icon: 'leaf-outline', tone: 'success' },
+  return_to_field: { icon: 'trail-sign-outline', tone: 'success' },
   lost_in_care: { icon: 'help-circle-outline', tone: 'danger' },
   died_in_care: { icon: 'flower-outline', tone: 'neutral' },
-  euthanasia: { icon: 'flower-outline', tone: 'neutral' },
+  euthanasia: { icon: 'leaf-outline', tone: 'neutral' },
   dead_on_arrival: { icon: 'flower-outline', tone: 'neutral' },
 };
 

@@ -26,7 +26,8 @@ export const queryClient = new QueryClient({
     queries: {
       persister: persister.persisterFn,
       networkMode: 'always',
-      refetchOnReconnect: 'always',
+      // Only stale queries: refetching all of them would loop while one request fails and the others succeed.
+      refetchOnReconnect: true,
       staleTime: 10_000,
       // A covered screen does not observe its queries, and its form is unmounted if their data is collected.
       gcTime: 8 * millisecondsInHour,
