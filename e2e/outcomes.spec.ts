@@ -67,6 +67,7 @@ test('acceptance 4: nine taps and a signature adopt the animal, free its kennel 
   }
   expect(await findAccessibilityViolations(page)).toEqual([]);
   await getControl(page, 'Done').tap();
+  await getControl(page, 'Staff: continue').tap();
   await expect(getVisibleText(page, 'Adopted')).toBeVisible();
   await getControl(page, 'Files', 'tab').tap();
   await expect(getVisibleText(page, 'Adoption agreement - Marble.pdf')).toBeVisible();

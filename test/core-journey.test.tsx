@@ -17,10 +17,10 @@ import {
 
 const PAD = { x: 16, y: 500, width: 358, height: 168 };
 
-async function switchAccount(account: TestAccount) {
+async function switchAccount(account: TestAccount, path?: string) {
   screen.unmount();
   await clearSession();
-  await renderApp(account);
+  await renderApp(account, path);
 }
 
 async function signContract(stroke = SIGNATURE_STROKE) {
@@ -89,6 +89,7 @@ it('takes an animal from sign-in through intake and a kennel to a signed adoptio
   expect((await admin.get('/animals')).items).toMatchObject([{ name: 'Marble', status: 'adopted' }]);
   expect((await admin.get(`/kennels/${kennel.id}`)).occupants).toEqual([]);
   await pressControl('Share');
+  await pressControl('Staff: continue');
   await expectSharedPdf('Marble.pdf');
 });
 
@@ -119,7 +120,7 @@ it('asks for a member of staff when the signer presses the hardware back button'
 });
 
 describe('a signature made offline', () => {
-  it("survives a restart and a sign-out, and is sent from a colleague's session", async () => {
+  it("survives a restart and a sign-out, and is sent from a volunteer's session", async () => {
     const { admin, outcome } = await signOffline();
     restartApp('profile');
     await screen.findByText('Signed, not yet sent');
@@ -127,9 +128,9 @@ describe('a signature made offline', () => {
     await screen.findByLabelText('Password');
     setNetworkAvailable(true);
 
-    await submitCredentials(await createColleague(admin, 'coordinator'));
+    await submitCredentials(await createColleague(admin, 'volunteer'));
 
-    expect(await screen.findByText('Signature sent: Adoption of Marble')).toBeOnTheScreen();
+    expect(await screen.findByText('Signature sent')).toBeOnTheScreen();
     expect((await admin.get(`/outcomes/${outcome.id}`)).status).toBe('completed');
     expect(await listQueuedSignatureKeys()).toEqual([]);
   });
@@ -143,6 +144,19 @@ describe('a signature made offline', () => {
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
     expect(await listQueuedSignatureKeys()).toHaveLength(1);
+  });
+
+  it('hides the reason for a refusal from a volunteer, and shows it to the next coordinator', async () => {
+    const { admin, outcome } = await signOffline();
+    await admin.post(`/outcomes/${outcome.id}/cancel`);
+    await switchAccount(await createColleague(admin, 'volunteer'));
+    setNetworkAvailable(true);
+    restartApp('unsent-signatures');
+    await screen.findByText(/Ask a coordinator or an admin/);
+
+    await switchAccount(await createColleague(admin, 'coordinator'), 'unsent-signatures');
+
+    expect(await screen.findByText(/^This adoption was cancelled/)).toBeOnTheScreen();
   });
 
   it('is kept with the reason for a refusal until staff discard it', async () => {

@@ -177,12 +177,13 @@ describe('POST /contracts/:id/signature', () => {
   it('denies the staff role access to an adoption contract', async () => {
     const client = await createTestClient();
     const staff = createColleague(client, 'staff');
-    const { animal, outcome, contractId } = await startAdoption(client);
+    const { animal, outcome, contractId } = await startAdoption(client, { feeCents: 8500 });
 
     expect((await sendSignature(staff, contractId)).status).toBe(403);
     const { pdfKey } = await getSuccessBody(sendSignature(client, contractId));
 
-    expect(await getOutcome(staff, outcome.id)).not.toHaveProperty('contract');
+    const { contract, invoice } = await getOutcome(staff, outcome.id);
+    expect([contract, invoice]).toEqual([undefined, undefined]);
     expect((await staff.get('/files', { animalId: animal.id })).body.items).toEqual([]);
     expect((await staff.get(`/files/${pdfKey}`)).status).toBe(403);
   });

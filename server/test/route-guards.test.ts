@@ -69,6 +69,7 @@ describe('roles', () => {
         [
           "changePassword",
           "claimTask",
+          "forwardSignature",
           "markAllNotificationsRead",
           "markNotificationRead",
           "setVideoWatched",

@@ -14,26 +14,35 @@ import { useQueuedSignatures } from './useQueuedSignatures';
 
 const RETRY_INTERVAL_MS = 30_000;
 
-/** Loads the queued signatures and sends those that the user may collect whenever there is a connection. Mount it once. */
+/** Loads the queued signatures and sends the organisation's whenever there is a connection. Mount it once. */
 export function useQueuedSignatureSender(): void {
-  const orgId = useSession().organisation.id;
+  const { organisation, user } = useSession();
   const { hasPermission } = usePermissions();
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
-  const isSendable = (entry: QueuedSignature) =>
-    isOnline && entry.orgId === orgId && !entry.refusal && hasPermission(getOutcomePermission(entry.type));
-  const hasSendableSignature = useQueuedSignatures().some(isSendable);
+  const canRecord = (entry: QueuedSignature) => hasPermission(getOutcomePermission(entry.type));
 
+  function isSendable(entry: QueuedSignature): boolean {
+    if (!isOnline || entry.orgId !== organisation.id) return false;
+    // 'forbidden' applied to an earlier sender's role, not to the signature.
+    return !entry.refusal || (entry.refusal.code === 'forbidden' && canRecord(entry));
+  }
+
+  const hasSendableSignature = useQueuedSignatures().some(isSendable);
   const sendSignatures = useEffectEvent(async () => {
     for (const entry of (await loadQueuedSignatures()).filter(isSendable)) {
-      if ((await sendQueuedSignature(entry)) === 'sent')
-        showSnackbar(t('signing.queued.sent', { title: entry.title }));
+      if ((await sendQueuedSignature(entry, user.id)) !== 'sent') continue;
+      showSnackbar(
+        canRecord(entry)
+          ? t('signing.queued.sentWithTitle', { title: entry.title })
+          : t('signing.queued.sent'),
+      );
     }
   });
 
   useEffect(() => {
     void sendSignatures();
-  }, [isOnline, orgId]);
+  }, [isOnline, user.id]);
 
   useEffect(() => {
     if (!hasSendableSignature) return;

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isAxiosError } from 'axios';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import {
+  forwardSignature,
   getOutcomeOptions,
   signContract,
   type AnimalReference,
@@ -19,13 +21,15 @@ const REFUSAL_STATUSES = [400, 402, 403, 404, 413, 422];
 
 export interface QueuedSignature {
   orgId: string;
+  collectorId: string;
   outcomeId: string;
   contractId: string;
   type: SignedOutcomeType;
   title: string;
   animal: AnimalReference;
   signature: Required<Signature>;
-  /** A refused signature is sent again only on request. */
+  /** Proves to the server that `collectorId` collected `signature`, so that a colleague of any role can send it. */
+  mac: string;
   refusal?: ErrorBody;
 }
 
@@ -63,14 +67,27 @@ export async function removeQueuedSignature(entry: QueuedSignature): Promise<voi
   await loadQueuedSignatures();
 }
 
-async function requestSigning(entry: QueuedSignature): Promise<SendResult> {
+export function computeSignatureMac(macKey: string, signature: Signature): Promise<string> {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA384, macKey + JSON.stringify(signature));
+}
+
+async function sendAsCollector({ contractId, outcomeId, signature }: QueuedSignature): Promise<void> {
+  const { data: contract } = await signContract({ path: { id: contractId }, body: signature });
+  // Prevents a second signature when the connection drops before the outcome is refreshed.
+  queryClient.setQueryData(
+    getOutcomeOptions({ path: { id: outcomeId } }).queryKey,
+    (outcome) => outcome && { ...outcome, contract, status: 'completed' as const, actions: [] },
+  );
+}
+
+async function sendAsColleague({ contractId, collectorId, signature, mac }: QueuedSignature): Promise<void> {
+  const body = { collectorId, signatureJson: JSON.stringify(signature), mac };
+  await forwardSignature({ path: { id: contractId }, body });
+}
+
+async function requestSigning(entry: QueuedSignature, senderId: string): Promise<SendResult> {
   try {
-    const { data: contract } = await signContract({ path: { id: entry.contractId }, body: entry.signature });
-    // Prevents a second signature when the connection drops before the outcome is refreshed.
-    queryClient.setQueryData(
-      getOutcomeOptions({ path: { id: entry.outcomeId } }).queryKey,
-      (outcome) => outcome && { ...outcome, contract, status: 'completed' as const, actions: [] },
-    );
+    await (senderId === entry.collectorId ? sendAsCollector(entry) : sendAsColleague(entry));
   } catch (error) {
     const refusal = getErrorBody(error);
     if (!refusal || !isAxiosError(error) || !REFUSAL_STATUSES.includes(error.status ?? 0)) return 'deferred';
@@ -88,10 +105,10 @@ async function requestSigning(entry: QueuedSignature): Promise<SendResult> {
 }
 
 /** Concurrent calls for one contract share a request. */
-export function sendQueuedSignature(entry: QueuedSignature): Promise<SendResult> {
+export function sendQueuedSignature(entry: QueuedSignature, senderId: string): Promise<SendResult> {
   const request =
     requestsInProgress.get(entry.contractId) ??
-    requestSigning(entry).finally(() => requestsInProgress.delete(entry.contractId));
+    requestSigning(entry, senderId).finally(() => requestsInProgress.delete(entry.contractId));
   requestsInProgress.set(entry.contractId, request);
   return request;
 }

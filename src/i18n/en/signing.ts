@@ -22,10 +22,12 @@ export const signing = {
   },
   thankYou: 'Thank you',
   storageFailed: 'This device could not store the signature. Free some space and try again.',
-  leaveTitle: 'Please hand the device back to staff',
+  handBack: 'Please hand the device back to staff',
   leaveMessage: 'The contract is not signed yet. It will wait in Outcomes, under “To sign”.',
   leave: 'Staff: leave unsigned',
   stay: 'Keep signing',
+  unlockMessage: 'Your part is done. A member of staff takes it from here.',
+  unlock: 'Staff: continue',
   unavailableTitle: 'This contract cannot be signed',
   unavailableMessage: 'It was cancelled or voided, or your role cannot collect this signature.',
 
@@ -74,7 +76,8 @@ export const signing = {
     title: 'Unsent signatures',
     waiting: 'Signed, not yet sent',
     waitingMessage: 'The signature is safe on this device, and is sent as soon as there is a connection.',
-    needsRoleMessage: 'It is safe on this device, and is sent when a coordinator or an admin signs in here.',
+    needsRoleMessage:
+      'It is safe on this device. Ask a coordinator or an admin to sign in here and check it.',
     refused: 'Signature not accepted',
     handBackMessage:
       'Your signature is saved on this device. A member of staff needs to check something first.',
@@ -84,7 +87,8 @@ export const signing = {
     signatureCount_other: '{{count}} signatures on this device',
     sendNow: 'Send now',
     reviewHold: 'Review hold',
-    sent: 'Signature sent: {{title}}',
+    sent: 'Signature sent',
+    sentWithTitle: 'Signature sent: {{title}}',
     stillWaiting: 'Not sent yet. It is still safe on this device.',
     discardTitle: 'Discard this signature?',
     discardMessage: 'It exists only on this device. {{name}} would have to sign again.',

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { instantSchema, requiredText } from '../../http/schemas.ts';
+import { idSchema, instantSchema, requiredText } from '../../http/schemas.ts';
 import { contractBlockSchema } from '../contract-templates/contract-text.ts';
 import { signedOutcomeTypeSchema } from '../outcomes/outcome-types.ts';
 import { hasDrawnStroke } from './signature-geometry.ts';
 
 const MAX_STROKE_COUNT = 500;
 const MAX_POINT_COUNT = 20_000;
+const MAX_SIGNATURE_JSON_LENGTH = 1_000_000;
 
 export const contractSchema = z
   .object({
@@ -26,6 +27,8 @@ export const contractSchema = z
     pdfName: z.string().nullable(),
     pdfSha256: z.string().nullable(),
     emailedTo: z.string().nullable(),
+    /** The requesting user's key for the `mac` of a forwarded signature. Absent once signed. */
+    macKey: z.string().optional(),
     /** Absent without `outcomes:override`. */
     overrideReason: z.string().nullish(),
   })
@@ -51,5 +54,13 @@ export const signatureSchema = z
   })
   .meta({ id: 'Signature' });
 
+export const forwardedSignatureSchema = z.object({
+  collectorId: idSchema,
+  /** The Signature as JSON text, because `mac` covers its exact bytes. */
+  signatureJson: z.string().max(MAX_SIGNATURE_JSON_LENGTH),
+  mac: z.hash('sha384'),
+});
+
+export type ForwardedSignatureInput = z.output<typeof forwardedSignatureSchema>;
 export type ContractView = z.output<typeof contractSchema>;
 export type SignatureInput = z.output<typeof signatureSchema>;

@@ -6,11 +6,12 @@ import { getContractTemplate, getDefaultTemplate } from '../contract-templates/c
 import { fillTemplate, parseContractBlocks } from '../contract-templates/contract-text.ts';
 import { findFile } from '../files/files.service.ts';
 import { calculateTaxCents } from '../invoices/invoice-totals.ts';
-import type { SignedOutcomeType } from '../outcomes/outcome-types.ts';
+import { OUTCOME_PERMISSIONS, type SignedOutcomeType } from '../outcomes/outcome-types.ts';
 import type { Person } from '../people/people.tables.ts';
-import { hasPermission } from '../users/permissions.ts';
+import { assertPermission, hasPermission } from '../users/permissions.ts';
 import type { ContractView } from './contracts.schemas.ts';
 import { contracts, type Contract } from './contracts.tables.ts';
+import { deriveMacKey } from './signature-mac.ts';
 
 interface ContractInput {
   type: SignedOutcomeType;
@@ -50,6 +51,11 @@ export function createContract(context: RequestContext, input: ContractInput): C
   });
 }
 
+export function assertContractPermission(context: RequestContext, id: string): void {
+  assertPermission(context, OUTCOME_PERMISSIONS[getRecord(context, contracts, id).type]);
+}
+
+/** Only for a user who may record the contract's type of outcome. */
 export function getContractView(context: RequestContext, id: string): ContractView {
   const contract = getRecord(context, contracts, id);
   return {
@@ -57,6 +63,7 @@ export function getContractView(context: RequestContext, id: string): ContractVi
     blocks: parseContractBlocks(contract.body),
     totalCents: contract.feeCents + contract.taxCents,
     pdfName: contract.pdfKey && (findFile(context, contract.pdfKey)?.name ?? null),
+    macKey: contract.signedAt ? undefined : deriveMacKey(context, id, context.userId),
     overrideReason: hasPermission(context, 'outcomes:override') ? contract.overrideReason : undefined,
   };
 }

@@ -14,7 +14,6 @@ import { assertOutcomeAllowed, assertPersonUnrestricted } from '../outcomes/outc
 import { OUTCOME_LABELS, OUTCOME_PERMISSIONS, SIGNER_ROLES } from '../outcomes/outcome-types.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
-import { assertPermission } from '../users/permissions.ts';
 import { enqueueSignedCopy } from './contract-email.ts';
 import { renderContractPdf } from './contract-pdf.ts';
 import type { SignatureInput } from './contracts.schemas.ts';
@@ -26,19 +25,16 @@ export interface SignedPdf {
   copies: { animalId: string; content: FileContent }[];
 }
 
+/** The error's `deviceSignedAt` lets a device recognise its own signature after a lost response. */
+export function assertUnsigned({ signedAt, deviceSignedAt }: Contract): void {
+  if (!signedAt) return;
+  throw new BusinessRuleError('already_signed', 'This contract has already been signed.', { deviceSignedAt });
+}
+
 /** Loads the contract and its records, and throws unless every rule allows signing it now. */
-function getSignableContract(context: RequestContext, id: string) {
+export function getSignableContract(context: RequestContext, id: string) {
   const contract = getRecord(context, contracts, id);
-  assertPermission(context, OUTCOME_PERMISSIONS[contract.type]);
-  if (contract.signedAt) {
-    throw new BusinessRuleError(
-      'already_signed',
-      `${contract.signerName} has already signed this contract.`,
-      {
-        deviceSignedAt: contract.deviceSignedAt,
-      },
-    );
-  }
+  assertUnsigned(contract);
   const outcomes = listContractOutcomes(context, id);
   const [firstOutcome] = outcomes;
   if (firstOutcome?.status !== 'pending') {
@@ -102,7 +98,10 @@ export async function writeSignedPdf(
   return pdf;
 }
 
-/** Completes the contract's outcomes. The rules are checked again, because records can change while the PDF renders. */
+/**
+ * Completes the contract's outcomes, with the user of `context` as the collector. The rules are checked again,
+ * because records can change while the PDF renders.
+ */
 export function signContract(
   context: RequestContext,
   id: string,

@@ -1,7 +1,6 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
-import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
 import { toAnimalReference } from '../animals/animal-reference.ts';
 import { isTransitionAllowed } from '../animals/animal-status.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
@@ -39,19 +38,12 @@ export function getOutcomeHistory(context: RequestContext, animalId: string) {
   };
 }
 
-function listCurrentLittermates(context: OrgContext, { id, litterId }: Animal): Animal[] {
+function listLittermates(context: OrgContext, { id, litterId }: Animal): Animal[] {
   if (!litterId) return [];
   return context.db
     .select()
     .from(animals)
-    .where(
-      and(
-        eq(animals.orgId, context.orgId),
-        inArray(animals.status, CURRENT_STATUSES),
-        eq(animals.litterId, litterId),
-        ne(animals.id, id),
-      ),
-    )
+    .where(and(eq(animals.litterId, litterId), eq(animals.orgId, context.orgId), ne(animals.id, id)))
     .all();
 }
 
@@ -76,7 +68,7 @@ export function getOutcomeDefaults(
     templates: isSignedOutcomeType(type)
       ? listContractTemplates(context, { ...LARGEST_PAGE, type }).items
       : [],
-    littermates: listCurrentLittermates(context, animal)
+    littermates: listLittermates(context, animal)
       .filter((littermate) => isTransitionAllowed(littermate, type))
       .map(toAnimalReference),
     pendingOutcome: pendingOutcome && getOutcomeSummary(context, pendingOutcome),

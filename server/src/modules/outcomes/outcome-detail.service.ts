@@ -3,6 +3,7 @@ import { getRecord } from '../../db/records.ts';
 import { countDaysBetween, toLocalDate } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
 import { getContractView } from '../contracts/contracts.service.ts';
+import { getInvoice } from '../invoices/invoice-queries.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { hasOpenStatus } from '../tasks/task-conditions.ts';
 import { hasOpenCleaningTask, listAnimalTasks } from '../tasks/task-records.ts';
@@ -46,12 +47,14 @@ function listCheckInDayOffsets(context: OrgContext, outcome: Outcome): number[] 
 export function getOutcomeDetail(context: RequestContext, outcome: Outcome): OutcomeDetail {
   const { contractId, recordedById, vacatedKennelId } = outcome;
   const canRecordType = hasPermission(context, OUTCOME_PERMISSIONS[outcome.type]);
+  const contract = contractId && canRecordType ? getContractView(context, contractId) : undefined;
   return {
     ...getOutcomeSummary(context, outcome),
     notes: outcome.notes,
     recordedBy: recordedById ? getRecord(context, users, recordedById) : undefined,
     stayDayCount: countDaysBetween(getRecord(context, stays, outcome.stayId).intakeDate, outcome.date),
-    contract: contractId && canRecordType ? getContractView(context, contractId) : undefined,
+    contract,
+    invoice: contract?.invoiceId ? getInvoice(context, contract.invoiceId) : undefined,
     relatedOutcomes: (contractId ? listContractOutcomes(context, contractId) : [])
       .filter(({ id }) => id !== outcome.id)
       .map((related) => getOutcomeSummary(context, related)),

@@ -1,11 +1,13 @@
 import { and, count, countDistinct, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { countDaysBetween, getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
+import { matchesOrganisation } from '../search-index/search-index.service.ts';
 import { isActiveFoster, isPending } from './outcome-conditions.ts';
 import { isFosterInProgress } from './outcome-records.ts';
 import type { ListOutcomesQuery } from './outcomes.schemas.ts';
@@ -18,7 +20,7 @@ const VIEW_CONDITIONS: Record<NonNullable<ListOutcomesQuery['view']>, SQL | unde
   voided: eq(outcomes.status, 'voided'),
 };
 
-function getFosterFields(outcome: Outcome, today: string) {
+function getFosterFields(outcome: Pick<Outcome, 'type' | 'status' | 'date' | 'endDate'>, today: string) {
   const hasStarted = outcome.type === 'foster' && outcome.status === 'completed';
   return {
     isActiveFoster: isFosterInProgress(outcome),
@@ -45,8 +47,7 @@ function createOutcomeKeyset(query: ListOutcomesQuery) {
 
 function matchesFilters(context: OrgContext, { view, type, animalId, personId }: ListOutcomesQuery) {
   return and(
-    // The unary plus disables the sort indexes, so it looks up the few matching rows and sorts those.
-    animalId || personId ? sql`+${outcomes.orgId} = ${context.orgId}` : eq(outcomes.orgId, context.orgId),
+    matchesOrganisation(context, outcomes, Boolean(animalId || personId)),
     view && VIEW_CONDITIONS[view],
     type && eq(outcomes.type, type),
     animalId ? eq(outcomes.animalId, animalId) : undefined,
@@ -54,29 +55,49 @@ function matchesFilters(context: OrgContext, { view, type, animalId, personId }:
   );
 }
 
+const getSummariesQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: outcomes.id,
+      createdAt: outcomes.createdAt,
+      updatedAt: outcomes.updatedAt,
+      type: outcomes.type,
+      status: outcomes.status,
+      date: outcomes.date,
+      endDate: outcomes.endDate,
+      isKeptListed: outcomes.isKeptListed,
+      voidReason: outcomes.voidReason,
+      animal: animalReferenceColumns,
+      person: { id: people.id, name: people.name },
+    })
+    .from(outcomes)
+    .innerJoin(
+      sql`json_each(${sql.placeholder('rowids')}) requested`,
+      sql`requested.value = ${outcomes}.rowid`,
+    )
+    .innerJoin(animals, eq(animals.id, outcomes.animalId))
+    .leftJoin(people, eq(people.id, outcomes.personId))
+    .orderBy(sql`requested.rowid`)
+    .prepare(),
+);
+
+/** Selects the page before its columns, so that sorting every active foster by carer reads no animal. */
 export function listOutcomes(context: OrgContext, query: ListOutcomesQuery) {
   const today = getToday(context);
   const keyset = createOutcomeKeyset(query);
   const rows = context.db
-    .select({
-      outcome: outcomes,
-      animal: animalReferenceColumns,
-      person: { id: people.id, name: people.name },
-      cursor: keyset.cursor,
-    })
+    .select({ rowid: sql<number>`${outcomes}.rowid`, cursor: keyset.cursor })
     .from(outcomes)
-    .innerJoin(animals, eq(animals.id, outcomes.animalId))
-    .leftJoin(people, eq(people.id, outcomes.personId))
+    .leftJoin(people, and(eq(people.id, outcomes.personId), eq(people.orgId, outcomes.orgId)))
     .where(and(matchesFilters(context, query), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, ({ outcome, animal, person }) => ({
-    ...outcome,
-    ...getFosterFields(outcome, today),
-    animal,
-    person: person ?? undefined,
-  }));
+  const { items: rowids, nextCursor } = keyset.toPage(rows, (row) => row.rowid);
+  const items = getSummariesQuery(context.db)
+    .all({ rowids: JSON.stringify(rowids) })
+    .map((row) => ({ ...row, ...getFosterFields(row, today), person: row.person ?? undefined }));
+  return { items, nextCursor };
 }
 
 export function countOutcomes({ db, orgId }: OrgContext) {

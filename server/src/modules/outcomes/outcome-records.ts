@@ -30,7 +30,7 @@ export function listContractOutcomes({ db, orgId }: OrgContext, contractId: stri
   return getContractOutcomesQuery(db).all({ id: contractId, orgId });
 }
 
-export function isFosterInProgress(outcome: Outcome): boolean {
+export function isFosterInProgress(outcome: Pick<Outcome, 'type' | 'status' | 'endDate'>): boolean {
   return outcome.type === 'foster' && outcome.status === 'completed' && outcome.endDate === null;
 }
 

@@ -4,6 +4,7 @@ import { animalReferenceSchema } from '../animals/animal-reference.ts';
 import { staySchema } from '../animals/stays.schemas.ts';
 import { contractTemplateSummarySchema } from '../contract-templates/contract-templates.schemas.ts';
 import { contractSchema } from '../contracts/contracts.schemas.ts';
+import { invoiceSchema } from '../invoices/invoices.schemas.ts';
 import { personContactSchema } from '../people/people.schemas.ts';
 import { outcomeStatusSchema, outcomeTypeSchema } from './outcome-types.ts';
 
@@ -38,6 +39,8 @@ export const outcomeSchema = z
     stayDayCount: z.int(),
     /** Absent for an outcome without one, and for a user who may not record this type of outcome. */
     contract: contractSchema.optional(),
+    /** The invoice for the fee of `contract`, once that is signed. */
+    invoice: invoiceSchema.optional(),
     /** The other outcomes that the same contract covers. */
     relatedOutcomes: z.array(outcomeSummarySchema),
     returnDeadline: z.string().nullable(),

@@ -51,7 +51,16 @@ export const outcomes = sqliteTable(
     index('outcomes_status').on(table.orgId, table.status, table.date, table.createdAt, table.id),
     index('outcomes_type').on(table.orgId, table.type, table.status, table.date, table.createdAt, table.id),
     index('outcomes_active_foster')
-      .on(table.orgId, table.type, table.status, table.endDate, table.date, table.createdAt, table.id)
+      .on(
+        table.orgId,
+        table.type,
+        table.status,
+        table.endDate,
+        table.date,
+        table.createdAt,
+        table.id,
+        table.personId,
+      )
       .where(sql`type = 'foster' and status = 'completed' and end_date is null`),
     index('outcomes_animal').on(table.animalId, table.orgId, table.status, table.type, table.endDate),
     index('outcomes_stay').on(table.stayId, table.orgId),

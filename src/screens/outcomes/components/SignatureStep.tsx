@@ -65,7 +65,7 @@ export function SignatureStep({ outcome, contract, form, isSaving, onSubmit, onB
           </View>
         </ScreenScrollView>
       </View>
-      <View className="gap-1 pb-2" style={{ paddingHorizontal: gutter }}>
+      <View className="w-full max-w-[720px] gap-1 self-center pb-2" style={{ paddingHorizontal: gutter }}>
         <SignatureField control={form.control} name="strokes" label={t('signing.signature')} />
         <ConsentField control={form.control} name="hasConsented" label={t('signing.consent')} />
       </View>

@@ -19,14 +19,14 @@ import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
-import { getCurrentAdoptionOptions, recordAdoptionReturnMutation, type Outcome } from '@/services/api';
+import {
+  getCurrentAdoptionOptions,
+  getOutcomeOptions,
+  recordAdoptionReturnMutation,
+  type Outcome,
+} from '@/services/api';
 import { adoptionReturnFormSchema } from '../outcome-forms';
 import { OutcomePaymentCard } from './OutcomePaymentCard';
-
-interface RefundOfferProps {
-  adoption: Outcome;
-  invoiceId: string;
-}
 
 function AdoptionParties({ adoption }: { adoption: Outcome }) {
   return (
@@ -42,8 +42,9 @@ function AdoptionParties({ adoption }: { adoption: Outcome }) {
   );
 }
 
-function RefundOffer({ adoption, invoiceId }: RefundOfferProps) {
+function RefundOffer({ adoption }: { adoption: Outcome }) {
   const navigation = useAppNavigation();
+  const { invoice } = useApiQuery(getOutcomeOptions({ path: { id: adoption.id } })).data ?? adoption;
   return (
     <ScreenScaffold
       title={t('outcomes.adoptionReturn.title')}
@@ -57,7 +58,7 @@ function RefundOffer({ adoption, invoiceId }: RefundOfferProps) {
         title={t('outcomes.adoptionReturn.refundTitle')}
         message={t('outcomes.adoptionReturn.refundMessage')}
       />
-      <OutcomePaymentCard invoiceId={invoiceId} />
+      {invoice && <OutcomePaymentCard invoice={invoice} />}
     </ScreenScaffold>
   );
 }
@@ -67,7 +68,7 @@ function AdoptionReturnForm({
   onRefundable,
 }: {
   adoption: Outcome;
-  onRefundable: (offer: RefundOfferProps) => void;
+  onRefundable: (adoption: Outcome) => void;
 }) {
   const navigation = useAppNavigation();
   const { getToday } = useFormat();
@@ -77,8 +78,8 @@ function AdoptionReturnForm({
   const { save, isSaving } = useSave(recordAdoptionReturnMutation(), {
     form,
     successMessage: t('outcomes.returnToCare.done', { name: animal.displayName }),
-    onSuccess: ({ refundableInvoiceId: invoiceId }) =>
-      invoiceId ? onRefundable({ adoption, invoiceId }) : navigation.goBack(),
+    onSuccess: ({ refundableInvoiceId }) =>
+      refundableInvoiceId ? onRefundable(adoption) : navigation.goBack(),
   });
 
   return (
@@ -127,15 +128,15 @@ function AdoptionReturnForm({
 
 export function AdoptionReturnScreen() {
   const { animalId } = useRouteParams<'AdoptionReturn'>();
-  const [refundOffer, setRefundOffer] = useState<RefundOfferProps>();
+  const [refundableAdoption, setRefundableAdoption] = useState<Outcome>();
   const query = useApiQuery({
     ...getCurrentAdoptionOptions({ path: { id: animalId } }),
-    enabled: !refundOffer,
+    enabled: !refundableAdoption,
   });
-  if (refundOffer) return <RefundOffer {...refundOffer} />;
+  if (refundableAdoption) return <RefundOffer adoption={refundableAdoption} />;
   return (
     <QueryScreen title={t('outcomes.adoptionReturn.title')} query={query}>
-      {(adoption) => <AdoptionReturnForm adoption={adoption} onRefundable={setRefundOffer} />}
+      {(adoption) => <AdoptionReturnForm adoption={adoption} onRefundable={setRefundableAdoption} />}
     </QueryScreen>
   );
 }

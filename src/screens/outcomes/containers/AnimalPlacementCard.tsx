@@ -7,12 +7,12 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
-import { joinDetails } from '@/lib/format';
+import { formatDate, joinDetails } from '@/lib/format';
 import { OUTCOME_SYMBOLS } from '@/lib/outcome-types';
 import { getOutcomeHistoryOptions } from '@/services/api';
 import { EndFosterSheet } from './EndFosterSheet';
 
-/** Shows the animal's unsigned contract and its foster home, or nothing when it has neither. */
+/** Shows the animal's unsigned contract, its foster home, or who took it when its latest stay closed. */
 export function AnimalPlacementCard({ animalId }: { animalId: string }) {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
@@ -21,7 +21,11 @@ export function AnimalPlacementCard({ animalId }: { animalId: string }) {
   const outcomes = history?.stays.flatMap((stay) => stay.outcomes) ?? [];
   const pending = outcomes.find((outcome) => outcome.status === 'pending');
   const foster = outcomes.find((outcome) => outcome.isActiveFoster);
-  if (!pending && !foster) return null;
+  const latestStay = history?.stays.find((stay) => !stay.voidedAt);
+  const departure = latestStay?.outcomes.find(
+    ({ type, status, person }) => type === latestStay.outcomeType && status === 'completed' && person,
+  );
+  if (!pending && !foster && !departure) return null;
 
   return (
     <>
@@ -53,6 +57,14 @@ export function AnimalPlacementCard({ animalId }: { animalId: string }) {
                 />
               )
             }
+          />
+        )}
+        {departure && (
+          <ListRow
+            title={departure.person?.name ?? ''}
+            subtitle={joinDetails(t(`labels.outcomeType.${departure.type}`), formatDate(departure.date))}
+            leading={<IconTile {...OUTCOME_SYMBOLS[departure.type]} />}
+            onPress={() => navigation.navigate('Outcome', { outcomeId: departure.id })}
           />
         )}
       </ListGroup>

@@ -1,34 +1,35 @@
 import { View } from 'react-native';
+import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
-import { IconTile } from '@/components/shared/IconTile';
-import { ListGroup } from '@/components/shared/ListGroup';
-import { ListRow } from '@/components/shared/ListRow';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { ScreenScrollView } from '@/components/shared/ScreenScrollView';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { CelebrationHeader } from '../components/CelebrationHeader';
+import { CompletionSummary } from '../components/CompletionSummary';
 import type { ContractProps } from '../components/ContractCard';
-import { TextLink } from '../components/TextLink';
-import { countCoveredAnimals, formatCheckIns, formatCoveredAnimals } from '../outcome-text';
+import { countCoveredAnimals, formatCoveredAnimals } from '../outcome-text';
 import { useContractDownload } from '../useContractDownload';
+import type { SignerLock } from '../useSignerLock';
 import { OutcomePaymentCard } from './OutcomePaymentCard';
 
-export function OutcomeCompletion({ outcome, contract }: ContractProps) {
+export function OutcomeCompletion({ outcome, contract, lock }: ContractProps & { lock: SignerLock }) {
   const navigation = useAppNavigation();
   const { gutter } = useLayout();
   const { downloadContract, isDownloading } = useContractDownload(contract);
-  const { vacatedKennel, checkInDayOffsets } = outcome;
-  const isAdoption = contract.type === 'adoption';
-  const animals = { name: formatCoveredAnimals(outcome), count: countCoveredAnimals(outcome) };
+  // The share sheet lists the contacts and apps of the phone's owner.
+  const shareContract = () => lock.runAsStaff(downloadContract);
 
   return (
     <View className="flex-1 bg-background">
       <ScreenScrollView isRefreshable={false} isPadded={false}>
         <CelebrationHeader
           animal={outcome.animal}
-          title={t(`signing.completion.title.${contract.type}`, animals)}
+          title={t(`signing.completion.title.${contract.type}`, {
+            name: formatCoveredAnimals(outcome),
+            count: countCoveredAnimals(outcome),
+          })}
           subtitle={t(`signing.completion.subtitle.${contract.type}`, {
             count: outcome.stayDayCount,
             person: outcome.person?.name,
@@ -36,63 +37,11 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
         />
         <View className="-mt-6 rounded-t-sheet bg-background pt-4">
           <View className="w-full max-w-[720px] gap-4 self-center" style={{ paddingHorizontal: gutter }}>
-            {contract.invoiceId ? <OutcomePaymentCard invoiceId={contract.invoiceId} /> : null}
-            <ListGroup>
-              <ListRow
-                title={t('signing.completion.contractSigned')}
-                subtitle={t('signing.completion.savedInFiles', animals)}
-                leading={<IconTile icon="document-text-outline" />}
-                control={
-                  <TextLink
-                    label={t('common.open')}
-                    accessibilityLabel={t('outcomes.detail.openContract')}
-                    onPress={downloadContract}
-                  />
-                }
-              />
-              {contract.emailedTo ? (
-                <ListRow
-                  title={t(isAdoption ? 'signing.completion.packQueued' : 'signing.completion.copyQueued')}
-                  subtitle={isAdoption ? t('signing.completion.packContents') : contract.emailedTo}
-                  leading={<IconTile icon="mail-outline" />}
-                />
-              ) : null}
-              {vacatedKennel && (
-                <ListRow
-                  title={t(
-                    vacatedKennel.needsCleaning
-                      ? 'signing.completion.kennelFree'
-                      : 'signing.completion.kennelSpaceFree',
-                    { code: vacatedKennel.code },
-                  )}
-                  subtitle={
-                    vacatedKennel.needsCleaning ? t('signing.completion.cleaningTaskAdded') : undefined
-                  }
-                  leading={<IconTile icon="grid-outline" />}
-                />
-              )}
-              {outcome.isActiveFoster && (
-                <ListRow
-                  title={t('signing.completion.careContinues')}
-                  subtitle={t('signing.completion.careContinuesMessage')}
-                  leading={<IconTile icon="medkit-outline" />}
-                />
-              )}
-              {outcome.isActiveFoster && outcome.isKeptListed && (
-                <ListRow
-                  title={t('outcomes.listed')}
-                  subtitle={t('outcomes.form.keepListedHint')}
-                  leading={<IconTile icon="globe-outline" />}
-                />
-              )}
-              {checkInDayOffsets.length > 0 && (
-                <ListRow
-                  title={t('signing.completion.checkIns')}
-                  subtitle={formatCheckIns(checkInDayOffsets)}
-                  leading={<IconTile icon="calendar-outline" />}
-                />
-              )}
-            </ListGroup>
+            {lock.isLocked && (
+              <Banner tone="info" icon="phone-portrait-outline" title={t('signing.handBack')} />
+            )}
+            {outcome.invoice && <OutcomePaymentCard invoice={outcome.invoice} runAction={lock.runAsStaff} />}
+            <CompletionSummary outcome={outcome} contract={contract} onOpenContract={shareContract} />
           </View>
         </View>
       </ScreenScrollView>
@@ -102,7 +51,7 @@ export function OutcomeCompletion({ outcome, contract }: ContractProps) {
           icon="share-outline"
           variant="secondary"
           isBusy={isDownloading}
-          onPress={downloadContract}
+          onPress={shareContract}
         />
         <Button label={t('common.done')} isFlexible onPress={() => navigation.goBack()} />
       </ScreenFooter>

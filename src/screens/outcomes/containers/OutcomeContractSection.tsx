@@ -40,7 +40,7 @@ export function OutcomeContractSection({ outcome, contract }: ContractProps) {
           ) : null}
         </ListGroup>
       ) : null}
-      {contract.invoiceId ? <OutcomePaymentCard invoiceId={contract.invoiceId} /> : null}
+      {outcome.invoice && <OutcomePaymentCard invoice={outcome.invoice} />}
       <ContractCard
         outcome={outcome}
         contract={contract}

@@ -8,14 +8,17 @@ import { Button } from '@/components/shared/Button';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
-import { QueryBoundary } from '@/components/shared/QueryBoundary';
-import { ListSkeleton } from '@/components/shared/Skeleton';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { t } from '@/i18n';
-import { getInvoiceOptions, type Invoice, type PaymentKind } from '@/services/api';
+import type { Invoice, PaymentKind } from '@/services/api';
 
-function PaymentCard({ invoice }: { invoice: Invoice }) {
+interface OutcomePaymentCardProps {
+  invoice: Invoice;
+  /** Receives each of the card's actions, and decides when it runs. */
+  runAction?: (action: () => void) => unknown;
+}
+
+export function OutcomePaymentCard({ invoice, runAction = (action) => action() }: OutcomePaymentCardProps) {
   const navigation = useAppNavigation();
   const { isPermitted } = useInvoicePermissions(invoice);
   const { sharePdf, isDownloading } = useInvoiceDocument(invoice);
@@ -30,11 +33,11 @@ function PaymentCard({ invoice }: { invoice: Invoice }) {
             <Button
               label={t('invoices.payment.record')}
               size="small"
-              onPress={() => setSheetKind('payment')}
+              onPress={() => runAction(() => setSheetKind('payment'))}
             />
           )}
           {invoice.paidCents > 0 && (
-            <View className="flex-row gap-2.5">
+            <View className="flex-row flex-wrap gap-2.5">
               <Button
                 label={t('invoices.receipt')}
                 icon="share-outline"
@@ -42,7 +45,7 @@ function PaymentCard({ invoice }: { invoice: Invoice }) {
                 size="small"
                 isFlexible
                 isBusy={isDownloading}
-                onPress={sharePdf}
+                onPress={() => runAction(sharePdf)}
               />
               {isPermitted('refund') && (
                 <Button
@@ -50,7 +53,7 @@ function PaymentCard({ invoice }: { invoice: Invoice }) {
                   variant="neutral"
                   size="small"
                   isFlexible
-                  onPress={() => setSheetKind('refund')}
+                  onPress={() => runAction(() => setSheetKind('refund'))}
                 />
               )}
             </View>
@@ -60,20 +63,10 @@ function PaymentCard({ invoice }: { invoice: Invoice }) {
           title={`${t('invoices.invoice')} ${invoice.number}`}
           subtitle={invoice.description}
           leading={<IconTile icon="receipt-outline" tone="info" />}
-          onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+          onPress={() => runAction(() => navigation.navigate('Invoice', { invoiceId: invoice.id }))}
         />
       </ListGroup>
       {sheetKind && <PaymentSheet invoice={invoice} kind={sheetKind} onClose={() => setSheetKind(null)} />}
     </>
-  );
-}
-
-/** The fee of a completed outcome, for a user who may read its invoice. */
-export function OutcomePaymentCard({ invoiceId }: { invoiceId: string }) {
-  const query = useApiQuery(getInvoiceOptions({ path: { id: invoiceId } }));
-  return (
-    <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
-      {(invoice) => <PaymentCard invoice={invoice} />}
-    </QueryBoundary>
   );
 }

@@ -5,17 +5,18 @@ import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 import { getOutcomePermission } from '@/lib/outcome-types';
-import { countOutcomesOptions } from '@/services/api';
+import { countOutcomesOptions, listOutcomesInfiniteOptions } from '@/services/api';
 import { OutcomeTypeSheet, type LiveOutcomeType } from '../components/OutcomeTypeSheet';
 import { OutcomeList, type OutcomeView } from './OutcomeList';
 
 const ANIMAL_FILTERS: Partial<Record<LiveOutcomeType, AnimalPickerOptions['filter']>> = {
-  adoption: { status: 'adoptable' },
+  adoption: { scope: 'adoptable_or_fostered' },
   foster: { scope: 'on_site' },
 };
 
@@ -38,6 +39,8 @@ export function OutcomesScreen() {
   ];
   const defaultView = counts?.pendingCount === 0 ? 'completed' : 'pending';
   const view = viewOptions.find(({ value }) => value === requestedView)?.value ?? defaultView;
+  // The default view depends on the counts, so its alternative loads in parallel with them.
+  usePagedQuery(listOutcomesInfiniteOptions({ query: { view: requestedView ? view : 'completed' } }));
   const startAction: IconAction | undefined = canWrite('outcomes:write')
     ? { icon: 'add', label: t('outcomes.startOutcome'), onPress: () => setIsChoosingType(true) }
     : undefined;

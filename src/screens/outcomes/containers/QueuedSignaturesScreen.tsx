@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
 import { Banner } from '@/components/shared/Banner';
-import { Button } from '@/components/shared/Button';
+import { Button, type ButtonAction } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { HoldRefusalSheet } from '@/components/shared/holds/HoldRefusalSheet';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useConfirmation } from '@/context/DialogContext';
+import { useSession } from '@/context/SessionContext';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
@@ -24,17 +25,30 @@ import {
   type QueuedSignature,
 } from '@/services/queued-signatures';
 
+function SignatureStatus({ refusalMessage, action }: { refusalMessage?: string; action?: ButtonAction }) {
+  return (
+    <Banner
+      tone={refusalMessage ? 'danger' : 'info'}
+      icon={refusalMessage ? 'alert-circle-outline' : 'cloud-upload-outline'}
+      title={t(refusalMessage ? 'signing.queued.refused' : 'signing.queued.waiting')}
+      message={refusalMessage ?? t('signing.queued.waitingMessage')}
+      action={action}
+    />
+  );
+}
+
 function QueuedSignatureCard({ entry }: { entry: QueuedSignature }) {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
+  const { user } = useSession();
   const showSnackbar = useSnackbar();
   const { formatDateTime } = useFormat();
   const [holdRefusal, setHoldRefusal] = useState<ErrorBody | null>(null);
   const { refusal, signature } = entry;
   const { mutate: sendSignature, isPending } = useMutation({
-    mutationFn: () => sendQueuedSignature(entry),
+    mutationFn: () => sendQueuedSignature(entry, user.id),
     onSuccess(result) {
-      if (result === 'sent') navigation.replace('SignContract', { outcomeId: entry.outcomeId });
+      if (result === 'sent') navigation.replace('Outcome', { outcomeId: entry.outcomeId });
       else showSnackbar(t(result === 'refused' ? 'signing.queued.refused' : 'signing.queued.stillWaiting'));
     },
   });
@@ -64,22 +78,10 @@ function QueuedSignatureCard({ entry }: { entry: QueuedSignature }) {
         )}
       />
       <View className="gap-2.5">
-        {refusal ? (
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            title={t('signing.queued.refused')}
-            message={Object.values(refusal.fieldErrors ?? {}).join('\n') || refusal.message}
-            action={holdAction}
-          />
-        ) : (
-          <Banner
-            tone="info"
-            icon="cloud-upload-outline"
-            title={t('signing.queued.waiting')}
-            message={t('signing.queued.waitingMessage')}
-          />
-        )}
+        <SignatureStatus
+          refusalMessage={refusal && (Object.values(refusal.fieldErrors ?? {}).join('\n') || refusal.message)}
+          action={holdAction}
+        />
         <View className="flex-row gap-2.5">
           <Button
             label={t('common.discard')}
@@ -115,12 +117,9 @@ export function QueuedSignaturesScreen() {
         hasPermission(getOutcomePermission(entry.type)) ? (
           <QueuedSignatureCard key={entry.contractId} entry={entry} />
         ) : (
-          <Banner
+          <SignatureStatus
             key={entry.contractId}
-            tone="info"
-            icon="lock-closed-outline"
-            title={entry.title}
-            message={t('signing.queued.needsRoleMessage')}
+            refusalMessage={entry.refusal && t('signing.queued.needsRoleMessage')}
           />
         ),
       )}

@@ -1,11 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
-import { useConfirmation } from '@/context/DialogContext';
 import { useAppForm } from '@/hooks/useAppForm';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { t } from '@/i18n';
 import type { Signature } from '@/services/api';
 import { ContractCard, type ContractProps } from '../components/ContractCard';
@@ -18,10 +15,7 @@ interface SigningStepsProps extends ContractProps {
   onSign: (signature: Signature) => void;
 }
 
-/** The steps during which the signer holds the device. Every way of leaving them asks for a member of staff. */
 export function SigningSteps({ outcome, contract, isSaving, onSign }: SigningStepsProps) {
-  const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const [step, setStep] = useState<'review' | 'signature'>('review');
   const personName = outcome.person?.name ?? '';
   const form = useAppForm(signatureFormSchema, {
@@ -29,18 +23,6 @@ export function SigningSteps({ outcome, contract, isSaving, onSign }: SigningSte
     signerName: contract.type === 'rescue' ? '' : personName,
     strokes: [],
     hasConsented: false,
-  });
-
-  usePreventRemove(true, async ({ data }) => {
-    if (step === 'signature') return setStep('review');
-    const isConfirmed = await requestConfirmation({
-      title: t('signing.leaveTitle'),
-      message: t('signing.leaveMessage'),
-      confirmLabel: t('signing.leave'),
-      cancelLabel: t('signing.stay'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
   });
 
   if (step === 'signature') {

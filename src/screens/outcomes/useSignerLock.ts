@@ -1,0 +1,44 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useConfirmation, type DialogOptions } from '@/context/DialogContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { t } from '@/i18n';
+
+const UNSIGNED_DIALOG: DialogOptions = {
+  title: t('signing.handBack'),
+  message: t('signing.leaveMessage'),
+  confirmLabel: t('signing.leave'),
+  cancelLabel: t('signing.stay'),
+  isDestructive: true,
+};
+
+const SIGNED_DIALOG: DialogOptions = {
+  title: t('signing.handBack'),
+  message: t('signing.unlockMessage'),
+  confirmLabel: t('signing.unlock'),
+};
+
+export interface SignerLock {
+  isLocked: boolean;
+  /** Runs `action` once a member of staff has taken the device back. */
+  runAsStaff: (action?: () => void) => Promise<void>;
+}
+
+/** Keeps the signer on the screen: every way of leaving it needs a member of staff. */
+export function useSignerLock(isAwaitingSignature: boolean): SignerLock {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const [isLocked, setIsLocked] = useState(true);
+
+  async function runAsStaff(action?: () => void) {
+    if (isLocked) {
+      if (!(await requestConfirmation(isAwaitingSignature ? UNSIGNED_DIALOG : SIGNED_DIALOG))) return;
+      setIsLocked(false);
+    }
+    action?.();
+  }
+
+  usePreventRemove(isLocked, ({ data }) => runAsStaff(() => navigation.dispatch(data.action)));
+
+  return { isLocked, runAsStaff };
+}
