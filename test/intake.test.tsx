@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { createOrganisation, type TestAccount } from '../dev/test-api';
+import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
 import { Camera } from './support/mocks/expo-camera';
 import { decodedImage, manipulatorContext } from './support/mocks/expo-image-manipulator';
 import { fillField, pressControl, renderApp, setNetworkAvailable } from './support/render-app';
@@ -29,6 +29,24 @@ async function getSavedAnimal(admin: TestAccount) {
   const { items } = await admin.get('/animals');
   return admin.get(`/animals/${items[0].id}`);
 }
+
+it('records a stray with a photo and a kennel in five taps from Home', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/kennels', { code: 'D1' });
+  await renderApp(await createColleague(admin, 'staff'));
+
+  await pressControl('Add intake');
+  await takePhoto();
+  await pressControl('Dog', 'radio');
+  await screen.findByLabelText('Kennel: D1');
+  await pressControl('Save intake');
+
+  expect(await getSavedAnimal(admin)).toMatchObject({
+    intakeType: 'stray',
+    kennel: { code: 'D1' },
+    photoKeys: [expect.any(String)],
+  });
+});
 
 it('uploads camera and gallery photos as reduced JPEGs', async () => {
   const admin = await createOrganisation();

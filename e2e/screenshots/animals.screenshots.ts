@@ -52,3 +52,38 @@ test('other animal records', async ({ page }) => {
     await saveScreenshot(page, `animals/detail-${status}`);
   }
 });
+
+test('long names', async ({ page }) => {
+  const admin = await createOrganisation();
+  const kennel = await admin.post('/kennels', {
+    code: 'Quarantine-Annexe-12B',
+    ward: 'Margaret Featherstonehaugh Memorial Isolation Wing',
+  });
+  const animal = await admin.post('/animals', {
+    species: 'dog',
+    intakeType: 'stray',
+    name: 'Sir Bartholomew Wigglesworth-Montgomery the Third',
+    breed: 'Nova Scotia Duck Tolling Retriever and Petit Basset Griffon Vendéen mix',
+    warnings: ['Climbs fences and opens gates when left alone in the yard'],
+    kennelId: kennel.id,
+  });
+  const person = await admin.post('/people', { name: 'María Guadalupe Fernández de Córdoba y Villaseñor' });
+  const outcome = await admin.post('/outcomes', {
+    type: 'foster',
+    animalId: animal.id,
+    personId: person.id,
+    feeCents: 125_000,
+  });
+  await admin.post(`/animals/${animal.id}/holds`, { kind: 'bite', reason: 'Bit a visitor' });
+  const paths = {
+    list: '/animals',
+    detail: `/animals/${animal.id}`,
+    kennels: '/kennels',
+    outcomes: '/outcomes',
+    contract: `/outcomes/${outcome.id}/sign`,
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await openApp(page, admin, path);
+    await saveScreenshot(page, `animals/long-${name}`);
+  }
+});

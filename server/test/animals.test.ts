@@ -51,6 +51,7 @@ describe('GET /animals', () => {
     [{ sort: 'name' }, ['bo', 'Émile', 'Fern', 'Gone']],
     [{ scope: 'current' }, ['Émile', 'bo', 'Fern']],
     [{ scope: 'on_site', hasKennel: false }, ['bo']],
+    [{ scope: 'adoptable_or_fostered' }, ['Émile', 'Fern']],
     [{ status: 'returned' }, ['Gone']],
     [{ species: 'cat' }, ['Émile']],
     [{ hasHold: true }, ['bo']],

@@ -139,6 +139,14 @@ describe('POST /litters', () => {
     ]);
   });
 
+  it("lists the other members in each animal's detail", async () => {
+    const client = await createTestClient();
+
+    const { animals } = (await client.post('/litters', litter)).body;
+
+    expect((await client.get(`/animals/${animals[0].id}`)).body.littermates).toMatchObject([{ name: 'Ash' }]);
+  });
+
   it('creates no animal when the kennel cannot hold them all', async () => {
     const client = await createTestClient();
     const kennel = await createKennel(client);

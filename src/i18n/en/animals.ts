@@ -120,8 +120,6 @@ export const animals = {
     archivedMessage: 'Its intake was voided, so it is in no list or report.',
     ownedTitle: 'A pet in the community',
     ownedMessage: 'Not in your care, and not counted in shelter figures.',
-    listingIncompleteTitle: 'Not on the adoption sites yet',
-    listingIncompleteMessage: 'A listing needs a photo and a description.',
     littermates: 'Littermates',
     stays_one: 'Stay',
     stays_other: 'Stays',

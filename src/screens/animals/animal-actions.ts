@@ -1,22 +1,16 @@
 import type { TonedIcon } from '@/components/shared/IconTile';
+import { OUTCOME_SYMBOLS } from '@/lib/outcome-types';
 import type { AnimalAction } from '@/services/api';
 
 export const ACTION_SYMBOLS: Record<AnimalAction, TonedIcon> = {
+  ...OUTCOME_SYMBOLS,
   edit: { icon: 'create-outline', tone: 'info' },
   move_kennel: { icon: 'grid-outline', tone: 'info' },
   add_task: { icon: 'checkbox-outline', tone: 'info' },
   mark_adoptable: { icon: 'heart-outline', tone: 'success' },
   unmark_adoptable: { icon: 'heart-dislike-outline', tone: 'warning' },
-  adoption: { icon: 'heart-outline', tone: 'success' },
-  foster: { icon: 'home-outline', tone: 'tertiary' },
-  rescue: { icon: 'swap-horizontal-outline', tone: 'success' },
-  return_to_owner: { icon: 'person-outline', tone: 'success' },
-  return_to_field: { icon: 'trail-sign-outline', tone: 'success' },
   adoption_return: { icon: 'arrow-undo-outline', tone: 'warning' },
   reintake: { icon: 'enter-outline', tone: 'info' },
-  lost_in_care: { icon: 'help-circle-outline', tone: 'warning' },
-  died_in_care: { icon: 'leaf-outline', tone: 'neutral' },
-  euthanasia: { icon: 'moon-outline', tone: 'neutral' },
   cremation: { icon: 'flower-outline', tone: 'neutral' },
 };
 

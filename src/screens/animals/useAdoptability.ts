@@ -12,17 +12,20 @@ function formatTaskList(titles: string[]): string {
   return lines.join('\n');
 }
 
-export function useAdoptability({ id, displayName: name, openTaskTitles = [] }: Animal) {
+export function useAdoptability() {
   const requestConfirmation = useConfirmation();
   const { save: saveUndo } = useSave(setAdoptabilityMutation());
   const { save, isSaving } = useSave(setAdoptabilityMutation(), {
-    successMessage: (_, { body }) =>
+    successMessage: ({ displayName: name }, { body }) =>
       t(body.isAdoptable ? 'animals.markedAdoptable' : 'animals.markedNotAdoptable', { name }),
     onUndo: (_, { path, body }) => saveUndo({ path, body: { isAdoptable: !body.isAdoptable } }),
   });
 
   /** Open tasks warn before an animal becomes adoptable; they do not block it. */
-  async function setAdoptability(isAdoptable: boolean) {
+  async function setAdoptability(
+    { id, displayName: name, openTaskTitles = [] }: Animal,
+    isAdoptable: boolean,
+  ) {
     if (isAdoptable && openTaskTitles.length > 0) {
       const isConfirmed = await requestConfirmation({
         title: t('animals.openTasksTitle', { name, count: openTaskTitles.length }),

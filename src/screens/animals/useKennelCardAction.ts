@@ -5,18 +5,18 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { downloadKennelCard, type Animal } from '@/services/api';
 
-export function useKennelCardAction({ id, displayName, status }: Animal): IconAction | undefined {
+export function useKennelCardAction(animal: Animal | undefined): IconAction | undefined {
   const { hasPermission } = usePermissions();
   const { startDownload, isDownloading } = useDownload();
-  if (!hasPermission('kennels:read') || !hasOpenStay(status)) return undefined;
+  if (!animal || !hasOpenStay(animal.status) || !hasPermission('kennels:read')) return undefined;
   return {
     icon: 'print-outline',
     label: t('animals.kennelCard'),
     isBusy: isDownloading,
     onPress: () =>
       startDownload({
-        fileName: t('animals.kennelCardFileName', { name: displayName }),
-        request: (options) => downloadKennelCard({ ...options, path: { id } }),
+        fileName: t('animals.kennelCardFileName', { name: animal.displayName }),
+        request: (options) => downloadKennelCard({ ...options, path: { id: animal.id } }),
       }),
   };
 }

@@ -11,8 +11,10 @@ import { isOpenTask } from '../tasks/task-conditions.ts';
 import { tasks } from '../tasks/tasks.tables.ts';
 import { hasPermission } from '../users/permissions.ts';
 import { listPermittedActions } from './animal-actions.ts';
+import { listAnimals } from './animal-list.service.ts';
 import { toAnimalReference } from './animal-reference.ts';
-import type { AnimalDetail } from './animal-views.schemas.ts';
+import type { AnimalDetail, AnimalSummary } from './animal-views.schemas.ts';
+import { MAX_LITTER_SIZE } from './animals.schemas.ts';
 import { animals, type Animal, type Stay } from './animals.tables.ts';
 import { deriveHoldFields, deriveStayFields } from './derived-fields.ts';
 import { toStayView } from './stay-views.service.ts';
@@ -47,6 +49,12 @@ function listOpenTaskTitles(context: RequestContext, stay: Stay | undefined): st
   return rows.map((row) => row.title);
 }
 
+function listLittermates(context: RequestContext, { id, litterId }: Animal): AnimalSummary[] {
+  if (!litterId) return [];
+  const { items } = listAnimals(context, { litterId, sort: 'name', limit: MAX_LITTER_SIZE });
+  return items.filter((littermate) => littermate.id !== id);
+}
+
 export function toAnimalDetail(context: RequestContext, animal: Animal): AnimalDetail {
   const latestStay = findLatestStay(context, animal.id);
   const today = getToday(context);
@@ -62,6 +70,7 @@ export function toAnimalDetail(context: RequestContext, animal: Animal): AnimalD
       ? listOpenTaskTitles(context, latestStay)
       : undefined,
     kennel: animal.kennelId ? getRecord(context, kennels, animal.kennelId) : null,
+    littermates: listLittermates(context, animal),
     latestStay: latestStay && toStayView(context, latestStay),
     staffNotes: hasPermission(context, 'animals:write') ? animal.staffNotes : undefined,
     actions: listPermittedActions(context, animal),

@@ -53,6 +53,7 @@ export const animalDetailSchema = z
     warnings: z.array(z.string()),
     adoptionFeeCents: z.int().nullable(),
     litterId: z.string().nullable(),
+    littermates: z.array(animalSummarySchema),
     photoKeys: z.array(z.string()),
     description: z.string(),
     /** Absent without `animals:write`. */

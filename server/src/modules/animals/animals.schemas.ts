@@ -15,6 +15,7 @@ import { animalStatusSchema, sexSchema, sizeSchema, speciesSchema, triStateSchem
 import { TIMELINE_KINDS } from './timeline.tables.ts';
 
 export const MAX_PHOTO_COUNT = 12;
+export const MAX_LITTER_SIZE = 20;
 
 export const animalProfileSchema = z.object({
   species: speciesSchema,
@@ -47,7 +48,7 @@ export const listAnimalsQuerySchema = pageQuerySchema.extend({
   search: freeText().optional(),
   status: animalStatusSchema.optional(),
   /** `current` is every animal with an open stay; `on_site` excludes those in foster homes. */
-  scope: z.enum(['current', 'on_site']).meta({ id: 'AnimalScope' }).optional(),
+  scope: z.enum(['current', 'on_site', 'adoptable_or_fostered']).meta({ id: 'AnimalScope' }).optional(),
   species: speciesSchema.optional(),
   kennelId: idSchema.optional(),
   litterId: idSchema.optional(),

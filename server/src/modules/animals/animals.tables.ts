@@ -20,6 +20,7 @@ import {
   SPECIES,
   TRI_STATES,
 } from './animal-enums.ts';
+import { hasListableStatus, LISTING_FLAGS } from './listing-index.ts';
 
 // SQLite uses a partial index only when the query repeats its condition with literals.
 const currentStatusList = sql.raw(`('${CURRENT_STATUSES.join("', '")}')`);
@@ -104,16 +105,37 @@ export const animals = sqliteTable(
     index('animals_current_name')
       .on(table.orgId, table.sortKey, table.sequenceNumber)
       .where(sql`status in ${currentStatusList}`),
-    index('animals_species_birth').on(table.id, table.species, table.estimatedBirthDate),
+    index('animals_species_birth').on(
+      table.id,
+      table.species,
+      table.estimatedBirthDate,
+      table.status,
+      table.archivedAt,
+    ),
     index('animals_litter')
       .on(table.litterId, table.orgId)
       .where(sql`litter_id is not null`),
     index('animals_kennel')
-      .on(table.kennelId, table.orgId)
+      .on(table.kennelId, table.orgId, table.id)
+      .where(sql`kennel_id is not null`),
+    index('animals_housed')
+      .on(table.orgId, table.kennelId)
       .where(sql`kennel_id is not null`),
     index('animals_microchip')
       .on(table.microchip, table.orgId)
       .where(sql`microchip is not null`),
+    index('animals_listing')
+      .on(
+        table.orgId,
+        table.species,
+        table.breed,
+        table.size,
+        ...Object.values(LISTING_FLAGS),
+        table.status,
+        table.id,
+        table.sequenceNumber,
+      )
+      .where(hasListableStatus),
     index('animals_external_id')
       .on(table.orgId, table.externalId)
       .where(sql`external_id is not null`),

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.ts';
 import { animalReferenceSchema } from '../animals/animal-reference.ts';
-import { animalProfileSchema } from '../animals/animals.schemas.ts';
+import { animalProfileSchema, MAX_LITTER_SIZE } from '../animals/animals.schemas.ts';
 import { intakeFactsSchema } from '../animals/stays.schemas.ts';
-
-const MAX_LITTER_SIZE = 20;
 
 const arrivalSchema = intakeFactsSchema.extend({
   kennelId: idSchema.nullish(),

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';

@@ -1,11 +1,10 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { getToday } from '../../lib/dates.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { ON_SITE_STATUSES, type Species } from '../animals/animal-enums.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { hasActiveHold } from '../holds/hold-conditions.ts';
+import { isHeldAnimal } from '../animals/held-animals.ts';
 import { isOnMedication } from '../medications/medication-state.ts';
 import type { BoardOccupant, BoardWard, KennelBoard } from './kennel-board.schemas.ts';
 import { boardOrder, isActiveKennel } from './kennels.service.ts';
@@ -34,7 +33,7 @@ function groupOccupants(context: OrgContext): Map<string | null, BoardOccupant[]
       photoKey: animalReferenceColumns.photoKey,
       kennelId: animals.kennelId,
       marker: sql<BoardOccupant['marker']>`case
-        when ${hasActiveHold(getToday(context))} then 'hold'
+        when ${isHeldAnimal(context)} then 'hold'
         when ${isOnMedication} then 'medication'
         when ${animals.status} = 'adoptable' then 'adoptable' end`,
     })

@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, gt, gte, inArray, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getUnarchivedRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { toSortKey } from '../../lib/text.ts';
@@ -32,14 +33,18 @@ export function isInWard(ward: string): SQL | undefined {
   return and(eq(kennels.wardSortKey, toSortKey(ward)), eq(kennels.ward, ward));
 }
 
-/** Loads the occupants of `kennelRows` in one query, and returns a function that adds them to one of the rows. */
-function createOccupantMapper(context: OrgContext, kennelRows: Kennel[]) {
-  const kennelIds = kennelRows.map((kennel) => kennel.id);
-  const rows = context.db
+const getOccupantsQuery = definePreparedQuery((db) =>
+  db
     .select({ ...animalReferenceColumns, kennelId: animals.kennelId })
     .from(animals)
-    .where(inArray(animals.kennelId, kennelIds))
-    .all();
+    .where(sql`${animals.kennelId} in (select value from json_each(${sql.placeholder('kennelIds')}))`)
+    .prepare(),
+);
+
+/** Loads the occupants of `kennelRows` in one query, and returns a function that adds them to one of the rows. */
+function createOccupantMapper(context: OrgContext, kennelRows: Kennel[]) {
+  const kennelIds = JSON.stringify(kennelRows.map((kennel) => kennel.id));
+  const rows = getOccupantsQuery(context.db).all({ kennelIds });
   return (kennel: Kennel): KennelWithOccupants => {
     const occupants = rows.filter((row) => row.kennelId === kennel.id);
     return { ...kennel, occupants, freeSpaceCount: kennel.capacity - occupants.length };

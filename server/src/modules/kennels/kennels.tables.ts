@@ -24,7 +24,18 @@ export const kennels = sqliteTable(
     uniqueIndex('kennels_code')
       .on(table.orgId, table.sortKey)
       .where(sql`archived_at is null`),
-    index('kennels_board').on(table.orgId, table.wardSortKey, table.ward, table.sortKey, table.id),
+    // The trailing columns let the board and the intake proposal read this index without the table.
+    index('kennels_board').on(
+      table.orgId,
+      table.wardSortKey,
+      table.ward,
+      table.sortKey,
+      table.id,
+      table.archivedAt,
+      table.code,
+      table.capacity,
+      table.species,
+    ),
   ],
 );
 

@@ -22,7 +22,7 @@ function listTraitBadges(animal: Animal): BadgeProps[] {
 
 export function StatusAndHoldBadges({ animal }: { animal: Animal }) {
   return (
-    <View className="flex-row gap-1.5">
+    <View className="max-w-full flex-row flex-wrap gap-1.5">
       {animal.isOnHold && <HoldBadge kind={animal.holdKind} />}
       <AnimalStatusBadge status={animal.status} />
     </View>

@@ -2,8 +2,8 @@ import { Banner } from '@/components/shared/Banner';
 import { t } from '@/i18n';
 import type { Animal } from '@/services/api';
 
-/** Explains a record that is outside the usual journey, or an adoptable animal that cannot be listed. */
-export function AnimalNotice({ animal, onEdit }: { animal: Animal; onEdit?: () => void }) {
+/** Explains a record that is outside the usual journey. */
+export function AnimalNotice({ animal }: { animal: Animal }) {
   if (animal.archivedAt) {
     return (
       <Banner
@@ -14,24 +14,13 @@ export function AnimalNotice({ animal, onEdit }: { animal: Animal; onEdit?: () =
       />
     );
   }
-  if (animal.status === 'owned') {
-    return (
-      <Banner
-        tone="info"
-        icon="home-outline"
-        title={t('animals.detail.ownedTitle')}
-        message={t('animals.detail.ownedMessage')}
-      />
-    );
-  }
-  if (!onEdit || animal.status !== 'adoptable' || (animal.photoKey && animal.description)) return null;
+  if (animal.status !== 'owned') return null;
   return (
     <Banner
-      tone="warning"
-      icon="globe-outline"
-      title={t('animals.detail.listingIncompleteTitle')}
-      message={t('animals.detail.listingIncompleteMessage')}
-      action={{ label: t('common.add'), onPress: onEdit }}
+      tone="info"
+      icon="home-outline"
+      title={t('animals.detail.ownedTitle')}
+      message={t('animals.detail.ownedMessage')}
     />
   );
 }

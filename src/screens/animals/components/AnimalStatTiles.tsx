@@ -1,5 +1,5 @@
-import { formatTimeInCare, hasOpenStay } from '@/components/shared/animals/animal-text';
 import { View } from 'react-native';
+import { formatTimeInCare, hasOpenStay } from '@/components/shared/animals/animal-text';
 import { StatTile } from '@/components/shared/StatTile';
 import { useSession } from '@/context/SessionContext';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,11 +28,13 @@ export function AnimalStatTiles({ animal }: { animal: Animal }) {
       { label: t('animals.detail.lastStay'), value: t('common.elapsedDays', { count: latestStay.dayCount }) },
     );
   }
-  if (tiles.length === 0 && weightGrams === null) return null;
-  tiles.push({
-    label: t('animals.detail.weight'),
-    value: weightGrams ? formatWeight(weightGrams, organisation.weightUnit) : EMPTY_VALUE,
-  });
+  if (weightGrams || hasOpenStay(animal.status)) {
+    tiles.push({
+      label: t('animals.detail.weight'),
+      value: weightGrams ? formatWeight(weightGrams, organisation.weightUnit) : EMPTY_VALUE,
+    });
+  }
+  if (tiles.length === 0) return null;
 
   return (
     <View className="flex-row flex-wrap gap-2.5">

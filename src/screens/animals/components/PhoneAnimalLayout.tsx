@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanners } from '@/components/layout/StatusBanners';
-import { formatIdAndTraits } from '@/components/shared/animals/animal-text';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { BottomClearanceContext, ScreenScrollView } from '@/components/shared/ScreenScrollView';
 import { t } from '@/i18n';
 import type { AnimalLayoutProps } from './animal-layout-props';
-import { StatusAndHoldBadges } from './AnimalBadges';
+import { AnimalHeading, AnimalHeadingSkeleton } from './AnimalHeading';
 import { PhotoGallery } from './PhotoGallery';
 
 const SHEET_OVERLAP = 24;
@@ -39,7 +38,7 @@ function AnimalTopBar({ animal, headerActions, isOpaque, onBack }: TopBarProps) 
         maxFontSizeMultiplier={1.4}
         className="flex-1 px-1"
       >
-        {isOpaque ? animal.displayName : ''}
+        {isOpaque ? animal?.displayName : ''}
       </AppText>
       {headerActions.map((action) => (
         <IconButton key={action.label} {...action} variant={variant} />
@@ -54,7 +53,7 @@ export function PhoneAnimalLayout({ footer, onAddPhoto, children, ...topBarProps
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
-  const photoHeight = animal.photoKey ? width / PHOTO_ASPECT_RATIO : SILHOUETTE_HEIGHT;
+  const photoHeight = animal?.photoKey === null ? SILHOUETTE_HEIGHT : width / PHOTO_ASPECT_RATIO;
 
   return (
     <View className="flex-1 bg-header" style={{ paddingTop: insets.top }}>
@@ -65,19 +64,13 @@ export function PhoneAnimalLayout({ footer, onAddPhoto, children, ...topBarProps
             isPadded={false}
             onScroll={(offsetY) => setIsPhotoHidden(offsetY > photoHeight - SHEET_OVERLAP - TOP_BAR_HEIGHT)}
           >
-            <View style={{ height: photoHeight }}>
-              <PhotoGallery animal={animal} bottomInset={SHEET_OVERLAP} onAddPhoto={onAddPhoto} />
+            <View className="bg-neutral-tint" style={{ height: photoHeight }}>
+              {animal && <PhotoGallery animal={animal} bottomInset={SHEET_OVERLAP} onAddPhoto={onAddPhoto} />}
             </View>
             <View className="grow rounded-t-sheet bg-background" style={{ marginTop: -SHEET_OVERLAP }}>
               <StatusBanners />
               <View className="px-4 pb-2 pt-4">
-                <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-                  <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} className="shrink grow">
-                    {animal.displayName}
-                  </AppText>
-                  <StatusAndHoldBadges animal={animal} />
-                </View>
-                <AppText color="textMuted">{formatIdAndTraits(animal)}</AppText>
+                {animal ? <AnimalHeading animal={animal} /> : <AnimalHeadingSkeleton />}
               </View>
               <View className="gap-4 px-4">{children}</View>
             </View>

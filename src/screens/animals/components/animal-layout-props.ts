@@ -3,7 +3,8 @@ import type { IconAction } from '@/components/shared/IconButton';
 import type { Animal } from '@/services/api';
 
 export interface AnimalLayoutProps {
-  animal: Animal;
+  /** Undefined while it loads. */
+  animal: Animal | undefined;
   headerActions: IconAction[];
   footer: ReactNode;
   onAddPhoto?: () => void;

@@ -1,3 +1,5 @@
+import { ListingGapsBanner } from '@/components/shared/feeds/ListingGapsBanner';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { ANIMAL_PROFILE_SECTIONS, ANIMAL_PROGRESS_CARDS, type AnimalSection } from '@/navigation/animal-tabs';
@@ -10,29 +12,42 @@ import { LittermatesSection } from './LittermatesSection';
 import { StaysSection } from './StaysSection';
 import { TimelineSection } from './TimelineSection';
 
-function PermittedSections({ animal, sections }: { animal: Animal; sections: AnimalSection[] }) {
-  const { hasPermission } = usePermissions();
-  return sections
-    .filter(
-      ({ permission, isRelevant }) => hasPermission(permission) && (isRelevant?.(animal.status) ?? true),
-    )
-    .map((section) => <section.component key={section.name} animalId={animal.id} />);
+export interface AnimalTabProps {
+  animalId: string;
+  /** Undefined while it loads. */
+  animal: Animal | undefined;
 }
 
 /** On a wide window the badges and facts are in the layout's first column. */
-export function AnimalProfileTab({ animal, onEdit }: { animal: Animal; onEdit?: () => void }) {
+export function AnimalProfileTab({ animalId, animal }: AnimalTabProps) {
+  const navigation = useAppNavigation();
   const { isWide } = useLayout();
+  const { hasPermission, canWrite } = usePermissions();
+
+  function renderSection({ name, permission, isRelevant, component: SectionComponent }: AnimalSection) {
+    const isExcludedByStatus = animal && isRelevant && !isRelevant(animal.status);
+    return (
+      hasPermission(permission) && !isExcludedByStatus && <SectionComponent key={name} animalId={animalId} />
+    );
+  }
+
   return (
     <>
-      <AnimalNotice animal={animal} onEdit={onEdit} />
-      <AnimalStatTiles animal={animal} />
-      {!isWide && <TraitBadges animal={animal} />}
-      <PermittedSections animal={animal} sections={ANIMAL_PROGRESS_CARDS} />
-      {!isWide && <AnimalFacts animal={animal} />}
-      <PermittedSections animal={animal} sections={ANIMAL_PROFILE_SECTIONS} />
-      {animal.litterId ? <LittermatesSection animalId={animal.id} litterId={animal.litterId} /> : null}
-      <StaysSection animalId={animal.id} />
-      <TimelineSection animalId={animal.id} />
+      {animal && <AnimalNotice animal={animal} />}
+      {canWrite('animals:write') && (
+        <ListingGapsBanner
+          animalId={animalId}
+          onEdit={() => navigation.navigate('EditAnimal', { animalId })}
+        />
+      )}
+      {animal && <AnimalStatTiles animal={animal} />}
+      {animal && !isWide && <TraitBadges animal={animal} />}
+      {ANIMAL_PROGRESS_CARDS.map(renderSection)}
+      {animal && !isWide && <AnimalFacts animal={animal} />}
+      {ANIMAL_PROFILE_SECTIONS.map(renderSection)}
+      <LittermatesSection littermates={animal?.littermates ?? []} />
+      <StaysSection animalId={animalId} />
+      <TimelineSection animalId={animalId} />
     </>
   );
 }

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { Button } from '@/components/shared/Button';
+import { ErrorState } from '@/components/shared/ErrorState';
 import type { IconAction } from '@/components/shared/IconButton';
 import { KennelFullSheet } from '@/components/shared/kennels/KennelFullSheet';
 import { MoveAnimalSheet } from '@/components/shared/kennels/MoveAnimalSheet';
-import { QueryScreen } from '@/components/shared/QueryScreen';
+import { getVisibleData } from '@/components/shared/QueryBoundary';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -21,15 +23,14 @@ import { useAdoptability } from '../useAdoptability';
 import { useKennelCardAction } from '../useKennelCardAction';
 import { AnimalTabs } from './AnimalTabs';
 
-function AnimalDetail({ animal }: { animal: Animal }) {
+function AnimalDetail({ animalId, animal }: { animalId: string; animal: Animal | undefined }) {
   const navigation = useAppNavigation();
   const { isReadOnly } = useSession().subscription;
   const AnimalLayout = useLayout().isWide ? WideAnimalLayout : PhoneAnimalLayout;
   const [openSheet, setOpenSheet] = useState<'menu' | 'move' | null>(null);
   const { moveToKennel, isMoving, refusalProps } = useKennelMove();
-  const { setAdoptability, isSaving } = useAdoptability(animal);
+  const { setAdoptability, isSaving } = useAdoptability();
   const printControl = useKennelCardAction(animal);
-  const animalId = animal.id;
 
   function runAction(action: AnimalAction) {
     switch (action) {
@@ -41,7 +42,7 @@ function AnimalDetail({ animal }: { animal: Animal }) {
         return navigation.navigate('NewTask', { animalId });
       case 'mark_adoptable':
       case 'unmark_adoptable':
-        return setAdoptability(action === 'mark_adoptable');
+        return animal && setAdoptability(animal, action === 'mark_adoptable');
       case 'adoption_return':
         return navigation.navigate('AdoptionReturn', { animalId });
       case 'reintake':
@@ -55,7 +56,7 @@ function AnimalDetail({ animal }: { animal: Animal }) {
     }
   }
 
-  const actions = isReadOnly ? [] : animal.actions;
+  const actions = animal && !isReadOnly ? animal.actions : [];
   const { pinnedActions, menuActions } = groupActions(actions);
   const toControl = (action: AnimalAction) => ({
     ...ACTION_SYMBOLS[action],
@@ -73,7 +74,7 @@ function AnimalDetail({ animal }: { animal: Animal }) {
     <Button
       key={action}
       label={t(
-        action === 'move_kennel' && !animal.kennel ? 'animals.assignKennel' : `animals.actions.${action}`,
+        action === 'move_kennel' && !animal?.kennel ? 'animals.assignKennel' : `animals.actions.${action}`,
       )}
       variant={isPrimaryAction(action) ? 'primary' : 'secondary'}
       isBusy={action === 'move_kennel' ? isMoving : isSaving}
@@ -92,8 +93,8 @@ function AnimalDetail({ animal }: { animal: Animal }) {
       onAddPhoto={editControl?.onPress}
       onBack={navigation.goBack}
     >
-      <AnimalTabs animal={animal} onEdit={editControl?.onPress} />
-      {openSheet === 'menu' && (
+      <AnimalTabs animalId={animalId} animal={animal} />
+      {animal && openSheet === 'menu' && (
         <ActionSheet
           title={animal.displayName}
           leading={<AnimalPhoto animal={animal} size={40} />}
@@ -101,7 +102,7 @@ function AnimalDetail({ animal }: { animal: Animal }) {
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === 'move' && (
+      {animal && openSheet === 'move' && (
         <MoveAnimalSheet animal={animal} onMove={moveToKennel} onClose={() => setOpenSheet(null)} />
       )}
       {refusalProps && <KennelFullSheet {...refusalProps} />}
@@ -112,9 +113,11 @@ function AnimalDetail({ animal }: { animal: Animal }) {
 export function AnimalScreen() {
   const { animalId } = useRouteParams<'Animal'>();
   const query = useApiQuery(getAnimalOptions({ path: { id: animalId } }));
+  const animal = getVisibleData(query);
+  if (animal || !query.error) return <AnimalDetail animalId={animalId} animal={animal} />;
   return (
-    <QueryScreen title={t('animals.animal')} query={query}>
-      {(animal) => <AnimalDetail key={animal.id} animal={animal} />}
-    </QueryScreen>
+    <ScreenScaffold title={t('animals.animal')} isNarrow>
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    </ScreenScaffold>
   );
 }

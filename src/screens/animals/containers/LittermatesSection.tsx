@@ -1,25 +1,24 @@
 import { AnimalRow } from '@/components/shared/animals/AnimalRow';
-import { PagedGroup } from '@/components/shared/PagedGroup';
+import { ListGroup } from '@/components/shared/ListGroup';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
-import { listAnimalsInfiniteOptions } from '@/services/api';
+import type { AnimalSummary } from '@/services/api';
 
-export function LittermatesSection({ animalId, litterId }: { animalId: string; litterId: string }) {
+export function LittermatesSection({ littermates }: { littermates: AnimalSummary[] }) {
   const navigation = useAppNavigation();
-  const query = usePagedQuery(listAnimalsInfiniteOptions({ query: { litterId } }));
-  const littermates = query.data?.filter((animal) => animal.id !== animalId);
-  if (littermates?.length === 0) return null;
+  if (littermates.length === 0) return null;
   return (
     <Section title={t('animals.detail.littermates')}>
-      <PagedGroup
-        query={{ ...query, data: littermates }}
-        renderItem={(animal) => (
-          <AnimalRow animal={animal} onPress={() => navigation.push('Animal', { animalId: animal.id })} />
-        )}
-        emptyState={null}
-      />
+      <ListGroup>
+        {littermates.map((animal) => (
+          <AnimalRow
+            key={animal.id}
+            animal={animal}
+            onPress={() => navigation.push('Animal', { animalId: animal.id })}
+          />
+        ))}
+      </ListGroup>
     </Section>
   );
 }
