@@ -38,7 +38,8 @@ test('returning animal', async ({ page }) => {
 
 test('scanner', async ({ page }) => {
   await openApp(page, await signInToDemoShelter('staff'), '/scan');
+  await saveScreenshot(page, 'intake/scanner');
   await fillField(page, 'Name, ID or microchip', '900000000000001');
   await getControl(page, 'Add intake').waitFor();
-  await saveScreenshot(page, 'intake/scanner');
+  await saveScreenshot(page, 'intake/scanner-no-match');
 });

@@ -1,4 +1,5 @@
 import { createOrganisation } from '../../dev/test-api';
+import { SIGNATURE_STROKE } from '../../dev/test-outcomes';
 import { getControl, getVisibleText, openApp, signInToDemoShelter, test } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -31,4 +32,30 @@ test('kennel set-up', async ({ page }) => {
 test('no kennels', async ({ page }) => {
   await openApp(page, await createOrganisation(), '/kennels');
   await saveScreenshot(page, 'kennels/empty');
+});
+
+test('foster homes', async ({ page }) => {
+  const admin = await createOrganisation();
+  const createCat = (name: string) => admin.post('/animals', { species: 'cat', intakeType: 'born', name });
+  const homes = { 'Aisha Nguyễn': ['Ink', 'Ash', 'Smudge'], 'Sam Rivera': ['Marble'] };
+  for (const [signerName, animalNames] of Object.entries(homes)) {
+    const { id: personId } = await admin.post('/people', { name: signerName });
+    const [animalId, ...additionalAnimalIds] = (await Promise.all(animalNames.map(createCat))).map(
+      ({ id }) => id,
+    );
+    const { contract } = await admin.post('/outcomes', {
+      type: 'foster',
+      personId,
+      animalId,
+      additionalAnimalIds,
+    });
+    await admin.post(`/contracts/${contract.id}/signature`, {
+      signerName,
+      hasConsented: true,
+      strokes: [SIGNATURE_STROKE],
+    });
+  }
+  await createCat('Hazel');
+  await openApp(page, admin, '/kennels');
+  await saveScreenshot(page, 'kennels/foster-homes');
 });

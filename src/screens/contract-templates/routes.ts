@@ -32,6 +32,5 @@ export const contractTemplateScreens: ScreenDefinitions<ContractTemplateRoutes> 
       'EditContractTemplateScreen',
     ),
     access: 'templates:configure',
-    isEditor: true,
   },
 };

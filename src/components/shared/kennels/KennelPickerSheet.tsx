@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import { listKennelsInfiniteOptions, type Kennel } from '@/services/api';
 import { AnimalPhoto } from '../AnimalPhoto';
 import { Badge } from '../Badge';
-import { Button, type ButtonAction } from '../Button';
-import { Chip } from '../Chip';
-import { EmptyState, NoResults } from '../EmptyState';
+import type { ButtonAction } from '../Button';
 import type { RecordPickerProps } from '../fields/RecordField';
+import { FilterChips } from '../FilterChips';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import { PagedGroup } from '../PagedGroup';
-import { PICKER_PAGE_SIZE } from '../PickerSheet';
-import { SearchBar } from '../SearchBar';
-import { Sheet } from '../Sheet';
+import { PICKER_PAGE_SIZE, PickerSheet } from '../PickerSheet';
 import { formatOccupantNames } from './kennel-text';
+
+const SCOPE_OPTIONS = [
+  { value: false, label: t('kennels.withSpace') },
+  { value: true, label: t('kennels.allKennels') },
+];
 
 function KennelRow({ kennel, onPress }: { kennel: Kennel; onPress: () => void }) {
   const [occupant] = kennel.occupants;
@@ -59,45 +59,21 @@ export function KennelPickerSheet({
   );
 
   return (
-    <Sheet
-      isTall
+    <PickerSheet
       title={title}
-      onClose={onClose}
-      headerContent={
-        <SearchBar placeholder={t('kennels.searchPlaceholder')} value={search} onSearch={setSearch} />
+      searchPlaceholder={t('kennels.searchPlaceholder')}
+      search={search}
+      onSearch={setSearch}
+      query={query}
+      renderItem={(kennel) => <KennelRow kennel={kennel} onPress={() => onSelect(kennel)} />}
+      emptyMessage={t('kennels.noneWithSpace')}
+      filters={
+        search === '' && (
+          <FilterChips options={SCOPE_OPTIONS} value={includesFull} onChange={setIncludesFull} />
+        )
       }
-      footer={footerAction && <Button {...footerAction} variant="neutral" isFlexible />}
-    >
-      {search === '' && (
-        <View className="flex-row gap-2">
-          <Chip
-            label={t('kennels.withSpace')}
-            isSelected={!includesFull}
-            onPress={() => setIncludesFull(false)}
-          />
-          <Chip
-            label={t('kennels.allKennels')}
-            isSelected={includesFull}
-            onPress={() => setIncludesFull(true)}
-          />
-        </View>
-      )}
-      <PagedGroup
-        query={query}
-        renderItem={(kennel) => <KennelRow kennel={kennel} onPress={() => onSelect(kennel)} />}
-        emptyState={
-          search ? (
-            <NoResults onClear={() => setSearch('')} />
-          ) : (
-            <EmptyState
-              isCompact
-              icon="grid-outline"
-              title={t(includesFull ? 'kennels.emptyTitle' : 'kennels.noneWithSpace')}
-              message={t('kennels.pickerEmptyMessage')}
-            />
-          )
-        }
-      />
-    </Sheet>
+      footerAction={footerAction}
+      onClose={onClose}
+    />
   );
 }

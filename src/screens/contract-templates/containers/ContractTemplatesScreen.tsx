@@ -57,9 +57,7 @@ function TemplateSection({
                 <Badge label={t('contractTemplates.default')} tone="success" />
               ) : undefined
             }
-            onPress={
-              canEdit ? () => navigation.navigate('EditContractTemplate', { templateId: id }) : undefined
-            }
+            onPress={() => navigation.navigate('EditContractTemplate', { templateId: id })}
           />
         ))}
       </ListGroup>

@@ -1,5 +1,9 @@
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
 import { QueryScreen } from '@/components/shared/QueryScreen';
+import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSaveAndGoBack } from '@/hooks/useSaveAndGoBack';
@@ -55,12 +59,25 @@ function EditTemplateForm({ template }: { template: ContractTemplate }) {
   );
 }
 
+function ReadOnlyTemplate({ template }: { template: ContractTemplate }) {
+  return (
+    <ScreenScaffold title={template.name} isNarrow>
+      <Card>
+        <AppText selectable>{template.body}</AppText>
+      </Card>
+    </ScreenScaffold>
+  );
+}
+
 export function EditContractTemplateScreen() {
+  const TemplateScreen = usePermissions().canWrite('templates:configure')
+    ? EditTemplateForm
+    : ReadOnlyTemplate;
   const { templateId } = useRouteParams<'EditContractTemplate'>();
   const query = useApiQuery(getContractTemplateOptions({ path: { id: templateId } }));
   return (
     <QueryScreen title={t('contractTemplates.editTemplate')} query={query}>
-      {(template) => <EditTemplateForm template={template} />}
+      {(template) => <TemplateScreen template={template} />}
     </QueryScreen>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { formatOccupantNames } from '@/components/shared/kennels/kennel-text';
 import { useColors } from '@/context/ColorContext';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { BoardKennel, BoardOccupant, OccupantMarker } from '@/services/api';
 import { findKennelMarker, MARKER_SYMBOLS } from '../occupant-markers';
@@ -37,6 +38,7 @@ function OccupantPhotos({ occupants }: { occupants: BoardOccupant[] }) {
 }
 
 export function KennelTile({ kennel, onPress }: { kennel: BoardKennel; onPress?: () => void }) {
+  const { hasLargeText } = useLayout();
   const { code, capacity, occupants } = kennel;
   const count = occupants.length;
   const marker = findKennelMarker(kennel);
@@ -71,7 +73,8 @@ export function KennelTile({ kennel, onPress }: { kennel: BoardKennel; onPress?:
         variant="caption"
         weight="semibold"
         color={count === 0 ? 'textMuted' : 'text'}
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 3 : 1}
+        className="text-center"
       >
         {caption}
       </AppText>

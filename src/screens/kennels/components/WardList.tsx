@@ -4,7 +4,7 @@ import { FilterChips } from '@/components/shared/FilterChips';
 import { Grid, useScaledColumnCount } from '@/components/shared/Grid';
 import { formatWardName, hasLongCode } from '@/components/shared/kennels/kennel-text';
 import { getVisibleData, QueryBoundary, type QueryState } from '@/components/shared/QueryBoundary';
-import { BottomClearanceContext } from '@/components/shared/ScreenScrollView';
+import { BottomClearanceContext, ColumnStyleContext } from '@/components/shared/ScreenScrollView';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
 import { VirtualisedList } from '@/components/shared/VirtualisedList';
 import { useLayout } from '@/hooks/useLayout';
@@ -68,6 +68,7 @@ export function WardList({ query, renderHeading, renderKennel, emptyState, banne
   const { gutter } = useLayout();
   const refreshProps = useRefreshControl();
   const bottomClearance = use(BottomClearanceContext);
+  const columnStyle = use(ColumnStyleContext);
   const [wardName, setWardName] = useState<string>();
   const board = getVisibleData(query);
   const columnCount = useColumnCount(board);
@@ -106,6 +107,7 @@ export function WardList({ query, renderHeading, renderKennel, emptyState, banne
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
+        ...columnStyle,
         paddingHorizontal: gutter,
         paddingTop: 8,
         paddingBottom: bottomClearance + 16,

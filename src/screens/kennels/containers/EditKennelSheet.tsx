@@ -1,7 +1,4 @@
-import { ANY_SPECIES_OPTIONS } from '@/components/shared/animals/species-options';
 import { Button } from '@/components/shared/Button';
-import { SelectField } from '@/components/shared/fields/SelectField';
-import { SuggestionField } from '@/components/shared/fields/SuggestionField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
@@ -19,6 +16,7 @@ import {
   type BoardKennel,
   type Kennel,
 } from '@/services/api';
+import { KennelSpeciesField, WardField } from '../components/KennelFields';
 import { kennelFormSchema, toKennelFormValues } from '../kennel-forms';
 
 interface EditKennelProps<KennelRecord> {
@@ -63,18 +61,8 @@ function EditKennelForm({ kennel, wardNames, onClose }: EditKennelProps<Kennel>)
           kind="integer"
         />
       </Grid>
-      <SuggestionField
-        control={form.control}
-        name="ward"
-        label={t('kennels.setup.ward')}
-        suggestions={wardNames}
-      />
-      <SelectField
-        control={form.control}
-        name="species"
-        label={t('kennels.setup.species')}
-        options={ANY_SPECIES_OPTIONS}
-      />
+      <WardField control={form.control} name="ward" wardNames={wardNames} />
+      <KennelSpeciesField control={form.control} name="species" />
       {kennel.occupants.length === 0 && (
         <Button
           label={t('kennels.setup.remove')}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { EmptyState } from '@/components/shared/EmptyState';
 import type { IconAction } from '@/components/shared/IconButton';
 import { formatWardName } from '@/components/shared/kennels/kennel-text';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
@@ -9,6 +8,7 @@ import { SectionHeader } from '@/components/shared/Section';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { t } from '@/i18n';
 import { getKennelBoardOptions, type BoardKennel, type BoardWard } from '@/services/api';
+import { NoKennels } from '../components/NoKennels';
 import { WardList } from '../components/WardList';
 import { EditKennelSheet } from './EditKennelSheet';
 import { KennelCountSheet } from './KennelCountSheet';
@@ -73,21 +73,13 @@ export function KennelSetupScreen() {
         board && t('kennels.inUse', { occupiedCount: board.occupiedCount, kennelCount: board.kennelCount })
       }
       isScrollable={false}
-      primaryAction={board && addAction}
+      primaryAction={addAction}
     >
       <WardList
         query={query}
         renderHeading={renderHeading}
         renderKennel={renderKennel}
-        emptyState={
-          <EmptyState
-            icon="grid"
-            animals={['husky', 'calicoCat']}
-            title={t('kennels.emptyTitle')}
-            message={t('kennels.setup.emptyMessage')}
-            action={addAction}
-          />
-        }
+        emptyState={<NoKennels action={addAction} />}
       />
       {sheet?.name === 'add' && <NewKennelsSheet wardNames={wardNames} onClose={closeSheet} />}
       {sheet?.name === 'count' && <KennelCountSheet ward={sheet.ward} onClose={closeSheet} />}

@@ -1,7 +1,4 @@
 import type { z } from 'zod';
-import { ANY_SPECIES_OPTIONS } from '@/components/shared/animals/species-options';
-import { SelectField } from '@/components/shared/fields/SelectField';
-import { SuggestionField } from '@/components/shared/fields/SuggestionField';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Grid } from '@/components/shared/Grid';
@@ -9,6 +6,7 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { createKennelBatchMutation } from '@/services/api';
+import { KennelSpeciesField, WardField } from '../components/KennelFields';
 import { newKennelsFormSchema } from '../kennel-forms';
 
 export function NewKennelsSheet({ wardNames, onClose }: { wardNames: string[]; onClose: () => void }) {
@@ -52,13 +50,7 @@ export function NewKennelsSheet({ wardNames, onClose }: { wardNames: string[]; o
           kind="integer"
         />
       </Grid>
-      <SuggestionField
-        control={form.control}
-        name="ward"
-        label={t('kennels.setup.ward')}
-        placeholder={t('kennels.setup.wardPlaceholder')}
-        suggestions={wardNames}
-      />
+      <WardField control={form.control} name="ward" wardNames={wardNames} />
       <TextField
         control={form.control}
         name="codePrefix"
@@ -66,12 +58,7 @@ export function NewKennelsSheet({ wardNames, onClose }: { wardNames: string[]; o
         hint={t('kennels.setup.codePrefixHint')}
         kind="code"
       />
-      <SelectField
-        control={form.control}
-        name="species"
-        label={t('kennels.setup.species')}
-        options={ANY_SPECIES_OPTIONS}
-      />
+      <KennelSpeciesField control={form.control} name="species" />
     </FormSheet>
   );
 }

@@ -13,6 +13,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { hasStandardLength } from '@/lib/microchip';
 import { listAnimalsInfiniteOptions } from '@/services/api';
+import { canScanBarcodes } from '@/services/device/camera-support';
 
 /** The origin is ignored, so printed cards keep working after the server's address changes. */
 const KENNEL_CARD_PATTERN = /\/animals\/([0-9a-f-]{36})$/;
@@ -88,11 +89,15 @@ export function ScannerScreen() {
           placeholder={t('animals.searchPlaceholder')}
           value={typedText}
           onSearch={lookUpTypedText}
+          autoFocus={!canScanBarcodes}
         />
       }
     >
       {code ? <ScanResults code={code} /> : null}
-      <BarcodeViewfinder onScan={lookUpText} instructions={t('scanner.instructions')} />
+      {canScanBarcodes && <BarcodeViewfinder onScan={lookUpText} instructions={t('scanner.instructions')} />}
+      {!canScanBarcodes && code === '' && (
+        <EmptyState icon="barcode" title={t('scanner.typeTitle')} message={t('scanner.typeMessage')} />
+      )}
     </ScreenScaffold>
   );
 }
