@@ -1,27 +1,71 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../src/db/connection.ts';
 import { createPerson } from '../src/modules/people/people.service.ts';
-import { MAX_LISTED_MATCH_COUNT } from '../src/modules/search-index/search-index.service.ts';
+import { people } from '../src/modules/people/people.tables.ts';
+import {
+  MAX_LISTED_MATCH_COUNT,
+  planSearch,
+  SAMPLE_ROW_COUNT,
+} from '../src/modules/search-index/search-index.service.ts';
 import { createAnimal } from './support/animals.ts';
 import { createTestClient } from './support/test-client.ts';
 
-it.each(['bi', 'bis'])(
-  'finds a record by %j beyond the number of matches that are listed',
-  async (search) => {
+/** Creates `names` after enough other people to fill the sample, so that a search consults the trigram index. */
+async function createLargeOrganisation(names: string[]) {
+  const client = await createTestClient();
+  const context = client.getContext();
+  runInTransaction(context.db, () => {
+    for (const name of [...Array<string>(SAMPLE_ROW_COUNT).fill('Abe Juno'), ...names])
+      createPerson(context, { name });
+  });
+  return client;
+}
+
+describe('the trigram index', () => {
+  it.each(['lukasz', 'ukas', 'smith-li', 'luk li', '李明华'])(
+    'lists the few matches of %j',
+    async (search) => {
+      const name = 'Łukasz Smith-Li 李明华';
+      const client = await createLargeOrganisation([name]);
+      createPerson((await createTestClient({ server: client.server })).getContext(), { name });
+
+      const response = await client.get('/people', { search });
+
+      expect(planSearch(client.getContext(), people, search).isSelective).toBe(true);
+      expect(response.body.items).toMatchObject([{ name }]);
+    },
+  );
+
+  it('follows a change of name', async () => {
+    const client = await createLargeOrganisation([]);
+    const { id, updatedAt } = createPerson(client.getContext(), { name: 'Zoe Bishop' });
+
+    await client.patch(`/people/${id}`, { name: 'Zoe Rivera', updatedAt });
+
+    expect((await client.get('/people', { search: 'rivera' })).body.items).toMatchObject([{ id }]);
+    expect((await client.get('/people', { search: 'bishop' })).body.items).toEqual([]);
+  });
+
+  it('does not hide a record beyond the number of matches that it lists', async () => {
+    const otherNames = Array<string>(MAX_LISTED_MATCH_COUNT + 1).fill('Zoe Bishop');
+    const client = await createLargeOrganisation([...otherNames, 'Ada Bishop']);
+
+    const response = await client.get('/people', { search: 'bis', limit: 1 });
+
+    expect(response.body.items).toMatchObject([{ name: 'Ada Bishop' }]);
+  });
+
+  it('is not consulted for a frequent word', async () => {
     const client = await createTestClient();
     const context = client.getContext();
-    const { id } = runInTransaction(context.db, () => {
-      createPerson(context, { name: 'Abe Juno' });
-      for (let index = 0; index <= MAX_LISTED_MATCH_COUNT; index++)
-        createPerson(context, { name: 'Zoe Bishop' });
-      return createPerson(context, { name: 'Ada Bishop' });
+    runInTransaction(context.db, () => {
+      for (let index = 0; index < SAMPLE_ROW_COUNT; index++)
+        createPerson(context, { name: index % 10 === 0 ? 'Zoe Bishop' : 'Abe Juno' });
     });
 
-    const response = await client.get('/people', { search, limit: 1 });
-
-    expect(response.body.items).toMatchObject([{ id }]);
-  },
-);
+    expect(planSearch(context, people, 'bishop').isSelective).toBe(false);
+  });
+});
 
 it.each([
   ['Mary Jane', 'mary-jane'],

@@ -87,13 +87,14 @@ export function listPeople(context: RequestContext, query: ListPeopleQuery) {
           keyset.condition,
         ),
       )
-      .orderBy(people.sortKey, people.id)
+      .orderBy(...(rankCondition ? [people.sortKey, people.id] : keyset.orderBy))
       .limit(limit)
       .all();
 
-  // Each rank has its own query, because only that can follow the sort index.
-  const rows = selectRows(prefix ? hasPrefix : undefined, keyset.limit);
-  if (prefix && rows.length < keyset.limit)
+  // With many matches each rank has its own query, because only that can follow the sort index.
+  const isSplitByRank = prefix !== '' && !search.isSelective;
+  const rows = selectRows(isSplitByRank ? hasPrefix : undefined, keyset.limit);
+  if (isSplitByRank && rows.length < keyset.limit)
     rows.push(...selectRows(not(hasPrefix), keyset.limit - rows.length));
   return keyset.toPage(rows, (row) => redactPerson(context, row.person));
 }
