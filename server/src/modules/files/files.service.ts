@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord, insertRecord, updateRecord, type RecordValues } from '../../db/records.ts';
 import { BusinessRuleError, ForbiddenError, NotFoundError, ValidationError } from '../../http/errors.ts';
@@ -141,7 +141,7 @@ export function listFiles(context: RequestContext, query: ListFilesQuery) {
     .where(
       and(
         eq(files.orgId, context.orgId),
-        ne(files.kind, 'photo'),
+        sql`${files.kind} <> 'photo'`,
         inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]),
         query.animalId ? eq(files.animalId, query.animalId) : undefined,
         query.personId ? eq(files.personId, query.personId) : undefined,

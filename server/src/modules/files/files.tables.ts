@@ -58,7 +58,10 @@ export const files = sqliteTable(
     tenantForeignKey(table, table.folderId, folders),
     tenantForeignKey(table, table.uploadedById, users),
     uniqueIndex('files_key').on(table.key),
-    index('files_created').on(table.orgId, table.createdAt, table.id, table.size, table.searchTerms),
+    index('files_kind').on(table.orgId, table.kind, table.createdAt, table.size),
+    index('files_listed')
+      .on(table.orgId, table.createdAt, table.id, table.readPermission, table.searchTerms)
+      .where(sql`kind <> 'photo'`),
     index('files_animal')
       .on(table.orgId, table.animalId, table.createdAt, table.id)
       .where(sql`animal_id is not null`),
