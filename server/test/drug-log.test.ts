@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { drugLogEntries } from '../src/modules/euthanasia/drug-log.tables.ts';
 import { createAnimal } from './support/animals.ts';
 import { createDrugBottle } from './support/drug-log.ts';
-import { createTestClient, type TestClient } from './support/test-client.ts';
+import { createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
 
 function postEntry(client: TestClient, bottleId: string, fields: object) {
   return client.post(`/drug-bottles/${bottleId}/entries`, { date: '2026-06-10', ...fields });
@@ -58,6 +59,45 @@ describe('a bottle ledger', () => {
     await postEntry(client, emptyBottle.id, { kind: 'wasted', quantity: 100, witness: 'Marco Reyes' });
 
     expect((await client.get('/drug-bottles', { isEmpty: false })).body.items).toMatchObject([{ number: 2 }]);
+  });
+});
+
+describe('a written entry', () => {
+  it.each(['put', 'patch', 'delete'] as const)(
+    'has no %s route, and neither has its bottle',
+    async (method) => {
+      const client = await createTestClient();
+      const bottlePath = `/drug-bottles/${(await createDrugBottle(client)).id}`;
+      const [entry] = (await client.get(`${bottlePath}/entries`)).body.items;
+      const paths = [bottlePath, `${bottlePath}/entries`, `${bottlePath}/entries/${entry.id}`];
+
+      const responses = await Promise.all(paths.map((path) => client.sendRequest(method, path, entry)));
+
+      expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
+    },
+  );
+
+  it('is unchanged when its euthanasia record is corrected and then voided', async () => {
+    const client = await createTestClient();
+    const { id: bottleId } = await createDrugBottle(client);
+    const { id, updatedAt, outcomeId } = await getSuccessBody(
+      client.post(`/animals/${(await createAnimal(client)).id}/euthanasia`, {
+        date: '2026-06-10',
+        reason: 'Kidney failure',
+        method: 'Intravenous injection',
+        drugs: [{ bottleId, quantity: 2 }],
+      }),
+    );
+    const listEntries = () => client.server.db.select().from(drugLogEntries).all();
+    const expectedEntries = listEntries();
+
+    await getSuccessBody(
+      client.patch(`/euthanasia-records/${id}`, { performedBy: 'Marco Reyes', updatedAt }),
+    );
+    await getSuccessBody(client.post(`/outcomes/${outcomeId}/void`, { reason: 'Wrong animal' }));
+
+    expect(expectedEntries).toHaveLength(2);
+    expect(listEntries()).toEqual(expectedEntries);
   });
 });
 

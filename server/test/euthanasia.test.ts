@@ -124,7 +124,18 @@ describe('euthanasia records', () => {
     expect((await client.get(`/euthanasia-records/${id}`)).body).toMatchObject({
       voidedAt: expect.any(String),
       voidReason: 'Wrong animal',
+      canRecordCremation: false,
     });
+  });
+
+  it('offer a cremation until one is recorded', async () => {
+    const client = await createTestClient();
+    const record = await createEuthanasiaRecord(client);
+
+    await postCremation(client, record.animal.id);
+
+    expect(record.canRecordCremation).toBe(true);
+    expect((await client.get(`/euthanasia-records/${record.id}`)).body.canRecordCremation).toBe(false);
   });
 
   it('cannot be voided while the animal has a cremation record', async () => {

@@ -30,7 +30,8 @@ export const endOfLife = {
     noMicrochip: 'None on record',
     holds: 'Holds',
     possibleOwnerTitle: 'An owner may be looking for this animal',
-    possibleOwnerMessage: 'A lost report fits. You can check it on the animal’s profile.',
+    possibleOwnerMessage: 'A lost report fits.',
+    openLostReport: 'Open report',
     confirm: 'Confirm and record',
     recorded: 'Euthanasia recorded',
     openOutcome: 'Open the outcome',
@@ -106,6 +107,7 @@ export const endOfLife = {
     handledBy: 'Handled by',
     witness: 'Witness',
     witnessHint: 'Needed when any is wasted.',
+    witnessRequired: 'Name who witnessed the waste',
     witnessedBy: 'Witness: {{name}}',
   },
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { t } from '@/i18n';
 import { allowEmpty, createRequiredChoiceSchema, requiredTextSchema, textSchema } from '@/lib/form-schemas';
 import type { EuthanasiaRecord } from '@/services/api';
 import { optionalQuantitySchema, quantitySchema } from './drug-quantities';
@@ -13,12 +14,18 @@ export const euthanasiaFormSchema = z.object({
   time: allowEmpty(textSchema),
   weight: optionalQuantitySchema,
   drugs: z.array(
-    z.object({
-      bottleId: createRequiredChoiceSchema<string>(),
-      quantity: quantitySchema,
-      wastedQuantity: optionalQuantitySchema,
-      witness: textSchema,
-    }),
+    z
+      .object({
+        bottleId: createRequiredChoiceSchema<string>(),
+        quantity: quantitySchema,
+        wastedQuantity: optionalQuantitySchema,
+        witness: textSchema,
+      })
+      // The server also checks this, but only after the user has confirmed the euthanasia.
+      .refine(({ wastedQuantity, witness }) => !wastedQuantity || witness !== '', {
+        path: ['witness'],
+        message: t('endOfLife.drugLog.witnessRequired'),
+      }),
   ),
 });
 

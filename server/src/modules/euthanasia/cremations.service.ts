@@ -38,14 +38,18 @@ function getUnvoidedCremation(context: OrgContext, id: string): Cremation {
   return cremation;
 }
 
-/** Throws `already_cremated` when the animal has a cremation record that is not voided. */
-export function assertNotCremated(context: OrgContext, animalId: string): void {
+/** True when the animal has a cremation record that is not voided. */
+export function isCremated(context: OrgContext, animalId: string): boolean {
   const cremation = context.db
     .select({ id: cremations.id })
     .from(cremations)
     .where(and(eq(cremations.animalId, animalId), isNull(cremations.voidedAt)))
     .get();
-  if (cremation) {
+  return cremation !== undefined;
+}
+
+export function assertNotCremated(context: OrgContext, animalId: string): void {
+  if (isCremated(context, animalId)) {
     throw new BusinessRuleError(
       'already_cremated',
       'This animal has a cremation record. If it is a mistake, void it first.',

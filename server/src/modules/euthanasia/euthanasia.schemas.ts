@@ -31,6 +31,7 @@ export const euthanasiaRecordSchema = z
     ...summaryFields,
     authorisedBy: namedReferenceSchema,
     voidReason: z.string().nullable(),
+    canRecordCremation: z.boolean(),
     drugs: z.array(
       z.object({
         id: z.string(),

@@ -9,6 +9,7 @@ import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { recordUnsignedOutcome } from '../outcomes/unsigned-outcomes.service.ts';
 import { hasPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
+import { isCremated } from './cremations.service.ts';
 import { recordDrugLogEntry } from './drug-ledger.ts';
 import { drugBottles, drugLogEntries } from './drug-log.tables.ts';
 import type {
@@ -46,6 +47,7 @@ export function getEuthanasiaRecord(context: OrgContext, id: string) {
     animal: toAnimalReference(getRecord(context, animals, record.animalId)),
     authorisedBy: getRecord(context, users, record.authorisedById),
     drugs: listAdministeredDrugs(context, id),
+    canRecordCremation: !voidedAt && !isCremated(context, record.animalId),
   };
 }
 

@@ -1,29 +1,28 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { formatTraits } from '@/components/shared/animals/animal-text';
 import { AppText } from '@/components/shared/AppText';
-import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { Sheet } from '@/components/shared/Sheet';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
-import type { Animal, Hold } from '@/services/api';
-import { HoldBanners } from './HoldBanners';
+import type { Animal } from '@/services/api';
 
 interface EuthanasiaConfirmationSheetProps {
   animal: Animal;
-  activeHolds: Hold[];
-  hasPossibleOwner: boolean;
+  hasActiveHold: boolean;
+  warnings: ReactNode;
   onConfirm: () => void;
   onClose: () => void;
 }
 
 export function EuthanasiaConfirmationSheet({
   animal,
-  activeHolds,
-  hasPossibleOwner,
+  hasActiveHold,
+  warnings,
   onConfirm,
   onClose,
 }: EuthanasiaConfirmationSheetProps) {
@@ -48,24 +47,14 @@ export function EuthanasiaConfirmationSheet({
           {joinDetails(formatTraits(animal), animal.colour)}
         </AppText>
       </View>
-      <HoldBanners holds={activeHolds} />
-      {hasPossibleOwner && (
-        <Banner
-          tone="warning"
-          icon="search-outline"
-          title={t('endOfLife.euthanasia.possibleOwnerTitle')}
-          message={t('endOfLife.euthanasia.possibleOwnerMessage')}
-        />
-      )}
+      {warnings}
       <ListGroup>
         <DetailRow label={t('endOfLife.euthanasia.animalId')} value={animal.shortId} />
         <DetailRow
           label={t('endOfLife.euthanasia.microchip')}
           value={animal.microchip ?? t('endOfLife.euthanasia.noMicrochip')}
         />
-        {activeHolds.length === 0 && (
-          <DetailRow label={t('endOfLife.euthanasia.holds')} value={t('common.none')} />
-        )}
+        {!hasActiveHold && <DetailRow label={t('endOfLife.euthanasia.holds')} value={t('common.none')} />}
       </ListGroup>
     </Sheet>
   );

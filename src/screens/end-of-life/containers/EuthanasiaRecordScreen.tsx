@@ -18,7 +18,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { formatDate, joinDetails } from '@/lib/format';
-import { getAnimalOptions, getEuthanasiaRecordOptions, type EuthanasiaRecord } from '@/services/api';
+import { getEuthanasiaRecordOptions, type EuthanasiaRecord } from '@/services/api';
 import { formatDrugUse } from '../drug-quantities';
 import { EditEuthanasiaSheet } from './EditEuthanasiaSheet';
 
@@ -42,15 +42,9 @@ function RecordDetails({ record }: { record: EuthanasiaRecord }) {
 export function EuthanasiaRecordScreen() {
   const { recordId } = useRouteParams<'EuthanasiaRecord'>();
   const navigation = useAppNavigation();
-  const { canWrite } = usePermissions();
+  const canEdit = usePermissions().canWrite('euthanasia:write');
   const [isEditing, setIsEditing] = useState(false);
   const query = useApiQuery(getEuthanasiaRecordOptions({ path: { id: recordId } }));
-  const animalId = query.data?.animal.id ?? '';
-  const animalQuery = useApiQuery({
-    ...getAnimalOptions({ path: { id: animalId } }),
-    enabled: animalId !== '',
-  });
-  const canRecordCremation = canWrite('euthanasia:write') && animalQuery.data?.actions.includes('cremation');
   const title = t('endOfLife.euthanasia.title');
   const editAction: IconAction = {
     icon: 'create-outline',
@@ -78,14 +72,15 @@ export function EuthanasiaRecordScreen() {
       {(record) => (
         <ScreenScaffold
           title={title}
-          actions={canWrite('euthanasia:write') && !record.voidedAt ? [editAction] : []}
+          actions={canEdit && !record.voidedAt ? [editAction] : []}
           footer={
-            canRecordCremation && (
+            canEdit &&
+            record.canRecordCremation && (
               <Button
                 label={t('endOfLife.cremation.record')}
                 variant="secondary"
                 isFlexible
-                onPress={() => navigation.navigate('NewCremation', { animalId })}
+                onPress={() => navigation.navigate('NewCremation', { animalId: record.animal.id })}
               />
             )
           }

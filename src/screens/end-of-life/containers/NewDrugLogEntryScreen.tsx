@@ -4,10 +4,9 @@ import { z } from 'zod';
 import { Banner } from '@/components/shared/Banner';
 import { AnimalField } from '@/components/shared/fields/AnimalField';
 import { ChipsField } from '@/components/shared/fields/ChipsField';
-import { DateField } from '@/components/shared/fields/DateField';
+import { DateTimeFields } from '@/components/shared/fields/DateTimeFields';
 import { TextField } from '@/components/shared/fields/TextField';
 import { FormScreen } from '@/components/shared/FormScreen';
-import { Grid } from '@/components/shared/Grid';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -112,16 +111,13 @@ function NewEntryForm({ bottle }: { bottle: DrugBottle }) {
           />
         </>
       )}
-      <Grid columnCount={2}>
-        <DateField
-          control={control}
-          name="date"
-          label={t('common.date')}
-          minDate={bottle.receivedDate}
-          maxDate={getToday()}
-        />
-        <DateField control={control} name="time" mode="time" label={t('common.time')} />
-      </Grid>
+      <DateTimeFields
+        control={control}
+        dateName="date"
+        timeName="time"
+        minDate={bottle.receivedDate}
+        maxDate={getToday()}
+      />
       <TextField control={control} name="handledBy" label={t('endOfLife.drugLog.handledBy')} kind="name" />
       <TextField
         control={control}

@@ -26,6 +26,7 @@ import {
 } from '@/services/api';
 import { EuthanasiaConfirmationSheet } from '../components/EuthanasiaConfirmationSheet';
 import { HoldBanners } from '../components/HoldBanners';
+import { PossibleOwnerBanner } from '../components/PossibleOwnerBanner';
 import { euthanasiaFormSchema, toEuthanasiaFormValues } from '../euthanasia-form';
 import { DrugUseSection } from './DrugUseSection';
 import { EuthanasiaFields } from './EuthanasiaFields';
@@ -33,10 +34,11 @@ import { EuthanasiaFields } from './EuthanasiaFields';
 interface NewEuthanasiaFormProps {
   animal: Animal;
   activeHolds: Hold[];
-  hasPossibleOwner: boolean;
+  /** The lost report that best fits the animal. */
+  lostReportId: string | undefined;
 }
 
-function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthanasiaFormProps) {
+function NewEuthanasiaForm({ animal, activeHolds, lostReportId }: NewEuthanasiaFormProps) {
   const navigation = useAppNavigation();
   const { user, organisation } = useSession();
   const { getToday, getCurrentTime } = useFormat();
@@ -64,6 +66,20 @@ function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthana
     return save({ path: { id: animal.id }, body: { ...fields, animalWeightGrams } });
   });
 
+  const warnings = (
+    <>
+      <HoldBanners holds={activeHolds} />
+      {lostReportId !== undefined && (
+        <PossibleOwnerBanner
+          onOpenReport={() => {
+            setIsConfirming(false);
+            navigation.push('LostReport', { lostReportId });
+          }}
+        />
+      )}
+    </>
+  );
+
   return (
     <FormScreen
       title={t('endOfLife.euthanasia.record')}
@@ -75,7 +91,7 @@ function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthana
       <ListGroup>
         <AnimalLinkRow animal={animal} />
       </ListGroup>
-      <HoldBanners holds={activeHolds} />
+      {warnings}
       <DateField
         control={form.control}
         name="date"
@@ -88,8 +104,8 @@ function NewEuthanasiaForm({ animal, activeHolds, hasPossibleOwner }: NewEuthana
       {isConfirming && (
         <EuthanasiaConfirmationSheet
           animal={animal}
-          activeHolds={activeHolds}
-          hasPossibleOwner={hasPossibleOwner}
+          hasActiveHold={activeHolds.length > 0}
+          warnings={warnings}
           onConfirm={saveRecord}
           onClose={() => setIsConfirming(false)}
         />
@@ -103,8 +119,8 @@ export function NewEuthanasiaScreen() {
   const path = { id: useRouteParams<'NewEuthanasia'>().animalId };
   const animalQuery = useApiQuery(getAnimalOptions({ path }));
   const holdsQuery = useApiQuery(listHoldsOptions({ path }));
-  const { matchedReports = [], likelyMatches = [] } =
-    useApiQuery(getAnimalLostReportsOptions({ path })).data ?? {};
+  const lostReportsQuery = useApiQuery(getAnimalLostReportsOptions({ path }));
+  const { matchedReports = [], likelyMatches = [] } = lostReportsQuery.data ?? {};
   const candidateReports = [...matchedReports, ...likelyMatches.map(({ report }) => report)];
   const title = t('endOfLife.euthanasia.record');
   return (
@@ -112,11 +128,15 @@ export function NewEuthanasiaScreen() {
       {(animal) => (
         <QueryScreen title={title} query={holdsQuery}>
           {({ items }) => (
-            <NewEuthanasiaForm
-              animal={animal}
-              activeHolds={items.filter(({ status }) => status === 'active')}
-              hasPossibleOwner={candidateReports.some(({ kind }) => kind === 'lost')}
-            />
+            <QueryScreen title={title} query={lostReportsQuery}>
+              {() => (
+                <NewEuthanasiaForm
+                  animal={animal}
+                  activeHolds={items.filter(({ status }) => status === 'active')}
+                  lostReportId={candidateReports.find(({ kind }) => kind === 'lost')?.id}
+                />
+              )}
+            </QueryScreen>
           )}
         </QueryScreen>
       )}

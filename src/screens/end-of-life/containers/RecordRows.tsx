@@ -26,7 +26,7 @@ export function EuthanasiaRow({
       onPress={() => navigation.navigate('EuthanasiaRecord', { recordId: record.id })}
       {...rowProps}
     >
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <AppText variant="caption" color="textMuted" numberOfLines={3}>
         {record.reason}
       </AppText>
     </AnimalLinkRow>
