@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/format';
 import type { Person, PersonRole } from '@/services/api';
 import type { Tone } from '@/theme/colors';
 import { AppText } from '../AppText';
@@ -41,12 +43,15 @@ export function PersonTags({ person }: { person: Person }) {
 }
 
 export function PersonRow({ person, onPress }: { person: Person; onPress?: () => void }) {
+  const { isDesktop } = useLayout();
+  const { phone, email } = person;
   const [firstBadge, ...otherBadges] = listPersonBadges(person);
   return (
     <ListRow
       title={person.name}
+      subtitle={joinDetails(phone, (isDesktop || !phone) && email) || t('people.noContactDetails')}
       leading={<Avatar name={person.name} />}
-      trailing={
+      badge={
         firstBadge !== undefined && (
           <View className="flex-row items-center gap-1">
             <Badge {...firstBadge} />
@@ -59,10 +64,6 @@ export function PersonRow({ person, onPress }: { person: Person; onPress?: () =>
         )
       }
       onPress={onPress}
-    >
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
-        {person.phone ?? person.email ?? t('people.noContactDetails')}
-      </AppText>
-    </ListRow>
+    />
   );
 }

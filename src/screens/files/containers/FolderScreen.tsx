@@ -42,7 +42,7 @@ export function FolderScreen() {
           subtitle={t('files.fileCount', { count: folder.fileCount })}
           isScrollable={false}
           actions={canEdit ? [editAction] : []}
-          primaryAction={filesQuery.data?.length ? addAction : undefined}
+          primaryAction={addAction}
         >
           <PaginatedList
             query={filesQuery}

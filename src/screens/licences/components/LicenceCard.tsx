@@ -5,6 +5,7 @@ import { DetailRow } from '@/components/shared/DetailRow';
 import { IconButton } from '@/components/shared/IconButton';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
 import type { Licence } from '@/services/api';
@@ -18,12 +19,13 @@ interface LicenceCardProps {
 }
 
 export function LicenceCard({ licence, canEdit, onRenew, onOpenMenu }: LicenceCardProps) {
+  const { hasLargeText } = useLayout();
   const { number, status, notes } = licence;
   return (
     <ListGroup>
-      <View className="flex-row items-center gap-3 py-3.5">
+      <View className={hasLargeText ? 'items-start gap-2 py-3.5' : 'flex-row items-center gap-3 py-3.5'}>
         <IconTile icon="ribbon-outline" tone={LICENCE_TONES[status]} size={48} />
-        <View className="flex-1">
+        <View className={hasLargeText ? 'self-stretch' : 'flex-1'}>
           <AppText selectable variant="figure">
             {number}
           </AppText>

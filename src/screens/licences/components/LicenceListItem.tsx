@@ -20,6 +20,7 @@ export function LicenceListItem({ licence, onPress, onRenew }: LicenceListItemPr
     <ListGroup>
       <ListRow
         title={animal.displayName}
+        subtitle={joinDetails(number, owner?.name)}
         leading={<AnimalPhoto animal={animal} size={56} />}
         onPress={onPress}
         control={
@@ -34,9 +35,6 @@ export function LicenceListItem({ licence, onPress, onRenew }: LicenceListItemPr
           )
         }
       >
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {joinDetails(number, owner?.name)}
-        </AppText>
         <AppText variant="caption" weight="semibold" color={LICENCE_TONES[status]}>
           {formatExpiry(licence)}
         </AppText>

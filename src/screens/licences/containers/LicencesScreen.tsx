@@ -71,7 +71,7 @@ export function LicencesScreen() {
     <ScreenScaffold
       title={t('licences.title')}
       isScrollable={false}
-      primaryAction={hasNoLicences ? undefined : addAction}
+      primaryAction={addAction}
       headerContent={
         <SearchBar placeholder={t('licences.searchPlaceholder')} value={search} onSearch={setSearch} />
       }

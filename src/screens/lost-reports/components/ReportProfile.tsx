@@ -7,6 +7,7 @@ import { DetailRow } from '@/components/shared/DetailRow';
 import { ImagePreviewSheet } from '@/components/shared/files/ImagePreviewSheet';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { LostReport } from '@/services/api';
@@ -46,14 +47,15 @@ function ReportPhoto({ report }: { report: LostReport }) {
 
 export function ReportProfile({ report }: { report: LostReport }) {
   const { formatRelativeDate } = useFormat();
+  const { hasLargeText } = useLayout();
   const { kind, status, date, area, microchip, description } = report;
   const appearance = formatAppearance(report);
   return (
     <ListGroup>
       <View className="gap-3 py-3.5">
-        <View className="flex-row items-center gap-3.5">
+        <View className={hasLargeText ? 'items-start gap-3' : 'flex-row items-center gap-3.5'}>
           <ReportPhoto report={report} />
-          <View className="flex-1 gap-1">
+          <View className={hasLargeText ? 'gap-1 self-stretch' : 'flex-1 gap-1'}>
             <AppText role="heading" variant="figure">
               {getReportTitle(report)}
             </AppText>

@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { AppText } from '@/components/shared/AppText';
 import { Badge, type BadgeProps } from '@/components/shared/Badge';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { LostReportSummary } from '@/services/api';
@@ -17,19 +19,21 @@ interface SubjectSummaryProps {
 
 /** The photo and three lines that identify a reported or a sheltered animal. */
 export function SubjectSummary({ subject, title, badge, caption }: SubjectSummaryProps) {
+  const { hasLargeText } = useLayout();
+  const maxLineCount = hasLargeText ? undefined : 2;
   const appearance = formatAppearance(subject);
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={clsx('gap-3', !hasLargeText && 'flex-row items-center')}>
       <AnimalPhoto animal={subject} size={72} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="heading" numberOfLines={1} className="flex-1">
+      <View className={clsx('gap-0.5', !hasLargeText && 'flex-1')}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="heading" numberOfLines={maxLineCount} className="shrink">
             {title}
           </AppText>
           <Badge {...badge} />
         </View>
-        {appearance ? <AppText numberOfLines={1}>{appearance}</AppText> : null}
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        {appearance ? <AppText numberOfLines={maxLineCount}>{appearance}</AppText> : null}
+        <AppText variant="caption" color="textMuted" numberOfLines={maxLineCount}>
           {caption}
         </AppText>
       </View>

@@ -37,7 +37,7 @@ export function LostReportsScreen() {
     <ScreenScaffold
       title={t('lostReports.title')}
       isScrollable={false}
-      primaryAction={hasNoReports ? undefined : addAction}
+      primaryAction={addAction}
       headerContent={
         <>
           <SearchBar placeholder={t('lostReports.searchPlaceholder')} value={search} onSearch={setSearch} />

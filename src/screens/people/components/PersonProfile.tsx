@@ -5,6 +5,7 @@ import { Card } from '@/components/shared/Card';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { ContactButtons } from '@/components/shared/people/ContactButtons';
 import { PersonTags } from '@/components/shared/people/PersonRow';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { Person } from '@/services/api';
 
@@ -21,12 +22,13 @@ function ProfileLine({ icon, text }: { icon: IconName; text: string | null }) {
 }
 
 export function PersonProfile({ person }: { person: Person }) {
+  const { hasLargeText } = useLayout();
   const { phone, email, address, notes } = person;
   return (
     <Card className="gap-3.5">
-      <View className="flex-row items-center gap-3.5">
+      <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-3.5'}>
         <Avatar name={person.name} size={68} />
-        <View className="flex-1">
+        <View className={hasLargeText ? undefined : 'flex-1'}>
           <AppText role="heading" variant="figure">
             {person.name}
           </AppText>

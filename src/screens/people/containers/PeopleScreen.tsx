@@ -45,7 +45,7 @@ export function PeopleScreen() {
     <ScreenScaffold
       title={t('people.title')}
       isScrollable={false}
-      primaryAction={hasNoPeople ? undefined : addAction}
+      primaryAction={addAction}
       headerContent={
         <SearchBar placeholder={t('people.searchPlaceholder')} value={search} onSearch={setSearch} />
       }
