@@ -168,6 +168,18 @@ describe('donor statement', () => {
     expect(secondPage.body).toMatchObject({ items: [{ id: otherDonor.id }], nextCursor: null });
   });
 
+  it('finds a donor by name or phone number, with the total of all their gifts', async () => {
+    const { client } = await createDonorHistory();
+    const { id } = await createPerson(client, { name: 'Ana Abbott', phone: '530 555 0007' });
+    for (const date of ['2025-02-01', '2025-03-01']) await createDonation(client, { personId: id, date });
+
+    for (const search of ['abbott', '0007']) {
+      const response = await client.get('/donors', { year: 2025, search });
+
+      expect(response.body.items).toMatchObject([{ id, giftCount: 2, amountCents: 50_000 }]);
+    }
+  });
+
   it('prints the gifts of the year with the total and the total net of benefits', async () => {
     const { client, personId } = await createDonorHistory();
 

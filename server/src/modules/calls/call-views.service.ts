@@ -6,7 +6,7 @@ import { createKeyset } from '../../http/pagination.ts';
 import { caseReferenceColumns } from '../cases/case-reference.ts';
 import { cases } from '../cases/cases.tables.ts';
 import { officerColumns } from '../cases/officers.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
+import { matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import { users } from '../users/users.tables.ts';
 import type { ListCallsQuery } from './calls.schemas.ts';
 import { calls, type Call } from './calls.tables.ts';
@@ -15,13 +15,17 @@ const SAME_LOCATION_LIMIT = 5;
 
 const priorityRank = sql`case ${calls.priority} when 'emergency' then 2 when 'urgent' then 1 else 0 end`;
 
-function selectCalls(context: OrgContext, condition: SQL | undefined, cursor = sql<string>`''`) {
+function selectCalls(
+  context: OrgContext,
+  condition: SQL | undefined,
+  { cursor = sql<string>`''`, isSelective = false } = {},
+) {
   return context.db
     .select({ ...getTableColumns(calls), officer: officerColumns, case: caseReferenceColumns, cursor })
     .from(calls)
     .leftJoin(users, eq(users.id, calls.officerId))
     .leftJoin(cases, eq(cases.id, calls.caseId))
-    .where(and(eq(calls.orgId, context.orgId), condition));
+    .where(and(matchesOrganisation(context, calls, isSelective), condition));
 }
 
 function countOpenCalls(context: RequestContext) {
@@ -40,13 +44,14 @@ function countOpenCalls(context: RequestContext) {
 export function listCalls(context: RequestContext, query: ListCallsQuery) {
   const leadingColumns = query.status === 'open' ? [priorityRank] : [];
   const keyset = createKeyset(query, 'desc', [...leadingColumns, calls.receivedAt, calls.id]);
+  const { condition: searchCondition, isSelective } = planSearch(context, calls, query.search);
   const condition = and(
     query.status && eq(calls.status, query.status),
     query.officerId ? eq(calls.officerId, query.officerId) : undefined,
-    matchesSearch(context, calls, query.search),
+    searchCondition,
     keyset.condition,
   );
-  const rows = selectCalls(context, condition, keyset.cursor)
+  const rows = selectCalls(context, condition, { cursor: keyset.cursor, isSelective })
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();

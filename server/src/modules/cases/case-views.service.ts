@@ -5,7 +5,7 @@ import { createKeyset } from '../../http/pagination.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { listCaseCalls } from '../calls/call-views.service.ts';
 import { getCaseDistance } from '../mileage/mileage-totals.service.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
+import { matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import { users } from '../users/users.tables.ts';
 import { listCaseAnimals } from './case-animals.service.ts';
 import { listCaseOffenders } from './case-offenders.service.ts';
@@ -17,15 +17,13 @@ const animalCount = sql<number>`(
   select count(*) from ${caseAnimals} join ${animals} on ${animals.id} = ${caseAnimals.animalId}
   where ${caseAnimals.caseId} = ${cases.id} and ${animals.archivedAt} is null)`;
 
-/** Every index holds the rowid, so the scan in number order tests this without reading rows. */
 function isLinkedToAnimal(animalId: string): SQL {
-  return sql`${cases}.rowid in (
-    select linked.rowid from ${caseAnimals} join ${cases} linked on linked.id = ${caseAnimals.caseId}
-    where ${eq(caseAnimals.animalId, animalId)})`;
+  return sql`${cases.id} in (select ${caseAnimals.caseId} from ${caseAnimals} where ${eq(caseAnimals.animalId, animalId)})`;
 }
 
 export function listCases(context: OrgContext, query: ListCasesQuery) {
   const keyset = createKeyset(query, 'desc', [cases.sequenceNumber]);
+  const search = planSearch(context, cases, query.search);
   const rows = context.db
     .select({
       ...getTableColumns(cases),
@@ -38,10 +36,10 @@ export function listCases(context: OrgContext, query: ListCasesQuery) {
     .leftJoin(users, eq(users.id, cases.officerId))
     .where(
       and(
-        eq(cases.orgId, context.orgId),
+        matchesOrganisation(context, cases, search.isSelective || Boolean(query.animalId)),
         query.status && eq(cases.status, query.status),
         query.animalId ? isLinkedToAnimal(query.animalId) : undefined,
-        matchesSearch(context, cases, query.search),
+        search.condition,
         keyset.condition,
       ),
     )

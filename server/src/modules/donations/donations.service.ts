@@ -7,7 +7,7 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { emailAddressee, getAddressee } from '../invoices/addressee.ts';
-import { matchesNumberOrPerson } from '../invoices/document-search.ts';
+import { matchesDocumentSearch } from '../invoices/document-search.ts';
 import { formatSequenceNumber, reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
@@ -69,12 +69,11 @@ export function listDonations(context: OrgContext, query: ListDonationsQuery) {
     .leftJoin(people, eq(people.id, donations.personId))
     .where(
       and(
-        eq(donations.orgId, context.orgId),
+        matchesDocumentSearch(context, donations, query.search),
         query.kind && eq(donations.kind, query.kind),
         query.personId ? eq(donations.personId, query.personId) : undefined,
         query.startDate ? gte(donations.date, query.startDate) : undefined,
         query.endDate ? lte(donations.date, query.endDate) : undefined,
-        matchesNumberOrPerson(context, donations, query.search),
         keyset.condition,
       ),
     )

@@ -1,9 +1,13 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { tenantColumns, tenantForeignKey, tenantPrimaryKey, voidColumns } from '../../db/columns.ts';
 import { PAYMENT_METHODS } from '../invoices/invoices.tables.ts';
 import { people } from '../people/people.tables.ts';
 
 export const DONATION_KINDS = ['money', 'in_kind'] as const;
+
+/** The cast reads the leading digits of `date`. A query must use this exact expression to use its index. */
+export const donationYear = sql<number>`cast(date as integer)`;
 
 export const donations = sqliteTable(
   'donations',
@@ -43,6 +47,7 @@ export const donations = sqliteTable(
       table.amountCents,
       table.personId,
     ),
+    index('donations_year').on(table.orgId, donationYear, table.voidedAt, table.personId, table.amountCents),
     index('donations_kind').on(table.orgId, table.kind, table.date, table.sequenceNumber),
     index('donations_person').on(table.personId, table.orgId, table.date, table.sequenceNumber),
   ],

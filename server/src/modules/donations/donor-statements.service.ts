@@ -1,4 +1,4 @@
-import { and, between, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
@@ -6,18 +6,11 @@ import { createKeyset } from '../../http/pagination.ts';
 import { formatCount } from '../../lib/format.ts';
 import { writeAuditEntry } from '../audit/audit.service.ts';
 import { emailAddressee } from '../invoices/addressee.ts';
-import { matchesNumberOrPerson } from '../invoices/document-search.ts';
+import { hasMatchingPerson } from '../invoices/document-search.ts';
 import { people } from '../people/people.tables.ts';
+import { matchesSearch } from '../search-index/search-index.service.ts';
 import type { ListDonorsQuery } from './donations.schemas.ts';
-import { donations } from './donations.tables.ts';
-
-function isGiftOfYear(context: OrgContext, year: number): SQL | undefined {
-  return and(
-    eq(donations.orgId, context.orgId),
-    between(donations.date, `${year}-01-01`, `${year}-12-31`),
-    isNull(donations.voidedAt),
-  );
-}
+import { donations, donationYear } from './donations.tables.ts';
 
 /** Lists the named donors of a year, largest total first. */
 export function listDonors(context: OrgContext, query: ListDonorsQuery) {
@@ -27,12 +20,20 @@ export function listDonors(context: OrgContext, query: ListDonorsQuery) {
     amountCents: sql<number>`sum(${donations.amountCents})`.as('total_cents'),
   };
   const keyset = createKeyset(query, 'desc', [totalColumns.amountCents, totalColumns.id]);
+  const personCondition = matchesSearch(context, people, query.search);
   const totals = context.db
     .select(totalColumns)
     .from(donations)
-    .where(and(isGiftOfYear(context, query.year), matchesNumberOrPerson(context, donations, query.search)))
+    .where(
+      and(
+        eq(donations.orgId, context.orgId),
+        eq(donationYear, query.year),
+        isNull(donations.voidedAt),
+        isNotNull(donations.personId),
+      ),
+    )
     .groupBy(donations.personId)
-    .having(and(isNotNull(donations.personId), keyset.condition))
+    .having(and(keyset.condition, personCondition && hasMatchingPerson(donations, personCondition)))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .as('totals');
@@ -58,7 +59,7 @@ export function getDonorStatement(context: OrgContext, personId: string, year: n
   const gifts = context.db
     .select()
     .from(donations)
-    .where(and(eq(donations.personId, personId), isGiftOfYear(context, year)))
+    .where(and(eq(donations.personId, personId), eq(donationYear, year), isNull(donations.voidedAt)))
     .orderBy(donations.date, donations.sequenceNumber)
     .all();
   if (gifts.length === 0)

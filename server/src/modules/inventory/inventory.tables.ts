@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   booleanColumn,
@@ -41,6 +42,9 @@ export const inventoryItems = sqliteTable(
   (table) => [
     tenantPrimaryKey(table),
     index('inventory_items_sort').on(table.orgId, table.sortKey, table.id),
+    index('inventory_items_low_stock')
+      .on(table.orgId, table.sortKey, table.id)
+      .where(sql`archived_at is null and quantity <= reorder_at`),
   ],
 );
 

@@ -9,7 +9,7 @@ import { people } from '../people/people.tables.ts';
 import { hasPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getAddressee } from './addressee.ts';
-import { matchesNumberOrPerson } from './document-search.ts';
+import { matchesDocumentSearch } from './document-search.ts';
 import { canCorrectPayment, getPermittedInvoice, hasInvoiceAccess } from './invoice-access.ts';
 import { applyDraftTaxRate } from './invoice-lifecycle.ts';
 import { calculateLineCents, getBalanceCents, getRefundableCents } from './invoice-totals.ts';
@@ -43,17 +43,16 @@ function listPermittedActions(context: RequestContext, invoice: Invoice): Invoic
 
 export function listInvoices(context: RequestContext, query: ListInvoicesQuery) {
   const today = getToday(context);
-  const keyset = createKeyset(query, 'desc', [invoices.sequenceNumber]);
+  const keyset = createKeyset(query, 'desc', [invoices.date, invoices.sequenceNumber]);
   const rows = context.db
     .select({ invoice: invoices, person: { id: people.id, name: people.name }, cursor: keyset.cursor })
     .from(invoices)
     .innerJoin(people, eq(people.id, invoices.personId))
     .where(
       and(
-        eq(invoices.orgId, context.orgId),
+        matchesDocumentSearch(context, invoices, query.search),
         query.status === 'overdue' ? isOverdueOn(today) : query.status && eq(invoices.status, query.status),
         query.personId ? eq(invoices.personId, query.personId) : undefined,
-        matchesNumberOrPerson(context, invoices, query.search),
         keyset.condition,
       ),
     )

@@ -48,7 +48,8 @@ export const invoices = sqliteTable(
     tenantForeignKey(table, table.personId, people),
     tenantForeignKey(table, table.animalId, animals),
     uniqueIndex('invoices_sequence').on(table.orgId, table.sequenceNumber),
-    index('invoices_status').on(table.orgId, table.status, table.sequenceNumber),
+    index('invoices_date').on(table.orgId, table.date, table.sequenceNumber, table.personId),
+    index('invoices_status').on(table.orgId, table.status, table.date, table.sequenceNumber, table.personId),
     index('invoices_person').on(table.personId, table.orgId, table.sequenceNumber),
   ],
 );
