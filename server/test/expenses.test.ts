@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { insertRecord } from '../src/db/records.ts';
+import { indexStoredCosts } from '../src/modules/expenses/expense-index.ts';
+import { expenses } from '../src/modules/expenses/expenses.tables.ts';
 import { procedures, vetOffices, vetVisits } from '../src/modules/medical/medical.tables.ts';
 import { createExpense } from './support/accounting.ts';
 import { createAnimal } from './support/animals.ts';
-import { createColleague, createTestClient } from './support/test-client.ts';
+import { createColleague, createTestClient, getSuccessBody } from './support/test-client.ts';
 
 /** The animal's costs are a 12.00 expense, a 60.00 visit and a 150.00 procedure at that visit. */
 async function createAnimalWithCosts() {
@@ -89,6 +91,14 @@ describe('GET /expenses', () => {
     });
   });
 
+  it('filters all three sources by period', async () => {
+    const { client } = await createAnimalWithCosts();
+
+    const response = await client.get('/expenses', { startDate: '2026-06-08', endDate: '2026-06-09' });
+
+    expect(response.body.items).toMatchObject([{ description: 'X-ray' }, { description: 'Limping' }]);
+  });
+
   it('shows a bookkeeper medical costs without medical details', async () => {
     const { client } = await createAnimalWithCosts();
 
@@ -99,6 +109,72 @@ describe('GET /expenses', () => {
       { description: 'Vet visit', amountCents: 6000 },
     ]);
   });
+});
+
+describe('expense search', () => {
+  async function createSearchableCosts() {
+    const client = await createTestClient();
+    const { id: animalId } = await createAnimal(client);
+    const office = await getSuccessBody(client.post('/vet-offices', { name: 'Creek Vets' }));
+    const visit = { animalId, vetOfficeId: office.id, startsAt: '2026-06-08T14:00:00.000Z' };
+    await getSuccessBody(client.post('/vet-visits', { ...visit, reason: 'Limping', costCents: 6000 }));
+    const procedure = { kind: 'surgery', name: 'Dental', date: '2026-06-09', costCents: 15_000 };
+    await getSuccessBody(client.post(`/animals/${animalId}/procedures`, procedure));
+    const expense = await createExpense(client, { description: 'Kibble', vendor: 'Núñez & O’Hara' });
+    return { client, expense };
+  }
+
+  it.each([
+    ['k', 'Kibble'],
+    ['nunez ohara', 'Kibble'],
+    ['creek', 'Limping'],
+    ['limp', 'Limping'],
+    ['dental', 'Dental'],
+  ])('finds "%s" in the cost described as %s', async (search, description) => {
+    const { client } = await createSearchableCosts();
+
+    expect((await client.get('/expenses', { search })).body.items).toMatchObject([{ description }]);
+  });
+
+  it.each([
+    ['creek', 1],
+    ['limping', 0],
+    ['dental', 0],
+  ])('matches no medical details for a bookkeeper: "%s" finds %i', async (search, expectedCount) => {
+    const { client } = await createSearchableCosts();
+
+    const response = await createColleague(client, 'bookkeeper').get('/expenses', { search });
+
+    expect(response.body.items).toHaveLength(expectedCount);
+  });
+
+  it('finds an expense by its corrected vendor', async () => {
+    const { client, expense } = await createSearchableCosts();
+
+    await client.patch(`/expenses/${expense.id}`, { vendor: 'Feed Store', updatedAt: expense.updatedAt });
+
+    expect((await client.get('/expenses', { search: 'store' })).body.items).toMatchObject([
+      { id: expense.id },
+    ]);
+  });
+
+  it.each(['cafe', 'limping', 'xray'])(
+    'finds "%s" in an unindexed row after indexStoredCosts',
+    async (search) => {
+      const { client } = await createAnimalWithCosts();
+      const context = client.getContext();
+      insertRecord(context, expenses, {
+        date: '2026-06-01',
+        category: 'other',
+        amountCents: 100,
+        vendor: 'Café',
+      });
+
+      await indexStoredCosts(context);
+
+      expect((await client.get('/expenses', { search })).body.items).toHaveLength(1);
+    },
+  );
 });
 
 it('includes visit and procedure costs in the accounting overview', async () => {

@@ -43,7 +43,7 @@ function sumPaymentsByMonth(context: OrgContext, period: Period) {
 }
 
 function sumExpensesByMonth(context: OrgContext, period: Period) {
-  const entries = selectExpenseEntries(context, { range: period });
+  const entries = selectExpenseEntries(context, period);
   return context.db
     .select({ month: selectMonth(entries.date), totalCents: sumCents(entries.amountCents) })
     .from(entries)
@@ -94,6 +94,6 @@ export function getAccountingOverview(context: OrgContext, period: Period): Acco
     refundedCents: sumBy(paymentRows, (row) => row.refundedCents),
     donationCount: sumBy(donationRows, (row) => row.donationCount),
     months,
-    expenseCategories: getExpenseTotals(context, { range: period }).categories,
+    expenseCategories: getExpenseTotals(context, period).categories,
   };
 }

@@ -63,7 +63,7 @@ function listDonationTransactions(context: RequestContext, period: Period): Tran
 }
 
 function listExpenseTransactions(context: RequestContext, period: Period): Transaction[] {
-  const entries = selectExpenseEntries(context, { range: period });
+  const entries = selectExpenseEntries(context, period);
   const { date, source, category, amountCents, description } = entries;
   return context.db
     .select({

@@ -1,26 +1,28 @@
-import { and, between, desc, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { createKeyset } from '../../http/pagination.ts';
+import type { Period } from '../../lib/periods.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { procedures, vetOffices, vetVisits } from '../medical/medical.tables.ts';
+import { matchesOrganisation } from '../search-index/search-index.service.ts';
 import { hasPermission } from '../users/permissions.ts';
+import type { CostTable } from './expense-index.ts';
+import { planCostSearch, type CostSearchPlans } from './expense-search.ts';
 import type { ExpenseDetail, ListExpensesQuery } from './expenses.schemas.ts';
 import { expenses, type ExpenseCategory } from './expenses.tables.ts';
 
-type SourceTable = typeof expenses | typeof vetVisits | typeof procedures;
-
-interface EntryFilter {
+interface EntryFilter extends Partial<Period> {
   animalId?: string;
   category?: ExpenseCategory;
-  range?: { startDate: string; endDate: string };
+  searchPlans?: CostSearchPlans;
 }
 
 interface EntrySource {
   source: ExpenseDetail['source'];
-  table: SourceTable;
+  table: CostTable;
   category: SQL;
   amountCents: SQL;
   description: SQL;
@@ -64,9 +66,10 @@ const PROCEDURE_SOURCE: EntrySource = {
 function selectSource(
   context: OrgContext,
   entrySource: EntrySource,
-  { animalId, category, range }: EntryFilter,
+  { animalId, category, startDate, endDate, searchPlans }: EntryFilter,
 ) {
   const { table } = entrySource;
+  const searchPlan = searchPlans?.[entrySource.source];
   return context.db
     .select({
       id: sql<string>`${table.id}`.as('entry_id'),
@@ -84,10 +87,12 @@ function selectSource(
     .from(table)
     .where(
       and(
-        eq(table.orgId, context.orgId),
+        matchesOrganisation(context, table, searchPlan?.isSelective ?? false),
+        searchPlan?.condition,
         animalId ? eq(table.animalId, animalId) : undefined,
         category && eq(entrySource.category, category),
-        range && between(table.date, range.startDate, range.endDate),
+        startDate ? gte(table.date, startDate) : undefined,
+        endDate ? lte(table.date, endDate) : undefined,
         entrySource.condition,
       ),
     );
@@ -112,7 +117,8 @@ export function getVisibleDescription(
 }
 
 export function listExpenseEntries(context: RequestContext, query: ListExpensesQuery) {
-  const entries = selectExpenseEntries(context, query);
+  const searchPlans = query.search ? planCostSearch(context, query.search) : undefined;
+  const entries = selectExpenseEntries(context, { ...query, searchPlans });
   const keyset = createKeyset(query, 'desc', [entries.date, entries.createdAt, entries.id]);
   const page = context.db
     .select()

@@ -48,6 +48,9 @@ export const createExpenseSchema = z.object({
 export const updateExpenseSchema = createExpenseSchema.partial().extend(versionFields);
 
 export const listExpensesQuerySchema = pageQuerySchema.extend({
+  search: freeText().optional(),
+  startDate: dateSchema.optional(),
+  endDate: dateSchema.optional(),
   category: expenseCategorySchema.optional(),
   animalId: idSchema.optional(),
 });

@@ -5,6 +5,7 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
+import { indexExpense } from './expense-index.ts';
 import type { CreateExpenseInput, ExpenseDetail, UpdateExpenseInput } from './expenses.schemas.ts';
 import { expenses, type Expense } from './expenses.tables.ts';
 
@@ -30,10 +31,9 @@ export function getExpense(context: OrgContext, id: string): ExpenseDetail {
 
 export function createExpense(context: OrgContext, input: CreateExpenseInput): ExpenseDetail {
   assertValidExpense(context, input);
-  return toExpenseDetail(
-    context,
-    insertRecord(context, expenses, { ...input, date: input.date ?? getToday(context) }),
-  );
+  const expense = insertRecord(context, expenses, { ...input, date: input.date ?? getToday(context) });
+  indexExpense(context, expense);
+  return toExpenseDetail(context, expense);
 }
 
 export function updateExpense(
@@ -43,7 +43,9 @@ export function updateExpense(
 ): ExpenseDetail {
   assertNotStale(getActiveExpense(context, id), updatedAt);
   assertValidExpense(context, changes);
-  return toExpenseDetail(context, updateRecord(context, expenses, id, changes));
+  const expense = updateRecord(context, expenses, id, changes);
+  indexExpense(context, expense);
+  return toExpenseDetail(context, expense);
 }
 
 export function voidExpense(context: OrgContext, id: string, reason: string): ExpenseDetail {

@@ -1,6 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantForeignKey, tenantPrimaryKey, voidColumns } from '../../db/columns.ts';
+import {
+  searchTermsColumn,
+  tenantColumns,
+  tenantForeignKey,
+  tenantPrimaryKey,
+  voidColumns,
+} from '../../db/columns.ts';
 import { animals } from '../animals/animals.tables.ts';
 
 export const EXPENSE_CATEGORIES = [
@@ -28,11 +34,12 @@ export const expenses = sqliteTable(
     vendor: text().notNull().default(''),
     /** Null for a general expense. */
     animalId: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
-    index('expenses_date').on(table.orgId, table.date, table.id),
+    index('expenses_date').on(table.orgId, table.date, table.searchTerms),
     index('expenses_category').on(table.orgId, table.category, table.date, table.voidedAt, table.amountCents),
     index('expenses_animal')
       .on(table.animalId, table.orgId, table.date, table.id)

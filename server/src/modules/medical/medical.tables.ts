@@ -25,7 +25,13 @@ export const vaccinations = sqliteTable(
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
-    index('vaccinations_animal').on(table.animalId, table.nextDueDate),
+    index('vaccinations_animal').on(
+      table.animalId,
+      table.nextDueDate,
+      table.product,
+      table.date,
+      table.archivedAt,
+    ),
   ],
 );
 
@@ -100,6 +106,7 @@ export const vetVisits = sqliteTable(
     costCents: integer().notNull().default(0),
     /** Set when the visit was cancelled by the closing of this stay. */
     cancelledByStayId: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -109,7 +116,7 @@ export const vetVisits = sqliteTable(
     index('vet_visits_animal').on(table.animalId, table.orgId, table.startsAt, table.id),
     index('vet_visits_start').on(table.orgId, table.startsAt, table.id),
     index('vet_visits_cost')
-      .on(table.orgId, table.status, table.date, table.costCents)
+      .on(table.orgId, table.status, table.date, table.costCents, table.vetOfficeId, table.searchTerms)
       .where(sql`cost_cents > 0`),
     index('vet_visits_animal_cost')
       .on(table.animalId, table.orgId, table.status, table.date)
@@ -134,13 +141,14 @@ export const procedures = sqliteTable(
     /** The animal's `sterilised` value before this sterilisation, restored when it is archived. */
     previousSterilised: text({ enum: TRI_STATES }),
     archivedAt: text(),
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.animalId, animals),
     tenantForeignKey(table, table.vetVisitId, vetVisits),
     index('procedures_animal').on(table.animalId, table.orgId, table.date, table.id),
-    index('procedures_date').on(table.orgId, table.date, table.id),
+    index('procedures_date').on(table.orgId, table.date, table.id, table.searchTerms),
   ],
 );
 

@@ -7,6 +7,7 @@ import { assertNotInFuture } from '../../http/date-validation.ts';
 import { getNow } from '../../lib/dates.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
+import { indexProcedure } from './medical-index.ts';
 import { addMedicalTimelineEntry } from './medical-timeline.ts';
 import { procedures, vetVisits, type Procedure } from './medical.tables.ts';
 import type { CreateProcedureInput, UpdateProcedureInput } from './procedures.schemas.ts';
@@ -69,6 +70,7 @@ export function createProcedure(
   if (input.vetVisitId) assertVisitAcceptsProcedure(context, input.vetVisitId, animalId);
   assertNotInFuture(context, 'date', input.date);
   const procedure = insertRecord(context, procedures, { ...input, animalId });
+  indexProcedure(context, procedure);
   if (procedure.kind === 'sterilisation') applySterilisation(context, procedure);
   addMedicalTimelineEntry(context, {
     animalId,
@@ -88,6 +90,7 @@ export function updateProcedure(
   assertNotStale(previous, updatedAt);
   assertNotInFuture(context, 'date', changes.date);
   const procedure = updateRecord(context, procedures, id, changes);
+  indexProcedure(context, procedure);
   if (procedure.kind !== previous.kind) {
     if (procedure.kind === 'sterilisation') applySterilisation(context, procedure);
     if (previous.kind === 'sterilisation') revertSterilisation(context, procedure);

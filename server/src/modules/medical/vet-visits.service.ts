@@ -8,6 +8,7 @@ import { sumBy } from '../../lib/sum.ts';
 import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { getUnarchivedAnimal } from '../animals/unarchived-animal.ts';
+import { indexVetVisit } from './medical-index.ts';
 import { addMedicalTimelineEntry } from './medical-timeline.ts';
 import { procedures, vetOffices, vetVisits, type VetVisit } from './medical.tables.ts';
 import type {
@@ -102,6 +103,7 @@ export function createVetVisit(context: OrgContext, input: CreateVetVisitInput):
     status: input.status ?? (input.startsAt > getNow(context) ? 'planned' : 'completed'),
   });
   assertNotCompletedInFuture(context, visit);
+  indexVetVisit(context, visit);
   addVisitTimelineEntry(context, visit);
   return getVetVisit(context, visit.id);
 }
@@ -126,6 +128,7 @@ export function updateVetVisit(
     cancelledByStayId: changes.status ? null : undefined,
   });
   assertNotCompletedInFuture(context, visit);
+  indexVetVisit(context, visit);
   if (visit.status !== previous.status) addVisitTimelineEntry(context, visit);
   return getVetVisit(context, id);
 }
