@@ -156,6 +156,16 @@ describe('invoice status', () => {
 });
 
 describe('GET /invoices', () => {
+  it('sorts by invoice date, newest first', async () => {
+    const client = await createTestClient();
+    await createInvoice(client);
+    await createInvoice(client, { date: '2026-05-01' });
+
+    const response = await client.get('/invoices');
+
+    expect(response.body.items).toMatchObject([{ number: 'INV-0001' }, { number: 'INV-0002' }]);
+  });
+
   it.each([{ search: 'INV-0001' }, { search: '1' }, { search: 'nunez' }, { status: 'overdue' }])(
     'filters by %j',
     async (query) => {
@@ -196,6 +206,27 @@ describe('invoice documents', () => {
     ]) {
       expect(text).toContain(expected);
     }
+  });
+
+  it('prints the balance on the first page of a long invoice', async () => {
+    const client = await createTestClient();
+    const { id } = await createInvoice(client, {
+      lines: Array.from({ length: 60 }, () => createLine(1, 100)),
+    });
+
+    expect(await getPdfText(client, `/invoices/${id}/pdf`)).toMatch(/\$60\.00.*Page 1 of 3/s);
+  });
+
+  it('does not describe a refunded invoice as paid in full', async () => {
+    const client = await createTestClient();
+    const { id } = await createInvoice(client);
+    await postPayment(client, id, 5000);
+    await postPayment(client, id, 2000, { kind: 'refund' });
+
+    const text = await getPdfText(client, `/invoices/${id}/pdf`);
+
+    expect(text).toMatch(/Paid, after refunds.*\$30\.00/s);
+    expect(text).not.toContain('Paid in full');
   });
 
   it('emails the PDF and marks a draft as sent', async () => {

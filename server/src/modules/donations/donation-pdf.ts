@@ -6,6 +6,7 @@ import { sumBy } from '../../lib/sum.ts';
 import type { PdfBlock } from '../../pdf/blocks.ts';
 import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import {
+  createAmountPanel,
   createParagraphs,
   createVoidNotice,
   formatPostalAddress,
@@ -13,9 +14,15 @@ import {
 } from '../invoices/financial-document.ts';
 import type { Organisation } from '../organisations/organisations.tables.ts';
 import { people } from '../people/people.tables.ts';
-import { describeGift, getDeductibleCents, getDisclosure, IN_KIND_NOTICE } from './donation-wording.ts';
+import { getDeductibleCents, getDisclosure, IN_KIND_NOTICE } from './donation-wording.ts';
 import { donations, type Donation } from './donations.tables.ts';
 import { getDonorStatement } from './donor-statements.service.ts';
+
+/** Returns no block when all of `gifts` are in kind, because their value is never stated. */
+function createGiftPanel(organisation: Organisation, label: string, gifts: Donation[]): PdfBlock[] {
+  const totalCents = sumBy(gifts, (gift) => gift.amountCents);
+  return totalCents > 0 ? [createAmountPanel(label, formatMoney(organisation, totalCents))] : [];
+}
 
 function createTaxBlocks(organisation: Organisation, gifts: Donation[], disclosures: string[]): PdfBlock[] {
   return [
@@ -59,15 +66,13 @@ export function renderDonationReceiptPdf(context: OrgContext, donationId: string
     subtitle: 'Thank you for helping the animals in our care.',
     blocks: [
       ...createVoidNotice(donation),
+      ...createGiftPanel(organisation, 'Amount of your gift', [donation]),
       {
         type: 'fields',
         fields: [
           { label: 'Donor', value: donor },
           { label: 'Date of gift', value: formatDate(organisation, donation.date) },
-          {
-            label: donation.kind === 'money' ? 'Amount' : 'Goods given',
-            value: describeGift(organisation, donation),
-          },
+          { label: 'Goods given', value: donation.description },
           { label: 'Method', value: donation.method && PAYMENT_METHOD_LABELS[donation.method] },
           { label: 'Received by', value: organisation.name },
           { label: 'Our tax ID', value: organisation.taxId },
@@ -85,6 +90,7 @@ export function renderDonorStatementPdf(context: OrgContext, personId: string, y
     title: `Donor statement ${year}`,
     subtitle: 'Thank you for helping the animals in our care.',
     blocks: [
+      ...createGiftPanel(organisation, `Your gifts of money in ${year}`, gifts),
       {
         type: 'fields',
         fields: [

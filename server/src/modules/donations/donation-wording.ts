@@ -21,8 +21,9 @@ export function getDisclosure(organisation: Organisation, donation: Donation): s
   const benefitValue = formatMoney(organisation, donation.benefitValueCents);
   const excess =
     donation.kind === 'money' ? `, ${formatMoney(organisation, getDeductibleCents(donation))},` : '';
+  const benefit = donation.benefitDescription.replace(/\.$/, '');
   return (
-    `In exchange for this gift we provided: ${donation.benefitDescription}. Our good-faith estimate of its value is ` +
+    `In exchange for this gift we provided: ${benefit}. Our good-faith estimate of its value is ` +
     `${benefitValue}. Only the excess of the gift over that value${excess} may be tax-deductible.`
   );
 }

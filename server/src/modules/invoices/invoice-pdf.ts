@@ -5,6 +5,7 @@ import type { PdfBlock } from '../../pdf/blocks.ts';
 import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import { people } from '../people/people.tables.ts';
 import {
+  createAmountPanel,
   createParagraphs,
   createVoidNotice,
   formatPostalAddress,
@@ -12,7 +13,7 @@ import {
 } from './financial-document.ts';
 import { applyDraftTaxRate } from './invoice-lifecycle.ts';
 import { listInvoicePayments } from './invoice-queries.ts';
-import { calculateLineCents, getBalanceCents } from './invoice-totals.ts';
+import { calculateLineCents, getBalanceCents, getRefundableCents } from './invoice-totals.ts';
 import { invoices, type Invoice } from './invoices.tables.ts';
 
 const TITLES: Record<Invoice['status'], string> = {
@@ -21,6 +22,14 @@ const TITLES: Record<Invoice['status'], string> = {
   paid: 'Receipt',
   void: 'Invoice',
 };
+
+function createBalancePanel({ organisation }: OrgContext, invoice: Invoice): PdfBlock {
+  if (invoice.status !== 'paid') {
+    return createAmountPanel('Balance due', formatMoney(organisation, getBalanceCents(invoice)));
+  }
+  const label = invoice.refundedCents > 0 ? 'Paid, after refunds' : 'Paid in full. Thank you.';
+  return createAmountPanel(label, formatMoney(organisation, getRefundableCents(invoice)));
+}
 
 function createLineBlocks({ organisation }: OrgContext, invoice: Invoice): PdfBlock[] {
   const hasTax = invoice.taxRatePercent > 0;
@@ -43,7 +52,7 @@ function createLineBlocks({ organisation }: OrgContext, invoice: Invoice): PdfBl
       ],
       rows: invoice.lines.map((line) => [
         hasTax && !line.isTaxable ? `${line.description} (no tax)` : line.description,
-        String(line.quantity),
+        line.quantity.toLocaleString(`en-${organisation.countryCode}`),
         formatMoney(organisation, line.unitPriceCents),
         formatMoney(organisation, calculateLineCents(line)),
       ]),
@@ -82,9 +91,8 @@ export function renderInvoicePdf(context: OrgContext, invoiceId: string) {
   const invoice = applyDraftTaxRate(context, getRecord(context, invoices, invoiceId));
   return renderPdfDownload(context, {
     title: `${TITLES[invoice.status]} ${invoice.number}`,
-    subtitle: invoice.status === 'paid' ? 'Paid in full. Thank you.' : undefined,
     blocks: [
-      ...createVoidNotice(invoice),
+      ...(invoice.voidedAt ? createVoidNotice(invoice) : [createBalancePanel(context, invoice)]),
       {
         type: 'fields',
         fields: [
