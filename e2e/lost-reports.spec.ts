@@ -27,11 +27,7 @@ test('a lost report leads through a match to a signed return to its contact', as
   await getControl(page, 'Photo 1').waitFor();
   await getControl(page, 'Dog', 'radio').click();
   await getControl(page, /^Owner/).click();
-  await getControl(page, 'New person').click();
-  await fillField(page, 'Full name', 'S. Rivera');
-  await fillField(page, 'Email', 'Sam@mail.example');
-  await getControl(page, 'Save person').click();
-  await getControl(page, 'Use Sam Rivera').click();
+  await getControl(page, /^Sam Rivera/).click();
   await fillField(page, 'Microchip', '985 112 004 567 893');
   await getControl(page, 'Save report').click();
   await expect(getVisibleText(page, 'Same microchip')).toBeVisible();

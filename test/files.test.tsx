@@ -34,6 +34,18 @@ it('opens an uploaded document in the share sheet', async () => {
   await expectSharedPdf('Intake form.pdf');
 });
 
+it('deletes a document after a confirmation', async () => {
+  await openFolder();
+  await pickDocument();
+  await pressControl('Actions for Intake form.pdf');
+  await pressControl('Delete');
+  await screen.findByText('Delete Intake form.pdf?');
+
+  await pressControl('Delete');
+
+  expect(await screen.findByText('This folder is empty')).toBeOnTheScreen();
+});
+
 it('keeps an offline upload for a retry', async () => {
   const admin = await openFolder();
   setNetworkAvailable(false);
