@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { createOrganisation } from '../dev/test-api';
 import {
   expect,
@@ -44,16 +45,26 @@ test('acceptance 7: a 30-minute reminder arrives by email, by SMS and in the inb
   await expect(getVisibleText(page, 'Went out')).toBeVisible();
 });
 
-test('moving an event moves its reminder, and cancelling it stops the reminder', async ({ page }) => {
+async function openEventWithReminder(page: Page) {
   const admin = await createOrganisation({ timezone: 'UTC' });
   const period = { startsAt: '2099-05-04T10:00:00Z', endsAt: '2099-05-04T11:00:00Z' };
   const event = await admin.post('/events', { ...period, title: 'Adoption fair', remindMinutes: 30 });
   await openApp(page, admin, `/events/${event.id}`);
+}
+
+test('moving an event moves its reminder', async ({ page }) => {
+  await openEventWithReminder(page);
 
   await getControl(page, 'Edit event').click();
   await fillField(page, 'Starts', '14:00');
   await getControl(page, 'Save').click();
+
   await expect(getVisibleText(page, /May 4, 2099, 1:30\sPM/)).toBeVisible();
+});
+
+test('cancelling an event stops its reminder', async ({ page }) => {
+  await openEventWithReminder(page);
+
   await getControl(page, 'Cancel event').click();
 
   await expect(getVisibleText(page, 'Will not go out')).toBeVisible();

@@ -8,7 +8,7 @@ export const auth = {
   createOrganisationLink: 'Create an organisation',
   createOrganisationTitle: 'New organisation',
   welcome: 'Welcome to Tailstead',
-  createOrganisationIntro: 'You will be its first admin, and can add your team afterwards.',
+  createOrganisationIntro: 'You start as the admin, and can add your team afterwards.',
   createOrganisation: 'Create organisation',
   organisationName: 'Shelter or rescue name',
   yourName: 'Your name',

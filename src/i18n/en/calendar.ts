@@ -36,6 +36,7 @@ export const calendar = {
   endDate: 'Last day',
   endDateHint: 'Only for an event that runs past midnight.',
   endBeforeStart: 'The end cannot be before the start',
+  endTimeBeforeStart: 'Choose a later time, or set Last day below',
   location: 'Where',
 
   cancelEvent: 'Cancel event',

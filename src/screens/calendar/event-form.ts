@@ -24,7 +24,8 @@ export const eventFormSchema = z
   .superRefine(({ date, startTime, endDate, endTime }, context) => {
     if (endTime && `${endDate || date}T${endTime}` < `${date}T${startTime}`) {
       const field = endDate && endDate < date ? 'endDate' : 'endTime';
-      context.addIssue({ code: 'custom', path: [field], message: t('calendar.endBeforeStart') });
+      const message = t(field === 'endDate' ? 'calendar.endBeforeStart' : 'calendar.endTimeBeforeStart');
+      context.addIssue({ code: 'custom', path: [field], message });
     }
   });
 

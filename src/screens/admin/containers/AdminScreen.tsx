@@ -10,6 +10,7 @@ import { Section } from '@/components/shared/Section';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { en } from '@/i18n/en';
 import type { Tone } from '@/theme/colors';
@@ -52,6 +53,7 @@ const LINKS: Record<GroupName, AdminLink[]> = {
 export function AdminScreen() {
   const navigation = useAppNavigation();
   const { organisation, subscription } = useSession();
+  const { hasLargeText } = useLayout();
 
   const renderGroup = (groupName: GroupName) => (
     <Section title={t(`admin.groups.${groupName}`)}>
@@ -64,6 +66,11 @@ export function AdminScreen() {
               title={t(`admin.links.${route}.title`)}
               subtitle={t(`admin.links.${route}.subtitle`)}
               leading={<IconTile icon={icon} tone={tone} />}
+              trailing={
+                route === 'Subscription' ? (
+                  <PlanStatusBadge planStatus={subscription.planStatus} />
+                ) : undefined
+              }
               onPress={() => navigation.navigate(route)}
             />
           ))}
@@ -74,7 +81,7 @@ export function AdminScreen() {
   return (
     <ScreenScaffold title={t('admin.title')} isRefreshable={false}>
       <Card className="flex-row items-center gap-3">
-        <OrganisationLogo logoKey={organisation.logoKey} />
+        {!hasLargeText && <OrganisationLogo logoKey={organisation.logoKey} />}
         <View className="flex-1">
           <AppText variant="heading">{organisation.name}</AppText>
           {organisation.address ? (
@@ -83,7 +90,6 @@ export function AdminScreen() {
             </AppText>
           ) : null}
         </View>
-        <PlanStatusBadge planStatus={subscription.planStatus} />
       </Card>
       <SplitColumns
         first={

@@ -44,7 +44,9 @@ export function ChoosePasswordScreen() {
   }
   return (
     <WelcomeLayout>
-      <AppText variant="figure">{t('auth.choosePassword')}</AppText>
+      <AppText role="heading" variant="figure">
+        {t('auth.choosePassword')}
+      </AppText>
       <PasswordField
         control={form.control}
         name="password"

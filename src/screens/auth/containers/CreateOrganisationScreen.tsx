@@ -10,6 +10,7 @@ import { ILLUSTRATIONS } from '@/components/shared/illustrations';
 import { useSessionActions } from '@/context/SessionContext';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { emailSchema, newPasswordSchema, requiredTextSchema } from '@/lib/form-schemas';
@@ -39,6 +40,7 @@ function getRegionalSettings() {
 export function CreateOrganisationScreen() {
   const navigation = useAppNavigation();
   const { signIn } = useSessionActions();
+  const { hasLargeText } = useLayout();
   const form = useAppForm(organisationFormSchema, {
     organisationName: '',
     name: '',
@@ -62,7 +64,13 @@ export function CreateOrganisationScreen() {
             <AppText variant="heading">{t('auth.welcome')}</AppText>
             <AppText color="textMuted">{t('auth.createOrganisationIntro')}</AppText>
           </View>
-          <Image source={ILLUSTRATIONS.goldenDog} accessibilityLabel="" style={{ width: 100, height: 100 }} />
+          {!hasLargeText && (
+            <Image
+              source={ILLUSTRATIONS.goldenDog}
+              accessibilityLabel=""
+              style={{ width: 100, height: 100 }}
+            />
+          )}
         </View>
         <TextField
           control={form.control}

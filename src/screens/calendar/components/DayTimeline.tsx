@@ -7,6 +7,7 @@ import { ENTRY_TONES, formatEntryPeriod, formatEntryTitle } from '@/components/s
 import { Card } from '@/components/shared/Card';
 import { useColors } from '@/context/ColorContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { formatClockTime, joinDetails } from '@/lib/format';
 import type { CalendarEntry } from '@/services/api';
@@ -37,10 +38,8 @@ function EntryBlock({ entry, date, onPress }: EntryBlockProps) {
     >
       {entry.animal && <AnimalPhoto animal={entry.animal} size={36} />}
       <View className="flex-1">
-        <AppText weight="semibold" numberOfLines={2}>
-          {formatEntryTitle(entry)}
-        </AppText>
-        <AppText variant="caption" color={tone} numberOfLines={2}>
+        <AppText weight="semibold">{formatEntryTitle(entry)}</AppText>
+        <AppText variant="caption" color={tone}>
           {joinDetails(formatEntryPeriod(format, entry, date), entry.location)}
         </AppText>
       </View>
@@ -57,6 +56,7 @@ interface DayTimelineProps {
 
 export function DayTimeline({ date, entries, onOpen }: DayTimelineProps) {
   const format = useFormat();
+  const { hasLargeText } = useLayout();
   const currentHour = date === format.getToday() ? parseInt(format.getCurrentTime(), 10) : null;
   const startHours = entries.map((entry) => {
     const start = format.toLocalDateTime(entry.startsAt);
@@ -71,10 +71,18 @@ export function DayTimeline({ date, entries, onOpen }: DayTimelineProps) {
       {hours.map((hour, rowIndex) => (
         <View
           key={hour}
-          className={clsx('min-h-9 flex-row gap-2 border-border py-1.5', rowIndex > 0 && 'border-t')}
+          className={clsx(
+            'min-h-9 gap-2 border-border py-1.5',
+            !hasLargeText && 'flex-row',
+            rowIndex > 0 && 'border-t',
+          )}
         >
-          <View className="w-16 pt-0.5">
-            <AppText maxFontSizeMultiplier={1.1} variant="caption" color="textMuted">
+          <View className={hasLargeText ? 'flex-row items-center gap-2' : 'w-16 pt-0.5'}>
+            <AppText
+              maxFontSizeMultiplier={hasLargeText ? undefined : 1.1}
+              variant="caption"
+              color="textMuted"
+            >
               {hour === CARRIED_OVER_HOUR ? t('calendar.earlier') : formatClockTime(toClockTime(hour))}
             </AppText>
             {hour === currentHour && (

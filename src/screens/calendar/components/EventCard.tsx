@@ -5,6 +5,7 @@ import { formatEntryPeriod } from '@/components/shared/calendar/entry-text';
 import { Card } from '@/components/shared/Card';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/lib/format';
 import type { CalendarEvent } from '@/services/api';
 
@@ -22,6 +23,7 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }) {
 
 export function EventCard({ event }: { event: CalendarEvent }) {
   const format = useFormat();
+  const { hasLargeText } = useLayout();
   const { date } = format.toLocalDateTime(event.startsAt);
   const isCancelled = event.status === 'cancelled';
   const tone = isCancelled ? 'neutral' : 'tertiary';
@@ -29,20 +31,22 @@ export function EventCard({ event }: { event: CalendarEvent }) {
   return (
     <Card className="gap-3.5">
       <View className="flex-row items-center gap-3.5">
-        <View
-          aria-hidden
-          className={clsx(
-            'min-w-16 items-center rounded-field px-3 py-2',
-            isCancelled ? 'bg-neutral-tint' : 'bg-tertiary-tint',
-          )}
-        >
-          <AppText variant="label" color={tone}>
-            {formatDate(date, 'month')}
-          </AppText>
-          <AppText variant="title" color={tone}>
-            {Number(date.slice(8))}
-          </AppText>
-        </View>
+        {!hasLargeText && (
+          <View
+            aria-hidden
+            className={clsx(
+              'min-w-16 items-center rounded-field px-3 py-2',
+              isCancelled ? 'bg-neutral-tint' : 'bg-tertiary-tint',
+            )}
+          >
+            <AppText variant="label" color={tone}>
+              {formatDate(date, 'month')}
+            </AppText>
+            <AppText variant="title" color={tone}>
+              {Number(date.slice(8))}
+            </AppText>
+          </View>
+        )}
         <View className="flex-1 gap-0.5">
           <AppText role="heading" variant="figure">
             {event.title}

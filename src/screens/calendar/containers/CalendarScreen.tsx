@@ -41,7 +41,7 @@ export function CalendarScreen() {
   const bookVisitAction: IconAction = {
     icon: 'medkit-outline',
     label: t('calendar.bookVetVisit'),
-    onPress: () => navigation.navigate('NewVetVisit', {}),
+    onPress: () => navigation.navigate('NewVetVisit', { date: selectedDate }),
   };
 
   return (

@@ -14,6 +14,7 @@ import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
 import { useSession } from '@/context/SessionContext';
 import { useTheme, type ThemePreference } from '@/context/ThemeContext';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
 import { EditProfileSheet } from './EditProfileSheet';
@@ -29,12 +30,13 @@ const THEME_ICONS: Record<ThemePreference, IconName> = {
 export function ProfileScreen() {
   const { user, organisation, subscription } = useSession();
   const { preference, setPreference } = useTheme();
+  const { hasLargeText } = useLayout();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <ScreenScaffold title={t('profile.title')} isNarrow>
       <Card className="flex-row items-center gap-3.5">
-        <Avatar name={user.name} size={64} />
+        {!hasLargeText && <Avatar name={user.name} size={64} />}
         <View className="flex-1 gap-0.5">
           <AppText variant="heading">{user.name}</AppText>
           <AppText variant="caption" color="textMuted" className="mb-1">

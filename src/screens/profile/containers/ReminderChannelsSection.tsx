@@ -6,6 +6,7 @@ import { Section } from '@/components/shared/Section';
 import { SwitchRow } from '@/components/shared/SwitchRow';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useLayout } from '@/hooks/useLayout';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getMessageChannelsOptions, getSessionOptions, updateProfileMutation } from '@/services/api';
@@ -13,6 +14,7 @@ import { queryClient } from '@/services/api/query-client';
 
 export function ReminderChannelsSection({ onAddPhone }: { onAddPhone: () => void }) {
   const session = useSession();
+  const { hasLargeText } = useLayout();
   const { email, formattedPhone, updatedAt, isEmailEnabled, isSmsEnabled } = session.user;
   const channels = useApiQuery(getMessageChannelsOptions()).data;
   const { save, pendingVariables } = useSave(updateProfileMutation(), {
@@ -24,7 +26,7 @@ export function ReminderChannelsSection({ onAddPhone }: { onAddPhone: () => void
   const smsRowProps = {
     title: t('profile.bySms'),
     subtitle: describeChannel(channels?.isSmsConfigured, formattedPhone ?? t('profile.noPhone')),
-    leading: <IconTile icon="chatbubble-outline" tone="tertiary" />,
+    leading: !hasLargeText && <IconTile icon="chatbubble-outline" tone="tertiary" />,
   };
 
   return (
@@ -33,7 +35,7 @@ export function ReminderChannelsSection({ onAddPhone }: { onAddPhone: () => void
         <SwitchRow
           title={t('profile.byEmail')}
           subtitle={describeChannel(channels?.isEmailConfigured, email)}
-          leading={<IconTile icon="mail-outline" tone="info" />}
+          leading={!hasLargeText && <IconTile icon="mail-outline" tone="info" />}
           value={pendingVariables?.body.isEmailEnabled ?? isEmailEnabled}
           onChange={(value) => save({ body: { isEmailEnabled: value, updatedAt } })}
         />

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { TrainingVideo } from '@/services/api';
 import { formatVideoTime } from '../videos';
@@ -47,6 +48,8 @@ export function VideoCard({ video, badgeLabel, onPress }: VideoCardProps & { bad
 }
 
 export function VideoRow({ video, onPress }: VideoCardProps) {
+  const { hasLargeText } = useLayout();
+  if (hasLargeText) return <VideoCard video={video} onPress={onPress} />;
   return (
     <Card
       isPadded={false}

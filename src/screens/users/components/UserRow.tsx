@@ -5,6 +5,7 @@ import type { TonedIcon } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { useSession } from '@/context/SessionContext';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { ManagedUser, Role } from '@/services/api';
 
@@ -25,13 +26,14 @@ function getStatusBadge(user: ManagedUser, currentUserId: string): BadgeProps | 
 }
 
 export function UserRow({ user, onPress }: { user: ManagedUser; onPress?: () => void }) {
+  const { hasLargeText } = useLayout();
   const badge = getStatusBadge(user, useSession().user.id);
   return (
     <ListGroup>
       <ListRow
         title={user.name}
         subtitle={user.email}
-        leading={<Avatar name={user.name} />}
+        leading={!hasLargeText && <Avatar name={user.name} />}
         onPress={onPress}
       >
         <View className="mt-1.5 flex-row flex-wrap gap-1.5">
