@@ -38,6 +38,8 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Without it, Android 12 and later may delay a medication reminder.
     permissions: ['SCHEDULE_EXACT_ALARM'],
+    // Expo's template requests it, but the app draws nothing over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },

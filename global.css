@@ -8,6 +8,11 @@
     min-width: 0;
   }
 
+  /* Inside the control, where a card or a scroll view cannot clip it. */
+  :where(:focus-visible) {
+    outline-offset: -2px;
+  }
+
   /* Every control that has a pressed state also responds to a mouse. The gradient is a layer over its own colour. */
   @media (hover: hover) {
     :where([class*='active:opacity']:hover) {

@@ -43,7 +43,7 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-image', () => {
   const { View } = jest.requireActual('react-native');
-  const Image = (props) => jest.requireActual('react/jsx-runtime').jsx(View, props);
+  const Image = (props) => jest.requireActual('react/jsx-runtime').jsx(View, { ...props });
   return { Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }) };
 });
 

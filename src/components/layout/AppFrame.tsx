@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
@@ -21,6 +21,7 @@ export function AppFrame({ hasNavigation, activeRoute, children }: AppFrameProps
   const { colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const { layerProps } = useScreenReaderLayer();
+  const mainRef = useRef<View>(null);
   return (
     <View
       {...layerProps}
@@ -28,10 +29,17 @@ export function AppFrame({ hasNavigation, activeRoute, children }: AppFrameProps
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <StatusBar style={isDesktop && colorScheme === 'light' ? 'dark' : 'light'} />
-      {hasNavigation && isWide && <Sidebar activeRoute={activeRoute} isExpanded={isDesktop} />}
+      {hasNavigation && isWide && (
+        <Sidebar
+          activeRoute={activeRoute}
+          isExpanded={isDesktop}
+          // Tab then continues in the screen, not through the remaining links.
+          onNavigate={() => mainRef.current?.focus()}
+        />
+      )}
       <View className="min-w-0 flex-1">
         {isDesktop && (hasNavigation ? <TopBar /> : <View style={{ height: insets.top }} />)}
-        <View role="main" className="min-h-0 flex-1">
+        <View ref={mainRef} role="main" tabIndex={-1} className="min-h-0 flex-1 web:outline-none">
           {children}
         </View>
       </View>

@@ -9,14 +9,16 @@ import { Logo } from '@/components/shared/Logo';
 import { t } from '@/i18n';
 import { useDestinations, type Destination } from '@/navigation/destinations';
 import { findRouteDestination } from '@/navigation/route-areas';
+import { MAX_PINNED_FONT_SCALE } from '@/theme/typography';
 
 interface SidebarProps {
   activeRoute: string | undefined;
   /** False shows a narrow rail with the five tabs. */
   isExpanded: boolean;
+  onNavigate: () => void;
 }
 
-export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
+export function Sidebar({ activeRoute, isExpanded, onNavigate }: SidebarProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const destinations = useDestinations().filter(({ route, group }) =>
@@ -41,6 +43,7 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
               routes: [{ name: 'Tabs', key: state.routes[0]?.key }, { name: route }],
             }),
     );
+    onNavigate();
   }
 
   function renderLink(destination: Destination) {
@@ -57,7 +60,7 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
           'items-center rounded-field active:opacity-70',
           // In a browser the rows become shorter, so that every destination fits a laptop's window.
           isExpanded ? 'min-h-11 flex-row gap-3 px-3 web:max-h-11 web:min-h-[34px] web:grow' : 'gap-1 py-2.5',
-          isActive ? 'bg-success-tint' : 'bg-surface hover:bg-background',
+          isActive ? 'bg-success-tint' : 'bg-surface',
         )}
       >
         <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
@@ -65,6 +68,7 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
           variant={isExpanded ? 'body' : 'badge'}
           weight={isActive ? 'semibold' : 'regular'}
           color={color}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {t(`navigation.destinations.${route}`)}
         </AppText>
@@ -81,7 +85,11 @@ export function Sidebar({ activeRoute, isExpanded }: SidebarProps) {
     >
       <View className={clsx('h-[68px] flex-row items-center gap-2.5 px-5', !isExpanded && 'justify-center')}>
         <Logo size={36} />
-        {isExpanded && <AppText variant="heading">{t('common.appName')}</AppText>}
+        {isExpanded && (
+          <AppText variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {t('common.appName')}
+          </AppText>
+        )}
       </View>
       <ScrollView contentContainerClassName="grow px-2.5 pb-2">
         {scrollingDestinations.map((destination, index) => (

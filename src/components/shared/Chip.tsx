@@ -33,7 +33,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', isFlexi
       )}
     >
       {icon && <Icon name={icon} color={color} size={16} />}
-      <AppText variant="label" color={color} numberOfLines={1} className="shrink">
+      <AppText variant="label" color={color} numberOfLines={2} className="shrink text-center">
         {label}
       </AppText>
       {role === 'button' && <Icon name="chevron-down" color={color} size={14} />}
