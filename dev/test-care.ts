@@ -1,7 +1,7 @@
 import type { TestAccount } from './test-api';
 
 /** Starts a daily course whose first dose is due now, and therefore in the current round. */
-export function createDueMedication(account: TestAccount, animalId: string) {
+export function createDueMedication(account: TestAccount, animalId: string, fields: object = {}) {
   const timeZone = account.session.organisation.timezone;
   // The Swedish locale writes YYYY-MM-DD HH:mm.
   const [startDate, firstDoseTime] = new Date()
@@ -13,5 +13,6 @@ export function createDueMedication(account: TestAccount, animalId: string) {
     everyHours: 24,
     startDate,
     firstDoseTime,
+    ...fields,
   });
 }

@@ -44,19 +44,22 @@ test('completing the next task on the Journey card moves the animal to the next 
   await expect(getControl(page, 'Hold: 1', 'tab')).toBeVisible();
 });
 
-test('a task added to the workflow is created by the next intake', async ({ page }) => {
-  const admin = await createOrganisation();
-  await openApp(page, admin, '/admin/workflow');
+test('a step is added to the workflow and moved earlier', async ({ page }) => {
+  await openApp(page, await createOrganisation(), '/admin/workflow');
+
   await getControl(page, 'Add step').click();
   await fillField(page, 'Step name', 'Grooming');
   await getControl(page, 'Save').click();
   await getControl(page, 'Options for Grooming').click();
   await getControl(page, 'Move earlier').click();
-  await expect(page.getByRole('heading', { name: /^(Grooming|Medical)$/ })).toHaveText([
-    'Grooming',
-    'Medical',
-  ]);
-  await getControl(page, 'Add a task to Grooming').click();
+
+  await expect(getControl(page, /^(Grooming|Medical)$/, 'heading')).toHaveText(['Grooming', 'Medical']);
+});
+
+test('a task added to the workflow is created by the next intake', async ({ page }) => {
+  const admin = await createOrganisation();
+  await openApp(page, admin, '/admin/workflow');
+  await getControl(page, 'Add a task to Medical').click();
   await fillField(page, 'What needs doing?', 'Trim claws');
   await getControl(page, 'Bird', 'checkbox').click();
   await getControl(page, 'Save').click();
@@ -65,8 +68,25 @@ test('a task added to the workflow is created by the next intake', async ({ page
   await admin.post('/animals', STRAY_BIRD);
 
   expect((await admin.get('/tasks')).items).toContainEqual(
-    expect.objectContaining({ title: 'Trim claws', workflowStep: 'Grooming' }),
+    expect.objectContaining({ title: 'Trim claws', workflowStep: 'Medical' }),
   );
+});
+
+test('a workflow column requests further animals only when it is scrolled to its end', async ({ page }) => {
+  const admin = await createOrganisation();
+  for (let index = 1; index <= 14; index++)
+    await admin.post('/animals', { ...STRAY_BIRD, name: `Kiwi ${index}` });
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openApp(page, admin, '/tasks?view=workflow');
+  await getVisibleText(page, 'Kiwi 1').hover();
+  expect((await page.requests()).filter((request) => request.url().includes('/api/workflow'))).toHaveLength(
+    1,
+  );
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getVisibleText(page, 'Kiwi 14')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });
 
 test('a hold is placed, and released with a reason', async ({ page }) => {

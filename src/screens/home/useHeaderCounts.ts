@@ -21,7 +21,10 @@ export function useHeaderCounts(dashboard: Dashboard | undefined): HeaderCount[]
     onPress: () => navigation.popTo('Tabs', { screen: 'Kennels' }),
   };
   const fosterCount: HeaderCount = {
-    label: t(fosterHomeCount === undefined ? 'home.counts.fostered' : 'home.counts.fosterHomes'),
+    label:
+      fosterHomeCount === undefined
+        ? t('home.counts.fostered')
+        : t('home.counts.fosterHomes', { count: fosterHomeCount }),
     value: animals && formatNumber(fosterHomeCount ?? animals.fosteredCount),
     icon: 'home-outline',
     tone: 'tertiary',

@@ -2,7 +2,8 @@ import type { ScreenDefinitions } from '@/navigation/screen-definition';
 import { RoundsScreen } from './containers/RoundsScreen';
 
 export type RoundsRoutes = {
-  Rounds: undefined;
+  /** `filter` is 'doses' or a ward's key. */
+  Rounds: { filter?: string } | undefined;
 };
 
 export const roundsScreens: ScreenDefinitions<RoundsRoutes> = {

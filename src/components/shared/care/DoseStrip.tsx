@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useColors } from '@/context/ColorContext';
@@ -40,6 +41,23 @@ export function DoseStrip({ dose }: { dose: Dose }) {
   const { tone, icon } = getDoseAppearance(dose);
   const canRecord = dose.canRecord && canWrite('care:write');
   const canGive = canRecord && !dose.isMissed;
+  const recordLabel = canRecord && dose.isMissed && (
+    <AppText variant="label" weight="bold" color={tone} className="underline">
+      {t('medications.dose.record')}
+    </AppText>
+  );
+  const giveButton = canGive && (
+    <Button
+      label={t('medications.dose.give')}
+      accessibilityLabel={t('medications.dose.giveLabel', {
+        drug: dose.drug,
+        name: dose.animal.displayName,
+      })}
+      size="small"
+      isBusy={isSaving}
+      onPress={() => saveDose({ status: 'given' })}
+    />
+  );
 
   return (
     <View className="rounded-field" style={{ backgroundColor: colors[`${tone}Tint`] }}>
@@ -57,33 +75,24 @@ export function DoseStrip({ dose }: { dose: Dose }) {
             <AppText variant="caption" color={tone}>
               {describeDose(dose, format).join('\n')}
             </AppText>
+            {hasLargeText && recordLabel}
           </View>
           {canGive && <Icon name="ellipsis-vertical" color={tone} size={16} />}
           {!canRecord && <Icon name="chevron-forward" color={tone} size={16} />}
-          {canRecord && dose.isMissed && (
-            <AppText variant="label" weight="bold" color={tone} className="underline">
-              {t('medications.dose.record')}
-            </AppText>
-          )}
+          {!hasLargeText && recordLabel}
         </Pressable>
-        {canGive && (
-          <Button
-            label={t('medications.dose.give')}
-            accessibilityLabel={t('medications.dose.giveLabel', {
-              drug: dose.drug,
-              name: dose.animal.displayName,
-            })}
-            size="small"
-            isBusy={isSaving}
-            onPress={() => saveDose({ status: 'given' })}
-          />
-        )}
+        {!hasLargeText && giveButton}
       </View>
       {dose.instructions && !dose.record ? (
-        <AppText variant="caption" color={tone} className="-mt-2 pb-2 pl-[42px] pr-3">
+        <AppText
+          variant="caption"
+          color={tone}
+          className={clsx('-mt-2 pb-2 pr-3', hasLargeText ? 'pl-3' : 'pl-[42px]')}
+        >
           {dose.instructions}
         </AppText>
       ) : null}
+      {hasLargeText && giveButton && <View className="px-2 pb-2">{giveButton}</View>}
       {isSheetOpen && <DoseSheet dose={dose} hasCourseLink onClose={() => setIsSheetOpen(false)} />}
     </View>
   );

@@ -8,10 +8,9 @@ import { joinDetails } from '@/lib/format';
 import type { Dose } from '@/services/api';
 import { Banner } from '../Banner';
 import { ChipsField } from '../fields/ChipsField';
-import { DateField } from '../fields/DateField';
+import { DateTimeFields } from '../fields/DateTimeFields';
 import { TextField } from '../fields/TextField';
 import { FormSheet } from '../FormSheet';
-import { Grid } from '../Grid';
 import type { SheetProps } from '../Sheet';
 import { getDoseAppearance } from './dose-appearance';
 import { useDoseRecorder } from './useDoseRecorder';
@@ -70,10 +69,12 @@ export function RecordDoseSheet({ dose, children, ...sheetProps }: SheetProps & 
           label: t(`medications.dose.status.${value}`),
         }))}
       />
-      <Grid columnCount={2}>
-        <DateField control={form.control} name="date" label={t('common.date')} maxDate={format.getToday()} />
-        <DateField control={form.control} name="recordedAt" label={t('common.time')} mode="time" />
-      </Grid>
+      <DateTimeFields
+        control={form.control}
+        dateName="date"
+        timeName="recordedAt"
+        maxDate={format.getToday()}
+      />
       <TextField control={form.control} name="notes" label={t('common.notes')} />
       {children}
     </FormSheet>

@@ -7,7 +7,7 @@ import { TextField } from '../fields/TextField';
 import type { FieldProps } from '../fields/useField';
 
 const REFERENCE_SUNDAY = '2023-01-01';
-const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
+export const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
   value,
   label: formatDate(addDays(REFERENCE_SUNDAY, value), 'shortWeekday'),
 }));

@@ -30,9 +30,9 @@ export function HeaderCounts({ counts }: { counts: HeaderCount[] }) {
           aria-label={`${label}: ${value}`}
           onPress={() => onPress()}
           className={clsx(
-            'shrink grow basis-[28%] flex-row items-center gap-3.5 active:opacity-70',
+            'shrink grow basis-[28%] flex-row gap-3.5 active:opacity-70',
             isDesktop
-              ? 'rounded-card border border-border bg-surface p-4'
+              ? 'items-center rounded-card border border-border bg-surface p-4'
               : 'rounded-field bg-header-inset py-2.5 pl-3 pr-1',
           )}
         >

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button, type ButtonAction } from '@/components/shared/Button';
 import { Icon } from '@/components/shared/Icon';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 
 interface QuickActionsProps {
@@ -10,8 +11,9 @@ interface QuickActionsProps {
 }
 
 export function QuickActions({ onSearch, mainAction }: QuickActionsProps) {
+  const { hasLargeText } = useLayout();
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className={hasLargeText ? 'gap-2.5' : 'flex-row gap-2.5'}>
       <Pressable
         role="button"
         aria-label={t('common.search')}

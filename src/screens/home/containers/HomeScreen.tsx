@@ -61,6 +61,7 @@ function DashboardColumns({ dashboard }: { dashboard: Dashboard }) {
               rounds={rounds}
               canRecord={canWrite('care:write')}
               onOpen={() => navigation.navigate('Rounds')}
+              onOpenDoses={() => navigation.navigate('Rounds', { filter: 'doses' })}
             />
           )}
           <TodaysTasksSection tasks={tasks} />

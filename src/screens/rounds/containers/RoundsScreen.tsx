@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { CareNoteSheet } from '@/components/shared/care/CareNoteSheet';
 import { ROUND_POLLING } from '@/components/shared/care/round-cache';
@@ -9,6 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIntakeAction } from '@/hooks/useIntakeAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import {
   getRoundSummaryOptions,
@@ -27,7 +29,8 @@ export function RoundsScreen() {
   const { canWrite } = usePermissions();
   const intakeAction = useIntakeAction();
   const [period, setPeriod] = useState<RoundPeriod>();
-  const [filter, setFilter] = useState(ALL_ANIMALS_FILTER);
+  const filter = useRouteParams<'Rounds'>()?.filter || ALL_ANIMALS_FILTER;
+  const setFilter = (value: string) => navigation.dispatch(CommonActions.setParams({ filter: value }));
   const [noteAnimal, setNoteAnimal] = useState<RoundAnimal>();
   const { data: summary } = useApiQuery({
     ...getRoundSummaryOptions({ query: { period } }),
@@ -44,7 +47,8 @@ export function RoundsScreen() {
   const bulkWard = summary && isEditable ? findBulkActionWard(summary, filter) : undefined;
   const hasWardTitles = filter === ALL_ANIMALS_FILTER && (summary?.wards.length ?? 0) > 1;
 
-  function getWardTitle({ wardKey }: RoundAnimal): string {
+  function getWardTitle({ wardKey, isFostered }: RoundAnimal): string {
+    if (isFostered) return t('rounds.fosterHomes');
     const ward = summary?.wards.find(({ key }) => key === wardKey);
     return ward ? getWardName(ward) : '';
   }
