@@ -114,6 +114,29 @@ describe('medications', () => {
 
     expect(await screen.findByText('Must be at least 1')).toBeOnTheScreen();
   });
+
+  it('shows the replacement course after a change', async () => {
+    const { admin, animal } = await setUpShelter();
+    await renderApp(admin, `medications/${(await createDueMedication(admin, animal.id)).id}`);
+    await pressControl('Change course');
+    await fillField('Dose', '2 tablets');
+
+    await pressControl('Save change');
+
+    expect(await screen.findByText('2 tablets · Once a day')).toBeOnTheScreen();
+  });
+
+  it('stops a course with a reason', async () => {
+    const { admin, animal, listRecords } = await setUpShelter();
+    await renderApp(admin, `medications/${(await createDueMedication(admin, animal.id)).id}`);
+    await pressControl('Stop');
+    await fillField('Reason', 'Vomiting');
+
+    await pressControl('Stop course');
+
+    await screen.findByText('Stopped');
+    expect(await listRecords('medications')).toMatchObject([{ stopReason: 'Vomiting' }]);
+  });
 });
 
 describe('medical tab', () => {
@@ -161,6 +184,18 @@ describe('vet visit', () => {
 
     await screen.findByText('Visit finished');
     expect(await getStoredVisit()).toMatchObject({ status: 'completed', findings: 'Mild sprain' });
+  });
+
+  it("adds a procedure's cost to its total", async () => {
+    const { getStoredVisit } = await openPlannedVisit();
+    await pressControl('Record procedure');
+    await fillField('What was done', 'X-ray');
+    await fillField('Cost', '120');
+
+    await pressControl('Save');
+
+    await screen.findByText('X-ray');
+    expect(await getStoredVisit()).toMatchObject({ totalCostCents: 12_000 });
   });
 
   it('keeps its time when another field is edited', async () => {

@@ -70,7 +70,7 @@ export const medical = {
     atShelter: 'At the shelter',
     animal: 'Animal',
     office: 'Vet office',
-    reasonPlaceholder: 'Check-up, limping, neuter',
+    reasonPlaceholder: 'Check-up, limping',
     findings: 'Findings',
     findingsHint: 'Shown in the medical history that an adopter receives.',
     noFindings: 'No findings recorded.',

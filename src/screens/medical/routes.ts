@@ -7,7 +7,7 @@ import { VetVisitScreen } from './containers/VetVisitScreen';
 export type MedicalRoutes = {
   Medical: undefined;
   MedicalProtocols: undefined;
-  NewVetVisit: { animalId?: string } | undefined;
+  NewVetVisit: { animalId?: string; date?: string } | undefined;
   VetVisit: { vetVisitId: string };
   EditVetVisit: { vetVisitId: string };
 };

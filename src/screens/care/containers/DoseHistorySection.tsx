@@ -3,25 +3,25 @@ import { DoseSheet } from '@/components/shared/care/DoseSheet';
 import { EmptySection } from '@/components/shared/EmptySection';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
-import { listDoseHistoryInfiniteOptions, type Medication } from '@/services/api';
+import type { ListDoseHistoryResponse, Medication } from '@/services/api';
 import { DoseHistoryRow } from '../components/DoseHistoryRow';
 
-const PAGE_SIZE = 20;
+export interface DoseHistorySectionProps {
+  medication: Medication;
+  dosesQuery: PagedQuery<ListDoseHistoryResponse['items'][number]>;
+}
 
-export function DoseHistorySection({ medication }: { medication: Medication }) {
+export function DoseHistorySection({ medication, dosesQuery }: DoseHistorySectionProps) {
   const [selectedDueAt, setSelectedDueAt] = useState<string>();
-  const query = usePagedQuery(
-    listDoseHistoryInfiniteOptions({ path: { id: medication.id }, query: { limit: PAGE_SIZE } }),
-  );
-  const doses = query.data?.map((dose) => ({ ...dose, id: dose.dueAt }));
+  const doses = dosesQuery.data?.map((dose) => ({ ...dose, id: dose.dueAt }));
   const selectedDose = doses?.find(({ dueAt }) => dueAt === selectedDueAt);
 
   return (
     <Section title={t('medications.history')}>
       <PagedGroup
-        query={{ ...query, data: doses }}
+        query={{ ...dosesQuery, data: doses }}
         renderItem={(dose) => (
           <DoseHistoryRow
             dose={dose}

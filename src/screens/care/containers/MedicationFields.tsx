@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { DateField } from '@/components/shared/fields/DateField';
+import { DateTimeFields } from '@/components/shared/fields/DateTimeFields';
 import { TextField } from '@/components/shared/fields/TextField';
-import { Grid } from '@/components/shared/Grid';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
 import { FrequencyField } from '../components/FrequencyField';
@@ -27,15 +27,13 @@ export function MedicationFields({ form: { control } }: { form: FormOf<typeof me
         hint={t('medications.form.doseHint')}
       />
       <FrequencyField control={control} />
-      <Grid columnCount={2}>
-        <DateField control={control} name="startDate" label={t('medications.form.startDate')} />
-        <DateField
-          control={control}
-          name="firstDoseTime"
-          mode="time"
-          label={t('medications.form.firstDoseTime')}
-        />
-      </Grid>
+      <DateTimeFields
+        control={control}
+        dateName="startDate"
+        timeName="firstDoseTime"
+        dateLabel={t('medications.form.startDate')}
+        timeLabel={t('medications.form.firstDoseTime')}
+      />
       <DateField
         control={control}
         name="endDate"

@@ -6,14 +6,17 @@ import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
-import { getMedicationOptions, stopMedicationMutation, type Medication } from '@/services/api';
+import { getMedicationOptions, listDoseHistoryInfiniteOptions, stopMedicationMutation } from '@/services/api';
 import { MedicationSummary } from '../components/MedicationSummary';
-import { DoseHistorySection } from './DoseHistorySection';
+import { DoseHistorySection, type DoseHistorySectionProps } from './DoseHistorySection';
 
-function MedicationDetail({ medication }: { medication: Medication }) {
+const DOSE_PAGE_SIZE = 20;
+
+function MedicationDetail({ medication, dosesQuery }: DoseHistorySectionProps) {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
   const [isStopping, setIsStopping] = useState(false);
@@ -50,7 +53,7 @@ function MedicationDetail({ medication }: { medication: Medication }) {
             onOpenItem={(itemId) => navigation.push('InventoryItem', { itemId })}
           />
         }
-        second={<DoseHistorySection medication={medication} />}
+        second={<DoseHistorySection medication={medication} dosesQuery={dosesQuery} />}
       />
       {isStopping && (
         <SaveReasonSheet
@@ -68,11 +71,14 @@ function MedicationDetail({ medication }: { medication: Medication }) {
 }
 
 export function MedicationScreen() {
-  const { medicationId } = useRouteParams<'Medication'>();
-  const query = useApiQuery(getMedicationOptions({ path: { id: medicationId } }));
+  const path = { id: useRouteParams<'Medication'>().medicationId };
+  const query = useApiQuery(getMedicationOptions({ path }));
+  const dosesQuery = usePagedQuery(
+    listDoseHistoryInfiniteOptions({ path, query: { limit: DOSE_PAGE_SIZE } }),
+  );
   return (
     <QueryScreen title={t('medications.medication')} query={query}>
-      {(medication) => <MedicationDetail medication={medication} />}
+      {(medication) => <MedicationDetail medication={medication} dosesQuery={dosesQuery} />}
     </QueryScreen>
   );
 }

@@ -26,10 +26,8 @@ export function MedicalDueRow({ item, onPress }: { item: MedicalDueItem; onPress
       badge={<Badge {...getDueBadge(item, format)} />}
       onPress={onPress}
     >
-      <View className="flex-row gap-1">
-        <View className="pt-0.5">
-          <Icon name={icon} color={tone} size={14} />
-        </View>
+      <View className="flex-row items-center gap-1">
+        <Icon name={icon} color={tone} size={14} />
         <AppText variant="caption" color="textMuted" className="flex-1">
           {joinDetails(item.animal.displayName, item.detail || t(`medical.due.itemKind.${item.kind}`))}
         </AppText>

@@ -1,17 +1,15 @@
 import { useState } from 'react';
+import type { ButtonAction } from '@/components/shared/Button';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { FilterChips } from '@/components/shared/FilterChips';
-import { Grid } from '@/components/shared/Grid';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { PaginatedList } from '@/components/shared/PaginatedList';
-import { StatTile } from '@/components/shared/StatTile';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
-import { formatNumber } from '@/lib/format';
 import { ALL_OPTION, toOptions } from '@/lib/options';
 import {
   countMedicalDueOptions,
@@ -19,10 +17,11 @@ import {
   type MedicalDueItem,
   type MedicalDueKind,
 } from '@/services/api';
+import { MedicalDueCounts } from '../components/MedicalDueCounts';
 import { MedicalDueRow } from '../components/MedicalDueRow';
 import { VaccinationSheet } from './VaccinationSheet';
 
-export function MedicalDueList() {
+export function MedicalDueList({ addAction }: { addAction?: ButtonAction }) {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const { canWrite } = usePermissions();
@@ -46,16 +45,7 @@ export function MedicalDueList() {
         header={
           !isNothingDue && (
             <>
-              <Grid columnCount={3}>
-                {toOptions(t('medical.due.group', { returnObjects: true })).map(({ value: group, label }) => (
-                  <StatTile
-                    key={group}
-                    label={label}
-                    value={counts ? formatNumber(counts[group]) : '—'}
-                    valueColor={group === 'overdue' && counts?.overdue ? 'danger' : 'text'}
-                  />
-                ))}
-              </Grid>
+              <MedicalDueCounts counts={counts} />
               <FilterChips
                 options={[ALL_OPTION, ...toOptions(t('medical.due.kind', { returnObjects: true }))]}
                 value={kind}
@@ -80,6 +70,7 @@ export function MedicalDueList() {
               animals={['husky', 'calicoCat']}
               title={t('medical.due.emptyTitle')}
               message={t('medical.due.emptyMessage')}
+              action={addAction}
             />
           )
         }

@@ -20,6 +20,7 @@ export function MedicalScreen() {
     view === 'offices'
       ? { icon: 'add', label: t('medical.offices.add'), onPress: () => setIsAddingOffice(true) }
       : { icon: 'add', label: t('medical.visits.add'), onPress: () => navigation.navigate('NewVetVisit') };
+  const primaryAction = canWrite('veterinary:write') ? addAction : undefined;
 
   return (
     <ScreenScaffold
@@ -32,7 +33,7 @@ export function MedicalScreen() {
           onPress: () => navigation.navigate('MedicalProtocols'),
         },
       ]}
-      primaryAction={canWrite('veterinary:write') ? addAction : undefined}
+      primaryAction={primaryAction}
       headerContent={
         <SegmentedControl
           options={toOptions(t('medical.views', { returnObjects: true }))}
@@ -41,9 +42,9 @@ export function MedicalScreen() {
         />
       }
     >
-      {view === 'due' && <MedicalDueList />}
-      {view === 'visits' && <VetVisitList />}
-      {view === 'offices' && <VetOfficeList />}
+      {view === 'due' && <MedicalDueList addAction={primaryAction} />}
+      {view === 'visits' && <VetVisitList addAction={primaryAction} />}
+      {view === 'offices' && <VetOfficeList addAction={primaryAction} />}
       {isAddingOffice && <VetOfficeSheet onClose={() => setIsAddingOffice(false)} />}
     </ScreenScaffold>
   );

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { AnimalField } from '@/components/shared/fields/AnimalField';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { OptionalRecordScreen } from '@/components/shared/OptionalRecordScreen';
@@ -12,13 +13,13 @@ import { createVetVisitMutation, getAnimalOptions, type AnimalReference } from '
 import { toVetVisitBody, vetVisitFormSchema } from '../vet-visit-form';
 import { VetVisitFields } from './VetVisitFields';
 
-function NewVetVisitForm({ animal }: { animal: AnimalReference | null }) {
+function NewVetVisitForm({ animal, initialDate }: { animal: AnimalReference | null; initialDate?: string }) {
   const navigation = useAppNavigation();
   const format = useFormat();
   const form = useAppForm(vetVisitFormSchema, {
     animal,
     reason: '',
-    startsAt: format.getToday(),
+    startsAt: z.iso.date().catch(format.getToday()).parse(initialDate),
     time: format.getCurrentTime(),
     vetOffice: null,
     findings: '',
@@ -62,7 +63,7 @@ export function NewVetVisitScreen() {
       recordId={params?.animalId}
       getQueryOptions={getAnimalOptions}
     >
-      {(animal) => <NewVetVisitForm animal={animal} />}
+      {(animal) => <NewVetVisitForm animal={animal} initialDate={params?.date} />}
     </OptionalRecordScreen>
   );
 }

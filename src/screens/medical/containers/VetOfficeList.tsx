@@ -1,3 +1,4 @@
+import type { ButtonAction } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -8,7 +9,7 @@ import { VetOfficeCard } from '../components/VetOfficeCard';
 import { useRecordEditor } from '../useRecordEditor';
 import { VetOfficeSheet } from './VetOfficeSheet';
 
-export function VetOfficeList() {
+export function VetOfficeList({ addAction }: { addAction?: ButtonAction }) {
   const isEditable = usePermissions().canWrite('veterinary:write');
   const query = usePagedQuery(listVetOfficesInfiniteOptions());
   const { sheetProps, startEditing } = useRecordEditor(query.data);
@@ -26,6 +27,7 @@ export function VetOfficeList() {
             animals={['goldenDog', 'whiteRabbit']}
             title={t('medical.offices.emptyTitle')}
             message={t('medical.offices.emptyMessage')}
+            action={addAction}
           />
         }
       />

@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { DateField } from '@/components/shared/fields/DateField';
-import { MoneyField } from '@/components/shared/fields/MoneyField';
+import { DateTimeFields } from '@/components/shared/fields/DateTimeFields';
 import { RecordField } from '@/components/shared/fields/RecordField';
 import { TextField } from '@/components/shared/fields/TextField';
-import { Grid } from '@/components/shared/Grid';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
 import type { VetOffice } from '@/services/api';
+import { VisitResultFields } from '../components/VisitResultFields';
 import { vetVisitFormSchema } from '../vet-visit-form';
 import { VetOfficePickerSheet } from './VetOfficePickerSheet';
 
@@ -24,10 +23,7 @@ export function VetVisitFields({ form: { control }, hasResults }: VetVisitFields
         label={t('common.reason')}
         placeholder={t('medical.visits.reasonPlaceholder')}
       />
-      <Grid columnCount={2}>
-        <DateField control={control} name="startsAt" label={t('common.date')} />
-        <DateField control={control} name="time" mode="time" label={t('common.time')} />
-      </Grid>
+      <DateTimeFields control={control} dateName="startsAt" timeName="time" />
       <RecordField<z.input<typeof vetVisitFormSchema>, VetOffice>
         control={control}
         name="vetOffice"
@@ -37,23 +33,7 @@ export function VetVisitFields({ form: { control }, hasResults }: VetVisitFields
         getText={(office) => office.name}
         renderPicker={(pickerProps) => <VetOfficePickerSheet {...pickerProps} />}
       />
-      {hasResults && (
-        <>
-          <TextField
-            control={control}
-            name="findings"
-            label={t('medical.visits.findings')}
-            hint={t('medical.visits.findingsHint')}
-            multiline
-          />
-          <MoneyField
-            control={control}
-            name="costCents"
-            label={t('medical.visits.cost')}
-            hint={t('medical.visits.costHint')}
-          />
-        </>
-      )}
+      {hasResults && <VisitResultFields control={control} findingsName="findings" costName="costCents" />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ButtonAction } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { FilterChips } from '@/components/shared/FilterChips';
 import { ListGroup } from '@/components/shared/ListGroup';
@@ -10,7 +11,7 @@ import { toOptions } from '@/lib/options';
 import { listVetVisitsInfiniteOptions, type VetVisitStatus } from '@/services/api';
 import { VetVisitRow } from '../components/VetVisitRow';
 
-export function VetVisitList() {
+export function VetVisitList({ addAction }: { addAction?: ButtonAction }) {
   const navigation = useAppNavigation();
   const [status, setStatus] = useState<VetVisitStatus>('planned');
   const query = usePagedQuery(listVetVisitsInfiniteOptions({ query: { status } }));
@@ -40,6 +41,7 @@ export function VetVisitList() {
           animals={['redDog', 'greyCat']}
           title={t(`medical.visits.noneWithStatus.${status}`)}
           message={t('medical.visits.emptyMessage')}
+          action={addAction}
         />
       }
     />

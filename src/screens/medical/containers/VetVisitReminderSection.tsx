@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import { FormSheet } from '@/components/shared/FormSheet';
-import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { QueryBoundary, type QueryState } from '@/components/shared/QueryBoundary';
 import { reminderValueSchema, toReminderValue } from '@/components/shared/reminders/reminder-form';
 import { ReminderField } from '@/components/shared/reminders/ReminderField';
 import { ReminderSection } from '@/components/shared/reminders/ReminderSection';
 import { ListSkeleton } from '@/components/shared/Skeleton';
 import { useSession } from '@/context/SessionContext';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppForm } from '@/hooks/useAppForm';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
-import { getVetVisitReminderOptions, saveVetVisitReminderMutation, type Reminder } from '@/services/api';
+import { saveVetVisitReminderMutation, type Reminder } from '@/services/api';
 
 const reminderFormSchema = z.object({ reminder: reminderValueSchema });
 
@@ -44,10 +43,14 @@ function ReminderSheet({ vetVisitId, reminder, onClose }: ReminderSheetProps) {
   );
 }
 
-export function VetVisitReminderSection({ vetVisitId }: { vetVisitId: string }) {
+interface VetVisitReminderSectionProps {
+  vetVisitId: string;
+  query: QueryState<Reminder>;
+}
+
+export function VetVisitReminderSection({ vetVisitId, query }: VetVisitReminderSectionProps) {
   const { canWrite } = usePermissions();
   const [isEditing, setIsEditing] = useState(false);
-  const query = useApiQuery(getVetVisitReminderOptions({ path: { id: vetVisitId } }));
 
   return (
     <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/shared/Button';
 import { HealthRecordCard } from '@/components/shared/care/HealthRecordCard';
 import type { IconAction } from '@/components/shared/IconButton';
+import type { QueryState } from '@/components/shared/QueryBoundary';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
@@ -15,7 +16,9 @@ import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import {
   getVetVisitOptions,
+  getVetVisitReminderOptions,
   updateVetVisitMutation,
+  type Reminder,
   type VetVisitDetail,
   type VetVisitStatus,
 } from '@/services/api';
@@ -27,7 +30,13 @@ import { VetVisitReminderSection } from './VetVisitReminderSection';
 import { VisitProceduresSection } from './VisitProceduresSection';
 import { VisitResultsSheet } from './VisitResultsSheet';
 
-function VisitDetail({ visit }: { visit: VetVisitDetail }) {
+function VisitDetail({
+  visit,
+  reminderQuery,
+}: {
+  visit: VetVisitDetail;
+  reminderQuery: QueryState<Reminder>;
+}) {
   const navigation = useAppNavigation();
   const format = useFormat();
   const requestConfirmation = useConfirmation();
@@ -103,7 +112,9 @@ function VisitDetail({ visit }: { visit: VetVisitDetail }) {
         }
         second={
           <>
-            {visit.status === 'planned' && <VetVisitReminderSection vetVisitId={visit.id} />}
+            {visit.status === 'planned' && (
+              <VetVisitReminderSection vetVisitId={visit.id} query={reminderQuery} />
+            )}
             {visit.status === 'completed' && <VetVisitFindings findings={visit.findings} />}
             {(visit.canRecordResults || visit.procedures.length > 0) && (
               <VisitProceduresSection visit={visit} />
@@ -130,9 +141,10 @@ function VisitDetail({ visit }: { visit: VetVisitDetail }) {
 export function VetVisitScreen() {
   const { vetVisitId } = useRouteParams<'VetVisit'>();
   const query = useApiQuery(getVetVisitOptions({ path: { id: vetVisitId } }));
+  const reminderQuery = useApiQuery(getVetVisitReminderOptions({ path: { id: vetVisitId } }));
   return (
     <QueryScreen title={t('medical.visits.visit')} query={query}>
-      {(visit) => <VisitDetail visit={visit} />}
+      {(visit) => <VisitDetail visit={visit} reminderQuery={reminderQuery} />}
     </QueryScreen>
   );
 }

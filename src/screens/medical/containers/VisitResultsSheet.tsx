@@ -1,12 +1,11 @@
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
-import { MoneyField } from '@/components/shared/fields/MoneyField';
-import { TextField } from '@/components/shared/fields/TextField';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import { updateVetVisitMutation, type VetVisit } from '@/services/api';
+import { VisitResultFields } from '../components/VisitResultFields';
 import { toVisitResultsFormValues, visitResultsFormSchema } from '../vet-visit-form';
 
 /** Records a planned visit's findings and cost, which completes it. */
@@ -31,19 +30,7 @@ export function VisitResultsSheet({ visit, onClose }: { visit: VetVisit; onClose
       )}
       onClose={onClose}
     >
-      <TextField
-        control={form.control}
-        name="findings"
-        label={t('medical.visits.findings')}
-        hint={t('medical.visits.findingsHint')}
-        multiline
-      />
-      <MoneyField
-        control={form.control}
-        name="costCents"
-        label={t('medical.visits.cost')}
-        hint={t('medical.visits.costHint')}
-      />
+      <VisitResultFields control={form.control} findingsName="findings" costName="costCents" />
     </FormSheet>
   );
 }
