@@ -5,6 +5,8 @@ const BRAND_COLOR = '#0B7A63';
 const APPLICATION_ID = 'app.tailstead.mobile';
 const CAMERA_PERMISSION =
   'Tailstead uses the camera to photograph animals and documents, and to scan kennel cards and microchip labels.';
+const FACE_ID_PERMISSION =
+  'Tailstead uses Face ID to check that a member of staff has the phone back after a contract is signed.';
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -50,7 +52,9 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     'expo-video',
     '@react-native-community/datetimepicker',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Both plugins write NSFaceIDUsageDescription.
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },

@@ -47,6 +47,12 @@ jest.mock('expo-image', () => {
   return { Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }) };
 });
 
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD', decimalSeparator: '.' }],
   getCalendars: () => [{ timeZone: 'America/New_York', firstWeekday: 1 }],
