@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { authenticateAsync } from 'expo-local-authentication';
 import { BackHandler } from 'react-native';
 import { clearSession } from '@/services/session-storage';
 import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
-import { SIGNATURE_STROKE, startOutcome } from '../dev/test-outcomes';
+import { completeOutcome, SIGNATURE_STROKE, startOutcome } from '../dev/test-outcomes';
 import { expectSharedPdf } from './support/device-files';
 import {
   dropNextPostResponse,
@@ -117,6 +118,20 @@ it('asks for a member of staff when the signer presses the hardware back button'
   expect(await screen.findByText('Please hand the device back to staff')).toBeOnTheScreen();
   await pressControl('Keep signing');
   expect(await screen.findByText('Read the contract')).toBeOnTheScreen();
+});
+
+it("offers the payment on the completion screen only once the phone's screen lock is passed", async () => {
+  const admin = await createOrganisation();
+  await renderApp(admin, `outcomes/${(await completeOutcome(admin, { feeCents: 8500 })).id}/sign`);
+  jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false, error: 'authentication_failed' });
+  await pressControl('Done');
+  await pressControl('Staff: continue');
+
+  await pressControl('Record payment');
+
+  expect(screen.queryByRole('radio', { name: 'Cash' })).toBeNull();
+  await pressControl('Staff: continue');
+  expect(await screen.findByRole('radio', { name: 'Cash' })).toBeOnTheScreen();
 });
 
 describe('a signature made offline', () => {

@@ -56,7 +56,7 @@ export const animals = {
     photos: 'Photos',
     species: 'Species',
     name: 'Name',
-    namePlaceholder: 'Leave empty to use the ID',
+    namePlaceholder: 'Optional',
     sex: 'Sex',
     age: 'Age',
     agePlaceholder: 'e.g. 2 years',

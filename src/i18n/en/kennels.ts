@@ -65,7 +65,7 @@ export const kennels = {
     countHint: '{{count, number}} in use. A lower number removes the last empty kennels.',
     atLeastOne: 'Enter 1 or more',
     ward: 'Ward',
-    wardPlaceholder: 'Optional, such as Dog ward',
+    wardPlaceholder: 'e.g. Dog ward',
     code: 'Code',
     codePrefix: 'Codes start with',
     capacity: 'Animals per kennel',

@@ -28,6 +28,7 @@ export const signing = {
   stay: 'Keep signing',
   unlockMessage: 'Your part is done. A member of staff takes it from here.',
   unlock: 'Staff: continue',
+  unlockPrompt: 'Unlock to return to the shelter’s records',
   unavailableTitle: 'This contract cannot be signed',
   unavailableMessage: 'It was cancelled or voided, or your role cannot collect this signature.',
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useConfirmation, type DialogOptions } from '@/context/DialogContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { t } from '@/i18n';
+import { verifyDeviceOwner } from '@/services/device/screen-lock';
 
 const UNSIGNED_DIALOG: DialogOptions = {
   title: t('signing.handBack'),
@@ -21,7 +22,7 @@ const SIGNED_DIALOG: DialogOptions = {
 export interface SignerLock {
   isLocked: boolean;
   /** Runs `action` once a member of staff has taken the device back. */
-  runAsStaff: (action?: () => void) => Promise<void>;
+  runAsStaff: (action: () => void) => Promise<void>;
 }
 
 /** Keeps the signer on the screen: every way of leaving it needs a member of staff. */
@@ -30,12 +31,13 @@ export function useSignerLock(isAwaitingSignature: boolean): SignerLock {
   const requestConfirmation = useConfirmation();
   const [isLocked, setIsLocked] = useState(true);
 
-  async function runAsStaff(action?: () => void) {
+  async function runAsStaff(action: () => void) {
     if (isLocked) {
-      if (!(await requestConfirmation(isAwaitingSignature ? UNSIGNED_DIALOG : SIGNED_DIALOG))) return;
+      const isConfirmed = await requestConfirmation(isAwaitingSignature ? UNSIGNED_DIALOG : SIGNED_DIALOG);
+      if (!isConfirmed || !(await verifyDeviceOwner(t('signing.unlockPrompt')))) return;
       setIsLocked(false);
     }
-    action?.();
+    action();
   }
 
   usePreventRemove(isLocked, ({ data }) => runAsStaff(() => navigation.dispatch(data.action)));

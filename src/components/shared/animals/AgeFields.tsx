@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { estimateBirthDate } from '@/lib/age';
 import { DateField } from '../fields/DateField';
@@ -11,6 +12,7 @@ import { useProfileForm } from './profile-form';
 export function AgeFields() {
   const { control, subscribe, setValue } = useProfileForm();
   const { getToday } = useFormat();
+  const { hasLargeText } = useLayout();
 
   useEffect(
     () =>
@@ -31,8 +33,8 @@ export function AgeFields() {
   );
 
   return (
-    <View className="flex-row gap-2.5">
-      <View className="flex-[2]">
+    <View className={hasLargeText ? 'gap-4' : 'flex-row gap-2.5'}>
+      <View className={hasLargeText ? undefined : 'flex-[2]'}>
         <TextField
           control={control}
           name="age"
@@ -42,7 +44,7 @@ export function AgeFields() {
           maxLength={40}
         />
       </View>
-      <View className="flex-[3]">
+      <View className={hasLargeText ? undefined : 'flex-[3]'}>
         <DateField
           control={control}
           name="estimatedBirthDate"

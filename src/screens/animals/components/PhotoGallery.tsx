@@ -15,8 +15,27 @@ interface PhotoGalleryProps {
   onAddPhoto?: () => void;
 }
 
-/** Fills its parent with the animal's photos, one per page. */
-export function PhotoGallery({ animal, bottomInset = 0, onAddPhoto }: PhotoGalleryProps) {
+function MissingPhoto({ animal, bottomInset = 0, onAddPhoto }: PhotoGalleryProps) {
+  return (
+    <View
+      className="flex-1 items-center justify-center bg-neutral-tint"
+      style={{ paddingBottom: bottomInset }}
+    >
+      <SpeciesSilhouette species={animal.species} size={96} />
+      {onAddPhoto && (
+        <Button
+          label={t('animals.detail.addPhoto')}
+          icon="camera-outline"
+          variant="text"
+          size="small"
+          onPress={onAddPhoto}
+        />
+      )}
+    </View>
+  );
+}
+
+function PhotoPager({ animal, bottomInset = 0 }: PhotoGalleryProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [scrolledIndex, setScrolledIndex] = useState(0);
@@ -24,25 +43,6 @@ export function PhotoGallery({ animal, bottomInset = 0, onAddPhoto }: PhotoGalle
   const photoIndex = Math.min(scrolledIndex, total - 1);
   const position = { number: photoIndex + 1, total };
 
-  if (total === 0) {
-    return (
-      <View
-        className="flex-1 items-center justify-center bg-neutral-tint"
-        style={{ paddingBottom: bottomInset }}
-      >
-        <SpeciesSilhouette species={animal.species} size={96} />
-        {onAddPhoto && (
-          <Button
-            label={t('animals.detail.addPhoto')}
-            icon="camera-outline"
-            variant="text"
-            size="small"
-            onPress={onAddPhoto}
-          />
-        )}
-      </View>
-    );
-  }
   return (
     <View
       className="flex-1 bg-neutral-tint"
@@ -96,4 +96,9 @@ export function PhotoGallery({ animal, bottomInset = 0, onAddPhoto }: PhotoGalle
       )}
     </View>
   );
+}
+
+/** Fills its parent with the animal's photos, one per page. */
+export function PhotoGallery(props: PhotoGalleryProps) {
+  return props.animal.photoKeys.length > 0 ? <PhotoPager {...props} /> : <MissingPhoto {...props} />;
 }

@@ -48,6 +48,7 @@ export function KennelSheet({
               canMove && (
                 <Button
                   label={t('kennels.move')}
+                  icon="arrow-forward"
                   accessibilityLabel={t('kennels.moveAnimal', { name: occupant.displayName })}
                   variant="neutral"
                   size="small"

@@ -25,7 +25,7 @@ interface SignatureStepProps extends ContractProps {
 }
 
 export function SignatureStep({ outcome, contract, form, isSaving, onSubmit, onBack }: SignatureStepProps) {
-  const { gutter } = useLayout();
+  const { gutter, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - FIXED_CONTENT_HEIGHT;
   return (
@@ -46,12 +46,15 @@ export function SignatureStep({ outcome, contract, form, isSaving, onSubmit, onB
     >
       <View className="shrink">
         <ScreenScrollView isRefreshable={false}>
-          <ContractCard
-            outcome={outcome}
-            contract={contract}
-            excerptLineCount={Math.floor(freeHeight / EXCERPT_LINE_HEIGHT)}
-            onExpand={onBack}
-          />
+          {/* With large text the card would push the name field out of view. */}
+          {!hasLargeText && (
+            <ContractCard
+              outcome={outcome}
+              contract={contract}
+              excerptLineCount={Math.floor(freeHeight / EXCERPT_LINE_HEIGHT)}
+              onExpand={onBack}
+            />
+          )}
           <View className="-mb-5">
             <TextField
               control={form.control}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ButtonAction } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { FilterChips } from '@/components/shared/FilterChips';
@@ -32,9 +33,10 @@ const GROUP_TITLE_GETTERS = {
 interface OutcomeListProps {
   view: OutcomeView;
   counts: OutcomeCounts | undefined;
+  startAction: ButtonAction | undefined;
 }
 
-export function OutcomeList({ view, counts }: OutcomeListProps) {
+export function OutcomeList({ view, counts, startAction }: OutcomeListProps) {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const [type, setType] = useState<OutcomeType>();
@@ -95,6 +97,7 @@ export function OutcomeList({ view, counts }: OutcomeListProps) {
             animals={['redDog', 'calicoCat']}
             title={t(`outcomes.empty.${view}.title`)}
             message={t(`outcomes.empty.${view}.message`)}
+            action={startAction}
           />
         )
       }

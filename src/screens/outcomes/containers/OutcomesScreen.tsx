@@ -58,7 +58,7 @@ export function OutcomesScreen() {
         />
       }
     >
-      <OutcomeList key={view} view={view} counts={counts} />
+      <OutcomeList key={view} view={view} counts={counts} startAction={startAction} />
       {isChoosingType && (
         <OutcomeTypeSheet
           isAvailable={(type) => canWrite(getOutcomePermission(type))}

@@ -82,7 +82,7 @@ function QueuedSignatureCard({ entry }: { entry: QueuedSignature }) {
           refusalMessage={refusal && (Object.values(refusal.fieldErrors ?? {}).join('\n') || refusal.message)}
           action={holdAction}
         />
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           <Button
             label={t('common.discard')}
             variant="neutral"
