@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import type { Dependencies } from './context.ts';
@@ -8,16 +7,6 @@ import { createApiRouter } from './http/router.ts';
 import { createSecurityHeaders } from './http/security-headers.ts';
 import { createWebAppRouter } from './http/web-app.ts';
 import { listRoutes } from './routes.ts';
-
-/**
- * For JSON that is mostly ids, the default levels take two to three times as long and save almost no bytes.
- * A response below `threshold` fits in TCP's initial window uncompressed.
- */
-const API_COMPRESSION = {
-  threshold: '4kb',
-  level: 1,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-};
 
 export interface AppOptions {
   /** Number of reverse proxies whose X-Forwarded-For entries are trusted. */
@@ -32,7 +21,7 @@ export function createApp(dependencies: Dependencies, options: AppOptions = {}):
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger));
   app.use(createSecurityHeaders());
-  app.use('/api', compression(API_COMPRESSION), createApiRouter(dependencies, listRoutes()));
+  app.use('/api', createApiRouter(dependencies, listRoutes()));
   if (options.webDirectory) app.use(compression(), createWebAppRouter(options.webDirectory));
   app.use(handleError);
   return app;

@@ -9,6 +9,7 @@ import { getBackupOptions, parseConfig, type Config } from './config.ts';
 import type { Dependencies } from './context.ts';
 import { openDatabase } from './db/connection.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { createHttpServer } from './http/server.ts';
 import { createInvoicedBilling } from './integrations/billing.ts';
 import { createDiskFileStore } from './integrations/file-store.ts';
 import { adoptAPetSite } from './integrations/listing-feeds/adopt-a-pet.ts';
@@ -69,7 +70,8 @@ await runCommand(async () => {
   migrateDatabase(db);
 
   const appOptions = { trustedProxyCount: config.TRUSTED_PROXY_COUNT, webDirectory: config.WEB_DIRECTORY };
-  const server = createApp(dependencies, appOptions).listen({ host: config.HOST, port: config.PORT });
+  const server = createHttpServer(createApp(dependencies, appOptions));
+  server.listen({ host: config.HOST, port: config.PORT });
   await once(server, 'listening').catch((cause: unknown) => {
     throw new Error(`Cannot listen on HOST ${config.HOST ?? '(unset)'}, PORT ${config.PORT}`, { cause });
   });

@@ -1,5 +1,4 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
@@ -11,6 +10,7 @@ import { createApp } from '../../src/app.ts';
 import type { Dependencies } from '../../src/context.ts';
 import { openDatabase } from '../../src/db/connection.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
+import { createHttpServer } from '../../src/http/server.ts';
 import { createDiskFileStore } from '../../src/integrations/file-store.ts';
 import { getDataPaths } from '../../src/lib/data-paths.ts';
 
@@ -41,7 +41,7 @@ export async function createTestServer(overrides: Partial<Omit<Dependencies, 'cl
     encryptionKey: Buffer.alloc(32, 'test'),
     ...overrides,
   };
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   const origin = `http://127.0.0.1:${await listenOnLoopback(httpServer)}`;
 
   onTestFinished(() => {

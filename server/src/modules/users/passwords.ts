@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 export const passwordSchema = z.string().min(8).max(200);
 
-// OWASP's minimum for Argon2id: 19 MiB, 2 iterations, 1 lane.
-const ARGON2_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 } as const;
+// OWASP's first Argon2id profile: 46 MiB, 1 iteration, 1 lane. glibc returns a block over 32 MiB to the system
+// when it is freed, and would keep a smaller one for each thread.
+const ARGON2_OPTIONS = { type: argon2.argon2id, memoryCost: 47_104, timeCost: 1, parallelism: 1 } as const;
 
 export function hashPassword(password: string): Promise<string> {
   return argon2.hash(password, ARGON2_OPTIONS);
