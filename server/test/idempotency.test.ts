@@ -5,6 +5,10 @@ function postWithKey(client, path, body) {
   return client.post(path, body).set('Idempotency-Key', 'key-1');
 }
 
+function patchWithKey(client, path, body) {
+  return client.patch(path, body).set('Idempotency-Key', 'key-1');
+}
+
 it('returns the first response to a repeat and writes nothing', async () => {
   const client = await createTestClient();
   const first = await postWithKey(client, '/people', { name: 'Sam' });
@@ -38,6 +42,35 @@ it('refuses the same key with another body and returns what was saved', async ()
     status: 422,
     body: { code: 'idempotency_key_reused', details: { savedResponse: first.body } },
   });
+});
+
+it('returns the first response to a repeated PATCH', async () => {
+  const client = await createTestClient();
+  const { id, updatedAt } = (await client.post('/people', { name: 'Sam' })).body;
+  const first = await patchWithKey(client, `/people/${id}`, { name: 'Samira', updatedAt });
+
+  const repeat = await patchWithKey(client, `/people/${id}`, { name: 'Samira', updatedAt });
+
+  expect(repeat).toMatchObject({ status: 200, body: first.body });
+});
+
+it('treats a PATCH with the same key and another body as a new request', async () => {
+  const client = await createTestClient();
+  const { id, updatedAt } = (await client.post('/people', { name: 'Sam' })).body;
+  await patchWithKey(client, `/people/${id}`, { name: 'Samira', updatedAt });
+
+  const response = await patchWithKey(client, `/people/${id}`, { name: 'Samuel', updatedAt });
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'stale_update' } });
+});
+
+it('returns success to a repeated DELETE', async () => {
+  const client = await createTestClient();
+  const { id } = (await client.post('/kennels', { code: 'K1' })).body;
+  const deleteKennel = () => client.delete(`/kennels/${id}`).set('Idempotency-Key', 'key-1');
+  await deleteKennel();
+
+  expect((await deleteKennel()).status).toBe(204);
 });
 
 it('accepts a corrected body after a refusal', async () => {

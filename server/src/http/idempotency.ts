@@ -5,12 +5,13 @@ import { createKeyedLock } from '../lib/keyed-lock.ts';
 import { hashSha256 } from '../lib/tokens.ts';
 import { BusinessRuleError } from './errors.ts';
 import { idempotencyKeys } from './idempotency.tables.ts';
-import type { UploadedFile } from './route.ts';
+import type { Route, UploadedFile } from './route.ts';
 
 const KEY_LIFETIME_MINUTES = 7 * 24 * 60;
 
 interface IdempotentRequest {
   key: string;
+  method: Route['method'];
   path: string;
   body: unknown;
   file: UploadedFile | undefined;
@@ -27,11 +28,13 @@ export function runIdempotently(
   request: IdempotentRequest,
   operation: (saveResponse: SaveResponse) => Promise<unknown>,
 ): Promise<unknown> {
-  const scopedKey = hashSha256(JSON.stringify([context.userId, request.path, request.key]));
   // The key, which is not stored, salts the hash: a body can hold a password.
   const requestHash = hashSha256(
     JSON.stringify([request.key, request.body, request.file && hashSha256(request.file.content)]),
   );
+  // Only a POST can create a duplicate, so with any other method a changed body is a new request.
+  const key = request.method === 'post' ? request.key : [request.method, requestHash];
+  const scopedKey = hashSha256(JSON.stringify([context.userId, request.path, key]));
   return runExclusively(scopedKey, async () => {
     const now = getNow(context);
     const stored = context.db

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router, type Request, type RequestHandler } from 'express';
 import type { Dependencies, RequestContext } from '../context.ts';
 import { runInTransaction } from '../db/connection.ts';
@@ -5,9 +6,15 @@ import { authoriseRequest } from './authorisation.ts';
 import { sendDownload } from './downloads.ts';
 import { NotFoundError, ValidationError } from './errors.ts';
 import { runIdempotently, type SaveResponse } from './idempotency.ts';
+import { sendJson } from './json-response.ts';
 import { readJsonBody, readMultipartBody } from './request-body.ts';
 import { getSuccessStatus, type JsonRoute, type Route, type UntypedRouteInput } from './route.ts';
 import { parseInput } from './validation.ts';
+
+/** A repeated GET or PUT succeeds by itself. A repeated PATCH would be stale, and a repeated DELETE not found. */
+const REPLAYED_METHODS: Route['method'][] = ['post', 'patch', 'delete'];
+
+const compressDownload = compression();
 
 /** React Native's FormData percent-encodes a file name. A browser sends it as it is, also with a bare "%". */
 function decodeFileName(name: string): string {
@@ -69,18 +76,19 @@ function createRouteHandlers(dependencies: Dependencies, route: Route): RequestH
     response.set('Cache-Control', 'no-store');
     if (route.kind === 'download') return sendDownload(response, await route.handler(input));
 
-    const key = route.method === 'post' ? request.get('Idempotency-Key') : undefined;
+    const key = REPLAYED_METHODS.includes(route.method) ? request.get('Idempotency-Key') : undefined;
     const responseBody =
       context && key
         ? await runIdempotently(
             context,
-            { key, path: request.path, body: input.body, file: input.file },
+            { key, method: route.method, path: request.path, body: input.body, file: input.file },
             (saveResponse) => runJsonRoute(route, input, saveResponse),
           )
         : await runJsonRoute(route, input);
-    response.status(getSuccessStatus(route)).json(responseBody);
+    sendJson(response.status(getSuccessStatus(route)), responseBody);
   };
 
+  if (route.kind === 'download') return [compressDownload, sendResponse];
   return [readBody, ...(route.createMiddleware?.() ?? []), sendResponse];
 }
 
