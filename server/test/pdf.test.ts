@@ -35,6 +35,31 @@ describe('renderPdf', () => {
     expect(text.match(/x/g)).toHaveLength(500);
   });
 
+  it('breaks a hyphenated name that is wider than its column at the hyphen', async () => {
+    const columns = [{ header: 'Name' }, { header: 'Note', weight: 4 }];
+
+    const text = await renderText({ type: 'table', columns, rows: [['Featherstone-Cholmondeley']] });
+
+    expect(text).toContain('Cholmondeley');
+  });
+
+  it('keeps totals together on one page', async () => {
+    const totals = ['Subtotal', 'Tax', 'Paid', 'Balance'].map((label) => ({ label, value: '1' }));
+
+    const text = await renderText({ type: 'custom', height: 530, draw() {} }, { type: 'totals', totals });
+
+    expect(text).toMatch(/Page 1 of 2.*Subtotal/);
+  });
+
+  it('keeps the title in the footer beside a long organisation name', async () => {
+    const client = await createTestClient();
+    await updateOrganisation(client, { name: 'Humane Society '.repeat(8) });
+
+    const content = await renderPdf(client.getContext(), { title: 'Statement', blocks: [] });
+
+    expect(extractPdfText(content).match(/Statement/g)).toHaveLength(2);
+  });
+
   it('repeats the table header on each numbered page', async () => {
     const rows = Array.from({ length: 50 }, (_, index) => [`Row ${index + 1}`]);
 

@@ -5,6 +5,7 @@ import type { Organisation } from '../modules/organisations/organisations.tables
 function createFormats({ countryCode, currency, timezone: timeZone }: Organisation) {
   const locale = `en-${countryCode}`;
   return {
+    number: new Intl.NumberFormat(locale),
     money: new Intl.NumberFormat(locale, { style: 'currency', currency }),
     date: new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' }),
     time: new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone }),
@@ -20,6 +21,10 @@ function getFormats(organisation: Organisation) {
   const formats = formatsByRegion.get(key) ?? createFormats(organisation);
   formatsByRegion.set(key, formats);
   return formats;
+}
+
+export function formatNumber(organisation: Organisation, value: number): string {
+  return getFormats(organisation).number.format(value);
 }
 
 export function formatMoney(organisation: Organisation, cents: number): string {

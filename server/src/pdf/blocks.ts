@@ -38,6 +38,7 @@ interface Cell extends TextStyle {
 }
 
 const BLOCK_GAP = 8;
+const ROW_GAP = 2;
 const COLUMN_GAP = 10;
 const TABLE_ROW_PADDING = 4;
 const TABLE_TEXT_SIZE = 9;
@@ -108,19 +109,20 @@ export function writeBlock(document: PdfDocument, block: PdfBlock): void {
           { text: label, size: block.size, color: PDF_COLORS.muted },
           { text: value, size: block.size, weight: 3.2 },
         ]);
-        document.y += 2;
+        document.y += ROW_GAP;
       }
       break;
     case 'table':
       writeTable(document, block.columns, block.rows);
       break;
     case 'totals':
+      ensureSpace(document, block.totals.length * (getLineHeight({}) + ROW_GAP));
       for (const { label, value, isBold } of block.totals) {
         writeRow(document, [
           { text: label, isBold, align: 'right', weight: 4 },
           { text: value, isBold, align: 'right' },
         ]);
-        document.y += 2;
+        document.y += ROW_GAP;
       }
       break;
     case 'custom': {

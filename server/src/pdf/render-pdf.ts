@@ -29,7 +29,7 @@ export async function renderPdf(context: OrgContext, content: PdfContent): Promi
     // Tables are unbounded, so this yields to the event loop after each one.
     if (block.type === 'table') await setImmediate();
   }
-  writePageFooters(document, `${organisation.name} · ${content.title}`);
+  writePageFooters(document, `${content.title} · ${organisation.name}`);
   return finishPdf(document);
 }
 

@@ -42,6 +42,12 @@ function measureText(document: PdfDocument, line: string, style: TextStyle): num
   );
 }
 
+/** Splits `word` after each hyphen or @, or into characters when it has neither. */
+function splitWideWord(word: string): string[] {
+  const parts = word.split(/(?<=[-@])/);
+  return parts.length > 1 ? parts : [...word];
+}
+
 function wrapParagraph(document: PdfDocument, paragraph: string, width: number, style: TextStyle): string[] {
   const lines: string[] = [];
   let line = '';
@@ -55,11 +61,13 @@ function wrapParagraph(document: PdfDocument, paragraph: string, width: number, 
     line += unit;
     lineWidth += unitWidth;
   };
-  for (const unit of paragraph.match(BREAKABLE_UNIT_PATTERN) ?? []) {
-    const unitWidth = measureText(document, unit, style);
-    if (unitWidth <= width) appendUnit(unit, unitWidth);
-    else for (const character of unit) appendUnit(character, measureText(document, character, style));
-  }
+  const appendText = (text: string) => {
+    const textWidth = measureText(document, text, style);
+    const parts = textWidth > width ? splitWideWord(text) : [];
+    if (parts.length > 1) parts.forEach(appendText);
+    else appendUnit(text, textWidth);
+  };
+  paragraph.match(BREAKABLE_UNIT_PATTERN)?.forEach(appendText);
   return [...lines, line.trimEnd()];
 }
 

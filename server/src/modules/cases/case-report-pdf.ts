@@ -2,7 +2,7 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import type { Download } from '../../http/route.ts';
 import { getNow } from '../../lib/dates.ts';
-import { formatDate, formatDateTime } from '../../lib/format.ts';
+import { formatDate, formatDateTime, formatNumber } from '../../lib/format.ts';
 import type { PdfBlock, PdfColumn, PdfField } from '../../pdf/blocks.ts';
 import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import { SPECIES_LABELS } from '../animals/animal-labels.ts';
@@ -85,7 +85,7 @@ function createAnimalSection({ organisation }: OrgContext, { animals }: CaseDeta
 function createCallSection({ organisation }: OrgContext, { calls }: CaseDetail): PdfBlock[] {
   return createTableSection(
     'Calls',
-    [{ header: 'Received' }, { header: 'Caller' }, { header: 'Report', weight: 2.6 }],
+    [{ header: 'Received', weight: 1.6 }, { header: 'Caller' }, { header: 'Report', weight: 2.6 }],
     calls.map((call) => [
       formatDateTime(organisation, call.receivedAt),
       joinLines(call.callerName || 'Anonymous', call.callerPhone),
@@ -109,7 +109,7 @@ function createNoteSection(context: RequestContext, caseId: string): PdfBlock[] 
 function createMileageSection(context: OrgContext, { id, distance }: CaseDetail): PdfBlock[] {
   const { organisation } = context;
   return createTableSection(
-    `Mileage: ${distance} ${organisation.distanceUnit}`,
+    `Mileage: ${formatNumber(organisation, distance)} ${organisation.distanceUnit}`,
     [
       { header: 'Date' },
       { header: 'Driver' },
@@ -120,7 +120,7 @@ function createMileageSection(context: OrgContext, { id, distance }: CaseDetail)
       formatDate(organisation, entry.date),
       entry.driver.name,
       joinLines(entry.purpose, entry.destination),
-      `${entry.distance} ${entry.distanceUnit}`,
+      `${formatNumber(organisation, entry.distance)} ${entry.distanceUnit}`,
     ]),
   );
 }

@@ -1,6 +1,6 @@
 import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
-import { formatDate, formatMoney } from '../../lib/format.ts';
+import { formatDate, formatMoney, formatNumber } from '../../lib/format.ts';
 import type { PdfBlock } from '../../pdf/blocks.ts';
 import { renderPdfDownload } from '../../pdf/render-pdf.ts';
 import { people } from '../people/people.tables.ts';
@@ -52,7 +52,7 @@ function createLineBlocks({ organisation }: OrgContext, invoice: Invoice): PdfBl
       ],
       rows: invoice.lines.map((line) => [
         hasTax && !line.isTaxable ? `${line.description} (no tax)` : line.description,
-        line.quantity.toLocaleString(`en-${organisation.countryCode}`),
+        formatNumber(organisation, line.quantity),
         formatMoney(organisation, line.unitPriceCents),
         formatMoney(organisation, calculateLineCents(line)),
       ]),
