@@ -3,7 +3,7 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { getToday } from '../../lib/dates.ts';
-import { animalReferenceColumns } from '../animals/animal-reference.ts';
+import { animalReferenceColumns, getDisplayName } from '../animals/animal-reference.ts';
 import { animals, stays, type Stay } from '../animals/animals.tables.ts';
 import { addTimelineEntry } from '../animals/timeline.service.ts';
 import { listActiveHolds } from '../holds/active-holds.ts';
@@ -81,7 +81,8 @@ export function addCaseAnimal(context: OrgContext, caseId: string, animalId: str
 export function removeCaseAnimal(context: OrgContext, caseId: string, animalId: string): void {
   const link = findLink(context, caseId, animalId);
   if (!link) throw new NotFoundError();
-  deleteRecord(context, caseAnimals, link.id);
+  const name = getDisplayName(getRecord(context, animals, animalId));
+  deleteRecord(context, caseAnimals, link.id, `${name}, ${getRecord(context, cases, caseId).number}`);
   addCaseTimelineEntry(context, link, 'Removed from');
 }
 

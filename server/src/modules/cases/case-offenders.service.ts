@@ -37,10 +37,10 @@ export function addCaseOffender(context: OrgContext, caseId: string, personId: s
 
 /** Removing a person's last link also removes an offender tag that a case added. */
 export function removeCaseOffender(context: OrgContext, caseId: string, personId: string): void {
-  getRecord(context, people, personId);
+  const { name } = getRecord(context, people, personId);
   const links = listPersonLinks(context, personId);
   const link = links.find((candidate) => candidate.caseId === caseId);
   if (!link) throw new NotFoundError();
-  deleteRecord(context, caseOffenders, link.id);
+  deleteRecord(context, caseOffenders, link.id, `${name}, ${getRecord(context, cases, caseId).number}`);
   if (links.length === 1 && !link.isTaggedManually) removePersonRole(context, personId, 'offender');
 }
