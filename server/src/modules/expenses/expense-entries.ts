@@ -9,7 +9,6 @@ import { animals } from '../animals/animals.tables.ts';
 import { procedures, vetOffices, vetVisits } from '../medical/medical.tables.ts';
 import { matchesOrganisation } from '../search-index/search-index.service.ts';
 import { hasPermission } from '../users/permissions.ts';
-import type { CostTable } from './expense-index.ts';
 import { planCostSearch, type CostSearchPlans } from './expense-search.ts';
 import type { ExpenseDetail, ListExpensesQuery } from './expenses.schemas.ts';
 import { expenses, type ExpenseCategory } from './expenses.tables.ts';
@@ -22,7 +21,7 @@ interface EntryFilter extends Partial<Period> {
 
 interface EntrySource {
   source: ExpenseDetail['source'];
-  table: CostTable;
+  table: typeof expenses | typeof vetVisits | typeof procedures;
   category: SQL;
   amountCents: SQL;
   description: SQL;

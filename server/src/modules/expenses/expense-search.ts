@@ -1,9 +1,9 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { procedures, vetOffices, vetVisits } from '../medical/medical.tables.ts';
 import { matchesSearch, planSearch } from '../search-index/search-index.service.ts';
 import { hasPermission } from '../users/permissions.ts';
-import type { CostTable } from './expense-index.ts';
 import type { ExpenseDetail } from './expenses.schemas.ts';
 import { expenses } from './expenses.tables.ts';
 
@@ -12,7 +12,11 @@ type SearchPlan = ReturnType<typeof planSearch>;
 export type CostSearchPlans = Record<ExpenseDetail['source'], SearchPlan>;
 
 /** A match would reveal medical details to a user who may not read them. */
-function planMedicalSearch(context: RequestContext, table: CostTable, search: string): SearchPlan {
+function planMedicalSearch(
+  context: RequestContext,
+  table: typeof vetVisits | typeof procedures,
+  search: string,
+): SearchPlan {
   if (!hasPermission(context, 'medical:read')) return { condition: sql`false`, isSelective: true };
   return planSearch(context, table, search);
 }
@@ -27,7 +31,7 @@ function planVisitSearch(context: RequestContext, search: string): SearchPlan {
     .map(({ id }) => id);
   if (officeIds.length === 0) return reasonPlan;
   return {
-    condition: or(reasonPlan.condition, inArray(vetVisits.vetOfficeId, officeIds)),
+    condition: or(reasonPlan.condition, isInLargeList(vetVisits.vetOfficeId, officeIds)),
     isSelective: false,
   };
 }

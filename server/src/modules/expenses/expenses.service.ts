@@ -5,7 +5,7 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { toAnimalReference } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { indexExpense } from './expense-index.ts';
+import { indexRecord } from '../search-index/search-index.service.ts';
 import type { CreateExpenseInput, ExpenseDetail, UpdateExpenseInput } from './expenses.schemas.ts';
 import { expenses, type Expense } from './expenses.tables.ts';
 
@@ -23,6 +23,13 @@ function getActiveExpense(context: OrgContext, id: string): Expense {
 function assertValidExpense(context: OrgContext, { date, animalId }: Partial<CreateExpenseInput>): void {
   assertNotInFuture(context, 'date', date);
   if (animalId) getRecord(context, animals, animalId);
+}
+
+export function indexExpense(
+  context: OrgContext,
+  { id, description, vendor, category }: Pick<Expense, 'id' | 'description' | 'vendor' | 'category'>,
+): void {
+  indexRecord(context, expenses, id, [description, vendor, category]);
 }
 
 export function getExpense(context: OrgContext, id: string): ExpenseDetail {
