@@ -33,6 +33,8 @@ test('further reports', async ({ page }) => {
   await saveScreenshot(page, 'reports/time');
   await page.goto('/reports/shelter-animals-count');
   await saveScreenshot(page, 'reports/shelter-animals-count');
+  await getVisibleText(page, 'Relinquished by owner').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'reports/shelter-animals-count-table');
 });
 
 test('no reports', async ({ page }) => {

@@ -6,6 +6,8 @@ import type { ColorName } from '@/theme/colors';
 import { AppText } from '../AppText';
 
 const MIN_BAR_HEIGHT = 2;
+/** Larger labels of neighbouring bars would run together. */
+const MAX_FONT_SCALE = 1.5;
 const GROUP_CLASS = 'min-w-11 grow items-center justify-end gap-1 px-0.5';
 
 interface BarSeries {
@@ -55,7 +57,12 @@ export function BarChart({
         <View className="flex-row items-end gap-[3px]">
           {bars.map(({ label, color, value }) => (
             <View key={label} className="items-center">
-              <AppText variant="badge" weight="regular" color="textMuted">
+              <AppText
+                variant="badge"
+                weight="regular"
+                color="textMuted"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {formatValue(value)}
               </AppText>
               <View
@@ -69,7 +76,7 @@ export function BarChart({
             </View>
           ))}
         </View>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {group.label}
         </AppText>
       </>

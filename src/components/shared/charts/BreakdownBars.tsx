@@ -31,20 +31,24 @@ export function BreakdownBars({ rows, color = 'primary', formatValue = formatNum
   const valueWidth = Math.max(0, ...rows.map((row) => formatValue(row.value).length)) * VALUE_CHARACTER_WIDTH;
 
   function renderRow({ key, label, value, color: rowColor, onPress }: BreakdownRow) {
-    const content = (
-      <>
-        <AppText
-          variant="label"
-          weight="regular"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-          className={hasLargeText ? 'w-1/2' : 'w-[36%]'}
-        >
-          {label}
-        </AppText>
-        <View className="flex-1">
-          <ProgressBar value={value} total={maxValue} color={rowColor ?? color} />
+    const bar = <ProgressBar value={value} total={maxValue} color={rowColor ?? color} />;
+    const labelText = (
+      <AppText variant="label" weight="regular" className={hasLargeText ? 'max-w-full' : 'w-[36%]'}>
+        {label}
+      </AppText>
+    );
+    const content = hasLargeText ? (
+      <View className="flex-1 gap-1 py-2">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          {labelText}
+          <AppText variant="label">{formatValue(value)}</AppText>
         </View>
+        {bar}
+      </View>
+    ) : (
+      <>
+        {labelText}
+        <View className="flex-1">{bar}</View>
         <AppText variant="label" className="text-right" style={{ minWidth: valueWidth }}>
           {formatValue(value)}
         </AppText>

@@ -1,7 +1,9 @@
+import clsx from 'clsx';
 import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { ChartCard } from '@/components/shared/charts/ChartCard';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 import type { ReportSummary } from '@/services/api';
@@ -15,6 +17,7 @@ interface BalanceCardProps {
 
 /** Shows opening + intakes − outcomes = closing. */
 export function BalanceCard({ counts, note, onOpenStays }: BalanceCardProps) {
+  const { hasLargeText } = useLayout();
   const terms = [
     { measure: 'opening', operator: null, label: t('reports.atStart'), count: counts.openingCount },
     { measure: 'intakes', operator: '+', label: t('reports.intakes'), count: counts.intakeCount },
@@ -24,17 +27,11 @@ export function BalanceCard({ counts, note, onOpenStays }: BalanceCardProps) {
 
   return (
     <ChartCard title={t('reports.inYourCare')}>
-      <View className="flex-row items-start">
+      <View className={hasLargeText ? undefined : 'flex-row items-start'}>
         {terms.map(({ measure, operator, label, count }) => (
           <Fragment key={measure}>
-            {operator && (
-              <AppText
-                aria-hidden
-                variant="figure"
-                weight="regular"
-                color="textMuted"
-                maxFontSizeMultiplier={1.2}
-              >
+            {operator && !hasLargeText && (
+              <AppText aria-hidden variant="figure" weight="regular" color="textMuted">
                 {operator}
               </AppText>
             )}
@@ -42,7 +39,10 @@ export function BalanceCard({ counts, note, onOpenStays }: BalanceCardProps) {
               role="button"
               aria-label={`${label}, ${formatNumber(count)}`}
               onPress={() => onOpenStays({ measure })}
-              className="min-h-11 flex-1 items-center active:opacity-60"
+              className={clsx(
+                'min-h-11 items-center active:opacity-60',
+                hasLargeText ? 'flex-row-reverse justify-between' : 'flex-1',
+              )}
             >
               <AppText
                 variant="figure"
@@ -50,14 +50,10 @@ export function BalanceCard({ counts, note, onOpenStays }: BalanceCardProps) {
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
+                {operator && hasLargeText ? `${operator} ` : ''}
                 {formatNumber(count)}
               </AppText>
-              <AppText
-                variant="caption"
-                color="textMuted"
-                maxFontSizeMultiplier={1.2}
-                className="text-center"
-              >
+              <AppText variant="caption" color="textMuted" className="text-center">
                 {label}
               </AppText>
             </Pressable>

@@ -18,7 +18,7 @@ export function ReportFilterBar({ filters, onChange }: ReportFilterBarProps) {
   return (
     <View className={isWide ? 'flex-row flex-wrap items-center justify-between gap-2' : 'gap-2'}>
       <DateRangeChips value={filters} onChange={(range) => onChange({ ...filters, ...range })} />
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <AppText variant="label" color="textMuted" className="shrink">
           {formatDateRange(filters)}
         </AppText>
