@@ -25,6 +25,20 @@ export function useOpenRecord(): (link: RecordLink) => void {
       medical_due: () => navigation.navigate('Medical'),
       listing_feeds: () => navigation.navigate('ListingFeeds'),
       message_log: () => navigation.navigate('MessageLog'),
+      medication: () => navigation.navigate('Medication', { medicationId: id }),
+      euthanasia_record: () => navigation.navigate('EuthanasiaRecord', { recordId: id }),
+      drug_bottle: () => navigation.navigate('DrugBottle', { bottleId: id }),
+      folder: () => navigation.navigate('Folder', { folderId: id }),
+      import: () => navigation.navigate('ImportDetail', { importId: id }),
+      user: () => navigation.navigate('User', { userId: id }),
+      expenses: () => navigation.navigate('Accounting', { tab: 'expenses' }),
+      mileage: () => navigation.navigate('Officer', { tab: 'mileage' }),
+      kennels: () => navigation.popTo('Tabs', { screen: 'Kennels' }),
+      workflow: () => navigation.navigate('WorkflowSetup'),
+      contract_templates: () => navigation.navigate('ContractTemplates'),
+      medical_protocols: () => navigation.navigate('MedicalProtocols'),
+      organisation: () => navigation.navigate('OrganisationSettings'),
+      subscription: () => navigation.navigate('Subscription'),
     };
     openers[link.type]();
   };

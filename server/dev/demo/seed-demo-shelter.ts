@@ -3,6 +3,7 @@ import { findUserByEmail } from '../../src/modules/users/users.service.ts';
 import { DEMO_ACCOUNTS } from './demo-accounts.ts';
 import { createDemoShelter } from './demo-shelter.ts';
 import { seedAccounting } from './seed-accounting.ts';
+import { sortAuditEntries } from './seed-activity.ts';
 import { seedAnimals } from './seed-animals.ts';
 import { seedCalendar } from './seed-calendar.ts';
 import { seedCare } from './seed-care.ts';
@@ -47,5 +48,6 @@ export async function seedDemoShelter(dependencies: Dependencies): Promise<void>
   await seedCalendar(shelter);
   await seedFeeds(shelter);
   seedFlaggedPeople(shelter);
+  sortAuditEntries(shelter);
   dependencies.db.$client.exec('COMMIT');
 }

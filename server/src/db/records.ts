@@ -32,15 +32,24 @@ const getLookupQuery = defineTableQuery((db, table: TenantTable) =>
     .prepare(),
 );
 
+export function findRecord<Table extends TenantTable>(
+  context: OrgContext,
+  table: Table,
+  id: string,
+): Table['$inferSelect'] | undefined {
+  const row: unknown = getLookupQuery(context.db, table).get({ id, orgId: context.orgId });
+  return row as Table['$inferSelect'] | undefined;
+}
+
 /** Returns the row with `id`. Throws NotFoundError when it is absent or belongs to another organisation. */
 export function getRecord<Table extends TenantTable>(
   context: OrgContext,
   table: Table,
   id: string,
 ): Table['$inferSelect'] {
-  const row: unknown = getLookupQuery(context.db, table).get({ id, orgId: context.orgId });
+  const row = findRecord(context, table, id);
   if (!row) throw new NotFoundError();
-  return row as Table['$inferSelect'];
+  return row;
 }
 
 /** Like `getRecord`, but also throws NotFoundError for an archived row. */
@@ -106,7 +115,8 @@ export function updateRecord<Table extends TenantTable>(
   return updatedRow;
 }
 
-export function deleteRecord(context: OrgContext, table: TenantTable, id: string): void {
+/** `label` names the row in the audit trail when none of its own columns does. */
+export function deleteRecord(context: OrgContext, table: TenantTable, id: string, label?: string): void {
   const row = getRecord(context, table, id);
   context.db
     .delete(table)
@@ -116,7 +126,7 @@ export function deleteRecord(context: OrgContext, table: TenantTable, id: string
     action: 'delete',
     entity: getTableName(table),
     entityId: id,
-    label: getRecordLabel(row),
+    label: label ?? getRecordLabel(row),
     changedFields: [],
   });
 }

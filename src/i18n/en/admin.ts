@@ -62,7 +62,8 @@ export const admin = {
     create: 'Added {{record}}',
     update: 'Changed {{record}}',
     delete: 'Deleted {{record}}',
-    animalChange: '{{change}} for {{name}}',
+    void: 'Voided {{record}}',
+    changeWithParent: '{{change}} for {{parentName}}',
     namedRecord: '{{type}} “{{label}}”',
   },
 };

@@ -11,10 +11,12 @@ export const activityEntrySchema = z
     createdAt: z.string(),
     /** Null for a change made by a scheduled job. */
     userName: z.string().nullable(),
-    action: z.enum(AUDIT_ACTIONS),
+    action: z.enum([...AUDIT_ACTIONS, 'void']),
     /** The kind of record, in words: "vet visit". */
     recordType: z.string(),
     label: z.string(),
+    /** What the record belongs to, in words: "Biscuit", "invoice INV-0042". Can be empty. */
+    parentName: z.string(),
     /** The animal that the record belongs to. */
     animal: animalReferenceSchema.nullable(),
     /** In words: "estimated birth date". Empty unless the action is an update. */

@@ -1,73 +1,54 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { createKeyset } from '../../http/pagination.ts';
-import type { RecordLink } from '../../http/record-link.ts';
-import { normaliseText } from '../../lib/text.ts';
-import type { AnimalReference } from '../animals/animal-reference.ts';
-import { describeEntity, describeField } from '../audit/audit-wording.ts';
 import { auditEntries, type AuditEntry } from '../audit/audit.tables.ts';
 import { users } from '../users/users.tables.ts';
-import { findAuditedAnimals } from './activity-animals.ts';
+import { matchesActivityFilters } from './activity-index.ts';
+import { describeField } from './activity-wording.ts';
 import type { ListActivityQuery } from './activity.schemas.ts';
+import { describeEntries } from './describe-entries.ts';
 
-const LINK_TYPES: Record<string, RecordLink['type']> = {
-  animals: 'animal',
-  calls: 'call',
-  cases: 'case',
-  donations: 'donation',
-  inventory_items: 'inventory_item',
-  invoices: 'invoice',
-  lost_reports: 'lost_report',
-  outcomes: 'outcome',
-  people: 'person',
-  tasks: 'task',
-  vet_visits: 'vet_visit',
-};
-
-/** A record without a screen of its own links to its `animal`. */
-function getEntryLink(entry: AuditEntry, animal: AnimalReference | null): RecordLink | null {
-  const linkType = entry.action === 'delete' ? undefined : LINK_TYPES[entry.entity];
-  if (linkType) return { type: linkType, id: entry.entityId };
-  return animal && { type: 'animal', id: animal.id };
+export function hasFilters({ search, userId }: ListActivityQuery): boolean {
+  return Boolean(search || userId);
 }
 
-function toActivityEntry(entry: AuditEntry, userName: string | null, animal: AnimalReference | null) {
-  return {
-    ...entry,
-    id: String(entry.id),
-    userName,
-    animal,
-    recordType: describeEntity(entry.entity),
-    changedFields: entry.action === 'update' ? [...new Set(entry.changedFields.flatMap(describeField))] : [],
-    link: getEntryLink(entry, animal),
-  };
+function describeChange({ action, changedFields }: AuditEntry) {
+  if (action !== 'update') return { action, changedFields: [] };
+  if (changedFields.includes('voidedAt')) return { action: 'void' as const, changedFields: [] };
+  return { action, changedFields: [...new Set(changedFields.flatMap(describeField))] };
 }
 
+/** A filtered list reads the index, so `updateActivityIndex` must run first. */
 export function listActivity(context: OrgContext, query: ListActivityQuery) {
-  const keyset = createKeyset(query, 'desc', [auditEntries.createdAt, auditEntries.id]);
-  const searchWords = normaliseText(query.search ?? '')
-    .split(' ')
-    .filter(Boolean);
-  const rows = context.db
-    .select({ entry: auditEntries, userName: users.name, cursor: keyset.cursor })
-    .from(auditEntries)
+  // FTS5 returns matches in order of its own rowid, so a search stops after one page.
+  const indexedId = sql`activity_trigrams.rowid`;
+  const keyset = createKeyset(query, 'desc', [hasFilters(query) ? indexedId : auditEntries.id]);
+  const selection = context.db.select({
+    ...getTableColumns(auditEntries),
+    userName: users.name,
+    cursor: keyset.cursor,
+  });
+  const source = hasFilters(query)
+    ? selection.from(sql`activity_trigrams`).crossJoin(auditEntries)
+    : selection.from(auditEntries);
+  const rows = source
     .leftJoin(users, eq(users.id, auditEntries.userId))
     .where(
       and(
+        hasFilters(query)
+          ? and(matchesActivityFilters(context.orgId, query), eq(auditEntries.id, indexedId))
+          : undefined,
         eq(auditEntries.orgId, context.orgId),
         query.userId ? eq(auditEntries.userId, query.userId) : undefined,
-        ...searchWords.map((word) => sql`instr(${auditEntries.searchTerms}, ${word}) > 0`),
         keyset.condition,
       ),
     )
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  const animalsByEntityId = findAuditedAnimals(
-    context,
-    rows.map(({ entry }) => entry),
-  );
-  return keyset.toPage(rows, ({ entry, userName }) =>
-    toActivityEntry(entry, userName, animalsByEntityId.get(entry.entityId) ?? null),
-  );
+  return keyset.toPage(describeEntries(context, rows), (entry) => ({
+    ...entry,
+    ...describeChange(entry),
+    id: String(entry.id),
+  }));
 }

@@ -2,8 +2,6 @@ import { sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { getNow } from '../../lib/dates.ts';
-import { normaliseText } from '../../lib/text.ts';
-import { describeEntity } from './audit-wording.ts';
 import { auditEntries, type AuditEntry } from './audit.tables.ts';
 
 const LABEL_FIELDS = [
@@ -17,6 +15,10 @@ const LABEL_FIELDS = [
   'vendor',
   'location',
   'purpose',
+  'subject',
+  'fileName',
+  'siteBreed',
+  'area',
 ];
 
 const getInsertQuery = definePreparedQuery((db) =>
@@ -30,7 +32,6 @@ const getInsertQuery = definePreparedQuery((db) =>
       entity: sql.placeholder('entity'),
       entityId: sql.placeholder('entityId'),
       label: sql.placeholder('label'),
-      searchTerms: sql.placeholder('searchTerms'),
       changedFields: sql.placeholder('changedFields'),
     })
     .prepare(),
@@ -43,7 +44,6 @@ export function writeAuditEntry(
 ): void {
   getInsertQuery(context.db).run({
     ...entry,
-    searchTerms: `${describeEntity(entry.entity)} ${normaliseText(entry.label)}`,
     orgId: context.orgId,
     userId: context.userId,
     createdAt: getNow(context),

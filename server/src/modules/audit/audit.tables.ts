@@ -17,14 +17,9 @@ export const auditEntries = sqliteTable(
     entity: text().notNull(),
     entityId: text().notNull(),
     label: text().notNull(),
-    /** The normalised label and kind of record. */
-    searchTerms: text().notNull().default(''),
     changedFields: text({ mode: 'json' }).$type<string[]>().notNull(),
   },
-  (table) => [
-    tenantForeignKey(table, table.userId, users),
-    index('audit_entries_org').on(table.orgId, table.createdAt, table.id, table.userId, table.searchTerms),
-  ],
+  (table) => [tenantForeignKey(table, table.userId, users), index('audit_entries_org').on(table.orgId)],
 );
 
 export type AuditEntry = typeof auditEntries.$inferSelect;

@@ -95,7 +95,9 @@ export function saveReminder(
     recipientIds = previous?.recipientIds ?? [context.userId],
   } = input;
   if (remindMinutes === null) {
-    if (previous) deleteRecord(context, reminders, previous.id);
+    const entry = getRecord(context, entryTable, entryId);
+    if (previous)
+      deleteRecord(context, reminders, previous.id, 'title' in entry ? entry.title : entry.reason);
     return previous !== undefined;
   }
 

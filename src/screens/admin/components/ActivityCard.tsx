@@ -11,6 +11,7 @@ const ACTION_TILES = {
   create: { icon: 'add', tone: 'success' },
   update: { icon: 'create-outline', tone: 'info' },
   delete: { icon: 'trash-outline', tone: 'danger' },
+  void: { icon: 'ban-outline', tone: 'danger' },
 } as const;
 
 export function ActivityCard({
@@ -21,13 +22,13 @@ export function ActivityCard({
   onOpen: (link: RecordLink) => void;
 }) {
   const { formatTime } = useFormat();
-  const { action, recordType, label, animal, link } = entry;
+  const { action, recordType, label, parentName, animal, link } = entry;
   const record = label ? t('admin.activity.namedRecord', { type: recordType, label }) : recordType;
   const change = t(`admin.activity.${action}`, { record });
   return (
     <ListGroup>
       <ListRow
-        title={animal ? t('admin.activity.animalChange', { change, name: animal.displayName }) : change}
+        title={parentName ? t('admin.activity.changeWithParent', { change, parentName }) : change}
         subtitle={joinDetails(
           entry.userName ?? t('admin.activity.automatic'),
           formatTime(entry.createdAt),

@@ -11,20 +11,29 @@ const DERIVED_FIELDS = [
   'pdfKey',
   'pdfSha256',
   'previousSterilised',
+  'completedById',
+  'unreferencedSince',
 ];
 
 const ENTITY_NAMES: Record<string, string> = {
   people: 'person',
+  case_animals: 'linked animal',
+  case_offenders: 'offender',
   feed_accounts: 'listing site login',
   feed_breed_mappings: 'listing site breed name',
   feed_runs: 'listing site upload',
+  medical_protocols: 'vaccination schedule',
   mileage_entries: 'trip',
+  outbox_messages: 'message',
 };
 
 const FIELD_NAMES: Record<string, string> = {
   encryptedCredentials: 'username or password',
   feedAEnabled: 'Petfinder updates',
   feedBEnabled: 'Adopt-a-Pet updates',
+  hasConsented: 'consent',
+  paidCents: 'amount paid',
+  refundedCents: 'amount refunded',
   strokes: 'signature',
   taxId: 'tax ID',
   taxRatePercent: 'tax rate',
