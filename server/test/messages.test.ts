@@ -6,7 +6,7 @@ import type { ReceivedMessage } from '../dev/fakes/message-recorder.ts';
 import { createSmtpMailer } from '../src/integrations/mailer.ts';
 import { createGatewaySmsSender } from '../src/integrations/sms-sender.ts';
 import { outboxMessages } from '../src/modules/messages/messages.tables.ts';
-import { enqueueEmail } from '../src/modules/messages/outbox.service.ts';
+import { enqueueEmail, enqueueSms } from '../src/modules/messages/outbox.service.ts';
 import { createAnimal } from './support/animals.ts';
 import { listenUntilTestEnds, startUnresponsiveServer } from './support/loopback-servers.ts';
 import { deliverMessages, listNotificationsOfKind } from './support/messages.ts';
@@ -42,6 +42,12 @@ async function exhaustAttempts({ server }: TestClient) {
   }
 }
 
+async function deliverBeforeAndAfterCrash({ server }: TestClient) {
+  await deliverMessages(server);
+  server.db.update(outboxMessages).set({ status: 'pending', attemptCount: 0 }).run();
+  await deliverMessages(server);
+}
+
 async function getLatestMessage(client: TestClient) {
   return (await getSuccessBody(client.get('/messages'))).items[0];
 }
@@ -74,6 +80,17 @@ describe('email over SMTP', () => {
 
     const attachments = receivedMessages.flatMap((message) => message.attachments ?? []);
     expect(attachments.map(({ content }) => content.toString('latin1', 0, 4))).toEqual(['%PDF', '%PDF']);
+  });
+
+  it('keeps its Message-ID when a crash before the status update repeats it', async () => {
+    const { url, receivedMessages } = await startSmtpServer();
+    const client = await createSmtpClient(url);
+    enqueueEmail(client.getContext(), EMAIL);
+
+    await deliverBeforeAndAfterCrash(client);
+
+    const expectedId = `<${(await getLatestMessage(client)).id}@test.example>`;
+    expect(receivedMessages.map(({ messageId }) => messageId)).toEqual([expectedId, expectedId]);
   });
 
   it('times out on a server that never responds, and schedules another attempt', async () => {
@@ -123,6 +140,25 @@ describe('SMS gateway', () => {
 });
 
 describe('outbox', () => {
+  it('keeps the idempotency key of an SMS that a crash repeats', async () => {
+    const send = vi.fn();
+    const client = await createTestClient({ server: await createTestServer({ smsSender: { send } }) });
+    enqueueSms(client.getContext(), { ...SMS, subject: 'Welcome' });
+
+    await deliverBeforeAndAfterCrash(client);
+
+    const { id } = await getLatestMessage(client);
+    expect(send.mock.calls).toMatchObject([[{ id }], [{ id }]]);
+  });
+
+  it('lists the recipient of an SMS as people write the number', async () => {
+    const client = await createTestClient();
+
+    enqueueSms(client.getContext(), { ...SMS, subject: 'Welcome' });
+
+    expect((await getLatestMessage(client)).recipient).toBe('(707) 555-0142');
+  });
+
   it('waits for the backoff delay before the next attempt', async () => {
     const { client, send } = await createClientWithFailingMailer();
     enqueueEmail(client.getContext(), EMAIL);

@@ -8,6 +8,7 @@ function toReceivedMessage(mail: ParsedMail, recipient: string): ReceivedMessage
     channel: 'email',
     recipient,
     body: mail.text ?? '',
+    messageId: mail.messageId,
     subject: mail.subject,
     senderName: mail.from?.value[0]?.name,
     html: mail.html || undefined,

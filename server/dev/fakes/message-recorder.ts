@@ -5,6 +5,7 @@ export interface ReceivedMessage {
   channel: 'email' | 'sms';
   recipient: string;
   body: string;
+  messageId?: string;
   subject?: string;
   senderName?: string;
   html?: string;
