@@ -77,6 +77,15 @@ describe('a written entry', () => {
     },
   );
 
+  it('cannot be updated or deleted in the database', async () => {
+    const client = await createTestClient();
+    await createDrugBottle(client);
+    const { db } = client.server;
+
+    expect(() => db.update(drugLogEntries).set({ balance: 0 }).run()).toThrow('append-only');
+    expect(() => db.delete(drugLogEntries).run()).toThrow('append-only');
+  });
+
   it('is unchanged when its euthanasia record is corrected and then voided', async () => {
     const client = await createTestClient();
     const { id: bottleId } = await createDrugBottle(client);
