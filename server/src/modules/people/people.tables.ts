@@ -36,8 +36,6 @@ export const people = sqliteTable(
     // The columns after the sort key let a search or a tag filter read only the matching rows.
     index('people_sort').on(table.orgId, table.sortKey, table.id, table.roles, table.searchTerms),
     index('people_search_terms').on(table.id, table.searchTerms),
-    // Narrow, for counting.
-    index('people_org').on(table.orgId),
     index('people_archived')
       .on(table.orgId, table.sortKey, table.id, table.archivedAt)
       .where(sql`archived_at is not null`),
