@@ -7,6 +7,9 @@ test('records', async ({ page }) => {
   await saveScreenshot(page, 'end-of-life/euthanasia-list');
   await getControl(page, /^Sarge/).click();
   await saveScreenshot(page, 'end-of-life/euthanasia-record');
+  await getControl(page, 'Correct this record').click();
+  await saveScreenshot(page, 'end-of-life/euthanasia-edit');
+  await getControl(page, 'Close').click();
   await getControl(page, 'Back').click();
   await getControl(page, 'Cremations', 'tab').click();
   await saveScreenshot(page, 'end-of-life/cremation-list');
@@ -37,6 +40,14 @@ test('recording euthanasia', async ({ page }) => {
   await getControl(page, 'Add drug').click();
   await page.getByLabel('Animal’s weight').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'end-of-life/new-drugs');
+});
+
+test('recording a cremation', async ({ page }) => {
+  const admin = await createOrganisation();
+  const { id } = await admin.post('/animals', { name: 'Mabel', species: 'cat', intakeType: 'surrender' });
+  await admin.post('/outcomes', { animalId: id, type: 'died_in_care' });
+  await openApp(page, admin, `/animals/${id}/cremation`);
+  await saveScreenshot(page, 'end-of-life/cremation-new');
 });
 
 test('no records', async ({ page }) => {

@@ -12,6 +12,9 @@ test('files', async ({ page }) => {
   await saveScreenshot(page, 'files/actions');
   await getControl(page, 'Move to a folder').click();
   await saveScreenshot(page, 'files/move');
+  await getControl(page, 'Close').click();
+  await getControl(page, 'Add file').click();
+  await saveScreenshot(page, 'files/sources');
 });
 
 test('first upload', async ({ page }) => {

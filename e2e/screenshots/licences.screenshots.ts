@@ -11,6 +11,10 @@ test('licences', async ({ page }) => {
   await getControl(page, /^Rufus/).click();
   await page.getByText('Renewed', { exact: true }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'licences/animal-tab');
+  await getControl(page, /^Actions for/).click();
+  await saveScreenshot(page, 'licences/actions');
+  await getControl(page, 'Void licence').click();
+  await saveScreenshot(page, 'licences/void');
 });
 
 test('no licences', async ({ page }) => {

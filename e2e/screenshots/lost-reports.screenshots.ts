@@ -1,5 +1,5 @@
 import { createOrganisation } from '../../dev/test-api';
-import { getControl, openApp, signInToDemoShelter, test } from '../support/app';
+import { getControl, getVisibleText, openApp, signInToDemoShelter, test } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
 test('open reports', async ({ page }) => {
@@ -11,6 +11,7 @@ test('open reports', async ({ page }) => {
   await saveScreenshot(page, 'lost-reports/close');
   await getControl(page, 'Close').click();
   await getControl(page, /^Juno/).click();
+  await getControl(page, /^Nova/).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'lost-reports/animal');
 });
 
@@ -21,6 +22,27 @@ test('matched report', async ({ page }) => {
   await saveScreenshot(page, 'lost-reports/matched');
   await getControl(page, 'Edit report').click();
   await saveScreenshot(page, 'lost-reports/edit');
+});
+
+test('long names', async ({ page }) => {
+  const admin = await createOrganisation();
+  await admin.post('/lost-reports', {
+    kind: 'lost',
+    species: 'dog',
+    name: 'Sir Reginald Fluffington the Third of Willow Creek',
+    breed: 'Nova Scotia Duck Tolling Retriever mix',
+    colour: 'Red with white chest and paws',
+    area: 'Behind the community garden on Old Orchard Lane',
+  });
+  await openApp(page, admin, '/lost-and-found');
+  await saveScreenshot(page, 'lost-reports/long-names');
+  await getControl(page, /^Sir Reginald/).click();
+  await getVisibleText(page, 'Likely matches').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'lost-reports/no-matches');
+  await getControl(page, 'Close report').click();
+  await getControl(page, 'Back with their owner').click();
+  await getControl(page, 'Reopen').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'lost-reports/closed');
 });
 
 test('no reports', async ({ page }) => {

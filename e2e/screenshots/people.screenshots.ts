@@ -27,6 +27,8 @@ test('person', async ({ page }) => {
   await saveScreenshot(page, 'people/detail-files');
   await getControl(page, 'More actions').click();
   await saveScreenshot(page, 'people/actions');
+  await getControl(page, 'Mark as do not adopt').click();
+  await saveScreenshot(page, 'people/flag');
 });
 
 test('no people', async ({ page }) => {
@@ -37,4 +39,8 @@ test('no people', async ({ page }) => {
   await admin.put(`/people/${id}/do-not-adopt`, { reason: 'Sold an adopted puppy online.' });
   await page.goto(`/people/${id}`);
   await saveScreenshot(page, 'people/do-not-adopt');
+  await getControl(page, 'Edit person').click();
+  await saveScreenshot(page, 'people/edit');
+  await page.goto('/people');
+  await saveScreenshot(page, 'people/long-name');
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDownload } from '@/hooks/useDownload';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
@@ -25,6 +26,7 @@ interface FileRowProps {
 /** A ListRow that opens a file and has a menu to share, rename, move or delete it. Key it by file in a recycling list. */
 export function FileRow({ file, showsOwner = false }: FileRowProps) {
   const { formatInstantDate, formatDateTime } = useFormat();
+  const { hasLargeText } = useLayout();
   const canEdit = usePermissions().canWrite('files:write') && file.isEditable === true;
   const [activeSheet, setActiveSheet] = useState<'menu' | 'preview' | 'rename' | 'move'>();
   const { startDownload, isDownloading } = useDownload();
@@ -62,7 +64,7 @@ export function FileRow({ file, showsOwner = false }: FileRowProps) {
           formatInstantDate(file.createdAt),
           formatFileSize(file.size),
         )}
-        leading={<FileThumbnail file={file} />}
+        leading={!hasLargeText && <FileThumbnail file={file} />}
         onPress={openFile}
         control={
           <IconButton

@@ -43,14 +43,14 @@ export function PersonTags({ person }: { person: Person }) {
 }
 
 export function PersonRow({ person, onPress }: { person: Person; onPress?: () => void }) {
-  const { isDesktop } = useLayout();
+  const { isDesktop, hasLargeText } = useLayout();
   const { phone, email } = person;
   const [firstBadge, ...otherBadges] = listPersonBadges(person);
   return (
     <ListRow
       title={person.name}
       subtitle={joinDetails(phone, (isDesktop || !phone) && email) || t('people.noContactDetails')}
-      leading={<Avatar name={person.name} />}
+      leading={!hasLargeText && <Avatar name={person.name} />}
       badge={
         firstBadge !== undefined && (
           <View className="flex-row items-center gap-1">

@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import type { IconName } from '@/components/shared/Icon';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import { formatClockTime, formatDate, joinDetails } from '@/lib/format';
 import type { DrugLogEntry, DrugLogEntryKind } from '@/services/api';
@@ -19,11 +20,12 @@ const KIND_ICONS: Record<DrugLogEntryKind, IconName> = {
 };
 
 export function DrugLogEntryRow({ entry, unit }: { entry: DrugLogEntry; unit: string }) {
+  const { hasLargeText } = useLayout();
   const { kind, date, time, animal, quantityChange, balance } = entry;
   const rowProps = {
     subtitle: joinDetails(formatDate(date), time && formatClockTime(time)),
     trailing: (
-      <View className="items-end">
+      <View className={hasLargeText ? undefined : 'items-end'}>
         {quantityChange !== 0 && (
           <AppText variant="rowTitle">
             {(quantityChange > 0 ? '+' : '−') + formatQuantity(Math.abs(quantityChange), unit)}
