@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAccount, createOrganisation, type TestAccount } from '../dev/test-api';
 import { expectSharedPdf } from './support/device-files';
 import { fillField, pressControl, renderApp } from './support/render-app';
+
+const EXPENSE = { category: 'food', amountCents: 1200 };
 
 async function createDraft(admin: TestAccount) {
   const person = await admin.post('/people', { name: 'Sam Rivera' });
@@ -46,6 +48,60 @@ it('offers the share sheet when the person has no email address', async () => {
   await pressControl('Share PDF');
 
   await expectSharedPdf('INV-0001.pdf');
+});
+
+it('shows a voided payment as owed again', async () => {
+  const admin = await createOrganisation();
+  const { id } = await createDraft(admin);
+  await admin.post(`/invoices/${id}/payments`, { amountCents: 5000, method: 'cheque' });
+  await renderApp(admin, `invoices/${id}`);
+  await pressControl('Void payment of $50.00');
+  await fillField('Reason', 'Cheque bounced');
+
+  await pressControl('Void payment');
+
+  expect(await screen.findByText('$0.00 of $50.00 paid')).toBeOnTheScreen();
+});
+
+it('shows one add button on each empty tab', async () => {
+  await renderApp(await createOrganisation(), 'accounting');
+
+  for (const [tab, emptyTitle] of [
+    ['Overview', 'Nothing in this period'],
+    ['Invoices', 'No invoices yet'],
+    ['Donations', 'No donations yet'],
+    ['Expenses', 'No expenses yet'],
+  ] as const) {
+    await pressControl(tab, 'tab');
+    await screen.findByText(emptyTitle);
+
+    expect(screen.getAllByRole('button', { name: /^(Add|New)/ })).toHaveLength(1);
+  }
+});
+
+it('finds an expense by its payee', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/expenses', { ...EXPENSE, description: 'Kibble', vendor: 'Valley Supply' });
+  await admin.post('/expenses', { ...EXPENSE, description: 'Hay' });
+  await renderApp(admin, 'accounting?tab=expenses');
+  await screen.findByText('Hay');
+
+  await fillField('Description or payee', 'valley');
+
+  await waitFor(() => expect(screen.queryByText('Hay')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Kibble')).toBeOnTheScreen();
+});
+
+it("lists only the period's expenses after a tap on the overview's figure", async () => {
+  const admin = await createOrganisation();
+  await admin.post('/expenses', { ...EXPENSE, description: 'Kibble' });
+  await admin.post('/expenses', { ...EXPENSE, description: 'Hay', date: '2020-01-15' });
+  await renderApp(admin, 'accounting');
+
+  await pressControl(/With vet costs/);
+
+  await screen.findByText('Kibble');
+  expect(screen.queryByText('Hay')).not.toBeOnTheScreen();
 });
 
 it('shows "Not allowed" to staff who open a link to Accounting', async () => {

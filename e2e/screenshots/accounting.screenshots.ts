@@ -7,6 +7,8 @@ test('accounting overview', async ({ page }) => {
   await saveScreenshot(page, 'accounting/overview');
   await getVisibleText(page, 'Administration').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'accounting/overview-charts');
+  await getControl(page, /^Food/).click();
+  await saveScreenshot(page, 'accounting/period-expenses');
 });
 
 test('invoices', async ({ page }) => {
@@ -64,6 +66,51 @@ test('expenses', async ({ page }) => {
 test('empty books', async ({ page }) => {
   await openApp(page, await createOrganisation(), '/accounting');
   await saveScreenshot(page, 'accounting/empty-overview');
-  await getControl(page, 'Invoices', 'tab').click();
-  await saveScreenshot(page, 'accounting/empty-invoices');
+  await getControl(page, 'Add').click();
+  await saveScreenshot(page, 'accounting/add-menu');
+  await getControl(page, 'Close').click();
+  for (const tab of ['Invoices', 'Donations', 'Expenses']) {
+    await getControl(page, tab, 'tab').click();
+    await saveScreenshot(page, `accounting/empty-${tab.toLowerCase()}`);
+  }
+});
+
+test('long names, large amounts and voided records', async ({ page }) => {
+  const admin = await createOrganisation();
+  const name = 'Maximiliana Featherstone-Bergerdorff de la Santísima Trinidad';
+  const description =
+    'Emergency veterinary treatment with radiographs, sedation and two weeks of antibiotics';
+  const amountCents = 12_345_678;
+  const { id: personId } = await admin.post('/people', { name });
+  const lines = [{ description, quantity: 1, unitPriceCents: amountCents }];
+  const invoice = await admin.post('/invoices', { personId, lines });
+  await admin.post(`/invoices/${invoice.id}/payments`, { amountCents, method: 'bank_transfer' });
+  await admin.post(`/invoices/${invoice.id}/payments`, { kind: 'refund', amountCents: 5000, method: 'card' });
+  await admin.post('/donations', { personId, amountCents, method: 'bank_transfer' });
+  const donation = await admin.post('/donations', {
+    personId,
+    kind: 'in_kind',
+    description,
+    notes: description,
+  });
+  const expense = await admin.post('/expenses', {
+    category: 'other',
+    amountCents,
+    description,
+    vendor: name,
+  });
+  await admin.post(`/expenses/${expense.id}/void`, { reason: 'Entered twice' });
+  await openApp(page, admin, '/accounting');
+  await saveScreenshot(page, 'accounting/long-overview');
+  for (const [screenshotName, path] of [
+    ['invoices', '/accounting?tab=invoices'],
+    ['expenses', '/accounting?tab=expenses'],
+    ['donation', `/donations/${donation.id}`],
+    ['invoice', `/invoices/${invoice.id}`],
+  ] as const) {
+    await page.goto(path);
+    await saveScreenshot(page, `accounting/long-${screenshotName}`);
+  }
+  await getVisibleText(page, 'Refund').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'accounting/long-payments');
 });

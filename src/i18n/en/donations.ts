@@ -7,7 +7,6 @@ export const donations = {
   donationSaved: 'Receipt {{number}} is ready',
   newDescription: 'Money or goods, with a receipt',
   searchPlaceholder: 'Donor or receipt number',
-  addFirst: 'Add your first donation',
   emptyTitle: 'No donations yet',
   emptyMessage: 'Record a gift of money or goods, and its receipt is ready to send.',
   kind: 'What was given?',

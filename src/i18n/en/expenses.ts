@@ -5,7 +5,7 @@ export const expenses = {
   saveExpense: 'Save expense',
   expenseSaved: 'Expense saved',
   newDescription: 'For the shelter or for one animal',
-  addFirst: 'Add your first expense',
+  searchPlaceholder: 'Description or payee',
   emptyTitle: 'No expenses yet',
   emptyMessage: 'Record what you spend. The costs of vet visits and procedures appear by themselves.',
   category: 'Category',

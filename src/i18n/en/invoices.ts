@@ -6,7 +6,6 @@ export const invoices = {
   invoiceSaved: '{{number}} saved as a draft',
   newDescription: 'Bill someone for fees or services',
   searchPlaceholder: 'Name or invoice number',
-  addFirst: 'Add your first invoice',
   emptyTitle: 'No invoices yet',
   emptyMessage: 'A signed contract with a fee makes its own invoice. Add one here for anything else.',
   filters: { sent: 'Unpaid', overdue: 'Overdue', draft: 'Drafts', paid: 'Paid', void: 'Void' },

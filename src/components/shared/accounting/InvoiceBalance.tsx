@@ -15,14 +15,14 @@ export function InvoiceBalance({ invoice }: { invoice: Invoice }) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText color="textMuted">{t(isUnpaid ? 'invoices.balanceDue' : 'invoices.total')}</AppText>
-          <AppText variant="title" color={status === 'void' ? 'textMuted' : 'text'}>
-            {formatMoney(isUnpaid ? invoice.balanceCents : totalCents)}
-          </AppText>
+          <InvoiceStatusBadge invoice={invoice} />
         </View>
-        <InvoiceStatusBadge invoice={invoice} />
+        <AppText variant="title" color={status === 'void' ? 'textMuted' : 'text'}>
+          {formatMoney(isUnpaid ? invoice.balanceCents : totalCents)}
+        </AppText>
       </View>
       {status === 'draft' && (
         <AppText variant="caption" color="textMuted">

@@ -72,7 +72,11 @@ export function DonationOverview({ donation }: { donation: Donation }) {
             {emailedAt ? (
               <DetailRow label={t('accounting.lastEmailed')} value={formatDateTime(emailedAt)} />
             ) : null}
-            {notes ? <DetailRow label={t('common.notes')} value={notes} /> : null}
+            {notes ? (
+              <AppText selectable className="py-3">
+                {notes}
+              </AppText>
+            ) : null}
           </ListGroup>
         </>
       }

@@ -38,9 +38,9 @@ export function ExpenseRow({ expense, ...rowProps }: ExpenseRowProps) {
       date={expense.date}
       reference={category}
       description={joinDetails(
+        voidReason && t('accounting.voidedBecause', { reason: voidReason }),
         animal?.displayName,
         expense.vendor,
-        voidReason && t('accounting.voidedBecause', { reason: voidReason }),
       )}
       amountCents={expense.amountCents}
       badge={voidReason ? <Badge label={t('accounting.voided')} /> : null}

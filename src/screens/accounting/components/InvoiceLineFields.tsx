@@ -3,6 +3,7 @@ import { Card } from '@/components/shared/Card';
 import { MoneyField } from '@/components/shared/fields/MoneyField';
 import { SwitchField } from '@/components/shared/fields/SwitchField';
 import { TextField } from '@/components/shared/fields/TextField';
+import { Grid } from '@/components/shared/Grid';
 import { IconButton } from '@/components/shared/IconButton';
 import type { FormOf } from '@/hooks/useAppForm';
 import { t } from '@/i18n';
@@ -27,8 +28,8 @@ export function InvoiceLineFields({ control, index, onRemove }: InvoiceLineField
         name={`lines.${index}.description`}
         {...getLabelProps(t('invoices.description'))}
       />
-      <View className="mt-3 flex-row gap-3">
-        <View className="flex-[2]">
+      <View className="mt-3">
+        <Grid columnCount={2}>
           <TextField
             control={control}
             name={`lines.${index}.quantity`}
@@ -36,14 +37,12 @@ export function InvoiceLineFields({ control, index, onRemove }: InvoiceLineField
             kind="decimal"
             selectTextOnFocus
           />
-        </View>
-        <View className="flex-[3]">
           <MoneyField
             control={control}
             name={`lines.${index}.unitPriceCents`}
             {...getLabelProps(t('invoices.unitPrice'))}
           />
-        </View>
+        </Grid>
       </View>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">

@@ -7,8 +7,8 @@ import type { InvoiceTotals } from '@/services/api';
 export function InvoiceTotalsRows({ totals }: { totals: InvoiceTotals }) {
   const { formatMoney } = useFormat();
   const renderRow = (label: string, cents: number, variant: 'body' | 'heading' = 'body') => (
-    <View className="flex-row justify-between gap-4">
-      <AppText variant={variant} color={variant === 'body' ? 'textMuted' : 'text'} className="shrink">
+    <View className="flex-row flex-wrap justify-between gap-x-4">
+      <AppText variant={variant} color={variant === 'body' ? 'textMuted' : 'text'}>
         {label}
       </AppText>
       <AppText variant={variant}>{formatMoney(cents)}</AppText>

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { ListRow, type ListRowProps } from '@/components/shared/ListRow';
+import { RowFigure } from '@/components/shared/RowFigure';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { joinDetails } from '@/lib/format';
 
 interface LedgerRowProps extends Pick<ListRowProps, 'title' | 'leading' | 'control' | 'onPress'> {
@@ -29,6 +31,7 @@ export function LedgerRow({
   ...rowProps
 }: LedgerRowProps) {
   const { formatMoney, formatRelativeDate } = useFormat();
+  const { hasLargeText } = useLayout();
   const amount = amountCents !== null && (
     <AppText
       variant="rowTitle"
@@ -65,14 +68,14 @@ export function LedgerRow({
       {...rowProps}
       subtitle={joinDetails(formatRelativeDate(date), reference !== rowProps.title && reference)}
       trailing={
-        <View className="items-end gap-1">
+        <RowFigure>
           {amount}
           {badge}
-        </View>
+        </RowFigure>
       }
     >
       {description ? (
-        <AppText variant="caption" color="textMuted" numberOfLines={isVoid ? 3 : 1}>
+        <AppText variant="caption" color="textMuted" numberOfLines={isVoid || hasLargeText ? 3 : 1}>
           {description}
         </AppText>
       ) : null}

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/shared/IconTile';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
+import type { DateRange } from '@/lib/date-ranges';
 import type { AccountingOverview } from '@/services/api';
 import type { Tone } from '@/theme/colors';
 import type { AccountingView } from '../accounting-view';
@@ -48,10 +49,11 @@ function FigureCard({ icon, tone, label, cents, note, onPress }: FigureCardProps
 
 interface OverviewFiguresProps {
   overview: AccountingOverview;
+  range: DateRange;
   onChangeView: (view: AccountingView) => void;
 }
 
-export function OverviewFigures({ overview, onChangeView }: OverviewFiguresProps) {
+export function OverviewFigures({ overview, range, onChangeView }: OverviewFiguresProps) {
   const { isDesktop } = useLayout();
   const { formatMoney } = useFormat();
   const { refundedCents } = overview;
@@ -83,7 +85,7 @@ export function OverviewFigures({ overview, onChangeView }: OverviewFiguresProps
         label={t('accounting.tabs.donations')}
         cents={overview.donationCents}
         note={t('donations.giftCount', { count: overview.donationCount })}
-        onPress={() => onChangeView({ tab: 'donations' })}
+        onPress={() => onChangeView({ tab: 'donations', ...range })}
       />
       <FigureCard
         icon="cart-outline"
@@ -91,7 +93,7 @@ export function OverviewFigures({ overview, onChangeView }: OverviewFiguresProps
         label={t('accounting.tabs.expenses')}
         cents={overview.expenseCents}
         note={t('accounting.overview.expensesNote')}
-        onPress={() => onChangeView({ tab: 'expenses' })}
+        onPress={() => onChangeView({ tab: 'expenses', ...range })}
       />
     </Grid>
   );

@@ -24,8 +24,8 @@ export function AccountingScreen() {
 
   const tabOptions = toOptions(t('accounting.tabs', { returnObjects: true }));
   const activeTab = tabOptions.find(({ value }) => value === view.tab)?.value ?? 'overview';
-  const changeView = ({ tab, status, category }: AccountingView) =>
-    navigation.setParams({ tab, status, category });
+  const changeView = ({ tab, status, kind, category, startDate, endDate }: AccountingView) =>
+    navigation.setParams({ tab, status, kind, category, startDate, endDate });
 
   const addActions = {
     overview: { label: t('common.add'), onPress: () => setIsAddMenuOpen(true) },
@@ -36,7 +36,7 @@ export function AccountingScreen() {
   const addAction: IconAction | undefined = canWrite('accounting:write')
     ? { ...addActions[activeTab], icon: 'add' }
     : undefined;
-  const tabProps = { view, onChangeView: changeView, onAdd: addAction?.onPress };
+  const tabProps = { view, onChangeView: changeView, addAction };
 
   return (
     <ScreenScaffold

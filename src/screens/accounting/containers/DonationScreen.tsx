@@ -41,7 +41,8 @@ function DonationDetail({ donation }: { donation: Donation }) {
 
   return (
     <ScreenScaffold
-      title={`${t('donations.donation')} ${number}`}
+      title={t('donations.donation')}
+      subtitle={number}
       actions={canEdit ? [createMenuAction(() => setSheet('menu'))] : []}
       footer={
         <>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { FilterChips } from '@/components/shared/FilterChips';
 import { IconTile } from '@/components/shared/IconTile';
@@ -12,49 +11,47 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
 import { ALL_OPTION, toOptions } from '@/lib/options';
-import { listDonationsInfiniteOptions, type DonationKind } from '@/services/api';
+import { listDonationsInfiniteOptions } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { DonationRow } from '../components/DonationRow';
+import { PeriodChip } from '../components/PeriodChip';
+import { useLedgerSearch } from '../useLedgerSearch';
 
-export function DonationsTab({ onAdd }: AccountingTabProps) {
+export function DonationsTab(tabProps: AccountingTabProps) {
+  const { view, onChangeView, addAction } = tabProps;
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
-  const [search, setSearch] = useState('');
-  const [kind, setKind] = useState<DonationKind>();
-  const query = usePagedQuery(listDonationsInfiniteOptions({ query: { search, kind } }));
-  const isFiltered = search !== '' || kind !== undefined;
+  const { search, setSearch, isFiltered, clearFilters } = useLedgerSearch(tabProps);
+  const { kind, startDate, endDate } = view;
+  const query = usePagedQuery(listDonationsInfiniteOptions({ query: { search, kind, startDate, endDate } }));
   const isEmpty = !isFiltered && query.data?.length === 0;
-
-  function clearFilters() {
-    setSearch('');
-    setKind(undefined);
-  }
 
   return (
     <PaginatedList
       query={query}
       getGroupTitle={({ date }) => formatDate(date, 'monthYear')}
       header={
-        <>
-          <SearchBar placeholder={t('donations.searchPlaceholder')} value={search} onSearch={setSearch} />
-          {!isEmpty && (
+        !isEmpty && (
+          <>
+            <SearchBar placeholder={t('donations.searchPlaceholder')} value={search} onSearch={setSearch} />
             <FilterChips
               options={[ALL_OPTION, ...toOptions(t('donations.kinds', { returnObjects: true }))]}
               value={kind}
-              onChange={setKind}
+              onChange={(value) => onChangeView({ ...view, kind: value })}
             />
-          )}
-          {!isFiltered && !isEmpty && (
-            <ListGroup>
-              <ListRow
-                title={t('donations.statements.title')}
-                subtitle={t('donations.statements.description')}
-                leading={<IconTile icon="documents-outline" size={44} />}
-                onPress={() => navigation.navigate('DonorStatements')}
-              />
-            </ListGroup>
-          )}
-        </>
+            <PeriodChip {...tabProps} />
+            {!isFiltered && (
+              <ListGroup>
+                <ListRow
+                  title={t('donations.statements.title')}
+                  subtitle={t('donations.statements.description')}
+                  leading={<IconTile icon="documents-outline" size={44} />}
+                  onPress={() => navigation.navigate('DonorStatements')}
+                />
+              </ListGroup>
+            )}
+          </>
+        )
       }
       renderItem={(donation) => (
         <ListGroup>
@@ -74,7 +71,7 @@ export function DonationsTab({ onAdd }: AccountingTabProps) {
             animals={['goldenDog', 'calicoCat']}
             title={t('donations.emptyTitle')}
             message={t('donations.emptyMessage')}
-            action={onAdd && { icon: 'add', label: t('donations.addFirst'), onPress: onAdd }}
+            action={addAction}
           />
         )
       }

@@ -39,7 +39,6 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
         <ReasonSheet
           title={t('expenses.voidExpense')}
           message={t('expenses.voidMessage')}
-
           isSaving={voiding.isSaving}
           onSubmit={(reason) => voiding.save({ path, body: { reason } })}
           onClose={() => setIsVoidSheetOpen(false)}

@@ -3,6 +3,7 @@ import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { OptionChip } from '@/components/shared/OptionChip';
 import { PaginatedList } from '@/components/shared/PaginatedList';
+import { SearchBar } from '@/components/shared/SearchBar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -12,13 +13,21 @@ import { toOptions } from '@/lib/options';
 import { listExpensesInfiniteOptions, type Expense } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { ExpenseRow } from '../components/ExpenseRow';
+import { PeriodChip } from '../components/PeriodChip';
 import { useExpenseLink } from '../useExpenseLink';
+import { useLedgerSearch } from '../useLedgerSearch';
 
-export function ExpensesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
+export function ExpensesTab(tabProps: AccountingTabProps) {
+  const { view, onChangeView, addAction } = tabProps;
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const getRecordHandler = useExpenseLink();
-  const query = usePagedQuery(listExpensesInfiniteOptions({ query: { category: view.category } }));
+  const { search, setSearch, isFiltered, clearFilters } = useLedgerSearch(tabProps);
+  const { category, startDate, endDate } = view;
+  const query = usePagedQuery(
+    listExpensesInfiniteOptions({ query: { search, category, startDate, endDate } }),
+  );
+  const isEmpty = !isFiltered && query.data?.length === 0;
   const getAnimalHandler = ({ animal }: Expense) =>
     animal ? () => navigation.push('Animal', { animalId: animal.id, tab: 'expenses' }) : undefined;
 
@@ -27,14 +36,21 @@ export function ExpensesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
       query={query}
       getGroupTitle={({ date }) => formatDate(date, 'monthYear')}
       header={
-        <View className="flex-row">
-          <OptionChip
-            label={t('expenses.allCategories')}
-            options={toOptions(t('expenses.categories', { returnObjects: true }))}
-            value={view.category}
-            onChange={(category) => onChangeView({ tab: 'expenses', category })}
-          />
-        </View>
+        !isEmpty && (
+          <>
+            <SearchBar placeholder={t('expenses.searchPlaceholder')} value={search} onSearch={setSearch} />
+            <View className="flex-row flex-wrap gap-2">
+              <OptionChip
+                label={t('expenses.category')}
+                allLabel={t('expenses.allCategories')}
+                options={toOptions(t('expenses.categories', { returnObjects: true }))}
+                value={category}
+                onChange={(value) => onChangeView({ ...view, category: value })}
+              />
+              <PeriodChip {...tabProps} />
+            </View>
+          </>
+        )
       }
       renderItem={(expense) => (
         <ListGroup>
@@ -46,15 +62,15 @@ export function ExpensesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
         </ListGroup>
       )}
       emptyState={
-        view.category ? (
-          <NoResults onClear={() => onChangeView({ tab: 'expenses' })} />
+        isFiltered ? (
+          <NoResults onClear={clearFilters} />
         ) : (
           <EmptyState
             icon="cart"
             animals={['husky', 'gingerCat']}
             title={t('expenses.emptyTitle')}
             message={t('expenses.emptyMessage')}
-            action={onAdd && { icon: 'add', label: t('expenses.addFirst'), onPress: onAdd }}
+            action={addAction}
           />
         )
       }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { InvoiceStatusBadge } from '@/components/shared/accounting/InvoiceStatusBadge';
 import { Avatar } from '@/components/shared/Avatar';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
@@ -10,39 +9,36 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
+import { formatDate } from '@/lib/format';
 import { ALL_OPTION, toOptions } from '@/lib/options';
 import { listInvoicesInfiniteOptions } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { LedgerRow } from '../components/LedgerRow';
+import { useLedgerSearch } from '../useLedgerSearch';
 
-export function InvoicesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
+export function InvoicesTab(tabProps: AccountingTabProps) {
+  const { view, onChangeView, addAction } = tabProps;
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
-  const [search, setSearch] = useState('');
+  const { search, setSearch, isFiltered, clearFilters } = useLedgerSearch(tabProps);
   const query = usePagedQuery(listInvoicesInfiniteOptions({ query: { search, status: view.status } }));
-  const isFiltered = search !== '' || view.status !== undefined;
   const isEmpty = !isFiltered && query.data?.length === 0;
-
-  function clearFilters() {
-    setSearch('');
-    onChangeView({ tab: 'invoices' });
-  }
 
   return (
     <PaginatedList
       query={query}
-      columnCount={1}
+      getGroupTitle={({ date }) => formatDate(date, 'monthYear')}
       header={
-        <>
-          <SearchBar placeholder={t('invoices.searchPlaceholder')} value={search} onSearch={setSearch} />
-          {!isEmpty && (
+        !isEmpty && (
+          <>
+            <SearchBar placeholder={t('invoices.searchPlaceholder')} value={search} onSearch={setSearch} />
             <FilterChips
               options={[ALL_OPTION, ...toOptions(t('invoices.filters', { returnObjects: true }))]}
               value={view.status}
               onChange={(status) => onChangeView({ tab: 'invoices', status })}
             />
-          )}
-        </>
+          </>
+        )
       }
       renderItem={(invoice) => (
         <ListGroup>
@@ -69,7 +65,7 @@ export function InvoicesTab({ view, onChangeView, onAdd }: AccountingTabProps) {
             animals={['beagle', 'greyCat']}
             title={t('invoices.emptyTitle')}
             message={t('invoices.emptyMessage')}
-            action={onAdd && { icon: 'add', label: t('invoices.addFirst'), onPress: onAdd }}
+            action={addAction}
           />
         )
       }

@@ -37,32 +37,33 @@ function OverviewSkeleton() {
   );
 }
 
+function hasFigures(overview: AccountingOverview): boolean {
+  const { receivedCents, refundedCents, outstandingCents, donationCount, expenseCents } = overview;
+  return [receivedCents, refundedCents, outstandingCents, donationCount, expenseCents].some(Boolean);
+}
+
 function OverviewContent({
   overview,
+  range,
   onChangeView,
-  onAdd,
-}: AccountingTabProps & { overview: AccountingOverview }) {
+  addAction,
+}: AccountingTabProps & { overview: AccountingOverview; range: DateRange }) {
   const { formatMoney } = useFormat();
-  const { receivedCents, refundedCents, outstandingCents, donationCount, expenseCents, overdueInvoiceCount } =
-    overview;
-  if (
-    [receivedCents, refundedCents, outstandingCents, donationCount, expenseCents].every(
-      (figure) => figure === 0,
-    )
-  ) {
+  const { expenseCents, overdueInvoiceCount } = overview;
+  if (!hasFigures(overview)) {
     return (
       <EmptyState
         icon="wallet"
         title={t('accounting.overview.emptyTitle')}
         message={t('accounting.overview.emptyMessage')}
-        action={onAdd && { icon: 'add', label: t('accounting.addTitle'), onPress: onAdd }}
+        action={addAction}
       />
     );
   }
 
   return (
     <>
-      <OverviewFigures overview={overview} onChangeView={onChangeView} />
+      <OverviewFigures overview={overview} range={range} onChangeView={onChangeView} />
       {overdueInvoiceCount > 0 && (
         <Banner
           tone="danger"
@@ -82,7 +83,7 @@ function OverviewContent({
             {expenseCents === 0 && <AppText color="textMuted">{t('accounting.overview.noExpenses')}</AppText>}
             <ExpenseBreakdown
               categories={overview.expenseCategories}
-              onPressCategory={(category) => onChangeView({ tab: 'expenses', category })}
+              onPressCategory={(category) => onChangeView({ tab: 'expenses', category, ...range })}
             />
           </ChartCard>
         }
@@ -102,26 +103,26 @@ export function OverviewTab({ range, onChangeRange, ...tabProps }: OverviewTabPr
     placeholderData: keepPreviousData,
   });
   const { startDownload } = useDownload();
-  const exportTransactions = () =>
-    startDownload({
-      fileName: t('accounting.transactionsFileName', { ...range }),
-      request: (options) => downloadTransactionsCsv({ ...options, query: range }),
-    });
+  const exportAction = {
+    label: t('accounting.export'),
+    accessibilityLabel: t('accounting.exportTransactions'),
+    icon: 'download-outline' as const,
+    onPress: () =>
+      startDownload({
+        fileName: t('accounting.transactionsFileName', { ...range }),
+        request: (options) => downloadTransactionsCsv({ ...options, query: range }),
+      }),
+  };
 
   return (
     <>
       <DateRangeChips value={range} onChange={onChangeRange} />
       <Section
         title={formatDateRange(range)}
-        action={{
-          label: t('accounting.export'),
-          accessibilityLabel: t('accounting.exportTransactions'),
-          icon: 'download-outline',
-          onPress: exportTransactions,
-        }}
+        action={query.data && hasFigures(query.data) ? exportAction : undefined}
       >
         <QueryBoundary query={query} skeleton={<OverviewSkeleton />}>
-          {(overview) => <OverviewContent {...tabProps} overview={overview} />}
+          {(overview) => <OverviewContent {...tabProps} overview={overview} range={range} />}
         </QueryBoundary>
       </Section>
     </>

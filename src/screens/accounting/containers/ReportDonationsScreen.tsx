@@ -3,6 +3,7 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
@@ -13,6 +14,7 @@ import { DonationRow } from '../components/DonationRow';
 export function ReportDonationsScreen() {
   const range = useRouteParams<'ReportDonations'>();
   const navigation = useAppNavigation();
+  const { isDesktop } = useLayout();
   const query = usePagedQuery(listDonationsInfiniteOptions({ query: range }));
 
   return (
@@ -23,11 +25,12 @@ export function ReportDonationsScreen() {
     >
       <PaginatedList
         query={query}
+        columnCount={1}
         renderItem={(donation) => (
           <ListGroup>
             <DonationRow
               donation={donation}
-              hasColumns={false}
+              hasColumns={isDesktop}
               onPress={() => navigation.navigate('Donation', { donationId: donation.id })}
             />
           </ListGroup>
