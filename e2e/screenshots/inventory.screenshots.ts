@@ -25,3 +25,17 @@ test('empty inventory', async ({ page }) => {
   await getControl(page, 'Add item').click();
   await saveScreenshot(page, 'inventory/new');
 });
+
+test('long names', async ({ page }) => {
+  const admin = await createOrganisation();
+  await admin.post('/inventory-items', {
+    name: 'Amoxicillin and clavulanate potassium oral suspension, 62.5 mg per mL, 15 mL bottle',
+    unit: 'single-use oral syringes',
+    quantity: 12_345.125,
+    reorderAt: 20_000,
+  });
+  await openApp(page, admin, '/inventory');
+  await saveScreenshot(page, 'inventory/long-list');
+  await getControl(page, /^Amoxicillin/).click();
+  await saveScreenshot(page, 'inventory/long-item');
+});

@@ -42,10 +42,34 @@ test('mileage and kit', async ({ page }) => {
 test('no records', async ({ page }) => {
   await openApp(page, await createOrganisation(), '/officer');
   await saveScreenshot(page, 'officer/empty');
+  for (const tab of ['Mileage', 'Kit']) {
+    await getControl(page, tab, 'tab').click();
+    await saveScreenshot(page, `officer/empty-${tab.toLowerCase()}`);
+  }
   await page.goto('/officer/cases/new');
   await fillField(page, 'Title', 'Kennel inspection');
   await getControl(page, 'Other', 'radio').click();
   await getControl(page, 'Open case').click();
   await getControl(page, 'Add offender').waitFor();
   await saveScreenshot(page, 'officer/empty-case');
+});
+
+test('a case with long names', async ({ page }) => {
+  const name = 'Maximiliana Featherstone-Bergerdorff de la Santísima Trinidad';
+  const admin = await createOrganisation({ name });
+  const location = 'Behind the old lumber mill at 12345 North Fork Trinity River Road, past the cattle grid';
+  const call = await admin.post('/calls', { type: 'cruelty', location });
+  const { id: caseId } = await admin.post(`/calls/${call.id}/case`);
+  await admin.post('/animals', { name, species: 'dog', intakeType: 'seized', seizure: { caseId } });
+  await admin.put(`/cases/${caseId}/offenders/${(await admin.post('/people', { name })).id}`);
+  await openApp(page, admin, '/officer?tab=cases');
+  await saveScreenshot(page, 'officer/long-cases');
+  await getControl(page, /^Cruelty/).click();
+  await getControl(page, 'Close case').click();
+  await saveScreenshot(page, 'officer/close-case');
+  await getControl(page, 'Prosecuted').click();
+  await getControl(page, 'Reopen').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'officer/closed-case');
+  await getControl(page, 'Add offender').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'officer/long-case-links');
 });

@@ -11,6 +11,7 @@ import {
 } from '@/services/api';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Grid } from '../Grid';
 import { describeStock } from './stock-display';
 
 /** Uses or restocks a kit item in one tap, with Undo. */
@@ -31,37 +32,39 @@ export function KitItemActions({ item }: { item: InventoryItem }) {
   if (!canDeduct && !canRestock) return null;
 
   return (
-    <View className="flex-row gap-2.5 px-3.5 pb-3.5">
-      {/* Each button keeps its half, so a repeated tap cannot land on the other one. */}
-      <View className="flex-1">
-        {canDeduct && (
-          <Button
-            label={t('inventory.kit.useOne')}
-            accessibilityLabel={t('inventory.kit.useOneLabel', { name: item.name })}
-            variant="neutral"
-            size="small"
-            isBusy={deduction.isSaving}
-            onPress={() => deduction.save({ path, body: { quantityChange: -1 } })}
-          />
-        )}
-      </View>
-      <View className="flex-1 justify-center">
-        {canRestock && (
-          <Button
-            label={t('inventory.kit.restock', { quantity: item.restockQuantity })}
-            accessibilityLabel={t('inventory.kit.restockLabel', { name: item.name })}
-            variant="secondary"
-            size="small"
-            isBusy={restock.isSaving}
-            onPress={() => restock.save({ path })}
-          />
-        )}
-        {item.restockQuantity === 0 && (
-          <AppText variant="label" color="textMuted" className="text-center">
-            {t('inventory.kit.full')}
-          </AppText>
-        )}
-      </View>
+    <View className="px-3.5 pb-3.5">
+      {/* Each button keeps its cell, so a repeated tap cannot land on the other one. */}
+      <Grid columnCount={2}>
+        <View>
+          {canDeduct && (
+            <Button
+              label={t('inventory.kit.useOne')}
+              accessibilityLabel={t('inventory.kit.useOneLabel', { name: item.name })}
+              variant="neutral"
+              size="small"
+              isBusy={deduction.isSaving}
+              onPress={() => deduction.save({ path, body: { quantityChange: -1 } })}
+            />
+          )}
+        </View>
+        <View className="grow justify-center">
+          {canRestock && (
+            <Button
+              label={t('inventory.kit.restock', { quantity: item.restockQuantity })}
+              accessibilityLabel={t('inventory.kit.restockLabel', { name: item.name })}
+              variant="secondary"
+              size="small"
+              isBusy={restock.isSaving}
+              onPress={() => restock.save({ path })}
+            />
+          )}
+          {item.restockQuantity === 0 && (
+            <AppText variant="label" color="textMuted" className="text-center">
+              {t('inventory.kit.full')}
+            </AppText>
+          )}
+        </View>
+      </Grid>
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function StockItemCard({ item, onPress, children }: StockItemCardProps) {
           <View
             className={hasLargeText ? 'items-start' : 'min-h-6 flex-row items-center justify-between gap-2'}
           >
-            <AppText variant="rowTitle" numberOfLines={2} className="shrink">
+            <AppText variant="rowTitle" className="shrink">
               {item.name}
             </AppText>
             {badge && <Badge {...badge} />}

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { AppText } from '@/components/shared/AppText';
 import { IconTile, type TonedIcon } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
+import { RowFigure } from '@/components/shared/RowFigure';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { formatNumber, joinDetails } from '@/lib/format';
@@ -42,7 +42,7 @@ export function StockMovementRow({
       subtitle={joinDetails(dateLabel, movement.recordedByName)}
       leading={animal ? <AnimalPhoto animal={animal} size={40} /> : <IconTile {...KIND_TILES[kind]} />}
       trailing={
-        <View className="items-end">
+        <RowFigure>
           <AppText
             variant="rowTitle"
             color={voidReason ? 'textMuted' : changeColor}
@@ -55,7 +55,7 @@ export function StockMovementRow({
               ? t('accounting.voided')
               : t('inventory.quantityAfter', { quantity: movement.quantityAfter })}
           </AppText>
-        </View>
+        </RowFigure>
       }
       onPress={onPress}
     >

@@ -9,10 +9,14 @@ import { StockLevelBar } from '@/components/shared/inventory/StockLevelBar';
 import { t } from '@/i18n';
 import type { InventoryItem } from '@/services/api';
 
+/** A phone's header can truncate a longer name, whose end often states the strength or size. */
+const MAX_HEADER_NAME_LENGTH = 32;
+
 export function StockSummaryCard({ item, onRecount }: { item: InventoryItem; onRecount?: () => void }) {
   const badge = getStockBadge(item);
   return (
     <Card className="gap-3">
+      {item.name.length > MAX_HEADER_NAME_LENGTH && <AppText variant="rowTitle">{item.name}</AppText>}
       <View className="flex-row items-center gap-3">
         <IconTile {...CATEGORY_TILES[item.category]} size={56} />
         <View className="flex-1">

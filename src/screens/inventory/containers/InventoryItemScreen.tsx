@@ -1,3 +1,4 @@
+import { skipToken } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ActionSheet } from '@/components/shared/ActionSheet';
 import { Button } from '@/components/shared/Button';
@@ -7,20 +8,37 @@ import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
-import { getInventoryItemOptions, updateInventoryItemMutation, type InventoryItem } from '@/services/api';
+import {
+  getInventoryItemOptions,
+  listLinkedMedicationsInfiniteOptions,
+  listStockMovementsInfiniteOptions,
+  updateInventoryItemMutation,
+  type InventoryItem,
+  type LinkedMedication,
+  type StockHistoryEntry,
+} from '@/services/api';
 import { StockSummaryCard } from '../components/StockSummaryCard';
 import { LinkedMedicationsSection } from './LinkedMedicationsSection';
 import { StockActionSheet, type StockAction } from './StockActionSheet';
 import { StockHistorySection } from './StockHistorySection';
 
-function ItemDetail({ item }: { item: InventoryItem }) {
+const HISTORY_PAGE_SIZE = 15;
+
+interface ItemDetailProps {
+  item: InventoryItem;
+  movementsQuery: PagedQuery<StockHistoryEntry>;
+  medicationsQuery: PagedQuery<LinkedMedication>;
+}
+
+function ItemDetail({ item, movementsQuery, medicationsQuery }: ItemDetailProps) {
   const navigation = useAppNavigation();
-  const { canWrite, hasPermission } = usePermissions();
+  const { canWrite } = usePermissions();
   const [stockAction, setStockAction] = useState<StockAction | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { save } = useSave(updateInventoryItemMutation(), {
@@ -70,10 +88,10 @@ function ItemDetail({ item }: { item: InventoryItem }) {
               item={item}
               onRecount={canUse && canEdit ? () => setStockAction('recount') : undefined}
             />
-            {hasPermission('medical:read') && <LinkedMedicationsSection item={item} />}
+            <LinkedMedicationsSection item={item} query={medicationsQuery} />
           </>
         }
-        second={<StockHistorySection itemId={item.id} />}
+        second={<StockHistorySection query={movementsQuery} />}
       />
       {stockAction && (
         <StockActionSheet item={item} action={stockAction} onClose={() => setStockAction(null)} />
@@ -106,10 +124,21 @@ function ItemDetail({ item }: { item: InventoryItem }) {
 
 export function InventoryItemScreen() {
   const { itemId } = useRouteParams<'InventoryItem'>();
-  const query = useApiQuery(getInventoryItemOptions({ path: { id: itemId } }));
+  const { hasPermission } = usePermissions();
+  const path = { id: itemId };
+  const query = useApiQuery(getInventoryItemOptions({ path }));
+  const movementsQuery = usePagedQuery(
+    listStockMovementsInfiniteOptions({ path, query: { limit: HISTORY_PAGE_SIZE } }),
+  );
+  const medicationsQuery = usePagedQuery({
+    ...listLinkedMedicationsInfiniteOptions({ path }),
+    ...(!hasPermission('medical:read') && { queryFn: skipToken }),
+  });
   return (
     <QueryScreen title={t('inventory.item')} query={query}>
-      {(item) => <ItemDetail item={item} />}
+      {(item) => (
+        <ItemDetail item={item} movementsQuery={movementsQuery} medicationsQuery={medicationsQuery} />
+      )}
     </QueryScreen>
   );
 }

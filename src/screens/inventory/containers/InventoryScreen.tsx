@@ -3,6 +3,7 @@ import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import type { IconAction } from '@/components/shared/IconButton';
 import { KitItemActions } from '@/components/shared/inventory/KitItemActions';
 import { StockItemCard } from '@/components/shared/inventory/StockItemCard';
+import { useAddActionProps } from '@/components/shared/inventory/useAddActionProps';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SearchBar } from '@/components/shared/SearchBar';
@@ -36,6 +37,7 @@ export function InventoryScreen() {
           onPress: () => navigation.navigate('NewInventoryItem', { filter }),
         }
       : undefined;
+  const addActionProps = useAddActionProps(addAction, filter === 'officer_kit');
 
   function clearFilters() {
     setSearch('');
@@ -47,9 +49,11 @@ export function InventoryScreen() {
     <ScreenScaffold
       title={t('inventory.title')}
       isScrollable={false}
-      primaryAction={isEmpty ? undefined : addAction}
+      {...addActionProps}
       headerContent={
-        <SearchBar placeholder={t('inventory.searchPlaceholder')} value={search} onSearch={setSearch} />
+        !isEmpty && (
+          <SearchBar placeholder={t('inventory.searchPlaceholder')} value={search} onSearch={setSearch} />
+        )
       }
     >
       <PaginatedList

@@ -3,14 +3,19 @@ import { formatQuantity } from '@/components/shared/inventory/stock-display';
 import { PagedGroup } from '@/components/shared/PagedGroup';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
-import { listLinkedMedicationsInfiniteOptions, type InventoryItem } from '@/services/api';
+import type { InventoryItem, LinkedMedication } from '@/services/api';
 
-export function LinkedMedicationsSection({ item }: { item: InventoryItem }) {
+export function LinkedMedicationsSection({
+  item,
+  query,
+}: {
+  item: InventoryItem;
+  query: PagedQuery<LinkedMedication>;
+}) {
   const navigation = useAppNavigation();
-  const query = usePagedQuery(listLinkedMedicationsInfiniteOptions({ path: { id: item.id } }));
   if (!query.data?.length) return null;
 
   return (

@@ -4,25 +4,16 @@ import { PagedGroup } from '@/components/shared/PagedGroup';
 import { SaveReasonSheet } from '@/components/shared/SaveReasonSheet';
 import { Section } from '@/components/shared/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
-import {
-  listStockMovementsInfiniteOptions,
-  voidStockMovementMutation,
-  type StockHistoryEntry,
-} from '@/services/api';
+import { voidStockMovementMutation, type StockHistoryEntry } from '@/services/api';
 import { formatQuantityChange, StockMovementRow } from '../components/StockMovementRow';
 
-const PAGE_SIZE = 15;
-
-export function StockHistorySection({ itemId }: { itemId: string }) {
+export function StockHistorySection({ query }: { query: PagedQuery<StockHistoryEntry> }) {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
   const [movementToVoid, setMovementToVoid] = useState<StockHistoryEntry | null>(null);
-  const query = usePagedQuery(
-    listStockMovementsInfiniteOptions({ path: { id: itemId }, query: { limit: PAGE_SIZE } }),
-  );
   const canVoid = (movement: StockHistoryEntry) => movement.canVoid && canWrite('inventory:use');
 
   function getPressHandler(movement: StockHistoryEntry) {

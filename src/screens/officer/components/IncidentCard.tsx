@@ -32,21 +32,26 @@ export function IncidentCard({
   children,
 }: IncidentCardProps) {
   const { hasLargeText } = useLayout();
+  const maxLineCount = hasLargeText ? 4 : 2;
   return (
     <Card className="flex-row gap-3" onPress={onPress}>
       <IconTile icon={INCIDENT_ICONS[type]} tone={tone} size={44} />
       <View className="flex-1 gap-0.5">
-        <View className={hasLargeText ? undefined : 'flex-row items-baseline justify-between gap-2'}>
-          <AppText variant="rowTitle" numberOfLines={2} className="shrink">
+        <View className={hasLargeText ? undefined : 'flex-row items-baseline gap-2'}>
+          <AppText
+            variant="rowTitle"
+            numberOfLines={maxLineCount}
+            className={hasLargeText ? undefined : 'flex-1'}
+          >
             {title}
           </AppText>
-          <AppText variant="caption" color="textMuted" className="max-w-[50%] text-right">
+          <AppText variant="caption" color="textMuted">
             {timeLabel}
           </AppText>
         </View>
-        <AppText numberOfLines={2}>{subtitle}</AppText>
+        <AppText numberOfLines={maxLineCount}>{subtitle}</AppText>
         {description ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" color="textMuted" numberOfLines={maxLineCount}>
             {description}
           </AppText>
         ) : null}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { IconTile } from '@/components/shared/IconTile';
-import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { t } from '@/i18n';
@@ -19,12 +19,18 @@ export function LocationCard({ incident }: { incident: IncidentLocation }) {
     <Section title={t('officer.location')}>
       <Card isPadded={false}>
         {position && <PositionMap position={position} label={t('officer.mapLabel', { location })} />}
-        <View className="px-3.5 pb-3.5">
-          <ListRow
-            title={location}
-            subtitle={position ? formatPosition(position) : t('officer.noPosition')}
-            leading={<IconTile icon="location-outline" />}
-          />
+        <View className="gap-3 p-3.5">
+          <View className="flex-row items-center gap-3">
+            <IconTile icon="location-outline" />
+            <View className="flex-1">
+              <AppText variant="rowTitle" selectable>
+                {location}
+              </AppText>
+              <AppText variant="caption" color="textMuted" selectable>
+                {position ? formatPosition(position) : t('officer.noPosition')}
+              </AppText>
+            </View>
+          </View>
           <Button
             icon="navigate-outline"
             label={t('officer.openInMaps')}

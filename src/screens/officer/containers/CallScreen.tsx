@@ -139,10 +139,14 @@ export function CallScreen() {
           footer={canEdit && (call.status === 'open' || !call.case) && <CallActions call={call} />}
         >
           <SplitColumns
-            first={<CallSummary call={call} canEdit={canEdit} />}
+            first={
+              <>
+                <CallSummary call={call} canEdit={canEdit} />
+                <LocationCard incident={call} />
+              </>
+            }
             second={
               <>
-                <LocationCard incident={call} />
                 <CallerSection call={call} />
                 <LinkedCaseSection call={call} canEdit={canEdit} />
                 <CallsSection title={t('calls.sameLocation')} calls={call.sameLocationCalls} />

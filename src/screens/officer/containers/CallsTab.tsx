@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ButtonAction } from '@/components/shared/Button';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { FilterChips } from '@/components/shared/FilterChips';
 import { PaginatedList } from '@/components/shared/PaginatedList';
@@ -14,7 +15,7 @@ import { CallCard } from '../components/CallCard';
 
 const POLL_INTERVAL_MS = 30_000;
 
-export function CallsTab() {
+export function CallsTab({ addAction }: { addAction: ButtonAction | undefined }) {
   const navigation = useAppNavigation();
   const { user } = useSession();
   const filterQueries = {
@@ -57,6 +58,7 @@ export function CallsTab() {
             animals={['redDog', 'tuxedoCat']}
             title={t(`calls.emptyTitles.${filter}`)}
             message={t(`calls.emptyMessages.${filter}`)}
+            action={addAction}
           />
         )
       }

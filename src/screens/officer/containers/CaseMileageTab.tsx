@@ -27,7 +27,7 @@ export function CaseMileageTab({
     >
       <PagedGroup
         query={query}
-        renderItem={(entry) => <MileageEntryRow entry={entry} />}
+        renderItem={(entry) => <MileageEntryRow entry={{ ...entry, case: null }} />}
         emptyState={
           <EmptyState
             isCompact

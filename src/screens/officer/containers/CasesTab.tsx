@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ButtonAction } from '@/components/shared/Button';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { FilterChips } from '@/components/shared/FilterChips';
 import { PaginatedList } from '@/components/shared/PaginatedList';
@@ -10,7 +11,7 @@ import { toOptions } from '@/lib/options';
 import { listCasesInfiniteOptions, type CaseStatus } from '@/services/api';
 import { CaseCard } from '../components/CaseCard';
 
-export function CasesTab() {
+export function CasesTab({ addAction }: { addAction: ButtonAction | undefined }) {
   const navigation = useAppNavigation();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<CaseStatus>('open');
@@ -46,6 +47,7 @@ export function CasesTab() {
             animals={['husky', 'calicoCat']}
             title={t(`cases.emptyTitles.${status}`)}
             message={t(`cases.emptyMessages.${status}`)}
+            action={addAction}
           />
         )
       }

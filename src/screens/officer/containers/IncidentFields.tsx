@@ -1,9 +1,9 @@
 import { FormProvider, useFormContext } from 'react-hook-form';
 import { ChipsField } from '@/components/shared/fields/ChipsField';
 import { DateField } from '@/components/shared/fields/DateField';
+import { DateTimeFields } from '@/components/shared/fields/DateTimeFields';
 import { SelectField } from '@/components/shared/fields/SelectField';
 import { TextField } from '@/components/shared/fields/TextField';
-import { Grid } from '@/components/shared/Grid';
 import { useSession } from '@/context/SessionContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { FormOf } from '@/hooks/useAppForm';
@@ -59,10 +59,7 @@ export function CallFields({ form }: { form: FormOf<typeof callFormSchema> }) {
         kind="name"
       />
       <TextField control={control} name="callerPhone" label={t('calls.callerPhone')} kind="phone" />
-      <Grid columnCount={2}>
-        <DateField control={control} name="date" label={t('common.date')} maxDate={getToday()} />
-        <DateField control={control} name="time" label={t('common.time')} mode="time" />
-      </Grid>
+      <DateTimeFields control={control} dateName="date" timeName="time" maxDate={getToday()} />
       <OfficerField />
     </FormProvider>
   );

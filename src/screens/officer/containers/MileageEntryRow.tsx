@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListRow } from '@/components/shared/ListRow';
+import { RowFigure } from '@/components/shared/RowFigure';
 import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
@@ -34,12 +34,12 @@ export function MileageEntryRow({ entry }: { entry: MileageEntry }) {
         />
       }
       trailing={
-        <View className="items-end">
+        <RowFigure>
           <AppText variant="rowTitle">{formatDistance(entry.distance, entry.distanceUnit)}</AppText>
           <AppText variant="caption" color="textMuted">
             {formatRelativeDate(entry.date)}
           </AppText>
-        </View>
+        </RowFigure>
       }
       onPress={canWrite('cases:write') ? openEditor : undefined}
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { Button, type ButtonAction } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { DateRangeChips } from '@/components/shared/DateRangeChips';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -24,7 +24,7 @@ import { MileageChart } from '../components/MileageChart';
 import { useDistanceFormat } from '../useDistanceFormat';
 import { MileageEntryRow } from './MileageEntryRow';
 
-export function MileageTab() {
+export function MileageTab({ addAction }: { addAction: ButtonAction | undefined }) {
   const { user } = useSession();
   const formatDistance = useDistanceFormat();
   const { startDownload, isDownloading } = useDownload();
@@ -87,6 +87,7 @@ export function MileageTab() {
           animals={['beagle', 'greyCat']}
           title={t('mileage.emptyTitle')}
           message={t('mileage.emptyMessage')}
+          action={addAction}
         />
       }
     />

@@ -5,20 +5,13 @@ import { StockItemCard } from '@/components/shared/inventory/StockItemCard';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { listInventoryItemsInfiniteOptions } from '@/services/api';
 
 /** The field inventory. It scrolls by itself, so its ScreenScaffold needs `isScrollable={false}`. */
-export function OfficerKitList() {
+export function OfficerKitList({ addAction }: { addAction: ButtonAction | undefined }) {
   const navigation = useAppNavigation();
-  const { canWrite } = usePermissions();
   const query = usePagedQuery(listInventoryItemsInfiniteOptions({ query: { filter: 'officer_kit' } }));
-  const addAction: ButtonAction = {
-    icon: 'add',
-    label: t('inventory.kit.addItem'),
-    onPress: () => navigation.navigate('NewInventoryItem', { filter: 'officer_kit' }),
-  };
 
   return (
     <PaginatedList
@@ -34,7 +27,7 @@ export function OfficerKitList() {
           animals={['husky', 'greyCat']}
           title={t('inventory.kit.emptyTitle')}
           message={t('inventory.kit.emptyMessage')}
-          action={canWrite('officerKit:write') ? addAction : undefined}
+          action={addAction}
         />
       }
     />

@@ -1,8 +1,8 @@
 import type { IconAction } from '@/components/shared/IconButton';
+import { useAddActionProps } from '@/components/shared/inventory/useAddActionProps';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayout } from '@/hooks/useLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
@@ -16,7 +16,6 @@ export function OfficerScreen() {
   const params = useRouteParams<'Officer'>();
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
-  const { isDesktop } = useLayout();
   const tabOptions = toOptions(t('officer.tabs', { returnObjects: true }));
   const activeTab = tabOptions.find(({ value }) => value === params?.tab)?.value ?? 'calls';
 
@@ -32,15 +31,13 @@ export function OfficerScreen() {
   const addAction: IconAction | undefined = canWrite('cases:write')
     ? { ...addActions[activeTab], icon: 'add' }
     : undefined;
-  // A floating button would cover the kit's Restock buttons.
-  const isActionInHeader = activeTab === 'kit' && !isDesktop;
+  const addActionProps = useAddActionProps(addAction, activeTab === 'kit');
 
   return (
     <ScreenScaffold
       title={t('officer.title')}
       isScrollable={false}
-      primaryAction={isActionInHeader ? undefined : addAction}
-      actions={isActionInHeader && addAction ? [addAction] : []}
+      {...addActionProps}
       headerContent={
         <SegmentedControl
           options={tabOptions}
@@ -49,10 +46,10 @@ export function OfficerScreen() {
         />
       }
     >
-      {activeTab === 'calls' && <CallsTab />}
-      {activeTab === 'cases' && <CasesTab />}
-      {activeTab === 'mileage' && <MileageTab />}
-      {activeTab === 'kit' && <OfficerKitList />}
+      {activeTab === 'calls' && <CallsTab addAction={addAction} />}
+      {activeTab === 'cases' && <CasesTab addAction={addAction} />}
+      {activeTab === 'mileage' && <MileageTab addAction={addAction} />}
+      {activeTab === 'kit' && <OfficerKitList addAction={addAction} />}
     </ScreenScaffold>
   );
 }
