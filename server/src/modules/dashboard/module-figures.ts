@@ -1,5 +1,6 @@
 import { eq, isNotNull } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { getRecordCount } from '../../db/record-counts.ts';
 import { countRecords } from '../../db/records.ts';
 import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
@@ -30,9 +31,8 @@ interface FigureSource {
   getValue(context: RequestContext): number | undefined;
 }
 
-/** Both counts are read from indexes; a condition on `archivedAt` being null would read every row. */
 function countPeople(context: OrgContext): number {
-  return countRecords(context, people) - countRecords(context, people, isNotNull(people.archivedAt));
+  return getRecordCount(context, 'people') - countRecords(context, people, isNotNull(people.archivedAt));
 }
 
 /** Returns the largest count among the sites' last successful uploads. */

@@ -1,6 +1,7 @@
 import { and, eq, lt, sql, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
+import { countWhere } from '../../db/expressions.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
 import { addDays, getToday, toInstant, toInstantRange, toLocalDate } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
@@ -130,12 +131,11 @@ export function listMedicalDue(context: OrgContext, query: ListMedicalDueQuery):
 
 export function countMedicalDue(context: OrgContext): Record<MedicalDueItem['group'], number> {
   const items = selectDueItems(context);
-  const counts = { overdue: 0, today: 0, upcoming: 0 };
-  const rows = context.db
-    .select({ groupIndex: items.groupIndex, itemCount: sql<number>`count(*)` })
+  const countGroup = (group: MedicalDueItem['group']) =>
+    countWhere(eq(items.groupIndex, GROUPS.indexOf(group)));
+  const counts = context.db
+    .select({ overdue: countGroup('overdue'), today: countGroup('today'), upcoming: countGroup('upcoming') })
     .from(items)
-    .groupBy((row) => row.groupIndex)
-    .all();
-  for (const { groupIndex, itemCount } of rows) counts[GROUPS[groupIndex]] = itemCount;
-  return counts;
+    .get();
+  return counts ?? { overdue: 0, today: 0, upcoming: 0 };
 }

@@ -81,7 +81,7 @@ export const doses = sqliteTable(
     uniqueIndex('doses_recorded_once')
       .on(table.orgId, table.dueAt, table.medicationId)
       .where(sql`voided_at is null`),
-    index('doses_recorded_at').on(table.orgId, table.recordedAt),
+    index('doses_recorded_at').on(table.orgId, table.recordedAt, table.dueAt),
     index('doses_medication').on(table.medicationId, table.dueAt),
   ],
 );
