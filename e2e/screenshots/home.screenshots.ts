@@ -1,8 +1,10 @@
 import { createOrganisation } from '../../dev/test-api';
+import { createDueMedication } from '../../dev/test-care';
+import { SIGNATURE_STROKE } from '../../dev/test-outcomes';
 import { getControl, getVisibleText, openApp, signInToDemoShelter, test } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
-for (const role of ['admin', 'staff', 'vet', 'bookkeeper', 'volunteer'] as const) {
+for (const role of ['admin', 'staff', 'vet', 'officer', 'coordinator', 'bookkeeper', 'volunteer'] as const) {
   test(`home as ${role}`, async ({ page }) => {
     await openApp(page, await signInToDemoShelter(role));
     await saveScreenshot(page, `home/${role}`);
@@ -28,6 +30,9 @@ test('inbox and search', async ({ page }) => {
   await page.getByRole('searchbox').fill('mar');
   await getVisibleText(page, 'Marble').waitFor();
   await saveScreenshot(page, 'home/search-results');
+  await page.getByRole('searchbox').fill('zzzz');
+  await getControl(page, 'Clear filters').waitFor();
+  await saveScreenshot(page, 'home/search-no-results');
 });
 
 test('new organisation', async ({ page }) => {
@@ -35,4 +40,27 @@ test('new organisation', async ({ page }) => {
   await saveScreenshot(page, 'home/setup-checklist');
   await getControl(page, 'Notifications').click();
   await saveScreenshot(page, 'home/inbox-empty');
+});
+
+test('rescue without kennels', async ({ page }) => {
+  const admin = await createOrganisation();
+  const animal = await admin.post('/animals', { name: 'Fig', species: 'cat', intakeType: 'surrender' });
+  const person = await admin.post('/people', { name: 'Sam Rivera' });
+  const { contract } = await admin.post('/outcomes', {
+    animalId: animal.id,
+    personId: person.id,
+    type: 'foster',
+  });
+  await admin.post(`/contracts/${contract.id}/signature`, {
+    signerName: person.name,
+    hasConsented: true,
+    strokes: [SIGNATURE_STROKE],
+  });
+  await createDueMedication(admin, animal.id);
+  await openApp(page, admin);
+  await getControl(page, 'Hide the checklist').click();
+  await getVisibleText(page, 'Set up your shelter').waitFor({ state: 'hidden' });
+  await saveScreenshot(page, 'home/rescue');
+  await page.goto('/rounds');
+  await saveScreenshot(page, 'home/rescue-rounds');
 });

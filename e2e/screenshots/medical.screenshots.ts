@@ -7,6 +7,9 @@ test('medical', async ({ page }) => {
   await saveScreenshot(page, 'medical/due');
   await getControl(page, 'Vet offices', 'tab').click();
   await saveScreenshot(page, 'medical/offices');
+  await getControl(page, 'Add vet office').click();
+  await saveScreenshot(page, 'medical/new-office');
+  await getControl(page, 'Close').click();
   await getControl(page, 'Vaccination schedules').click();
   await saveScreenshot(page, 'medical/schedules');
   await getControl(page, /^FVRCP/).click();
@@ -37,6 +40,9 @@ test('medical tab', async ({ page }) => {
   await saveScreenshot(page, 'medical/tab');
   await getControl(page, 'Show weighings').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'medical/tab-weight');
+  await getControl(page, 'Record weight').click();
+  await saveScreenshot(page, 'medical/record-weight');
+  await getControl(page, 'Close').click();
   await getControl(page, 'Record vaccination').click();
   await getControl(page, 'Rabies', 'radio').click();
   await saveScreenshot(page, 'medical/record-vaccination');

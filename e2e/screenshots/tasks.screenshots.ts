@@ -26,6 +26,9 @@ test('workflow', async ({ page }) => {
   await getControl(page, 'Edit workflow').click();
   await getControl(page, 'Options for Medical').waitFor();
   await saveScreenshot(page, 'tasks/workflow-setup');
+  await getControl(page, 'Options for Medical').click();
+  await saveScreenshot(page, 'tasks/workflow-step-options');
+  await getControl(page, 'Close').click();
   await getControl(page, /^Intake vaccines/).click();
   await getControl(page, 'Save').waitFor();
   await saveScreenshot(page, 'tasks/workflow-template');
@@ -34,11 +37,16 @@ test('workflow', async ({ page }) => {
 test('journey and holds', async ({ page }) => {
   const officer = await signInToDemoShelter('officer');
   const { items } = await officer.get('/animals', { search: 'Juno', scope: 'current' });
-  await openApp(page, officer, `/animals/${items[0].id}`);
+  await openApp(page, officer, `/animals/${items[0].id}/tasks`);
+  await saveScreenshot(page, 'tasks/animal-tasks');
+  await page.goto(`/animals/${items[0].id}`);
   await getVisibleText(page, /^Next: /).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'tasks/journey');
   await getControl(page, 'Release Stray hold').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'tasks/holds');
+  await getControl(page, 'Release Stray hold').click();
+  await saveScreenshot(page, 'tasks/release-hold');
+  await getControl(page, 'Close').click();
   await getControl(page, 'Place hold').click();
   await getControl(page, 'Bite quarantine', 'radio').click();
   await saveScreenshot(page, 'tasks/new-hold');
