@@ -126,6 +126,16 @@ it('runs an interval job at the start and once in each interval', async () => {
   expect(run).toHaveBeenCalledTimes(2);
 });
 
+it('indexes the activity log before anyone searches it', async () => {
+  const { server } = await createTestClient();
+  const countRows = (tableName: string) =>
+    server.db.$client.prepare(`select count(*) from ${tableName}`).pluck().get();
+
+  await createScheduler(server).runDueJobs();
+
+  expect(countRows('activity_trigrams')).toBe(countRows('audit_entries'));
+});
+
 describe('an unresponsive server', () => {
   it("for mail delays no request and no other organisation's reminder", async () => {
     const smtpServer = await startUnresponsiveServer();

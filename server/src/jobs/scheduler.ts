@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createOrgContext, type Dependencies, type OrgContext } from '../context.ts';
 import { runInTransaction } from '../db/connection.ts';
+import { updateActivityIndex } from '../modules/activity/activity-index.ts';
 import { getOrganisation } from '../modules/organisations/organisations.service.ts';
 import { organisations, type Organisation } from '../modules/organisations/organisations.tables.ts';
 import {
@@ -16,6 +17,8 @@ import { deliverDueMessages, listDueQueues } from './outbox-delivery.ts';
 import { createTaskGroup } from './task-group.ts';
 
 const POLL_INTERVAL_MS = 1000;
+/** Spreads the backlog of an upgrade or a large import over time. */
+const MAX_INDEXED_ENTRIES_PER_MINUTE = 5000;
 
 export interface SchedulerOptions {
   /** `timeUtc` is HH:mm. Without this option no nightly backup is taken. */
@@ -89,6 +92,7 @@ export function createScheduler(
       ({ schedule }) => 'dailyAt' in schedule || hasIntervalChanged(schedule.everyMinutes),
     );
     lastPolledMinute = minute;
+    startTask('activity-index', () => updateActivityIndex(dependencies, MAX_INDEXED_ENTRIES_PER_MINUTE));
 
     const rows = dependencies.db.select().from(organisations).orderBy(organisations.createdAt).all();
     if (rows[0]) startNightlyBackup(rows[0].createdAt);

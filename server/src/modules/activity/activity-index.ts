@@ -62,8 +62,14 @@ function indexNextBatch(dependencies: Dependencies): boolean {
 }
 
 /** Indexes the audit entries written since the last call, in batches between which other requests run. */
-export async function updateActivityIndex(dependencies: Dependencies, signal?: AbortSignal): Promise<void> {
-  while (!signal?.aborted && indexNextBatch(dependencies)) await yieldToEventLoop();
+export async function updateActivityIndex(
+  dependencies: Dependencies,
+  maxEntryCount = Infinity,
+): Promise<void> {
+  for (let entryCount = 0; entryCount < maxEntryCount; entryCount += BATCH_SIZE) {
+    if (!indexNextBatch(dependencies)) return;
+    await yieldToEventLoop();
+  }
 }
 
 /** A word of one or two characters matches only the start of a word. */

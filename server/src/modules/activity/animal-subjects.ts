@@ -29,6 +29,10 @@ function describeContract({ id, personId }: typeof contracts.$inferSelect, conte
   };
 }
 
+function describeDrugBottle({ id, drug, number }: typeof drugBottles.$inferSelect): Subject {
+  return { label: `${drug}, bottle ${number}`, ...linkTo('drug_bottle', id) };
+}
+
 /** For the records of an animal's stay, care and outcome. */
 export const ANIMAL_RESOLVERS = [
   ...[stays, vaccinations, weights, procedures, licences, cremations].map((table) =>
@@ -55,8 +59,9 @@ export const ANIMAL_RESOLVERS = [
   })),
   defineResolver(contracts, describeContract),
   defineResolver(euthanasiaRecords, ({ id, animalId }) => ({ animalId, ...linkTo('euthanasia_record', id) })),
-  defineResolver(drugLogEntries, ({ bottleId, animalId }, context) => {
-    const { drug, number } = getRecord(context, drugBottles, bottleId);
-    return { animalId, label: `${drug}, bottle ${number}`, ...linkTo('drug_bottle', bottleId) };
-  }),
+  defineResolver(drugBottles, describeDrugBottle),
+  defineResolver(drugLogEntries, ({ bottleId, animalId }, context) => ({
+    animalId,
+    ...describeDrugBottle(getRecord(context, drugBottles, bottleId)),
+  })),
 ];
