@@ -23,7 +23,13 @@ export function OrganisationDetails({
   return (
     <>
       <ListGroup>
-        <ListRow title={organisation.name} leading={<OrganisationLogo logoKey={organisation.logoKey} />} />
+        {organisation.logoKey ? (
+          <ListRow
+            title={t('admin.organisation.logo')}
+            leading={<OrganisationLogo logoKey={organisation.logoKey} />}
+          />
+        ) : null}
+        <DetailRow label={t('admin.organisation.name')} value={organisation.name} />
         <DetailRow label={t('admin.organisation.address')} value={organisation.address} />
         <DetailRow label={t('admin.organisation.phone')} value={organisation.phone} />
         <DetailRow label={t('admin.organisation.email')} value={organisation.email} />

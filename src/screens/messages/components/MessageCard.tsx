@@ -30,16 +30,9 @@ export function MessageCard({ message, isRetrying, onRetry }: MessageCardProps) 
     <Card isPadded={false} className="px-3.5">
       <ListRow
         title={message.subject}
-        subtitle={recipient}
+        subtitle={joinDetails(formatTime(message.createdAt), recipient)}
         leading={<IconTile icon={CHANNEL_ICONS[channel]} tone={channel === 'email' ? 'info' : 'tertiary'} />}
-        trailing={
-          <View className="items-end gap-1">
-            <Badge label={t(`messages.status.${status}`)} tone={tone} />
-            <AppText variant="caption" color="textMuted">
-              {formatTime(message.createdAt)}
-            </AppText>
-          </View>
-        }
+        badge={<Badge label={t(`messages.status.${status}`)} tone={tone} />}
       />
       {lastError ? (
         <View className="gap-2 pb-3.5">
