@@ -51,6 +51,7 @@ defineVideo(
     await recorder.recordStep('Marble is adopted! Take the phone back and record the payment.', async () => {
       recorder.selectPosterFrame();
       await recorder.tapControl(getControl(page, 'Record payment'));
+      await recorder.tapControl(getControl(page, 'Staff: continue'));
       await recorder.tapControl(getControl(page, 'Cash', 'radio'));
       await recorder.tapControl(getControl(page, 'Save'));
     });
