@@ -51,7 +51,9 @@ test('an Undo message does not follow the user to the next screen', async ({ pag
   expect(await getControl(page, 'Undo').count()).toBe(0);
 });
 
-test('every sidebar destination opens without an error or an accessibility violation', async ({ page }) => {
+test('every sidebar destination opens by keyboard without an error or an accessibility violation', async ({
+  page,
+}) => {
   test.slow();
   const failedUrls: string[] = [];
   page.on('response', (response) => {
@@ -65,7 +67,7 @@ test('every sidebar destination opens without an error or an accessibility viola
 
   for (const label of labels) {
     await test.step(label, async () => {
-      await sidebar.getByRole('link', { name: label, exact: true }).click();
+      await sidebar.getByRole('link', { name: label, exact: true }).press('Enter');
 
       await expect(page).toHaveTitle(`${label} · Tailstead`);
       expect(await findAccessibilityViolations(page)).toEqual([]);
@@ -87,7 +89,7 @@ test('top bar search finds and opens an animal', async ({ page }) => {
 test('a narrow list scrolls while the pointer is beside its column', async ({ page }) => {
   const admin = await createOrganisation();
   for (let number = 1; number <= 30; number++) await admin.post('/people', { name: `Walker ${number}` });
-  await openApp(page, admin, '/search?search=Walker');
+  await openApp(page, admin, '/admin/activity');
   const firstName = await getVisibleText(page, /^Walker \d+$/)
     .first()
     .innerText();
@@ -95,5 +97,5 @@ test('a narrow list scrolls while the pointer is beside its column', async ({ pa
   await page.mouse.move(1400, 500);
   await page.mouse.wheel(0, 800);
 
-  await expect(getVisibleText(page, firstName)).not.toBeInViewport();
+  await expect(newestEntry).not.toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { t } from '@/i18n';
-import { getErrorBody, getErrorMessage, isConnectionError } from '@/services/api/errors';
+import { getErrorBody, getErrorMessage, isConnectionError, isRuleRefusal } from '@/services/api/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ListGroup } from './ListGroup';
@@ -17,6 +17,17 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   }
   if (code === 'not_found')
     return <EmptyState icon="help" title={t('common.notFound')} message={getErrorMessage(error)} />;
+  if (isRuleRefusal(error)) {
+    return (
+      <EmptyState
+        isCompact
+        tone="neutral"
+        icon="information-circle-outline"
+        title={t('common.notAvailable')}
+        message={getErrorMessage(error)}
+      />
+    );
+  }
   if (isInSection) {
     return (
       <ListGroup>

@@ -52,6 +52,7 @@ export const common = {
   notAllowed: 'Not allowed',
   notAllowedMessage: 'Your role cannot open this. An admin can change your role.',
   readOnlyMessage: 'Your subscription is read-only, so records cannot be changed.',
+  notAvailable: 'Not available',
   notFound: 'Not found',
   sessionExpired: 'You were signed out. Please sign in again.',
   signInAgain: 'Sign in again',

@@ -10,6 +10,11 @@ export function isConnectionError(error: unknown): boolean {
   return !error.response || GATEWAY_STATUSES.includes(error.response.status);
 }
 
+/** True when a business rule refused the request, so repeating it would not help. */
+export function isRuleRefusal(error: unknown): boolean {
+  return isAxiosError(error) && error.response?.status === 422;
+}
+
 export function getErrorBody(error: unknown): ErrorBody | undefined {
   const body = isAxiosError<ErrorBody | undefined>(error) ? error.response?.data : undefined;
   return body?.code ? body : undefined;
