@@ -7,7 +7,6 @@ import { Grid } from '@/components/shared/Grid';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
 import { SpeciesSilhouette } from '@/components/shared/SpeciesSilhouette';
 import { StoredImage } from '@/components/shared/StoredImage';
-import { useLayout } from '@/hooks/useLayout';
 import type { AnimalSummary } from '@/services/api';
 import { AnimalStateBadge } from './AnimalStateBadge';
 
@@ -17,10 +16,9 @@ export interface AnimalItemProps {
 }
 
 function AnimalCardText({ animal, maxLineCount }: { animal: AnimalSummary; maxLineCount: number }) {
-  const { hasLargeText } = useLayout();
   return (
     <>
-      <View className={hasLargeText ? 'items-start' : 'flex-row items-center justify-between gap-2'}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText variant="rowTitle" numberOfLines={maxLineCount} className="shrink">
           {animal.displayName}
         </AppText>

@@ -33,7 +33,7 @@ const COLUMNS: Column[] = [
     isDesktopOnly: true,
     getText: (animal) => formatAge(animal.ageDays),
   },
-  { title: t('animals.fields.kennel'), flex: 2.5, getText: formatLocation },
+  { title: t('animals.fields.kennel'), flex: 3, getText: formatLocation },
   {
     title: t('animals.fields.intakeDate'),
     flex: 3,
