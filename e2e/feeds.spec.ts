@@ -34,7 +34,7 @@ test('acceptance 9: the feed counts an adoptable animal with a photo, and not wi
   await admin.patch(`/animals/${id}`, { updatedAt, photoKeys: [] });
   await getControl(page, 'Send now to Petfinder').click();
 
-  await expect(getVisibleText(page, '0 animals delivered to Petfinder')).toBeVisible();
+  await expect(getVisibleText(page, '0 animals delivered to Petfinder · 1 left out')).toBeVisible();
   expect((await admin.get('/feed-runs')).items).toMatchObject([
     { status: 'ok', animalCount: 0 },
     { status: 'ok', animalCount: 1 },

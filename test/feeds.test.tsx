@@ -28,6 +28,16 @@ it('asks before turning on the first nightly upload', async () => {
   expect(await admin.get('/orgs/current')).toMatchObject({ feedAEnabled: false, feedBEnabled: true });
 });
 
+it('tells staff on the profile of an adoptable animal what its listing lacks', async () => {
+  const staff = await createAccount('staff');
+  const { id } = await staff.post('/animals', { species: 'dog', intakeType: 'surrender' });
+  await staff.put(`/animals/${id}/adoptability`, { isAdoptable: true });
+
+  await renderApp(staff, `animals/${id}`);
+
+  expect(await screen.findByText('No photo · No description')).toBeOnTheScreen();
+});
+
 it('lets a coordinator send a feed but not change its settings', async () => {
   await renderApp(await createAccount('coordinator'), 'listing-sites');
 

@@ -21,6 +21,13 @@ test('listing sites', async ({ page }) => {
   await saveScreenshot(page, 'feeds/breed-mapping');
 });
 
+test('animal that is left out', async ({ page }) => {
+  const admin = await signInToDemoShelter();
+  const { items } = await admin.get('/feed-exclusions');
+  await openApp(page, admin, `/animals/${items[0].animal.id}`);
+  await saveScreenshot(page, 'feeds/animal-left-out');
+});
+
 test('first upload', async ({ page }) => {
   await openApp(page, await createOrganisation(), '/listing-sites');
   await getVisibleText(page, 'No uploads yet').scrollIntoViewIfNeeded();

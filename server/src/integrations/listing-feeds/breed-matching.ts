@@ -89,7 +89,9 @@ export function createBreedMatcher(
     };
   }
 
-  return memoise(matchBreed, ({ species, breed, size, mappedBreed }) =>
-    JSON.stringify([species, breed, size, mappedBreed]),
+  return memoise(
+    matchBreed,
+    ({ species, breed, size, mappedBreed }) =>
+      `${species} ${size} ${breed.length} ${breed}${mappedBreed ?? ''}`,
   );
 }

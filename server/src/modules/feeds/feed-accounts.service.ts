@@ -38,7 +38,7 @@ export function saveFeedAccount(
 
 export function deleteFeedAccount(context: OrgContext, target: FeedTarget): void {
   const account = findFeedAccount(context, target);
-  if (account) deleteRecord(context, feedAccounts, account.id);
+  if (account) deleteRecord(context, feedAccounts, account.id, context.listingFeeds[target].name);
 }
 
 export function markLoginRejected(context: OrgContext, target: FeedTarget): void {

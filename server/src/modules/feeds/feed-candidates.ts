@@ -1,6 +1,7 @@
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
+import { countWhere } from '../../db/expressions.ts';
 import { getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
@@ -25,26 +26,34 @@ const isOffered = and(
 const isInOrganisation = eq(animals.orgId, orgId);
 const heldAnimalIds = sql`(select ${holds.animalId} from ${holds} where ${holds.orgId} = ${orgId} and ${isActiveHold(today)})`;
 
-const traitColumns = { species: animals.species, breed: animals.breed, size: animals.size, ...LISTING_FLAGS };
+const { hasSex, hasBirthDate, hasPhoto, hasDescription } = LISTING_FLAGS;
+
+/** Matches the animals for which `listCommonReasons` is empty. */
+const isComplete = sql`(${hasPhoto} and ${hasDescription} and ${animals.id} not in ${heldAnimalIds})`;
+
+const traitColumns = {
+  species: animals.species,
+  breed: animals.breed,
+  size: animals.size,
+  hasSex,
+  hasBirthDate,
+};
 const candidateColumns = {
   ...animalReferenceColumns,
   ...traitColumns,
   sequenceNumber: animals.sequenceNumber,
+  hasPhoto,
+  hasDescription,
   isOnHold: hasActiveHold(today).mapWith(Boolean),
 };
 
-function defineGroupsQuery(isOnHold: boolean, condition: SQL | undefined) {
+/** Groups the offered animals by the traits that a site's rules read. */
+function defineGroupsQuery<Aggregates extends Record<string, SQL>>(aggregates: Aggregates) {
   return definePreparedQuery((db) =>
     db
-      .select({
-        ...traitColumns,
-        isOnHold: sql`${Number(isOnHold)}`.mapWith(Boolean),
-        sequenceNumbers: sql`json_group_array(${animals.sequenceNumber})`.mapWith((json): number[] =>
-          JSON.parse(json),
-        ),
-      })
+      .select({ traits: traitColumns, aggregates })
       .from(animals)
-      .where(and(isOffered, condition))
+      .where(and(isInOrganisation, isOffered))
       .groupBy(...Object.values(traitColumns))
       .prepare(),
   );
@@ -77,11 +86,14 @@ function defineProfilesQuery(condition?: SQL) {
   );
 }
 
-// A hold is not in the index, so grouping by it would need a sort. The few held animals are looked up by id instead.
-const GROUPS_QUERIES = [
-  defineGroupsQuery(false, and(isInOrganisation, sql`${animals.id} not in ${heldAnimalIds}`)),
-  defineGroupsQuery(true, sql`${animals.id} in ${heldAnimalIds}`),
-];
+const getGroupCountsQuery = defineGroupsQuery({
+  animalCount: count(),
+  completeCount: countWhere(isComplete),
+});
+const getGroupMembersQuery = defineGroupsQuery({
+  sequenceNumbersJson: sql<string>`json_group_array(${animals.sequenceNumber})`,
+  incompleteNumbersJson: sql<string>`json_group_array(${animals.sequenceNumber}) filter (where not ${isComplete})`,
+});
 const getProfilesQuery = defineProfilesQuery();
 const getProfileQuery = defineProfilesQuery(eq(animals.id, sql.placeholder('animalId')));
 const getCandidatesQuery = definePreparedQuery((db) =>
@@ -102,9 +114,20 @@ function getParameters(context: OrgContext) {
   return { orgId: context.orgId, today: getToday(context) };
 }
 
-/** Returns the offered animals, grouped by the traits that decide whether a site accepts them. */
-export function listCandidateGroups(context: OrgContext) {
-  return GROUPS_QUERIES.flatMap((getQuery) => getQuery(context.db).all(getParameters(context)));
+export function countCandidatesByTraits(context: OrgContext) {
+  return getGroupCountsQuery(context.db).all(getParameters(context));
+}
+
+/** Returns the sequence numbers of the offered animals that have a common reason, or whose traits satisfy `isRefused`. */
+export function listExcludedSequenceNumbers(
+  context: OrgContext,
+  isRefused: (traits: CandidateTraits) => boolean,
+): number[] {
+  return getGroupMembersQuery(context.db)
+    .all(getParameters(context))
+    .flatMap(({ traits, aggregates }) =>
+      JSON.parse(isRefused(traits) ? aggregates.sequenceNumbersJson : aggregates.incompleteNumbersJson),
+    );
 }
 
 export function listCandidates(context: OrgContext, sequenceNumbers: number[]) {
@@ -124,6 +147,6 @@ export function findCandidateProfile(context: OrgContext, animalId: string) {
   return getProfileQuery(context.db).get({ ...getParameters(context), animalId });
 }
 
-export type CandidateGroup = ReturnType<typeof listCandidateGroups>[number];
-export type CandidateTraits = Omit<CandidateGroup, 'sequenceNumbers'>;
+export type CandidateTraits = ReturnType<typeof countCandidatesByTraits>[number]['traits'];
+export type Candidate = ReturnType<typeof listCandidates>[number];
 export type CandidateProfile = ReturnType<typeof listCandidateProfiles>[number];

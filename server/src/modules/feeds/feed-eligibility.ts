@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { toBreedKey } from '../../integrations/listing-feeds/breed-matching.ts';
 import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
-import type { CandidateTraits } from './feed-candidates.ts';
+import type { Candidate, CandidateTraits } from './feed-candidates.ts';
 import type { ExclusionReason } from './feeds.schemas.ts';
 import { feedBreedMappings } from './feeds.tables.ts';
 
@@ -13,11 +13,11 @@ export function toMappingKey({ species, breed }: SpeciesBreed): string {
 }
 
 /** Returns the reasons that exclude an animal from every site. */
-export function listCommonReasons(traits: CandidateTraits): ExclusionReason[] {
+export function listCommonReasons(candidate: Candidate): ExclusionReason[] {
   const reasons: ExclusionReason[] = [];
-  if (traits.isOnHold) reasons.push('on_hold');
-  if (!traits.hasPhoto) reasons.push('no_photo');
-  if (!traits.hasDescription) reasons.push('no_description');
+  if (candidate.isOnHold) reasons.push('on_hold');
+  if (!candidate.hasPhoto) reasons.push('no_photo');
+  if (!candidate.hasDescription) reasons.push('no_description');
   return reasons;
 }
 
@@ -39,13 +39,30 @@ export function createSiteRules(context: OrgContext, target: FeedTarget) {
     return mappedBreeds.get(toMappingKey(traits)) ?? null;
   }
 
-  function listReasons(traits: CandidateTraits): ExclusionReason[] {
-    const { species, breed, size, hasSex, hasBirthDate } = traits;
-    const siteTraits = { species, breed, size, hasSex, hasBirthDate, mappedBreed: getMappedBreed(traits) };
-    return [...listCommonReasons(traits), ...context.listingFeeds[target].listExclusionReasons(siteTraits)];
+  function listSiteReasons({
+    species,
+    breed,
+    size,
+    hasSex,
+    hasBirthDate,
+  }: CandidateTraits): ExclusionReason[] {
+    const mappedBreed = getMappedBreed({ species, breed });
+    return context.listingFeeds[target].listExclusionReasons({
+      species,
+      breed,
+      size,
+      hasSex,
+      hasBirthDate,
+      mappedBreed,
+    });
   }
 
-  return { target, getMappedBreed, listReasons };
+  return {
+    target,
+    getMappedBreed,
+    acceptsTraits: (traits: CandidateTraits) => listSiteReasons(traits).length === 0,
+    listReasons: (candidate: Candidate) => [...listCommonReasons(candidate), ...listSiteReasons(candidate)],
+  };
 }
 
 export type SiteRules = ReturnType<typeof createSiteRules>;

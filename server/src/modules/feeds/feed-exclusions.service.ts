@@ -7,19 +7,19 @@ import { animals } from '../animals/animals.tables.ts';
 import { findFeedAccount } from './feed-accounts.service.ts';
 import {
   findCandidateProfile,
-  listCandidateGroups,
   listCandidates,
-  type CandidateTraits,
+  listExcludedSequenceNumbers,
+  type Candidate,
 } from './feed-candidates.ts';
 import { createSiteRules, type SiteRules } from './feed-eligibility.ts';
 import { isFeedEnabled } from './feed-status.service.ts';
 import type { FeedExclusion, ListingGap } from './feeds.schemas.ts';
 
-function listGaps(sites: SiteRules[], traits: CandidateTraits): ListingGap[] {
+function listGaps(sites: SiteRules[], candidate: Candidate): ListingGap[] {
   const gaps: ListingGap[] = [];
   for (const { target, listReasons } of sites) {
-    for (const reason of listReasons(traits)) {
-      const gap = gaps.find((candidate) => candidate.reason === reason);
+    for (const reason of listReasons(candidate)) {
+      const gap = gaps.find((other) => other.reason === reason);
       if (gap) gap.targets.push(target);
       else gaps.push({ reason, targets: [target] });
     }
@@ -34,9 +34,9 @@ export function listFeedExclusions(
 ): Page<FeedExclusion> {
   if (!/^\d+$/.test(cursor)) throw new InvalidCursorError();
   const sites = FEED_TARGETS.map((target) => createSiteRules(context, target));
-  const sequenceNumbers = listCandidateGroups(context)
-    .filter((group) => sites.some((site) => site.listReasons(group).length > 0))
-    .flatMap((group) => group.sequenceNumbers)
+  const sequenceNumbers = listExcludedSequenceNumbers(context, (traits) =>
+    sites.some((site) => !site.acceptsTraits(traits)),
+  )
     .filter((sequenceNumber) => sequenceNumber > Number(cursor))
     .sort((first, second) => first - second);
   return {

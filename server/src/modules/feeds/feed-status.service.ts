@@ -2,7 +2,7 @@ import type { OrgContext } from '../../context.ts';
 import { FEED_TARGETS, type FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { findFeedAccount } from './feed-accounts.service.ts';
-import { listCandidateGroups, type CandidateGroup } from './feed-candidates.ts';
+import { countCandidatesByTraits } from './feed-candidates.ts';
 import { createSiteRules } from './feed-eligibility.ts';
 import { listFeedRuns } from './feed-runs.service.ts';
 import type { FeedStatus } from './feeds.schemas.ts';
@@ -27,21 +27,20 @@ function getAccountFields(
   };
 }
 
-function countAnimals(groups: CandidateGroup[]): number {
-  return sumBy(groups, (group) => group.sequenceNumbers.length);
-}
-
 export function listFeedStatuses(context: OrgContext): FeedStatus[] {
-  const groups = listCandidateGroups(context);
+  const groups = countCandidatesByTraits(context);
+  const offeredCount = sumBy(groups, ({ aggregates }) => aggregates.animalCount);
   return FEED_TARGETS.map((target) => {
-    const { listReasons } = createSiteRules(context, target);
-    const eligibleCount = countAnimals(groups.filter((group) => listReasons(group).length === 0));
+    const { acceptsTraits } = createSiteRules(context, target);
+    const eligibleCount = sumBy(groups, ({ traits, aggregates }) =>
+      acceptsTraits(traits) ? aggregates.completeCount : 0,
+    );
     return {
       ...getAccountFields(context, target),
       target,
       isEnabled: isFeedEnabled(context, target),
       eligibleCount,
-      excludedCount: countAnimals(groups) - eligibleCount,
+      excludedCount: offeredCount - eligibleCount,
       hasDelivered: listFeedRuns(context, { target, status: 'ok', limit: 1 }).items.length > 0,
       lastRun: listFeedRuns(context, { target, limit: 1 }).items[0] ?? null,
     };

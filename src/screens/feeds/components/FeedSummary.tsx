@@ -40,7 +40,7 @@ export function FeedSummary({ feed }: { feed: FeedStatus }) {
         </View>
       </View>
       <View className="gap-2">
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText variant="rowTitle" className="shrink">
             {t('feeds.readyCount', { count: eligibleCount })}
           </AppText>
