@@ -10,6 +10,8 @@ import { EXPORTED_TABLES, isExportedColumn } from './export-policy.ts';
 import type { ZipEntry } from './zip-stream.ts';
 
 const ROWS_PER_CHUNK = 250;
+/** Most pages are read once, so a larger cache would only add to the server's memory. */
+const SNAPSHOT_CACHE_KIB = 1024;
 const MAX_FILE_NAME_LENGTH = 60;
 
 /** Uses names and values that the importer knows. Short IDs repeat across organisations, so the ID includes part of the UUID. */
@@ -79,6 +81,7 @@ function* generateRecordEntries({ db, orgId }: OrgContext): Generator<ZipEntry, 
     readContent: () => readCsvChunks(snapshot, query, orgId),
   });
   try {
+    snapshot.pragma(`cache_size = -${SNAPSHOT_CACHE_KIB}`);
     snapshot.exec('begin');
     yield createCsvEntry('animals-with-stays.csv', ANIMAL_STAYS_QUERY);
     for (const tableName of EXPORTED_TABLES)

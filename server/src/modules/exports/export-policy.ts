@@ -69,6 +69,7 @@ export const WITHHELD_TABLES = [
   'dose_reminder_cursors',
   'import_fingerprints',
   'job_runs',
+  'record_counts',
   'search_entries',
   'sequences',
 ];

@@ -1,11 +1,9 @@
 import { count, eq, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { countRecords } from '../../db/records.ts';
+import { getRecordCount } from '../../db/record-counts.ts';
 import type { Download } from '../../http/route.ts';
 import { getToday } from '../../lib/dates.ts';
-import { animals, stays } from '../animals/animals.tables.ts';
 import { files } from '../files/files.tables.ts';
-import { people } from '../people/people.tables.ts';
 import { generateExportEntries } from './export-entries.ts';
 import { createZipStream } from './zip-stream.ts';
 
@@ -21,9 +19,9 @@ export function getExportSummary(context: OrgContext) {
     .get();
   return {
     archiveName: getArchiveName(context),
-    animalCount: countRecords(context, animals),
-    stayCount: countRecords(context, stays),
-    personCount: countRecords(context, people),
+    animalCount: getRecordCount(context, 'animals'),
+    stayCount: getRecordCount(context, 'stays'),
+    personCount: getRecordCount(context, 'people'),
     ...(fileTotals ?? { fileCount: 0, fileBytes: 0 }),
   };
 }

@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { getRecordCount } from '../src/db/record-counts.ts';
+import { COUNTED_TABLE_NAMES } from '../src/db/record-counts.tables.ts';
+import { people } from '../src/modules/people/people.tables.ts';
+import { createAnimal } from './support/animals.ts';
+import { ADOPTED_ROW, createStayCsv, importFile, RETURNED_ROW } from './support/imports.ts';
+import { createPerson } from './support/people.ts';
+import { createTestClient } from './support/test-client.ts';
+
+describe('getRecordCount', () => {
+  it.each(COUNTED_TABLE_NAMES)("equals count(*) of the organisation's %s", async (tableName) => {
+    const client = await createTestClient();
+    for (const writer of [client, await createTestClient({ server: client.server })]) {
+      await createAnimal(writer);
+      await createPerson(writer);
+      await importFile(writer, createStayCsv(ADOPTED_ROW, RETURNED_ROW));
+    }
+    const context = client.getContext();
+
+    const countQuery = context.db.$client.prepare(
+      `select count(*) rowCount from ${tableName} where org_id = ?`,
+    );
+
+    expect(countQuery.get(context.orgId)).toEqual({ rowCount: getRecordCount(context, tableName) });
+  });
+
+  it('decreases when a row is deleted', async () => {
+    const client = await createTestClient();
+    const { id } = await createPerson(client);
+    await createPerson(client);
+
+    client.server.db.delete(people).where(eq(people.id, id)).run();
+
+    expect(getRecordCount(client.getContext(), 'people')).toBe(1);
+  });
+});
