@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { holds } from '../src/modules/holds/holds.tables.ts';
 import { notifications } from '../src/modules/notifications/notifications.tables.ts';
+import { SAMPLE_ROW_COUNT } from '../src/modules/search-index/search-index.service.ts';
 import { tasks } from '../src/modules/tasks/tasks.tables.ts';
 import {
   ADOPTED_ROW,
@@ -23,6 +24,15 @@ describe('import of animals', () => {
     const animal = await findAnimal(client, 'x001');
     expect(animal).toMatchObject({ name: 'Biscuit', status: 'in_care', intakeDate: '2025-03-01' });
     expect((await client.get(`/animals/${animal.id}/stays`)).body.items).toHaveLength(2);
+  });
+
+  it('adds the animals of a file that takes several slices to the trigram index', async () => {
+    const client = await createTestClient();
+    const rows = Array<string>(SAMPLE_ROW_COUNT).fill(',Rex,Dog,2024-01-05,Stray,2024-01-20,Adoption');
+
+    await importFile(client, createStayCsv(...rows, ADOPTED_ROW));
+
+    expect((await findAnimal(client, 'biscuit')).externalId).toBe('X001');
   });
 
   it('creates no tasks, holds or notifications', async () => {

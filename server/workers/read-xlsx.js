@@ -1,6 +1,5 @@
 // Plain JavaScript, because a worker thread does not inherit the TypeScript loader of the dev server or the tests.
 import { Readable } from 'node:stream';
-import { TextEncoder } from 'node:util';
 import { parentPort, workerData } from 'node:worker_threads';
 import { Buffer } from 'node:buffer';
 import Papa from 'papaparse';
@@ -31,17 +30,15 @@ function formatCell(cell) {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : cell;
 }
 
-async function postLargestSheet() {
+async function convertLargestSheet() {
   const sheets = (await readXlsxFile(content)).filter(({ data }) => data.length > 0);
   const [largestSheet] = sheets.toSorted((first, second) => second.data.length - first.data.length);
   const rows = largestSheet?.data.map((row) => row.map(formatCell)) ?? [];
   const text = Papa.unparse(rows, { newline: '\n' });
   // Cells can share one stored string, so the text can be larger than the unpacked workbook.
-  if (text.length > maxUnpackedBytes) return parentPort.postMessage({ exceededLimit: 'unpackedSize' });
-  const bytes = new TextEncoder().encode(text).buffer;
-  parentPort.postMessage({ bytes, sheetName: sheets.length > 1 ? largestSheet.sheet : null }, [bytes]);
+  if (text.length > maxUnpackedBytes) return { exceededLimit: 'unpackedSize' };
+  return { content: Buffer.from(text), sheetName: sheets.length > 1 ? largestSheet.sheet : null };
 }
 
 const exceededLimit = await findExceededLimit();
-if (exceededLimit) parentPort.postMessage({ exceededLimit });
-else await postLargestSheet();
+parentPort.postMessage(exceededLimit ? { exceededLimit } : await convertLargestSheet());

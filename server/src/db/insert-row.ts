@@ -17,13 +17,11 @@ export function createTenantValues(context: OrgContext) {
   return { id: generateId(), orgId: context.orgId, createdAt: now, updatedAt: now };
 }
 
+/** Drizzle writes the SQL and the driver binds it by position, which is much faster than Drizzle's placeholders. */
 const getInsertQuery = defineTableQuery((db, table: SQLiteTable) => {
-  // A placeholder inside a template bypasses the column's encoder, which would turn null into JSON or 0.
-  const placeholders = Object.keys(getTableColumns(table)).map((name) => [
-    name,
-    sql`${sql.placeholder(name)}`,
-  ]);
-  return db.insert(table).values(Object.fromEntries(placeholders)).prepare();
+  const columns = Object.entries(getTableColumns(table));
+  const placeholders = Object.fromEntries(columns.map(([name]) => [name, sql.placeholder(name)]));
+  return { columns, statement: db.$client.prepare(db.insert(table).values(placeholders).toSQL().sql) };
 });
 
 /** Inserts `values` without an audit entry, and returns the row with the defaults of the omitted columns. */
@@ -32,13 +30,14 @@ export function insertRow<Table extends SQLiteTable>(
   table: Table,
   values: Table['$inferInsert'],
 ): Table['$inferSelect'] {
+  const { columns, statement } = getInsertQuery(db, table);
   const row: Record<string, unknown> = {};
-  const parameters: Record<string, unknown> = {};
-  for (const [name, column] of Object.entries(getTableColumns<SQLiteTable>(table))) {
+  const parameters: unknown[] = [];
+  for (const [name, column] of columns) {
     const { [name]: value = column.default ?? null }: Record<string, unknown> = values;
     row[name] = value;
-    parameters[name] = value === null ? null : column.mapToDriverValue(value);
+    parameters.push(value === null ? null : column.mapToDriverValue(value));
   }
-  getInsertQuery(db, table).run(parameters);
+  statement.run(parameters);
   return row;
 }

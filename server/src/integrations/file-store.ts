@@ -5,7 +5,7 @@ import path from 'node:path';
 /** Stores immutable content under server-generated keys. */
 export interface FileStore {
   /** Resolves once the content is durable. A failed write leaves no file. */
-  write(key: string, content: Buffer): Promise<void>;
+  write(key: string, content: Buffer | Iterable<string>): Promise<void>;
   read(key: string): Promise<Buffer>;
   remove(key: string): Promise<void>;
   getPath(key: string): string;

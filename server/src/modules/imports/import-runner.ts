@@ -3,6 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { runInTransaction } from '../../db/connection.ts';
 import { updateRecord } from '../../db/records.ts';
 import { getNow } from '../../lib/dates.ts';
+import { batchSearchEntries } from '../search-index/search-entries.ts';
 import { importSheet } from './import-sheet.ts';
 import { createImportTally } from './import-tally.ts';
 import type { ImportStatus } from './imports.schemas.ts';
@@ -33,7 +34,7 @@ async function writeRecords(context: OrgContext, record: Import, scratch: Scratc
 
   function runSlice(processSlice: () => void): void {
     runInTransaction(context.db, () => {
-      processSlice();
+      batchSearchEntries(context.db, processSlice);
       context.db
         .update(imports)
         .set(tally.rowCounts)

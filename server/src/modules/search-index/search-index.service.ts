@@ -1,9 +1,10 @@
 import { and, eq, getTableName, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
-import { definePreparedQuery, defineTableQuery } from '../../db/connection.ts';
+import { defineTableQuery } from '../../db/connection.ts';
 import type { TenantTable } from '../../db/records.ts';
 import { normaliseText } from '../../lib/text.ts';
+import { saveSearchEntry } from './search-entries.ts';
 import { searchEntries } from './search-index.tables.ts';
 
 const TRIGRAM_LENGTH = 3;
@@ -15,19 +16,6 @@ export const SAMPLE_ROW_COUNT = 400;
 const MIN_FREQUENT_MATCH_COUNT = 4;
 
 type SearchableTable = TenantTable & { searchTerms: AnySQLiteColumn };
-
-const getUpsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(searchEntries)
-    .values({
-      orgId: sql.placeholder('orgId'),
-      entity: sql.placeholder('entity'),
-      recordId: sql.placeholder('recordId'),
-      terms: sql.placeholder('terms'),
-    })
-    .onConflictDoUpdate({ target: searchEntries.recordId, set: { terms: sql`excluded.terms` } })
-    .prepare(),
-);
 
 const getUpdateQuery = defineTableQuery((db, table: SearchableTable) =>
   db
@@ -69,7 +57,7 @@ export function indexRecord(
   const terms = values.map((value) => (value ? toIndexedTerms(value) : '')).join('');
   const entry = { orgId: context.orgId, entity: getTableName(table), recordId, terms };
   getUpdateQuery(context.db, table).run(entry);
-  getUpsertQuery(context.db).run(entry);
+  saveSearchEntry(context.db, entry);
 }
 
 /** A word that must start a word may instead directly follow the previous one, so "mary jo" finds "MaryJo". */
@@ -143,4 +131,9 @@ export function matchesSearch(
   search: string | undefined,
 ): SQL | undefined {
   return planSearch(context, table, search).condition;
+}
+
+/** Like `matchesSearch` without the trigram index, for a query that reads a bounded number of rows. */
+export function matchesSearchByScan(table: SearchableTable, search: string): SQL {
+  return containsEveryWord(table.searchTerms, splitSearchWords(search)) ?? sql`false`;
 }

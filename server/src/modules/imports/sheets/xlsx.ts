@@ -1,5 +1,6 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { createKeyedLock } from '../../../lib/keyed-lock.ts';
-import { runWorker } from '../../../lib/worker.ts';
 import {
   MAX_HEADER_LINE_NUMBER,
   MAX_ROW_COUNT,
@@ -9,7 +10,7 @@ import {
   type SheetLimit,
 } from './sheet-limits.ts';
 
-const WORKER_URL = new URL('../../../../workers/read-xlsx.js', import.meta.url);
+const LAUNCHER_URL = new URL('../../../../workers/launch-worker.js', import.meta.url);
 const WORKER_HEAP_MEGABYTES = 512;
 const WORKER_TIMEOUT_MS = 120_000;
 
@@ -20,13 +21,22 @@ export interface ConvertedUpload {
   sheetName: string | null;
 }
 
-type WorkerResult = { bytes: ArrayBuffer; sheetName: string | null } | { exceededLimit: SheetLimit };
+type WorkerResult = { content: Uint8Array; sheetName: string | null } | { exceededLimit: SheetLimit };
 
 const runExclusively = createKeyedLock();
 
-function runXlsxWorker(content: Buffer): Promise<WorkerResult> {
-  return runWorker(WORKER_URL, WORKER_TIMEOUT_MS, {
+/** The parser holds the whole workbook. Only the exit of a process returns all of that memory to the system. */
+async function runXlsxWorker(content: Buffer): Promise<WorkerResult> {
+  const child = fork(LAUNCHER_URL, ['read-xlsx.js'], {
     execArgv: [],
+    serialization: 'advanced',
+    stdio: 'ignore',
+    timeout: WORKER_TIMEOUT_MS,
+  });
+  const exitController = new AbortController();
+  child.once('exit', () => exitController.abort());
+  child.on('error', (error) => exitController.abort(error));
+  child.send({
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MEGABYTES },
     workerData: {
       content,
@@ -34,16 +44,18 @@ function runXlsxWorker(content: Buffer): Promise<WorkerResult> {
       maxRowCount: MAX_ROW_COUNT + MAX_HEADER_LINE_NUMBER,
     },
   });
+  const [result] = await once(child, 'message', { signal: exitController.signal }).finally(() =>
+    child.kill(),
+  );
+  return result;
 }
 
-/**
- * Converts the sheet with the most rows to CSV. The parser holds the whole workbook in memory, so it runs in a
- * worker thread, which releases that memory, and for one workbook at a time.
- */
+/** Converts the sheet with the most rows to CSV, for one workbook at a time. */
 export async function convertXlsx(content: Buffer): Promise<ConvertedUpload> {
   const result = await runExclusively('xlsx', () => runXlsxWorker(content)).catch(() => {
     throw new UnreadableFileError('We could not read this workbook. Save it as CSV and try again.');
   });
   if ('exceededLimit' in result) throw new SheetLimitError(result.exceededLimit);
-  return { content: Buffer.from(result.bytes), sheetName: result.sheetName };
+  const { buffer, byteOffset, byteLength } = result.content;
+  return { ...result, content: Buffer.from(buffer, byteOffset, byteLength) };
 }
