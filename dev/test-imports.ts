@@ -13,6 +13,9 @@ export const SAMPLE_IMPORT_CSV = [
   'A1004,Clover,Rabbit,Lop,F,soon,Stray,,,,Hutch 2',
 ].join('\n');
 
+export const INTAKES_CSV = 'Animal ID,Name,Species,Intake Date,Intake Type\nS-1,Rex,Dog,2025-01-15,Stray';
+export const OUTCOMES_CSV = 'Animal ID,Outcome Date,Outcome Type\nS-1,2025-01-20,Adoption';
+
 /** Uploads `csv` and returns the import, which is in preview. */
 export function uploadImport(admin: TestAccount, csv: string, fileName = 'animals.csv') {
   const body = new FormData();
@@ -20,12 +23,18 @@ export function uploadImport(admin: TestAccount, csv: string, fileName = 'animal
   return admin.post('/imports', body);
 }
 
+/** Uploads and commits `csv`, and returns the import's id once it has finished. */
+export async function importFile(admin: TestAccount, csv: string, fileName?: string): Promise<string> {
+  const { id } = await uploadImport(admin, csv, fileName);
+  await admin.post(`/imports/${id}/commit`);
+  while ((await admin.get(`/imports/${id}`)).status === 'running') await setTimeout(POLL_INTERVAL_MS);
+  return id;
+}
+
 /** Imports rows of "name,species,intake date,intake type,outcome date,outcome type". */
 export async function importStays(admin: TestAccount, rows: string[]): Promise<void> {
-  const { id } = await uploadImport(
+  await importFile(
     admin,
     ['Name,Species,Intake Date,Intake Type,Outcome Date,Outcome Type', ...rows].join('\n'),
   );
-  await admin.post(`/imports/${id}/commit`);
-  while ((await admin.get(`/imports/${id}`)).status === 'running') await setTimeout(POLL_INTERVAL_MS);
 }

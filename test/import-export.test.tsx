@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { createOrganisation } from '../dev/test-api';
-import { SAMPLE_IMPORT_CSV, uploadImport } from '../dev/test-imports';
+import { importFile, INTAKES_CSV, OUTCOMES_CSV, SAMPLE_IMPORT_CSV, uploadImport } from '../dev/test-imports';
 import { mockPickedDocument, readSharedFile } from './support/device-files';
 import { pressControl, renderApp } from './support/render-app';
 
@@ -17,6 +17,18 @@ it('imports people from a file on the device', async () => {
   for (const label of ['Continue', 'Import 1 row', 'Import', 'See people']) await pressControl(label);
 
   expect(await screen.findByText('Ada Okafor')).toBeOnTheScreen();
+});
+
+it('leads from a file of intakes to the import of their outcomes', async () => {
+  const admin = await createOrganisation();
+  await renderApp(admin, `imports/${await importFile(admin, INTAKES_CSV)}`);
+
+  await pressControl('Import it');
+  await chooseFile(OUTCOMES_CSV);
+  for (const label of ['Continue', 'Continue', 'Import 1 row', 'Import']) await pressControl(label);
+
+  await screen.findByText('Import finished');
+  expect((await admin.get('/animals')).items).toMatchObject([{ status: 'adopted' }]);
 });
 
 it('refuses a file over 20 MB before uploading it', async () => {

@@ -1,5 +1,11 @@
 import { createOrganisation } from '../../dev/test-api';
-import { SAMPLE_IMPORT_CSV, uploadImport } from '../../dev/test-imports';
+import {
+  importFile,
+  INTAKES_CSV,
+  OUTCOMES_CSV,
+  SAMPLE_IMPORT_CSV,
+  uploadImport,
+} from '../../dev/test-imports';
 import { expect, getControl, getVisibleText, openApp, signInToDemoShelter, test } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -34,6 +40,15 @@ test('import', async ({ page }) => {
     await page.goto(`/imports/${id}`);
     await saveScreenshot(page, `imports/${status}`);
   }
+});
+
+test('intakes and outcomes in two files', async ({ page }) => {
+  const admin = await createOrganisation();
+  const fileName = 'Shelterluv intake report, all species, January to December 2025.csv';
+  await openApp(page, admin, `/imports/${await importFile(admin, INTAKES_CSV, fileName)}`);
+  await saveScreenshot(page, 'imports/intakes-only');
+  await page.goto(`/imports/${(await uploadImport(admin, OUTCOMES_CSV, 'Outcomes.csv')).id}`);
+  await saveScreenshot(page, 'imports/outcome-columns');
 });
 
 test('export', async ({ page }) => {

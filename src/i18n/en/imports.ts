@@ -13,6 +13,10 @@ export const imports = {
       title: 'Animals and their stays',
       message: 'One row per stay, with its intake date. Rows with the same animal ID become one animal.',
     },
+    outcomes: {
+      title: 'Outcomes in a second file',
+      message: 'As from Shelterluv. Import the intakes first; outcomes are matched by animal ID and date.',
+    },
     people: { title: 'People', message: 'One row per person, with a name and any contact details.' },
     formats: {
       title: 'CSV, TSV or Excel (.xlsx)',
@@ -77,6 +81,11 @@ export const imports = {
     confirmTitle: 'Start the import?',
     confirmMessage: 'The rows are added to your records. An import cannot be undone in one step.',
     confirm: 'Import',
+  },
+  intakeOnly: {
+    title: 'This file has no outcomes',
+    message: 'Its animals count as in your care. If their outcomes are in a second file, import that next.',
+    action: 'Import it',
   },
   progress: {
     running: { title: 'Importing', message: 'It carries on if you leave this screen.' },

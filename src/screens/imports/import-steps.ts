@@ -9,7 +9,7 @@ export interface MappingStepProps {
 }
 
 export function listSteps({ mapping }: ImportDetail): ImportStep[] {
-  const hasValues = mapping.recordType === 'animals' || mapping.values.length > 0;
+  const hasValues = mapping.recordType !== 'people' || mapping.values.length > 0;
   return hasValues ? ['columns', 'values', 'preview'] : ['columns', 'preview'];
 }
 

@@ -51,7 +51,7 @@ export function ColumnsStep({ record, onChange }: MappingStepProps) {
         title={t('imports.columns.recordType')}
         note={t('imports.rowCount', { count: record.rowCount })}
       >
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {toOptions(t('imports.columns.recordTypes', { returnObjects: true })).map(({ value, label }) => (
             <Chip
               key={value}

@@ -5,14 +5,16 @@ import { ListGroup } from '@/components/shared/ListGroup';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/format';
 import type { ImportDetail } from '@/services/api';
+import { IntakeOnlyBanner } from './IntakeOnlyBanner';
 import { IssueList } from './IssueList';
 import { RowCountTiles } from './RowCountTiles';
 
-export function PreviewStep({ record: { mapping, preview } }: { record: ImportDetail }) {
+export function PreviewStep({ record }: { record: ImportDetail }) {
+  const { mapping, preview } = record;
   const isAnimalFile = mapping.recordType === 'animals';
   const footnotes = [
     preview.duplicateRowCount > 0 && t('imports.preview.duplicateNote'),
-    isAnimalFile && t('imports.preview.historyNote'),
+    mapping.recordType !== 'people' && t('imports.preview.historyNote'),
   ].filter(Boolean);
   return (
     <>
@@ -24,6 +26,7 @@ export function PreviewStep({ record: { mapping, preview } }: { record: ImportDe
           message={t('imports.preview.nothingNewMessage')}
         />
       )}
+      <IntakeOnlyBanner record={record} />
       <RowCountTiles counts={preview} importedLabel={t('imports.preview.toImport')} />
       <ListGroup>
         {isAnimalFile && (

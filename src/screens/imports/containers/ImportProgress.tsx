@@ -7,6 +7,7 @@ import { useDownload } from '@/hooks/useDownload';
 import { t } from '@/i18n';
 import { downloadRejectedRows, type ImportDetail, type ImportStatus } from '@/services/api';
 import { ImportProgressCard } from '../components/ImportProgressCard';
+import { IntakeOnlyBanner } from '../components/IntakeOnlyBanner';
 import { IssueList } from '../components/IssueList';
 import { RowCountTiles } from '../components/RowCountTiles';
 import { useImportActions } from '../useImportActions';
@@ -66,6 +67,7 @@ export function ImportProgress({ record, status }: ImportProgressProps) {
       <RowCountTiles counts={record} importedLabel={t('imports.preview.imported')} />
       {status === 'completed' && (
         <>
+          <IntakeOnlyBanner record={record} onImportOutcomes={() => navigation.popTo('Import')} />
           {record.rejectedRowCount > 0 && (
             <Button
               label={t('imports.progress.downloadRejected')}

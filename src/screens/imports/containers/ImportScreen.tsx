@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedGroup } from '@/components/shared/PagedGroup';
@@ -46,14 +45,12 @@ export function ImportScreen() {
       }
     >
       {query.data?.length === 0 ? (
-        <View className="-my-6">
-          <EmptyState
-            icon="cloud-upload"
-            animals={['beagle', 'greyCat']}
-            title={t('imports.introTitle')}
-            message={t('imports.introMessage')}
-          />
-        </View>
+        <EmptyState
+          icon="cloud-upload"
+          animals={['beagle', 'greyCat']}
+          title={t('imports.introTitle')}
+          message={t('imports.introMessage')}
+        />
       ) : (
         <Section title={t('imports.history')}>
           <PagedGroup
