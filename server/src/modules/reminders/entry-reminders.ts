@@ -19,8 +19,6 @@ import { sendReminder, type ReminderMessage } from './reminder-delivery.ts';
 import type { UpcomingReminder } from './reminders.schemas.ts';
 import { reminders } from './reminders.tables.ts';
 
-const UPCOMING_PERIOD_MINUTES = 30 * 24 * 60;
-
 const getDueOrganisationsQuery = definePreparedQuery((db) => {
   const now = sql.placeholder('now');
   const hasDueReminder = (entry: EntryTable) =>
@@ -101,8 +99,8 @@ export function sendDueEntryReminders(context: OrgContext): void {
   }
 }
 
-export function listUpcomingEntryReminders(context: RequestContext): UpcomingReminder[] {
-  return listRemindersDueBy(context, addMinutes(getNow(context), UPCOMING_PERIOD_MINUTES))
+export function listUpcomingEntryReminders(context: RequestContext, dueBy: string): UpcomingReminder[] {
+  return listRemindersDueBy(context, dueBy)
     .filter(({ reminder }) => reminder.recipientIds.includes(context.userId))
     .map(({ row, reminder }) => ({
       ...createEntryMessage(context, toCalendarEntry(row, context.user)).notification,
