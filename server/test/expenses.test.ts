@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../src/db/connection.ts';
 import { insertRecord } from '../src/db/records.ts';
+import { RECENT_EXPENSE_COUNT } from '../src/modules/expenses/expense-search.ts';
+import { expenses } from '../src/modules/expenses/expenses.tables.ts';
 import { procedures, vetOffices, vetVisits } from '../src/modules/medical/medical.tables.ts';
 import { createExpense } from './support/accounting.ts';
 import { createAnimal } from './support/animals.ts';
@@ -144,6 +147,24 @@ describe('expense search', () => {
     const response = await createColleague(client, 'bookkeeper').get('/expenses', { search });
 
     expect(response.body.items).toHaveLength(expectedCount);
+  });
+
+  it('pages through recent and older matches in date order', async () => {
+    const { client } = await createSearchableCosts();
+    const context = client.getContext();
+    runInTransaction(context.db, () => {
+      for (let index = 0; index < RECENT_EXPENSE_COUNT; index++)
+        insertRecord(context, expenses, { date: '2026-06-10', category: 'other', amountCents: 100 });
+    });
+    for (const date of ['2026-06-10', '2026-06-10', '2026-06-10', '2026-06-09', '2020-01-01'])
+      await createExpense(client, { date, vendor: 'Creek Utilities' });
+    const firstPage = await client.get('/expenses', { search: 'creek', limit: 2 });
+
+    const response = await client.get('/expenses', { search: 'creek', cursor: firstPage.body.nextCursor });
+
+    expect(response.body.items).toMatchObject(
+      ['2026-06-10', '2026-06-09', '2026-06-08', '2020-01-01'].map((date) => ({ date })),
+    );
   });
 
   it('finds an expense by its corrected vendor', async () => {

@@ -1,27 +1,29 @@
 import { and, desc, eq, gt, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
 import type { OrgContext, RequestContext } from '../../context.ts';
-import { createKeyset } from '../../http/pagination.ts';
+import { createKeyset, type PageQuery } from '../../http/pagination.ts';
 import type { Period } from '../../lib/periods.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { procedures, vetOffices, vetVisits } from '../medical/medical.tables.ts';
-import { matchesOrganisation } from '../search-index/search-index.service.ts';
+import { matchesOrganisation, type planSearch } from '../search-index/search-index.service.ts';
 import { hasPermission } from '../users/permissions.ts';
-import { planCostSearch, type CostSearchPlans } from './expense-search.ts';
-import type { ExpenseDetail, ListExpensesQuery } from './expenses.schemas.ts';
+import type { ExpenseDetail } from './expenses.schemas.ts';
 import { expenses, type ExpenseCategory } from './expenses.tables.ts';
+
+export type SourceTable = typeof expenses | typeof vetVisits | typeof procedures;
+export type SearchPlan = ReturnType<typeof planSearch>;
 
 interface EntryFilter extends Partial<Period> {
   animalId?: string;
   category?: ExpenseCategory;
-  searchPlans?: CostSearchPlans;
+  searchPlans?: Record<ExpenseDetail['source'], SearchPlan>;
 }
 
 interface EntrySource {
   source: ExpenseDetail['source'];
-  table: typeof expenses | typeof vetVisits | typeof procedures;
+  table: SourceTable;
   category: SQL;
   amountCents: SQL;
   description: SQL;
@@ -115,9 +117,8 @@ export function getVisibleDescription(
   return source === 'vet_visit' ? 'Vet visit' : 'Procedure';
 }
 
-export function listExpenseEntries(context: RequestContext, query: ListExpensesQuery) {
-  const searchPlans = query.search ? planCostSearch(context, query.search) : undefined;
-  const entries = selectExpenseEntries(context, { ...query, searchPlans });
+export function listExpenseEntries(context: RequestContext, query: PageQuery & EntryFilter) {
+  const entries = selectExpenseEntries(context, query);
   const keyset = createKeyset(query, 'desc', [entries.date, entries.createdAt, entries.id]);
   const page = context.db
     .select()

@@ -1,45 +1,65 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { procedures, vetOffices, vetVisits } from '../medical/medical.tables.ts';
-import { matchesSearch, planSearch } from '../search-index/search-index.service.ts';
+import { matchesSearchByScan, planSearch } from '../search-index/search-index.service.ts';
 import { hasPermission } from '../users/permissions.ts';
-import type { ExpenseDetail } from './expenses.schemas.ts';
+import { listExpenseEntries, type SearchPlan, type SourceTable } from './expense-entries.ts';
+import type { ListExpensesQuery } from './expenses.schemas.ts';
 import { expenses } from './expenses.tables.ts';
 
-type SearchPlan = ReturnType<typeof planSearch>;
+export const RECENT_EXPENSE_COUNT = 1000;
 
-export type CostSearchPlans = Record<ExpenseDetail['source'], SearchPlan>;
+const NO_MATCH_PLAN: SearchPlan = { condition: sql`false`, isSelective: true };
 
-/** A match would reveal medical details to a user who may not read them. */
-function planMedicalSearch(
-  context: RequestContext,
-  table: typeof vetVisits | typeof procedures,
-  search: string,
-): SearchPlan {
-  if (!hasPermission(context, 'medical:read')) return { condition: sql`false`, isSelective: true };
-  return planSearch(context, table, search);
+/** Returns the date at which the latest RECENT_EXPENSE_COUNT expenses start, unless there are no older ones. */
+function findRecentStartDate(context: RequestContext): string | undefined {
+  return context.db
+    .select({ date: expenses.date })
+    .from(expenses)
+    .where(eq(expenses.orgId, context.orgId))
+    .orderBy(desc(expenses.date))
+    .limit(1)
+    .offset(RECENT_EXPENSE_COUNT)
+    .get()?.date;
 }
 
-function planVisitSearch(context: RequestContext, search: string): SearchPlan {
-  const reasonPlan = planMedicalSearch(context, vetVisits, search);
+function includeOfficeMatches(context: RequestContext, visitPlan: SearchPlan, search: string): SearchPlan {
   const officeIds = context.db
     .select({ id: vetOffices.id })
     .from(vetOffices)
-    .where(and(eq(vetOffices.orgId, context.orgId), matchesSearch(context, vetOffices, search)))
+    .where(and(eq(vetOffices.orgId, context.orgId), matchesSearchByScan(vetOffices, search)))
     .all()
     .map(({ id }) => id);
-  if (officeIds.length === 0) return reasonPlan;
+  if (officeIds.length === 0) return visitPlan;
   return {
-    condition: or(reasonPlan.condition, isInLargeList(vetVisits.vetOfficeId, officeIds)),
+    condition: or(visitPlan.condition, isInLargeList(vetVisits.vetOfficeId, officeIds)),
     isSelective: false,
   };
 }
 
-export function planCostSearch(context: RequestContext, search: string): CostSearchPlans {
-  return {
-    expense: planSearch(context, expenses, search),
-    vet_visit: planVisitSearch(context, search),
-    procedure: planMedicalSearch(context, procedures, search),
-  };
+export function searchExpenseEntries(context: RequestContext, { search = '', ...query }: ListExpensesQuery) {
+  if (!search) return listExpenseEntries(context, query);
+
+  function listMatches(createPlan: (table: SourceTable) => SearchPlan, startDate = query.startDate) {
+    // A match would reveal medical details to a user who may not read them.
+    const createMedicalPlan = hasPermission(context, 'medical:read') ? createPlan : () => NO_MATCH_PLAN;
+    const searchPlans = {
+      expense: createPlan(expenses),
+      vet_visit: includeOfficeMatches(context, createMedicalPlan(vetVisits), search),
+      procedure: createMedicalPlan(procedures),
+    };
+    return listExpenseEntries(context, { ...query, startDate, searchPlans });
+  }
+
+  // A frequent word fills the page from recent rows. The index would visit all of its matches once per table.
+  const recentStartDate = findRecentStartDate(context);
+  if (recentStartDate && recentStartDate > (query.startDate ?? '')) {
+    const recentPage = listMatches(
+      (table) => ({ condition: matchesSearchByScan(table, search), isSelective: false }),
+      recentStartDate,
+    );
+    if (recentPage.nextCursor) return recentPage;
+  }
+  return listMatches((table) => planSearch(context, table, search));
 }
