@@ -8,7 +8,7 @@ import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { cases } from '../cases/cases.tables.ts';
 import { people } from '../people/people.tables.ts';
-import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
+import { indexRecord, matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import { assertPermission, hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getThumbnailKey, type FileContent } from './file-content.ts';
@@ -123,6 +123,7 @@ export function claimPhoto(
 
 export function listFiles(context: RequestContext, query: ListFilesQuery) {
   const keyset = createKeyset(query, 'desc', [files.createdAt, files.id]);
+  const search = planSearch(context, files, query.search);
   const rows = context.db
     .select({
       file: files,
@@ -140,14 +141,14 @@ export function listFiles(context: RequestContext, query: ListFilesQuery) {
     .leftJoin(users, eq(users.id, files.uploadedById))
     .where(
       and(
-        eq(files.orgId, context.orgId),
+        matchesOrganisation(context, files, search.isSelective),
         sql`${files.kind} <> 'photo'`,
         inArray(files.readPermission, ROLE_PERMISSIONS[context.user.role]),
         query.animalId ? eq(files.animalId, query.animalId) : undefined,
         query.personId ? eq(files.personId, query.personId) : undefined,
         query.caseId ? eq(files.caseId, query.caseId) : undefined,
         query.folderId ? eq(files.folderId, query.folderId) : undefined,
-        matchesSearch(context, files, query.search),
+        search.condition,
         keyset.condition,
       ),
     )

@@ -6,7 +6,7 @@ import { addDays, countDaysBetween, getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns, toAnimalReference } from '../animals/animal-reference.ts';
 import { animals, type Animal } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
-import { matchesSearch } from '../search-index/search-index.service.ts';
+import { matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import type { LicenceStatus, ListLicencesQuery } from './licences.schemas.ts';
 import { licences, type Licence } from './licences.tables.ts';
 
@@ -64,11 +64,12 @@ export function toLicenceDetail(context: OrgContext, licence: Licence) {
   };
 }
 
+/** `condition` must include the tenant condition. */
 function selectLicencePage(
   context: OrgContext,
   query: PageQuery,
   direction: 'asc' | 'desc',
-  condition?: SQL,
+  condition: SQL | undefined,
 ) {
   const today = getToday(context);
   const keyset = createKeyset(query, direction, [licences.expiryDate, licences.id]);
@@ -82,7 +83,7 @@ function selectLicencePage(
     .from(licences)
     .innerJoin(animals, eq(animals.id, licences.animalId))
     .leftJoin(people, eq(people.id, licences.ownerId))
-    .where(and(eq(licences.orgId, context.orgId), condition, keyset.condition))
+    .where(and(condition, keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
@@ -105,10 +106,12 @@ export function countExpiringLicences(context: OrgContext): number {
 
 /** Lists the licences of living animals that are neither renewed nor voided. */
 export function listCurrentLicences(context: OrgContext, query: ListLicencesQuery) {
+  const search = planSearch(context, licences, query.search);
   const condition = and(
+    matchesOrganisation(context, licences, search.isSelective),
     isCurrentLicence,
     query.status && hasStatus(query.status, getToday(context)),
-    matchesSearch(context, licences, query.search),
+    search.condition,
   );
   return {
     ...selectLicencePage(context, query, query.status === 'expiring' ? 'asc' : 'desc', condition),
@@ -118,5 +121,6 @@ export function listCurrentLicences(context: OrgContext, query: ListLicencesQuer
 
 export function listAnimalLicences(context: OrgContext, animalId: string, query: PageQuery) {
   getRecord(context, animals, animalId);
-  return selectLicencePage(context, query, 'desc', eq(licences.animalId, animalId));
+  const condition = and(eq(licences.orgId, context.orgId), eq(licences.animalId, animalId));
+  return selectLicencePage(context, query, 'desc', condition);
 }

@@ -11,7 +11,7 @@ import { animals } from '../animals/animals.tables.ts';
 import { claimPhoto } from '../files/files.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
-import { indexRecord, matchesSearch } from '../search-index/search-index.service.ts';
+import { indexRecord, matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
 import { listMatchedReports } from './lost-report-status.ts';
 import type {
   CreateLostReportInput,
@@ -64,15 +64,16 @@ export function toLostReportDetail(context: OrgContext, report: LostReport) {
 
 export function listLostReports(context: OrgContext, query: ListLostReportsQuery) {
   const keyset = createKeyset(query, 'desc', [lostReports.date, lostReports.id]);
+  const search = planSearch(context, lostReports, query.search);
   const rows = context.db
     .select({ report: lostReports, cursor: keyset.cursor })
     .from(lostReports)
     .where(
       and(
-        eq(lostReports.orgId, context.orgId),
+        matchesOrganisation(context, lostReports, search.isSelective),
         query.status && eq(lostReports.status, query.status),
         query.kind && eq(lostReports.kind, query.kind),
-        matchesSearch(context, lostReports, query.search),
+        search.condition,
         keyset.condition,
       ),
     )
