@@ -2,11 +2,14 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create as parseFont, type Font } from 'fontkit';
 
-export type Script = 'latin' | 'arabic' | 'cjk';
+/** 'other' covers Greek, Cyrillic, Devanagari and the Latin letters that Figtree lacks. */
+export type Script = 'latin' | 'arabic' | 'cjk' | 'other';
 
 const FONT_PATHS = {
-  latin: 'noto-sans/400Regular/NotoSans_400Regular.ttf',
-  latinBold: 'noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
+  latin: 'figtree/400Regular/Figtree_400Regular.ttf',
+  latinBold: 'figtree/600SemiBold/Figtree_600SemiBold.ttf',
+  other: 'noto-sans/400Regular/NotoSans_400Regular.ttf',
+  otherBold: 'noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
   arabic: 'noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf',
   arabicBold: 'noto-sans-arabic/600SemiBold/NotoSansArabic_600SemiBold.ttf',
   cjk: 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
@@ -24,7 +27,7 @@ function loadFont(fontPath: string): Font {
   return font;
 }
 
-/** Returns the font for `script`, loading it on first use. 'latin' also covers Greek, Cyrillic and Devanagari. */
+/** Returns the font for `script`, loading it on first use. */
 export function getFont(script: Script, isBold = false): Font {
   if (script === 'cjk') {
     const font = cjkFontReference?.deref() ?? loadFont(FONT_PATHS.cjk);

@@ -26,14 +26,26 @@ function isRightToLeft(line: string): boolean {
   return countMatches(/\p{sc=Arabic}/gu) > countMatches(/\p{L}/gu) * MIN_RIGHT_TO_LEFT_FRACTION;
 }
 
+function hasGlyphs(script: Script, text: string): boolean {
+  const characters = text.match(/\P{ASCII}/gu) ?? [];
+  return characters.every((character) => getFont(script).hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+}
+
+/** Moves whole words to the 'other' font, so that no word mixes typefaces. */
+function splitOffUncoveredWords(run: TextRun): TextRun[] {
+  if (run.script !== 'latin' || hasGlyphs('latin', run.text)) return [run];
+  return run.text
+    .split(/( +)/)
+    .map((text) => ({ text, script: hasGlyphs('latin', text) ? 'latin' : 'other' }));
+}
+
 /** pdfkit omits a character that the font lacks, which would change the text silently. */
 function replaceMissingGlyphs({ text, script }: TextRun): TextRun {
-  const font = getFont(script);
-  const replacement = script === 'latin' ? '\ufffd' : '?';
+  const replacement = script === 'other' ? '\ufffd' : '?';
   return {
     script,
     text: text.replace(/\P{ASCII}/gu, (character) =>
-      font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? character : replacement,
+      hasGlyphs(script, character) ? character : replacement,
     ),
   };
 }
@@ -53,8 +65,9 @@ export function splitIntoRuns(line: string): TextRun[] {
       return CJK_PATTERN.test(text)
         ? { text, script: 'cjk' }
         : { text: reverseNumbers(text), script: 'arabic' };
-    })
+    });
+  return (isReversed ? runs.reverse() : runs)
+    .flatMap(splitOffUncoveredWords)
     .filter((run) => run.text !== '')
     .map(replaceMissingGlyphs);
-  return isReversed ? runs.reverse() : runs;
 }
