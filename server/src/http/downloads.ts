@@ -1,7 +1,14 @@
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { constants as zlibConstants } from 'node:zlib';
+import compression from 'compression';
 import type { Response } from 'express';
 import type { Download } from './route.ts';
+
+/** With Brotli's default window of 4 MiB, each thread of the pool retains about 8 MiB after a long CSV. */
+export const compressDownload = compression({
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_LGWIN]: 16 } },
+});
 
 export async function sendDownload(response: Response, download: Download): Promise<void> {
   response.attachment(download.fileName.replace(/[/\\]/g, '-'));

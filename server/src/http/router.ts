@@ -1,9 +1,8 @@
-import compression from 'compression';
 import { Router, type Request, type RequestHandler } from 'express';
 import type { Dependencies, RequestContext } from '../context.ts';
 import { runInTransaction } from '../db/connection.ts';
 import { authoriseRequest } from './authorisation.ts';
-import { sendDownload } from './downloads.ts';
+import { compressDownload, sendDownload } from './downloads.ts';
 import { NotFoundError, ValidationError } from './errors.ts';
 import { runIdempotently, type SaveResponse } from './idempotency.ts';
 import { sendJson } from './json-response.ts';
@@ -13,8 +12,6 @@ import { parseInput } from './validation.ts';
 
 /** A repeated GET or PUT succeeds by itself. A repeated PATCH would be stale, and a repeated DELETE not found. */
 const REPLAYED_METHODS: Route['method'][] = ['post', 'patch', 'delete'];
-
-const compressDownload = compression();
 
 /** React Native's FormData percent-encodes a file name. A browser sends it as it is, also with a bare "%". */
 function decodeFileName(name: string): string {
