@@ -90,9 +90,8 @@ test('a narrow list scrolls while the pointer is beside its column', async ({ pa
   const admin = await createOrganisation();
   for (let number = 1; number <= 30; number++) await admin.post('/people', { name: `Walker ${number}` });
   await openApp(page, admin, '/admin/activity');
-  const firstName = await getVisibleText(page, /^Walker \d+$/)
-    .first()
-    .innerText();
+  const newestEntry = getVisibleText(page, /Walker 30/);
+  await expect(newestEntry).toBeInViewport();
 
   await page.mouse.move(1400, 500);
   await page.mouse.wheel(0, 800);
