@@ -43,11 +43,18 @@ function RecentNote({ note }: { note: CareEntry }) {
 }
 
 export function RoundAnimalCard({ animal, isEditable, onOpen, onAddNote }: RoundAnimalCardProps) {
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const columnClass = isWide ? 'flex-1 gap-2.5' : 'gap-2.5';
   const subtitle = animal.isFostered
     ? t('rounds.inFosterHome')
     : animal.diet || t(`labels.species.${animal.species}`);
+  const warningBadges = animal.warnings.length > 0 && (
+    <View className="max-w-full flex-row flex-wrap gap-1">
+      {animal.warnings.map((warning) => (
+        <Badge key={warning} label={warning} tone="warning" icon="warning" />
+      ))}
+    </View>
+  );
   return (
     <Card className={isWide ? 'flex-row items-center gap-6' : 'gap-2.5'}>
       <View className={columnClass}>
@@ -63,11 +70,7 @@ export function RoundAnimalCard({ animal, isEditable, onOpen, onAddNote }: Round
                 <AppText variant="rowTitle" className="max-w-full">
                   {joinDetails(animal.kennelCode, animal.displayName)}
                 </AppText>
-                <View className="max-w-full flex-row flex-wrap gap-1">
-                  {animal.warnings.map((warning) => (
-                    <Badge key={warning} label={warning} tone="warning" icon="warning" />
-                  ))}
-                </View>
+                {!hasLargeText && warningBadges}
               </View>
               <AppText variant="caption" color="textMuted">
                 {subtitle}
@@ -84,6 +87,7 @@ export function RoundAnimalCard({ animal, isEditable, onOpen, onAddNote }: Round
             </View>
           )}
         </View>
+        {hasLargeText && warningBadges}
         {animal.recentNote && <RecentNote note={animal.recentNote} />}
       </View>
       <View className={columnClass}>
