@@ -39,7 +39,8 @@ export function ListRow({
   const chevron = onPress && !control && <Icon name="chevron-forward" size={18} />;
   const contentClass = clsx(
     'min-h-14 flex-row items-center gap-3 py-3',
-    hasLargeText ? 'shrink grow basis-2/3' : 'flex-1',
+    // Without `shrink`: Yoga never wraps a row whose only flexible child both grows and shrinks.
+    hasLargeText ? 'w-2/3 grow' : 'flex-1',
   );
   const content = (
     <>

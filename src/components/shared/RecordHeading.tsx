@@ -20,7 +20,7 @@ export function RecordHeading({ icon, tone, kindLabel, badge, title, subtitle }:
     <View className="py-3.5">
       <View className="mb-2.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         <IconTile icon={icon} tone={tone} />
-        <AppText variant="label" color="textMuted" className="shrink grow">
+        <AppText variant="label" color="textMuted" className="max-w-full grow">
           {kindLabel}
         </AppText>
         {badge}
