@@ -16,6 +16,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-file-system', () => jest.requireActual('./mocks/expo-file-system'));
 jest.mock('expo-notifications', () => jest.requireActual('./mocks/expo-notifications'));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
@@ -31,15 +32,6 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { version: '1.0.0', extra: { serverUrl: process.env.TEST_SERVER_URL } } },
 }));
-
-jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = jest.requireActual('node:crypto');
-  return {
-    randomUUID,
-    CryptoDigestAlgorithm: { SHA384: 'SHA-384' },
-    digestStringAsync: async (algorithm, data) => createHash(algorithm).update(data).digest('hex'),
-  };
-});
 
 jest.mock('expo-image', () => {
   const { View } = jest.requireActual('react-native');
