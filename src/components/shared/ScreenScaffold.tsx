@@ -37,7 +37,7 @@ export function ScreenScaffold({
   children,
   ...headerProps
 }: ScreenScaffoldProps) {
-  const { isWide, isDesktop, gutter } = useLayout();
+  const { isWide, isDesktop } = useLayout();
   const insets = useSafeAreaInsets();
   const hasTabBar = isTabRoute(useRoute().name) && !isWide;
   const bottomInset = hasTabBar || footer ? 0 : insets.bottom;
