@@ -20,7 +20,7 @@ test('cases', async ({ page }) => {
   await saveScreenshot(page, 'officer/case');
   await getControl(page, 'Notes', 'tab').click();
   await saveScreenshot(page, 'officer/case-notes');
-  await getControl(page, 'Photos and files', 'tab').click();
+  await getControl(page, 'Files', 'tab').click();
   await saveScreenshot(page, 'officer/case-files');
   await getControl(page, 'Mileage', 'tab').click();
   await saveScreenshot(page, 'officer/case-mileage');

@@ -15,7 +15,7 @@ export const cases = {
   titlePlaceholder: 'Two dogs without shelter',
   summary: 'Summary',
   opened: 'Opened',
-  tabs: { overview: 'Overview', notes: 'Notes', files: 'Photos and files', mileage: 'Mileage' },
+  tabs: { overview: 'Overview', notes: 'Notes', files: 'Files', mileage: 'Mileage' },
   animalCount_one: '{{count, number}} animal',
   animalCount_other: '{{count, number}} animals',
   offenderCount_one: '{{count, number}} offender',

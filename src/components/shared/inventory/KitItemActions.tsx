@@ -35,7 +35,7 @@ export function KitItemActions({ item }: { item: InventoryItem }) {
     <View className="px-3.5 pb-3.5">
       {/* Each button keeps its cell, so a repeated tap cannot land on the other one. */}
       <Grid columnCount={2}>
-        <View>
+        <View className="min-h-11">
           {canDeduct && (
             <Button
               label={t('inventory.kit.useOne')}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { InventoryItem } from '@/services/api';
 import { AppText } from '../AppText';
@@ -19,7 +18,6 @@ interface StockItemCardProps {
 
 export function StockItemCard({ item, onPress, children }: StockItemCardProps) {
   const badge = getStockBadge(item);
-  const { hasLargeText } = useLayout();
   return (
     <Card isPadded={false}>
       <Pressable
@@ -29,9 +27,7 @@ export function StockItemCard({ item, onPress, children }: StockItemCardProps) {
       >
         <IconTile {...CATEGORY_TILES[item.category]} size={48} />
         <View className="flex-1 gap-1">
-          <View
-            className={hasLargeText ? 'items-start' : 'min-h-6 flex-row items-center justify-between gap-2'}
-          >
+          <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <AppText variant="rowTitle" className="shrink">
               {item.name}
             </AppText>

@@ -75,7 +75,11 @@ export function LedgerRow({
       }
     >
       {description ? (
-        <AppText variant="caption" color="textMuted" numberOfLines={isVoid || hasLargeText ? 3 : 1}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={isVoid || hasLargeText || !rowProps.onPress ? 3 : 1}
+        >
           {description}
         </AppText>
       ) : null}

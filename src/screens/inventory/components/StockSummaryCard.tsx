@@ -6,6 +6,7 @@ import { Card } from '@/components/shared/Card';
 import { IconTile } from '@/components/shared/IconTile';
 import { CATEGORY_TILES, formatQuantity, getStockBadge } from '@/components/shared/inventory/stock-display';
 import { StockLevelBar } from '@/components/shared/inventory/StockLevelBar';
+import { useLayout } from '@/hooks/useLayout';
 import { t } from '@/i18n';
 import type { InventoryItem } from '@/services/api';
 
@@ -13,10 +14,13 @@ import type { InventoryItem } from '@/services/api';
 const MAX_HEADER_NAME_LENGTH = 32;
 
 export function StockSummaryCard({ item, onRecount }: { item: InventoryItem; onRecount?: () => void }) {
+  const { isWide } = useLayout();
   const badge = getStockBadge(item);
   return (
     <Card className="gap-3">
-      {item.name.length > MAX_HEADER_NAME_LENGTH && <AppText variant="rowTitle">{item.name}</AppText>}
+      {!isWide && item.name.length > MAX_HEADER_NAME_LENGTH && (
+        <AppText variant="rowTitle">{item.name}</AppText>
+      )}
       <View className="flex-row items-center gap-3">
         <IconTile {...CATEGORY_TILES[item.category]} size={56} />
         <View className="flex-1">

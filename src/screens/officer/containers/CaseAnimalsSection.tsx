@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AnimalLinkRow } from '@/components/shared/AnimalLinkRow';
-import { AnimalPhoto } from '@/components/shared/AnimalPhoto';
 import { AnimalPickerSheet } from '@/components/shared/animals/AnimalPickerSheet';
+import { getSecondaryId } from '@/components/shared/animals/animal-text';
 import { AnimalStatusBadge } from '@/components/shared/animals/AnimalStatusBadge';
 import { HoldBadge } from '@/components/shared/holds/HoldBadge';
 import { IconButton } from '@/components/shared/IconButton';
@@ -16,9 +16,10 @@ import { formatDate, joinDetails } from '@/lib/format';
 import { addCaseAnimalMutation, removeCaseAnimalMutation, type Case } from '@/services/api';
 import { useUnlinkAction } from '../useUnlinkAction';
 
-function describeAnimal({ displayName, shortId, species, intakeDate }: Case['animals'][number]): string {
+function describeAnimal(animal: Case['animals'][number]): string {
+  const { species, intakeDate } = animal;
   return joinDetails(
-    displayName !== shortId && shortId,
+    getSecondaryId(animal),
     intakeDate ? t('cases.takenIn', { date: formatDate(intakeDate) }) : t(`labels.species.${species}`),
   );
 }
@@ -55,7 +56,6 @@ export function CaseAnimalsSection({
             key={animal.id}
             animal={animal}
             subtitle={describeAnimal(animal)}
-            leading={<AnimalPhoto animal={animal} size={64} />}
             control={
               canEdit && (
                 <IconButton
