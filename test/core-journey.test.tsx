@@ -150,8 +150,8 @@ describe('a signature made offline', () => {
     expect(await listQueuedSignatureKeys()).toEqual([]);
   });
 
-  it('is neither shown to nor sent by another organisation', async () => {
-    await signOffline();
+  it('is neither shown to nor sent by another organisation, and its MAC key is removed', async () => {
+    const { outcome } = await signOffline();
     setNetworkAvailable(true);
 
     await switchAccount(await createOrganisation());
@@ -159,6 +159,8 @@ describe('a signature made offline', () => {
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
     expect(await listQueuedSignatureKeys()).toHaveLength(1);
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(storedEntries.join()).not.toContain(outcome.contract.macKey);
   });
 
   it('hides the reason for a refusal from a volunteer, and shows it to the next coordinator', async () => {

@@ -1,6 +1,8 @@
+import { hmac } from '@noble/hashes/hmac';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isAxiosError } from 'axios';
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import {
   forwardSignature,
   getOutcomeOptions,
@@ -67,8 +69,8 @@ export async function removeQueuedSignature(entry: QueuedSignature): Promise<voi
   await loadQueuedSignatures();
 }
 
-export function computeSignatureMac(macKey: string, signature: Signature): Promise<string> {
-  return digestStringAsync(CryptoDigestAlgorithm.SHA384, macKey + JSON.stringify(signature));
+export function computeSignatureMac(macKey: string, signature: Signature): string {
+  return bytesToHex(hmac(sha256, macKey, JSON.stringify(signature)));
 }
 
 async function sendAsCollector({ contractId, outcomeId, signature }: QueuedSignature): Promise<void> {

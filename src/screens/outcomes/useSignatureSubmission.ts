@@ -31,7 +31,7 @@ export function useSignatureSubmission({ outcome, contract }: ContractProps) {
         title: formatContractSubject(outcome, contract.type),
         animal: outcome.animal,
         signature,
-        mac: await computeSignatureMac(contract.macKey ?? '', signature),
+        mac: computeSignatureMac(contract.macKey ?? '', signature),
       };
       await storeQueuedSignature(entry);
       return onlineManager.isOnline() ? sendQueuedSignature(entry, user.id) : 'deferred';

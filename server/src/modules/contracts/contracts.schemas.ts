@@ -58,7 +58,8 @@ export const forwardedSignatureSchema = z.object({
   collectorId: idSchema,
   /** The Signature as JSON text, because `mac` covers its exact bytes. */
   signatureJson: z.string().max(MAX_SIGNATURE_JSON_LENGTH),
-  mac: z.hash('sha384'),
+  /** The HMAC-SHA256 of `signatureJson` under the collector's `macKey`. */
+  mac: z.hash('sha256'),
 });
 
 export type ForwardedSignatureInput = z.output<typeof forwardedSignatureSchema>;

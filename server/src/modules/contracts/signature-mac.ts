@@ -1,4 +1,4 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import type { Dependencies } from '../../context.ts';
 
 // The collector's device stores a message authentication code (MAC) with a signature, and not the key. A colleague
@@ -12,7 +12,6 @@ export function deriveMacKey(
   return createHmac('sha256', encryptionKey).update(`signature:${contractId}:${collectorId}`).digest('hex');
 }
 
-/** The app has a digest function but no HMAC. SHA-384 resists length extension, so a prefixed key suffices. */
 export function computeSignatureMac(macKey: string, signatureJson: string): string {
-  return createHash('sha384').update(macKey).update(signatureJson).digest('hex');
+  return createHmac('sha256', macKey).update(signatureJson).digest('hex');
 }

@@ -19,7 +19,7 @@ function AnimalCardText({ animal, maxLineCount }: { animal: AnimalSummary; maxLi
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="rowTitle" numberOfLines={maxLineCount} className="shrink">
+        <AppText variant="rowTitle" numberOfLines={maxLineCount} className="max-w-full">
           {animal.displayName}
         </AppText>
         <AnimalStateBadge animal={animal} />

@@ -9,7 +9,7 @@ export function AnimalHeading({ animal }: { animal: Animal }) {
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} className="shrink grow">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} className="max-w-full grow">
           {animal.displayName}
         </AppText>
         <StatusAndHoldBadges animal={animal} />
