@@ -11,6 +11,8 @@ const VIDEO_ASPECT_RATIO = 0.5;
 /** Below this width the captions are too small to read. */
 const MIN_WIDTH = 240;
 const MAX_WIDTH = 390;
+/** Leaves a readable column for the steps beside the video. */
+const MAX_TABLET_WIDTH = 300;
 /** The window height that the header and the margins occupy. On a phone it includes the next heading. */
 const RESERVED_HEIGHTS = { phone: 156, desktop: 210 };
 
@@ -23,13 +25,14 @@ interface PlayerFrameProps {
 
 /** Shows the whole portrait video without scrolling, under its poster until playback starts. */
 export function PlayerFrame({ video, player, hasStarted, isLoading }: PlayerFrameProps) {
-  const { isDesktop, gutter } = useLayout();
+  const { isWide, isDesktop, gutter } = useLayout();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const availableHeight = windowSize.height - insets.top - RESERVED_HEIGHTS[isDesktop ? 'desktop' : 'phone'];
+  const maxWidth = isWide && !isDesktop ? MAX_TABLET_WIDTH : MAX_WIDTH;
   const width = Math.max(
     MIN_WIDTH,
-    Math.min(MAX_WIDTH, windowSize.width - 3 * gutter, Math.floor(availableHeight * VIDEO_ASPECT_RATIO)),
+    Math.min(maxWidth, windowSize.width - 3 * gutter, Math.floor(availableHeight * VIDEO_ASPECT_RATIO)),
   );
 
   return (
