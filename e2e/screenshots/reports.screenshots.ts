@@ -33,7 +33,7 @@ test('further reports', async ({ page }) => {
   await saveScreenshot(page, 'reports/time');
   await page.goto('/reports/shelter-animals-count');
   await saveScreenshot(page, 'reports/shelter-animals-count');
-  await getVisibleText(page, 'Relinquished by owner').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'Shelter euthanasia').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'reports/shelter-animals-count-table');
 });
 

@@ -41,7 +41,7 @@ export function FeedSummary({ feed }: { feed: FeedStatus }) {
       </View>
       <View className="gap-2">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText variant="rowTitle" className="shrink">
+          <AppText variant="rowTitle" className="max-w-full">
             {t('feeds.readyCount', { count: eligibleCount })}
           </AppText>
           {excludedCount > 0 && (

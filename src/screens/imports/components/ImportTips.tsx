@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 
 const TIPS = [
   { key: 'animals', icon: 'paw-outline', tone: 'success' },
+  { key: 'outcomes', icon: 'heart-outline', tone: 'warning' },
   { key: 'people', icon: 'people-outline', tone: 'info' },
   { key: 'formats', icon: 'document-text-outline', tone: 'tertiary' },
 ] as const;

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedGroup } from '@/components/shared/PagedGroup';
@@ -45,12 +46,14 @@ export function ImportScreen() {
       }
     >
       {query.data?.length === 0 ? (
-        <EmptyState
-          icon="cloud-upload"
-          animals={['beagle', 'greyCat']}
-          title={t('imports.introTitle')}
-          message={t('imports.introMessage')}
-        />
+        <View className="-my-6">
+          <EmptyState
+            icon="cloud-upload"
+            animals={['beagle', 'greyCat']}
+            title={t('imports.introTitle')}
+            message={t('imports.introMessage')}
+          />
+        </View>
       ) : (
         <Section title={t('imports.history')}>
           <PagedGroup

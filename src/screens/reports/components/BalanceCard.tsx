@@ -9,6 +9,9 @@ import { formatNumber } from '@/lib/format';
 import type { ReportSummary } from '@/services/api';
 import type { StaySelection } from '../report-filters';
 
+/** The largest scale at which the four labels fit on one line. */
+const MAX_INLINE_FONT_SCALE = 1.1;
+
 interface BalanceCardProps {
   counts: Pick<ReportSummary, 'openingCount' | 'intakeCount' | 'outcomeCount' | 'closingCount'>;
   note?: string;
@@ -53,7 +56,12 @@ export function BalanceCard({ counts, note, onOpenStays }: BalanceCardProps) {
                 {operator && hasLargeText ? `${operator} ` : ''}
                 {formatNumber(count)}
               </AppText>
-              <AppText variant="caption" color="textMuted" className="text-center">
+              <AppText
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={hasLargeText ? undefined : MAX_INLINE_FONT_SCALE}
+                className="text-center"
+              >
                 {label}
               </AppText>
             </Pressable>

@@ -19,7 +19,7 @@ export function ReportFilterBar({ filters, onChange }: ReportFilterBarProps) {
     <View className={isWide ? 'flex-row flex-wrap items-center justify-between gap-2' : 'gap-2'}>
       <DateRangeChips value={filters} onChange={(range) => onChange({ ...filters, ...range })} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <AppText variant="label" color="textMuted" className="shrink">
+        <AppText variant="label" color="textMuted" className="max-w-full">
           {formatDateRange(filters)}
         </AppText>
         <OptionChip

@@ -67,7 +67,7 @@ export function SacMatrix({ measure, rows, onOpenStays }: SacMatrixProps) {
             key={column}
             variant="badge"
             color="textMuted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={hasLargeText ? MAX_FONT_SCALE : 1}
             className={`text-center ${cellClass}`}
           >
             {t(`reports.sac.columns.${column}`)}
