@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createAccount, createOrganisation } from '../dev/test-api';
+import { createAccount } from '../dev/test-api';
 import {
   expect,
   fillField,
