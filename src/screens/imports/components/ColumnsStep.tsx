@@ -11,12 +11,6 @@ import { toOptions } from '@/lib/options';
 import { isRequiredFieldMissing, type MappingStepProps } from '../import-steps';
 import { MappingRow } from './MappingRow';
 
-const RECORD_TYPE_ICONS = {
-  animals: 'paw-outline',
-  outcomes: 'heart-outline',
-  people: 'people-outline',
-} as const;
-
 export function ColumnsStep({ record, onChange }: MappingStepProps) {
   const { mapping, preview, options } = record;
   const [editedIndex, setEditedIndex] = useState<number>();
@@ -56,7 +50,6 @@ export function ColumnsStep({ record, onChange }: MappingStepProps) {
             <Chip
               key={value}
               label={label}
-              icon={RECORD_TYPE_ICONS[value]}
               isFlexible
               isSelected={value === mapping.recordType}
               onPress={() => onChange({ recordType: value })}
