@@ -11,8 +11,8 @@ import {
   lte,
   not,
   notInArray,
-  or,
   sql,
+  type SQL,
 } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { countWhere } from '../../db/expressions.ts';
@@ -30,16 +30,15 @@ const LONGEST_STAY_COUNT = 10;
 /** Averages, per stay, the time in each step over the periods that ended within `query`. */
 function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport['steps'] {
   const { startsAt, endsAt } = toInstantRange(query.startDate, query.endDate, context.organisation.timezone);
-  const excludedStayIds = context.db
-    .select({ id: stays.id })
-    .from(stays)
-    .where(
-      and(
-        eq(stays.orgId, context.orgId),
-        or(isNull(stays.outcomeDate), gte(stays.outcomeDate, query.startDate)),
-        not(isReportedStay(query.species)),
-      ),
-    );
+  const selectExcludedStayIds = (outcomeCondition: SQL) =>
+    context.db
+      .select({ id: stays.id })
+      .from(stays)
+      .where(and(eq(stays.orgId, context.orgId), outcomeCondition, not(isReportedStay(query.species))));
+  // Each half is one range of an index. Their disjunction would scan the whole history.
+  const excludedStayIds = selectExcludedStayIds(isNull(stays.outcomeDate)).unionAll(
+    selectExcludedStayIds(gte(stays.outcomeDate, query.startDate)),
+  );
   const stepIds = context.db
     .select({ id: workflowSteps.id })
     .from(workflowSteps)
