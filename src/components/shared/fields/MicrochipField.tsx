@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { t } from '@/i18n';
 import { countMicrochipCharacters, hasUnusualLength } from '@/lib/microchip';
+import { canScanBarcodes } from '@/services/device/camera-support';
 import { BarcodeViewfinder } from '../BarcodeViewfinder';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
@@ -37,7 +38,9 @@ export function MicrochipField<Values extends FieldValues>({ hint, ...fieldProps
             : hint
         }
         accessory={
-          <IconButton icon="barcode-outline" label={t('camera.scanMicrochip')} onPress={openScanner} />
+          canScanBarcodes && (
+            <IconButton icon="barcode-outline" label={t('camera.scanMicrochip')} onPress={openScanner} />
+          )
         }
       />
       {isScanning && (
