@@ -5,7 +5,7 @@ import type { Invoice, InvoiceLine } from './invoices.tables.ts';
 /** Returns `cents × factor ÷ divisor`, rounded half up. The intermediate product can exceed 2^53. */
 function scaleCents(cents: number, factor: number, divisor: number): number {
   const denominator = BigInt(divisor * THOUSANDTHS_PER_UNIT);
-  return Number((BigInt(cents) * BigInt(toThousandths(factor)) + denominator / 2n) / denominator);
+  return Number((BigInt(cents) * BigInt(toThousandths(factor)) + denominator / BigInt(2)) / denominator);
 }
 
 export function calculateTaxCents(taxableCents: number, taxRatePercent: number): number {
