@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { holds } from '../src/modules/holds/holds.tables.ts';
 import { notifications } from '../src/modules/notifications/notifications.tables.ts';
-import { SAMPLE_ROW_COUNT } from '../src/modules/search-index/search-index.service.ts';
 import { tasks } from '../src/modules/tasks/tasks.tables.ts';
 import {
   ADOPTED_ROW,
@@ -28,7 +27,7 @@ describe('import of animals', () => {
 
   it('adds the animals of a file that takes several slices to the trigram index', async () => {
     const client = await createTestClient();
-    const rows = Array<string>(SAMPLE_ROW_COUNT).fill(',Rex,Dog,2024-01-05,Stray,2024-01-20,Adoption');
+    const rows = Array<string>(400).fill(',Rex,Dog,2024-01-05,Stray,2024-01-20,Adoption');
 
     await importFile(client, createStayCsv(...rows, ADOPTED_ROW));
 

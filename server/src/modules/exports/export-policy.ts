@@ -71,6 +71,7 @@ export const WITHHELD_TABLES = [
   'job_runs',
   'record_counts',
   'search_entries',
+  'search_scopes',
   'sequences',
 ];
 

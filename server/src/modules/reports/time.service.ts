@@ -19,7 +19,7 @@ import { countWhere } from '../../db/expressions.ts';
 import { getToday, toInstantRange } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
 import { tasks } from '../tasks/tasks.tables.ts';
-import { stepPeriods, workflowSteps } from '../workflow/workflow.tables.ts';
+import { stepPeriodDays, stepPeriods, workflowSteps } from '../workflow/workflow.tables.ts';
 import { listReportStays } from './report-stays.service.ts';
 import type { ReportQuery, TimeReport } from './reports.schemas.ts';
 import { calculateRatio } from './statistics.ts';
@@ -47,9 +47,7 @@ function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport[
     .select({
       stepId: stepPeriods.stepId,
       stayCount: countDistinct(stepPeriods.stayId).as('stay_count'),
-      totalDays: sql<number>`sum(julianday(${stepPeriods.leftAt}) - julianday(${stepPeriods.enteredAt}))`.as(
-        'total_days',
-      ),
+      totalDays: sql<number>`sum(${stepPeriodDays})`.as('total_days'),
     })
     .from(stepPeriods)
     .where(

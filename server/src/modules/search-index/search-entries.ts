@@ -1,25 +1,48 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../../db/connection.ts';
-import { searchEntries } from './search-index.tables.ts';
+import { searchEntries, searchScopes } from './search-index.tables.ts';
 
 type SearchEntry = Omit<typeof searchEntries.$inferSelect, 'id'>;
 
 const batchedEntries = new WeakMap<Database, SearchEntry[]>();
 
-// Without `where true`, SQLite reads `on conflict` as the start of a join condition.
+const scopeStartId = sql`(${searchScopes.id} << 32)`;
+
+/** True when `entryId` is in the range of the current row of `searchScopes`. */
+export function isInScopeRange(entryId: SQLWrapper): SQL {
+  return sql`${entryId} between ${scopeStartId} and ${scopeStartId} + 0xffffffff`;
+}
+
+const entryValues = sql`json_each(${sql.placeholder('entries')})`;
+
+// Without a `where` clause, SQLite reads `on conflict` as the start of a join condition.
+const getScopeInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(searchScopes)
+    .select(sql`select null, value ->> 'orgId', value ->> 'entity' from ${entryValues} where true`)
+    .onConflictDoNothing()
+    .prepare(),
+);
+
+const lastEntryId = sql`(
+  select coalesce(max(${searchEntries.id}), ${scopeStartId}) from ${searchEntries} where ${isInScopeRange(searchEntries.id)})`;
+
 const getUpsertQuery = definePreparedQuery((db) =>
   db
     .insert(searchEntries)
     .select(
-      sql`select null, value ->> 'orgId', value ->> 'entity', value ->> 'recordId', value ->> 'terms'
-        from json_each(${sql.placeholder('entries')}) where true`,
+      sql`select ${lastEntryId} + 1 + key, value ->> 'orgId', value ->> 'entity', value ->> 'recordId', value ->> 'terms'
+        from ${entryValues} cross join ${searchScopes}
+        where ${searchScopes.orgId} = value ->> 'orgId' and ${searchScopes.entity} = value ->> 'entity'`,
     )
     .onConflictDoUpdate({ target: searchEntries.recordId, set: { terms: sql`excluded.terms` } })
     .prepare(),
 );
 
 function upsertEntries(db: Database, entries: SearchEntry[]): void {
-  getUpsertQuery(db).run({ entries: JSON.stringify(entries) });
+  const parameters = { entries: JSON.stringify(entries) };
+  getScopeInsertQuery(db).run(parameters);
+  getUpsertQuery(db).run(parameters);
 }
 
 export function saveSearchEntry(db: Database, entry: SearchEntry): void {

@@ -4,16 +4,13 @@ import type { OrgContext } from '../../context.ts';
 import { defineTableQuery } from '../../db/connection.ts';
 import type { TenantTable } from '../../db/records.ts';
 import { normaliseText } from '../../lib/text.ts';
-import { saveSearchEntry } from './search-entries.ts';
-import { searchEntries } from './search-index.tables.ts';
+import { isInScopeRange, saveSearchEntry } from './search-entries.ts';
+import { searchEntries, searchScopes } from './search-index.tables.ts';
 
 const TRIGRAM_LENGTH = 3;
 const HYPHEN_BETWEEN_WORDS = /(?<=[\p{L}\p{M}]{2})\p{Pd}(?=\p{L})/gu;
 /** At 50,000 records, listing this many matches costs about as much as scanning for one page of them. */
 export const MAX_LISTED_MATCH_COUNT = 200;
-export const SAMPLE_ROW_COUNT = 400;
-/** With this many matches in the sample, a scan fills a page within about 5,000 rows. */
-const MIN_FREQUENT_MATCH_COUNT = 4;
 
 type SearchableTable = TenantTable & { searchTerms: AnySQLiteColumn };
 
@@ -73,27 +70,17 @@ function containsEveryWord(terms: AnySQLiteColumn, words: string[]): SQL | undef
   );
 }
 
-/**
- * True when the organisation has few rows in `table`, or `words` are frequent in a sample of them. The trigram index is
- * then the slower way, because it also visits the matches in every other table and organisation.
- */
-function isScanFaster(context: OrgContext, table: SearchableTable, words: string[]): boolean {
-  const { rowCount, matchCount } = context.db.get<{ rowCount: number; matchCount: number }>(sql`
-    select count(*) as rowCount, total(is_match) as matchCount
-    from (select ${containsEveryWord(table.searchTerms, words)} as is_match from ${table}
-      where ${table.orgId} = ${context.orgId} limit ${SAMPLE_ROW_COUNT})`);
-  return rowCount < SAMPLE_ROW_COUNT || matchCount >= MIN_FREQUENT_MATCH_COUNT;
-}
-
 /** Returns the ids of the matching records, or null when `table` should be scanned for them. */
 function listMatchingIds(context: OrgContext, table: SearchableTable, words: string[]): string[] | null {
   if (words.length === 0) return [];
   const phrases = words.filter((word) => [...word].length >= TRIGRAM_LENGTH).map((word) => `"${word}"`);
-  if (phrases.length === 0 || isScanFaster(context, table, words)) return null;
+  if (phrases.length === 0) return null;
   const rows = context.db.values<[string]>(sql`
     select ${searchEntries.recordId}
-    from search_trigrams(${phrases.join(' ')}) cross join ${searchEntries} on ${searchEntries.id} = search_trigrams.rowid
-    where ${searchEntries.orgId} = ${context.orgId} and ${searchEntries.entity} = ${getTableName(table)}
+    from ${searchScopes}
+    cross join search_trigrams(${phrases.join(' ')}) on ${isInScopeRange(sql`search_trigrams.rowid`)}
+    cross join ${searchEntries} on ${searchEntries.id} = search_trigrams.rowid
+    where ${searchScopes.orgId} = ${context.orgId} and ${searchScopes.entity} = ${getTableName(table)}
       and ${containsEveryWord(searchEntries.terms, words)}
     limit ${MAX_LISTED_MATCH_COUNT + 1}`);
   return rows.length > MAX_LISTED_MATCH_COUNT ? null : rows.flat();

@@ -43,6 +43,8 @@ export const taskTemplates = sqliteTable(
   ],
 );
 
+export const stepPeriodDays = sql`julianday(left_at) - julianday(entered_at)`;
+
 /** One uninterrupted period that a stay spent in a step. `leftAt` is null for the current step. */
 export const stepPeriods = sqliteTable(
   'step_periods',
@@ -60,7 +62,7 @@ export const stepPeriods = sqliteTable(
     index('step_periods_stay').on(table.stayId, table.orgId),
     index('step_periods_step').on(table.orgId, table.leftAt, table.stepId, table.enteredAt, table.stayId),
     index('step_periods_duration')
-      .on(table.stepId, table.leftAt, table.enteredAt, table.stayId)
+      .on(table.stepId, table.leftAt, stepPeriodDays, table.stayId)
       .where(sql`left_at is not null`),
   ],
 );

@@ -19,6 +19,14 @@ CREATE TABLE `import_pending_intakes` (
 	FOREIGN KEY (`source_person_id`,`org_id`) REFERENCES `people`(`id`,`org_id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `search_scopes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`org_id` text NOT NULL,
+	`entity` text NOT NULL,
+	FOREIGN KEY (`org_id`) REFERENCES `organisations`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_scopes_entity` ON `search_scopes` (`org_id`,`entity`);--> statement-breakpoint
 DROP INDEX `files_created`;--> statement-breakpoint
 ALTER TABLE `files` ADD `unreferenced_since` text;--> statement-breakpoint
 CREATE INDEX `files_kind` ON `files` (`org_id`,`kind`,`created_at`,`size`);--> statement-breakpoint
@@ -61,6 +69,8 @@ DROP INDEX `outcomes_active_foster`;--> statement-breakpoint
 CREATE INDEX `outcomes_active_foster` ON `outcomes` (`org_id`,`type`,`status`,`end_date`,`date`,`created_at`,`id`,`person_id`) WHERE type = 'foster' and status = 'completed' and end_date is null;--> statement-breakpoint
 DROP INDEX `tasks_open`;--> statement-breakpoint
 CREATE INDEX `tasks_open` ON `tasks` (`org_id`,`due_at`,`sequence_number`,`assignee_id`,`role`,`is_overdue_notified`,`status`) WHERE status in ('open', 'in_progress');--> statement-breakpoint
+DROP INDEX `step_periods_duration`;--> statement-breakpoint
+CREATE INDEX `step_periods_duration` ON `step_periods` (`step_id`,`left_at`,julianday(left_at) - julianday(entered_at),`stay_id`) WHERE left_at is not null;--> statement-breakpoint
 CREATE INDEX `donations_year` ON `donations` (`org_id`,cast(date as integer),`voided_at`,`person_id`,`amount_cents`);--> statement-breakpoint
 CREATE INDEX `inventory_items_low_stock` ON `inventory_items` (`org_id`,`sort_key`,`id`) WHERE archived_at is null and quantity <= reorder_at;--> statement-breakpoint
 CREATE INDEX `reminders_lead_time` ON `reminders` (`org_id`,`remind_minutes`);
