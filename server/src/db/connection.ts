@@ -5,6 +5,8 @@ import { drizzle } from 'drizzle-orm/better-sqlite3';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 const MAX_CACHED_STATEMENT_COUNT = 300;
+/** With the default of 1,000, nearly every slice of an import is followed by a checkpoint. */
+const CHECKPOINT_PAGE_COUNT = 8000;
 
 /**
  * Drizzle prepares a statement for each query that it runs, and a statement's native memory is released only by
@@ -31,6 +33,7 @@ export function openDatabase(filePath: string) {
   mkdirSync(path.dirname(filePath), { recursive: true });
   const client = new StatementCachingClient(filePath);
   client.pragma('journal_mode = WAL');
+  client.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   client.pragma('synchronous = FULL');
   client.pragma('foreign_keys = ON');
   return drizzle({ client, casing: 'snake_case' });

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 25;
+const SLICE_DURATION_MS = 50;
 
 export function createSliceTimer() {
   let deadline = performance.now() + SLICE_DURATION_MS;

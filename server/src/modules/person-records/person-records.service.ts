@@ -33,8 +33,9 @@ function selectSourceRows(context: RequestContext, source: RecordSource): SQL {
 }
 
 function countRecordsByKind(context: RequestContext, records: SQL) {
+  // With `count(*)`, SQLite prefers a scan of a narrow covering index to the index on the person.
   const rows = context.db
-    .select({ kind: recordColumns.kind, count: count() })
+    .select({ kind: recordColumns.kind, count: count(recordColumns.id) })
     .from(records)
     .groupBy(recordColumns.kind)
     .all();
