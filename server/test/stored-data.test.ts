@@ -11,6 +11,7 @@ import { createDiskFileStore } from '../src/integrations/file-store.ts';
 import { listOrphanedKeys } from '../src/jobs/orphaned-files.ts';
 import { hashSha256 } from '../src/lib/tokens.ts';
 import { animals } from '../src/modules/animals/animals.tables.ts';
+import { expenses } from '../src/modules/expenses/expenses.tables.ts';
 import { files } from '../src/modules/files/files.tables.ts';
 import { createSession } from '../src/modules/sessions/sessions.service.ts';
 import { users } from '../src/modules/users/users.tables.ts';
@@ -20,12 +21,13 @@ import { createTestServer } from './support/test-server.ts';
 const DUMPS_DIRECTORY = path.join(import.meta.dirname, 'fixtures/dumps');
 const versions = readdirSync(DUMPS_DIRECTORY).filter((name) => !name.startsWith('.'));
 
-/** Returns a query per table that selects the columns which the table has now, in a stable order. */
+/** Returns a query per table that selects its current columns, in a stable order. Derived search data is left out. */
 function listRowQueries(db: Database): string[] {
   return listTableNames(db)
-    .filter((tableName) => tableName !== '__drizzle_migrations')
+    .filter((tableName) => !['__drizzle_migrations', 'search_entries'].includes(tableName))
     .map((tableName) => {
       const columnList = listColumnNames(db, tableName)
+        .filter((name) => name !== 'search_terms')
         .map((name) => `"${name}"`)
         .join(', ');
       return `select ${columnList} from "${tableName}" order by ${columnList}`;
@@ -110,6 +112,23 @@ describe.each(versions)('the dump of version %s', (version) => {
       expect(items).toContainEqual(expect.objectContaining({ id }));
       expect(await getSuccessBody(client.get(`/animals/${id}`))).toMatchObject({ shortId, name });
     }
+  });
+
+  it('counts its animals', async () => {
+    const { db, client } = await serveMigratedDump();
+
+    const { animalCount } = await getSuccessBody(client.get('/export/summary'));
+
+    expect(animalCount).toBe(db.select().from(animals).all().length);
+  });
+
+  it('finds its expenses', async () => {
+    const { db, client } = await serveMigratedDump();
+    const [{ id, description }] = db.select().from(expenses).all();
+
+    const { items } = await getSuccessBody(client.get('/expenses', { search: description }));
+
+    expect(items).toContainEqual(expect.objectContaining({ id }));
   });
 
   it('contains no password hash and no link with a token', () => {

@@ -33,13 +33,17 @@ function listInsertStatements(db: Database, tableName: string): string[] {
   return rows.map((row) => `INSERT INTO "${tableName}" VALUES(${row})`);
 }
 
-/** Returns SQL text that recreates `db`. The search index is filled by its triggers as the rows are inserted. */
+/** Returns SQL text that recreates `db`. Triggers follow the rows, so that no row is counted twice. */
 export function dumpDatabase(db: Database): string {
+  const schemaStatements = listSchemaStatements(db);
+  const isTrigger = (statement: string) => statement.startsWith('CREATE TRIGGER');
   const statements = [
     'PRAGMA foreign_keys = OFF',
     'BEGIN',
-    ...listSchemaStatements(db),
+    ...schemaStatements.filter((statement) => !isTrigger(statement)),
     ...listTableNames(db).flatMap((tableName) => listInsertStatements(db, tableName)),
+    "INSERT INTO search_trigrams(search_trigrams) VALUES ('rebuild')",
+    ...schemaStatements.filter(isTrigger),
     'COMMIT',
   ];
   return statements.map((statement) => `${statement};\n`).join('');

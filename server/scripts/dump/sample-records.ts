@@ -69,9 +69,15 @@ async function createListedAnimal({ tools, measureSuccess }: ApiClient): Promise
   await measureSuccess('setAdoptability', { params: { id }, body: { isAdoptable: true } });
 }
 
-/** A row without an animal ID is stored with a fingerprint, and a row without a date is rejected. */
+/** A row without an ID is stored with a fingerprint, one without a date is rejected, and a second intake is pending. */
 async function importSampleSheet({ tools, measureSuccess }: ApiClient): Promise<void> {
-  const sheet = 'Name,Species,Intake Date,Intake Type\nRex,Dog,2026-01-15,Stray\nBo,Dog,,Stray';
+  const sheet = [
+    'Animal ID,Name,Species,Intake Date,Intake Type',
+    ',Rex,Dog,2026-01-15,Stray',
+    ',Bo,Dog,,Stray',
+    'X1,Juno,Cat,2026-01-05,Stray',
+    'X1,Juno,Cat,2026-03-05,Stray',
+  ].join('\n');
   const { id } = await tools.createRecord('createImport', { body: createUploadBody('animals.csv', sheet) });
   const { body } = await measureSuccess('commitImport', { params: { id }, body: {} });
   await getBenchmarkCase('commitImport').waitForCompletion?.(tools, body);
@@ -101,6 +107,6 @@ export async function createSampleRecords(dependencies: Dependencies): Promise<v
   const context = await generateOrganisation(dependencies, { name: 'sample', scale: 0.002, seed: 1 });
   await storeMissingContent(context);
   await sendSampleRequests(dependencies, context);
-  const request = { key: 'sample', path: '/people', body: {}, file: undefined };
+  const request = { key: 'sample', method: 'post', path: '/people', body: {}, file: undefined } as const;
   await runIdempotently(context, request, async (saveResponse) => saveResponse({}));
 }
