@@ -78,6 +78,19 @@ describe('GET /rounds/animals', () => {
     ]);
   });
 
+  it('pages the animals with doses in kennel order', async () => {
+    const client = await createTestClient();
+    await createKennelledAnimal(client, 'D1');
+    await createMedication(client, (await createAnimal(client)).id);
+    for (const code of ['D10', 'D2'])
+      await createMedication(client, (await createKennelledAnimal(client, code)).id);
+    const firstPage = await getSuccessBody(client.get('/rounds/animals', { hasDoses: true, limit: 1 }));
+
+    const otherItems = await listRoundAnimals(client, { hasDoses: true, cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...otherItems].map((item) => item.kennelCode)).toEqual(['D2', 'D10', null]);
+  });
+
   it('offers no walk for a cat', async () => {
     const client = await createTestClient();
     await createAnimal(client, { species: 'cat' });

@@ -52,12 +52,14 @@ function listRowsByIds(context: OrgContext, keyset: Keyset, animalIds: string[])
     .all();
 }
 
-function listKennelledRows(context: OrgContext, keyset: Keyset, wardKey?: string) {
+function listKennelledRows(context: OrgContext, keyset: Keyset, wardKey?: string, animalIds?: string[]) {
+  // The unary plus keeps SQLite on the kennel index.
+  const isListed = animalIds && isInLargeList(sql`+${animals.id}`, animalIds);
   return context.db
     .select({ ...roundAnimalColumns, cursor: keyset.cursor })
     .from(kennels)
     .crossJoin(animals)
-    .where(and(isWardOccupant(context, wardKey), keyset.condition))
+    .where(and(isWardOccupant(context, wardKey), isListed, keyset.condition))
     .orderBy(...KENNEL_ORDER, animals.sequenceNumber)
     .limit(keyset.limit)
     .all();
@@ -72,10 +74,17 @@ function listUnkennelledAnimalIds(context: OrgContext, round: Round): string[] {
   ];
 }
 
+function listRowsWithDoses(context: OrgContext, round: Round, keyset: Keyset) {
+  const animalIds = listAnimalIdsWithDoses(context, round);
+  // The kennels are read in order until the page is full. Only the last pages need every animal sorted.
+  const rows = listKennelledRows(context, keyset, undefined, animalIds);
+  return rows.length === keyset.limit ? rows : listRowsByIds(context, keyset, animalIds);
+}
+
 function listRows(context: OrgContext, round: Round, keyset: Keyset, query: ListRoundAnimalsQuery) {
   const { animalId, hasDoses, wardKey } = query;
   if (animalId) return listRowsByIds(context, keyset, [getRecord(context, animals, animalId).id]);
-  if (hasDoses) return listRowsByIds(context, keyset, listAnimalIdsWithDoses(context, round));
+  if (hasDoses) return listRowsWithDoses(context, round, keyset);
   if (wardKey === NO_KENNEL_WARD_KEY)
     return listRowsByIds(context, keyset, listWardAnimalIds(context, wardKey));
   const rows = listKennelledRows(context, keyset, wardKey);
