@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'nativewind',
   '@shopify/flash-list',
+  '@noble/hashes',
 ];
 
 const createProject = (platform) => ({

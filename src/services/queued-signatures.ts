@@ -1,6 +1,6 @@
-import { hmac } from '@noble/hashes/hmac';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isAxiosError } from 'axios';
 import {
@@ -70,7 +70,7 @@ export async function removeQueuedSignature(entry: QueuedSignature): Promise<voi
 }
 
 export function computeSignatureMac(macKey: string, signature: Signature): string {
-  return bytesToHex(hmac(sha256, macKey, JSON.stringify(signature)));
+  return bytesToHex(hmac(sha256, utf8ToBytes(macKey), utf8ToBytes(JSON.stringify(signature))));
 }
 
 async function sendAsCollector({ contractId, outcomeId, signature }: QueuedSignature): Promise<void> {
