@@ -7,6 +7,7 @@ import { DialogProvider } from '@/context/DialogContext';
 import { SessionProvider } from '@/context/SessionContext';
 import { SnackbarProvider } from '@/context/SnackbarContext';
 import { ThemeProvider } from '@/context/ThemeContext';
+import { HandoverGuard } from '@/navigation/HandoverGuard';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useConnectivityMonitor } from '@/services/api/connectivity';
 import { queryClient } from '@/services/api/query-client';
@@ -14,7 +15,7 @@ import { KeyboardProvider } from '@/services/device/keyboard';
 import { usePageEvents } from '@/services/device/page-events';
 import { fontSources } from '@/theme/fonts';
 
-// RootNavigator hides the splash screen once the first screen is ready.
+// RootNavigator or HandoverGuard hides the splash screen once the first screen is ready.
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
@@ -32,7 +33,9 @@ export function App() {
               <DialogProvider>
                 <SessionProvider>
                   <ClockProvider>
-                    <RootNavigator />
+                    <HandoverGuard>
+                      <RootNavigator />
+                    </HandoverGuard>
                   </ClockProvider>
                 </SessionProvider>
               </DialogProvider>

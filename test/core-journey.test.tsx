@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { authenticateAsync } from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { BackHandler } from 'react-native';
 import { clearSession } from '@/services/session-storage';
 import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
@@ -9,6 +9,7 @@ import { expectSharedPdf } from './support/device-files';
 import {
   dropNextPostResponse,
   fillField,
+  openLink,
   pressControl,
   renderApp,
   restartApp,
@@ -134,12 +135,57 @@ it("offers the payment on the completion screen only once the phone's screen loc
   expect(await screen.findByRole('radio', { name: 'Cash' })).toBeOnTheScreen();
 });
 
+it('ignores a link that arrives while the signer holds the phone', async () => {
+  await openContract();
+
+  await openLink('people');
+
+  expect(screen.getByText('Read the contract')).toBeOnTheScreen();
+});
+
+describe('a restart during a signing', () => {
+  it("shows no record until the phone's screen lock is passed", async () => {
+    const { outcome } = await openContract();
+    jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+
+    restartApp(`people/${outcome.person.id}`);
+    await pressControl('Staff: continue');
+
+    await waitFor(() => expect(authenticateAsync).toHaveBeenCalledTimes(1));
+    expect(screen.queryByText('Sam Rivera', { includeHiddenElements: true })).toBeNull();
+    await pressControl('Staff: continue');
+    expect(await screen.findByRole('heading', { name: 'Sam Rivera' })).toBeOnTheScreen();
+  });
+
+  it('unlocks on a phone that has no screen lock', async () => {
+    await openContract();
+    jest.mocked(getEnrolledLevelAsync).mockResolvedValueOnce(SecurityLevel.NONE);
+    restartApp('unsent-signatures');
+
+    await pressControl('Staff: continue');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+    expect(authenticateAsync).not.toHaveBeenCalled();
+  });
+});
+
+it('restarts unlocked once staff have taken the phone back', async () => {
+  await openContract();
+  await pressControl('Back');
+  await pressControl('Staff: leave unsigned');
+  await screen.findByRole('tab', { name: 'Home' });
+
+  restartApp('unsent-signatures');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
 describe('a signature made offline', () => {
   it("survives a restart and a sign-out, and is sent from a volunteer's session", async () => {
     const { admin, outcome } = await signOffline();
-    restartApp('profile');
-    await screen.findByText('Signed, not yet sent');
-    await pressControl(/Sign out(?! everywhere)/);
+    restartApp();
+    await pressControl('Use your password instead');
+    await pressControl('Sign out');
     await screen.findByLabelText('Password');
     setNetworkAvailable(true);
 
@@ -182,6 +228,7 @@ describe('a signature made offline', () => {
     setNetworkAvailable(true);
 
     restartApp('unsent-signatures');
+    await pressControl('Staff: continue');
 
     expect(await screen.findByText(/^This adoption was cancelled/)).toBeOnTheScreen();
     expect(await listQueuedSignatureKeys()).toHaveLength(1);

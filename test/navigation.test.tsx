@@ -1,17 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 import { createOrganisation, TEST_PASSWORD } from '../dev/test-api';
-import { fillField, pressControl, renderApp } from './support/render-app';
-
-/** Calls the listeners that the app has added to a mocked React Native `emitter` during this test. */
-async function emitNativeEvent(emitter, event) {
-  await act(async () => {
-    for (const [, listener] of emitter.addEventListener.mock.calls) listener(event);
-  });
-}
-
-const openLink = (path) => emitNativeEvent(Linking, { url: `tailstead://${path}` });
+import { emitNativeEvent, fillField, openLink, pressControl, renderApp } from './support/render-app';
 
 it('opens a link received on the sign-in screen above the tabs', async () => {
   const admin = await createOrganisation();

@@ -58,6 +58,8 @@ test('signing', async ({ page }) => {
 
   const [adoption] = (await admin.get('/outcomes', { view: 'completed', type: 'adoption' })).items;
   await page.goto(`/outcomes/${adoption.id}/sign`);
+  await saveScreenshot(page, 'outcomes/signing-locked');
+  await getControl(page, 'Staff: continue').click();
   await saveScreenshot(page, 'outcomes/signing-complete-paid');
 });
 

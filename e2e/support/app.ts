@@ -27,6 +27,7 @@ export async function openApp(page: Page, { token, session }: TestAccount, path 
     'session-token': token,
     session: JSON.stringify(session),
   });
+  await page.evaluate(() => localStorage.removeItem('device-handover'));
   await page.goto(path);
 }
 

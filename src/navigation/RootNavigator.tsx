@@ -80,7 +80,8 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={linking}
+      // A link would open its screen above the contract, past the signer's lock.
+      linking={{ ...linking, filter: () => activeRoute !== 'SignContract' }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ formatter: (_options, route) => formatDocumentTitle(route?.name) }}
       onStateChange={(state) => {

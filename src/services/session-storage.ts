@@ -3,6 +3,7 @@ import type { NewSession, Session } from './api';
 import { setSessionToken } from './api/http-client';
 import { queryClient } from './api/query-client';
 import { clearQueryStorage } from './api/query-storage';
+import { endDeviceHandover } from './device-handover';
 import { clearCachedFiles } from './device/files';
 import { cancelLocalReminders } from './device/notifications';
 import { deleteToken, loadToken, saveToken } from './device/token-storage';
@@ -43,4 +44,6 @@ export async function clearSession(): Promise<void> {
     clearQueryStorage(),
     clearCachedFiles(),
   ]);
+  // Last, so that an interrupted sign-out cannot leave the session stored and unlocked.
+  await endDeviceHandover();
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { Dimensions, Linking } from 'react-native';
 import { App } from '@/App';
 import { client } from '@/services/api/generated/client.gen';
@@ -11,10 +11,14 @@ import { TEST_PASSWORD, type TestAccount } from '../../dev/test-api';
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-let isNetworkAvailable = true;
+type RequestListener = (config: InternalAxiosRequestConfig) => unknown;
 
-client.instance.interceptors.request.use((config) => {
+let isNetworkAvailable = true;
+let requestListener: RequestListener | undefined;
+
+client.instance.interceptors.request.use(async (config) => {
   if (!isNetworkAvailable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  await requestListener?.(config);
   return config;
 });
 
@@ -29,6 +33,7 @@ afterEach(async () => {
   await cleanupAsync();
   await clearSession();
   await AsyncStorage.clear();
+  requestListener = undefined;
   setNetworkAvailable(true);
   onlineManager.setOnline(true);
 });
@@ -45,6 +50,11 @@ export function dropNextPostResponse() {
     client.instance.interceptors.response.eject(interceptorId);
     throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, response.config);
   });
+}
+
+/** Until the test ends, each request of the app waits for `listener`, and fails if that throws. */
+export function interceptRequests(listener: RequestListener) {
+  requestListener = listener;
 }
 
 function startApp(path: string) {
@@ -64,6 +74,17 @@ export function restartApp(path = '') {
 export async function renderApp(account?: TestAccount, path = '') {
   if (account) await startSession({ ...account.session, token: account.token });
   startApp(path);
+}
+
+/** Calls the listeners that the app has added to a mocked React Native `emitter` during this test. */
+export async function emitNativeEvent(emitter, event) {
+  await act(async () => {
+    for (const [, listener] of emitter.addEventListener.mock.calls) listener(event);
+  });
+}
+
+export function openLink(path: string) {
+  return emitNativeEvent(Linking, { url: `tailstead://${path}` });
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

@@ -32,6 +32,14 @@ export const signing = {
   unavailableTitle: 'This contract cannot be signed',
   unavailableMessage: 'It was cancelled or voided, or your role cannot collect this signature.',
 
+  locked: {
+    message: 'The app was closed during a signing, so the shelter’s records are locked.',
+    usePassword: 'Use your password instead',
+    signOutTitle: 'Sign out and sign in again?',
+    signOutMessage: 'Signing in needs a connection. Unsent signatures stay safe on this device.',
+    signOut: 'Sign out',
+  },
+
   completion: {
     title: {
       adoption_one: '{{name}} is going home',

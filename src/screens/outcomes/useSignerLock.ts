@@ -1,8 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useConfirmation, type DialogOptions } from '@/context/DialogContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { t } from '@/i18n';
+import { endDeviceHandover, startDeviceHandover } from '@/services/device-handover';
 import { verifyDeviceOwner } from '@/services/device/screen-lock';
 
 const UNSIGNED_DIALOG: DialogOptions = {
@@ -31,10 +32,14 @@ export function useSignerLock(isAwaitingSignature: boolean): SignerLock {
   const requestConfirmation = useConfirmation();
   const [isLocked, setIsLocked] = useState(true);
 
+  // No cleanup: Android unmounts the app when the signer closes it, which must not end the handover.
+  useEffect(() => void startDeviceHandover(), []);
+
   async function runAsStaff(action: () => void) {
     if (isLocked) {
       const isConfirmed = await requestConfirmation(isAwaitingSignature ? UNSIGNED_DIALOG : SIGNED_DIALOG);
       if (!isConfirmed || !(await verifyDeviceOwner(t('signing.unlockPrompt')))) return;
+      void endDeviceHandover();
       setIsLocked(false);
     }
     action();
