@@ -87,6 +87,7 @@ export const feeds = {
   breedsFor: 'Breed names on {{site}}',
   breedsIntroduction:
     '{{site}} accepts only its own breed names. Most are matched for you; choose any breed to change it.',
+  breedsReadOnlyIntroduction: '{{site}} accepts only its own breed names.',
   unmatchedBreeds: 'Needs a match',
   matchedBreeds: 'Matched',
   noBreedsTitle: 'No breeds to match',

@@ -16,6 +16,5 @@ export const feedsScreens: ScreenDefinitions<FeedsRoutes> = {
     path: 'listing-sites/breeds',
     component: createLazyScreen(() => import('./containers/FeedBreedsScreen'), 'FeedBreedsScreen'),
     access: 'feeds:configure',
-    isEditor: true,
   },
 };

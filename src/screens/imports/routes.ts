@@ -10,12 +10,10 @@ export const importsScreens: ScreenDefinitions<ImportsRoutes> = {
     path: 'imports',
     component: createLazyScreen(() => import('./containers/ImportScreen'), 'ImportScreen'),
     access: 'data:import',
-    isEditor: true,
   },
   ImportDetail: {
     path: 'imports/:importId',
     component: createLazyScreen(() => import('./containers/ImportDetailScreen'), 'ImportDetailScreen'),
     access: 'data:import',
-    isEditor: true,
   },
 };

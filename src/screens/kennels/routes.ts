@@ -12,6 +12,5 @@ export const kennelScreens: ScreenDefinitions<KennelRoutes> = {
     path: 'kennels/setup',
     component: createLazyScreen(() => import('./containers/KennelSetupScreen'), 'KennelSetupScreen'),
     access: 'kennels:configure',
-    isEditor: true,
   },
 };

@@ -11,7 +11,8 @@ import type { FeedBreed } from '@/services/api';
 interface BreedSectionProps {
   title: string;
   breeds: FeedBreed[];
-  onSelect: (breed: FeedBreed) => void;
+  /** Undefined while the mapping cannot be changed. */
+  onSelect: ((breed: FeedBreed) => void) | undefined;
 }
 
 export function BreedSection({ title, breeds, onSelect }: BreedSectionProps) {
@@ -30,8 +31,10 @@ export function BreedSection({ title, breeds, onSelect }: BreedSectionProps) {
                 t('feeds.animalCount', { count: animalCount }),
               )}
               leading={<AnimalPhoto animal={{ species, photoKey: null }} />}
-              trailing={siteBreed ? undefined : <Badge label={t('common.choose')} tone="warning" />}
-              onPress={() => onSelect(feedBreed)}
+              trailing={
+                siteBreed || !onSelect ? undefined : <Badge label={t('common.choose')} tone="warning" />
+              }
+              onPress={onSelect && (() => onSelect(feedBreed))}
             >
               {siteBreed ? (
                 <AppText variant="caption" weight="semibold" color="success">

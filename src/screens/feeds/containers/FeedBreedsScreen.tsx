@@ -5,6 +5,7 @@ import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { t } from '@/i18n';
 import { toOptions } from '@/lib/options';
@@ -17,6 +18,8 @@ export function FeedBreedsScreen() {
   const [target, setTarget] = useState<FeedTarget>(params?.target === 'b' ? 'b' : 'a');
   const [selectedBreed, setSelectedBreed] = useState<FeedBreed | null>(null);
   const query = useApiQuery(listFeedBreedsOptions({ query: { target } }));
+  const canEdit = usePermissions().canWrite('feeds:configure');
+  const selectBreed = canEdit ? setSelectedBreed : undefined;
 
   return (
     <ScreenScaffold
@@ -42,17 +45,19 @@ export function FeedBreedsScreen() {
           ) : (
             <>
               <AppText color="textMuted">
-                {t('feeds.breedsIntroduction', { site: t(`feeds.site.${target}`) })}
+                {t(canEdit ? 'feeds.breedsIntroduction' : 'feeds.breedsReadOnlyIntroduction', {
+                  site: t(`feeds.site.${target}`),
+                })}
               </AppText>
               <BreedSection
                 title={t('feeds.unmatchedBreeds')}
                 breeds={items.filter(({ siteBreed }) => !siteBreed)}
-                onSelect={setSelectedBreed}
+                onSelect={selectBreed}
               />
               <BreedSection
                 title={t('feeds.matchedBreeds')}
                 breeds={items.filter(({ siteBreed }) => siteBreed)}
-                onSelect={setSelectedBreed}
+                onSelect={selectBreed}
               />
             </>
           )

@@ -15,13 +15,15 @@ import { FeedAccountSheet } from './FeedAccountSheet';
 
 export function FeedCard({ feed }: { feed: FeedStatus }) {
   const navigation = useAppNavigation();
-  const { canWrite } = usePermissions();
+  const { hasPermission, canWrite } = usePermissions();
   const { sendFeed, isSending, setNightlyEnabled } = useFeedActions(feed);
   const [isAccountSheetOpen, setIsAccountSheetOpen] = useState(false);
   const { target, accountStatus } = feed;
   const site = t(`feeds.site.${target}`);
   const canConfigure = canWrite('feeds:configure');
+  const canReadBreeds = hasPermission('feeds:configure');
   const needsAccount = accountStatus === 'missing' || accountStatus === 'rejected';
+  const canSend = canWrite('feeds:run') && !needsAccount;
 
   return (
     <>
@@ -42,9 +44,9 @@ export function FeedCard({ feed }: { feed: FeedStatus }) {
             onPress={canConfigure ? () => setIsAccountSheetOpen(true) : undefined}
           />
         )}
-        {(canConfigure || (canWrite('feeds:run') && !needsAccount)) && (
+        {(canReadBreeds || canSend) && (
           <View className="flex-row flex-wrap gap-2 py-3.5">
-            {canConfigure && (
+            {canReadBreeds && (
               <Button
                 label={t('feeds.breeds')}
                 accessibilityLabel={t('feeds.breedsFor', { site })}
@@ -54,7 +56,7 @@ export function FeedCard({ feed }: { feed: FeedStatus }) {
                 onPress={() => navigation.navigate('FeedBreeds', { target })}
               />
             )}
-            {!needsAccount && (
+            {canSend && (
               <Button
                 label={t('feeds.sendNow')}
                 accessibilityLabel={t('feeds.sendNowTo', { site })}

@@ -4,6 +4,7 @@ import { Button } from '@/components/shared/Button';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDownload } from '@/hooks/useDownload';
+import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { downloadRejectedRows, type ImportDetail, type ImportStatus } from '@/services/api';
 import { ImportProgressCard } from '../components/ImportProgressCard';
@@ -22,6 +23,7 @@ export function ImportProgress({ record, status }: ImportProgressProps) {
   const navigation = useAppNavigation();
   const { commitImport, isCommitting, discardAction } = useImportActions(record.id);
   const { startDownload, isDownloading } = useDownload();
+  const canImport = usePermissions().canWrite('data:import');
   const { recordType } = record.mapping;
 
   // The records are written after the commit request has returned, so lists cached since then are stale.
@@ -44,7 +46,7 @@ export function ImportProgress({ record, status }: ImportProgressProps) {
   const footers = {
     running: undefined,
     completed: <Button label={t(`imports.progress.open.${recordType}`)} isFlexible onPress={openRecords} />,
-    failed: (
+    failed: canImport && (
       <Button
         label={t('imports.progress.runAgain')}
         icon="refresh"
@@ -60,14 +62,17 @@ export function ImportProgress({ record, status }: ImportProgressProps) {
       title={t('imports.title')}
       subtitle={record.fileName}
       isNarrow
-      actions={status === 'failed' ? [discardAction] : []}
+      actions={status === 'failed' && canImport ? [discardAction] : []}
       footer={footers[status]}
     >
       <ImportProgressCard record={record} status={status} />
       <RowCountTiles counts={record} importedLabel={t('imports.preview.imported')} />
       {status === 'completed' && (
         <>
-          <IntakeOnlyBanner record={record} onImportOutcomes={() => navigation.popTo('Import')} />
+          <IntakeOnlyBanner
+            record={record}
+            onImportOutcomes={canImport ? () => navigation.popTo('Import') : undefined}
+          />
           {record.rejectedRowCount > 0 && (
             <Button
               label={t('imports.progress.downloadRejected')}

@@ -7,6 +7,7 @@ import { Section } from '@/components/shared/Section';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { MAX_UPLOAD_BYTES } from '@/lib/file-size';
@@ -19,6 +20,7 @@ import { ImportTips } from '../components/ImportTips';
 export function ImportScreen() {
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
+  const canImport = usePermissions().canWrite('data:import');
   const query = usePagedQuery(listImportsInfiniteOptions({ query: { limit: 10 } }));
   const openImport = ({ id }: { id: string }) => navigation.navigate('ImportDetail', { importId: id });
   const { save, isSaving } = useSave(createImportMutation(), { onSuccess: openImport });
@@ -36,13 +38,15 @@ export function ImportScreen() {
       title={t('imports.title')}
       isNarrow
       footer={
-        <Button
-          label={t(isSaving ? 'imports.readingFile' : 'imports.chooseFile')}
-          icon="cloud-upload-outline"
-          isBusy={isSaving}
-          isFlexible
-          onPress={chooseFile}
-        />
+        canImport && (
+          <Button
+            label={t(isSaving ? 'imports.readingFile' : 'imports.chooseFile')}
+            icon="cloud-upload-outline"
+            isBusy={isSaving}
+            isFlexible
+            onPress={chooseFile}
+          />
+        )
       }
     >
       {query.data?.length === 0 ? (
@@ -50,8 +54,8 @@ export function ImportScreen() {
           <EmptyState
             icon="cloud-upload"
             animals={['beagle', 'greyCat']}
-            title={t('imports.introTitle')}
-            message={t('imports.introMessage')}
+            title={t(canImport ? 'imports.introTitle' : 'imports.emptyReadOnlyTitle')}
+            message={t(canImport ? 'imports.introMessage' : 'common.readOnlyMessage')}
           />
         </View>
       ) : (
@@ -63,7 +67,7 @@ export function ImportScreen() {
           />
         </Section>
       )}
-      <ImportTips />
+      {canImport && <ImportTips />}
     </ScreenScaffold>
   );
 }

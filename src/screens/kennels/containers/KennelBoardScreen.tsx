@@ -26,7 +26,7 @@ const EMPTY_BOARD: KennelBoard = { kennelCount: 0, occupiedCount: 0, unassignedC
 
 export function KennelBoardScreen() {
   const navigation = useAppNavigation();
-  const { canWrite } = usePermissions();
+  const { hasPermission, canWrite } = usePermissions();
   const [sheet, setSheet] = useState<BoardSheet | null>(null);
   const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
   const { startDownload, isDownloading } = useDownload();
@@ -34,7 +34,7 @@ export function KennelBoardScreen() {
   const { kennelCount, occupiedCount, unassignedCount, wards } = query.data ?? EMPTY_BOARD;
 
   const canMove = canWrite('animals:write');
-  const setupAction: IconAction | undefined = canWrite('kennels:configure')
+  const setupAction: IconAction | undefined = hasPermission('kennels:configure')
     ? {
         icon: 'settings-outline',
         label: t('kennels.setup.open'),
@@ -100,7 +100,7 @@ export function KennelBoardScreen() {
           />
         )}
         renderKennel={renderKennel}
-        emptyState={<NoKennels action={setupAction} />}
+        emptyState={<NoKennels action={canWrite('kennels:configure') ? setupAction : undefined} />}
       />
       <BoardSheets sheet={sheet} onChange={setSheet} />
       {isPrintSheetOpen && (

@@ -6,6 +6,7 @@ import { formatWardName } from '@/components/shared/kennels/kennel-text';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SectionHeader } from '@/components/shared/Section';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { getKennelBoardOptions, type BoardKennel, type BoardWard } from '@/services/api';
 import { NoKennels } from '../components/NoKennels';
@@ -18,25 +19,30 @@ type SetupSheet =
   { name: 'add' } | { name: 'count'; ward: BoardWard } | { name: 'edit'; kennel: BoardKennel };
 
 export function KennelSetupScreen() {
+  const canEdit = usePermissions().canWrite('kennels:configure');
   const [sheet, setSheet] = useState<SetupSheet | null>(null);
   const query = useApiQuery(getKennelBoardOptions());
   const board = query.data?.kennelCount ? query.data : undefined;
   const wardNames = board?.wards.map((ward) => ward.name).filter(Boolean) ?? [];
-  const addAction: IconAction = {
-    icon: 'add',
-    label: t('kennels.setup.addKennels'),
-    onPress: () => setSheet({ name: 'add' }),
-  };
+  const addAction: IconAction | undefined = canEdit
+    ? {
+        icon: 'add',
+        label: t('kennels.setup.addKennels'),
+        onPress: () => setSheet({ name: 'add' }),
+      }
+    : undefined;
   const closeSheet = () => setSheet(null);
 
   function renderHeading(ward: BoardWard) {
     const title = formatWardName(ward.name);
+    const countLabel = t('kennels.setup.kennelCount', { count: ward.kennels.length });
+    if (!canEdit) return <SectionHeader title={title} note={countLabel} />;
     return (
       <SectionHeader
         title={title}
         action={{
           icon: 'create-outline',
-          label: t('kennels.setup.kennelCount', { count: ward.kennels.length }),
+          label: countLabel,
           accessibilityLabel: t('kennels.setup.changeCountOf', { ward: title }),
           onPress: () => setSheet({ name: 'count', ward }),
         }}
@@ -49,7 +55,7 @@ export function KennelSetupScreen() {
     return (
       <Card
         accessibilityLabel={t('kennels.setup.editKennel', { code: kennel.code })}
-        onPress={() => setSheet({ name: 'edit', kennel })}
+        onPress={canEdit ? () => setSheet({ name: 'edit', kennel }) : undefined}
         isPadded={false}
         className="grow px-3 py-2.5"
       >
