@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createOrganisation } from '../dev/test-api';
 import { expectSharedPdf } from './support/device-files';
-import { pressControl, renderApp } from './support/render-app';
+import { fillField, interceptRequests, pressControl, renderApp } from './support/render-app';
 
 jest.mock('expo-camera', () => jest.requireActual('./support/mocks/expo-camera'));
 
@@ -67,4 +67,37 @@ it('opens the share sheet with the kennel card', async () => {
   await pressControl('Print kennel card');
 
   await expectSharedPdf('Kennel card Biscuit.pdf');
+});
+
+describe('the edit form', () => {
+  it('opens with one request about animals', async () => {
+    const { admin, animal } = await createShelterWithAnimal();
+    const urls: string[] = [];
+    interceptRequests(({ url }) => urls.push(url));
+
+    await renderApp(admin, `animals/${animal.id}/edit`);
+    await screen.findByDisplayValue('Biscuit');
+
+    expect(urls.filter((url) => url.includes('/animals'))).toEqual([expect.stringContaining(animal.id)]);
+  });
+
+  it('suggests breeds once that field has focus', async () => {
+    const { admin, animal } = await createShelterWithAnimal();
+    await renderApp(admin, `animals/${animal.id}/edit`);
+
+    fireEvent(await screen.findByLabelText('Breed'), 'focus');
+    await fillField('Breed', 'beag');
+
+    expect(await screen.findByLabelText('Beagle')).toBeOnTheScreen();
+  });
+
+  it("warns when another animal's microchip is entered", async () => {
+    const { admin, animal } = await createShelterWithAnimal();
+    const { id } = await admin.post('/animals', { species: 'cat', intakeType: 'stray' });
+    await renderApp(admin, `animals/${id}/edit`);
+
+    await fillField('Microchip', animal.microchip);
+
+    expect(await screen.findByText(/Biscuit/)).toBeOnTheScreen();
+  });
 });

@@ -1,9 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { AxiosError } from 'axios';
 import { createColleague, createOrganisation, type TestAccount } from '../dev/test-api';
 import { Camera } from './support/mocks/expo-camera';
 import { decodedImage, manipulatorContext } from './support/mocks/expo-image-manipulator';
-import { fillField, pressControl, renderApp, setNetworkAvailable } from './support/render-app';
+import {
+  fillField,
+  interceptRequests,
+  pressControl,
+  renderApp,
+  setNetworkAvailable,
+} from './support/render-app';
 
 jest.mock('expo-camera', () => jest.requireActual('./support/mocks/expo-camera'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./support/mocks/expo-image-manipulator'));
@@ -92,6 +99,27 @@ it('keeps the photo and the typed name through a failed save', async () => {
   expect(await getSavedAnimal(admin)).toMatchObject({ name: 'Biscuit', photoKeys: [expect.any(String)] });
 });
 
+it('resumes an upload at the photo that failed', async () => {
+  const admin = await createOrganisation();
+  await openDogIntake(admin);
+  await pressControl('Gallery');
+  await screen.findByLabelText('Photo 2');
+  const uploadKeys: string[] = [];
+  interceptRequests((config) => {
+    if (!config.url.endsWith('/files')) return;
+    uploadKeys.push(config.headers['Idempotency-Key']);
+    if (uploadKeys.length === 2) throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);
+  });
+  await pressControl('Save intake');
+  await screen.findByText(/not saved|not confirm/i);
+
+  await pressControl('Save intake');
+
+  expect((await getSavedAnimal(admin)).photoKeys).toHaveLength(2);
+  const [firstKey, secondKey] = uploadKeys;
+  expect(uploadKeys).toEqual([firstKey, secondKey, secondKey]);
+});
+
 it('offers a free kennel when a colleague fills the proposed one first', async () => {
   const admin = await createOrganisation();
   const { items: kennels } = await admin.post('/kennel-batches', { kennelCount: 2 });
@@ -126,4 +154,21 @@ it('opens a new stay on the record of a scanned microchip', async () => {
   await pressControl('Save intake');
 
   expect(await getSavedAnimal(admin)).toMatchObject({ id, status: 'in_care' });
+});
+
+it("requests a kennel for a re-intake without waiting for the animal's record", async () => {
+  const admin = await createOrganisation();
+  await admin.post('/kennels', { code: 'C1' });
+  const { id } = await admin.post('/animals', { species: 'cat', intakeType: 'stray' });
+  await admin.post('/outcomes', { animalId: id, type: 'return_to_field' });
+  let resumeAnimalRequest = () => {};
+  const proposalRequested = new Promise<void>((resolve) => (resumeAnimalRequest = resolve));
+  interceptRequests(async ({ url }) => {
+    if (url.includes('/kennels/proposal')) resumeAnimalRequest();
+    if (url.endsWith(id)) await proposalRequested;
+  });
+
+  await renderApp(admin, `intake?animalId=${id}&species=cat`);
+
+  expect(await screen.findByLabelText('Kennel: C1')).toBeOnTheScreen();
 });

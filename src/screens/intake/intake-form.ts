@@ -4,6 +4,7 @@ import { arrivalFormSchema } from '@/components/shared/animals/ArrivalFields';
 import { profileFormSchema, toProfileFormValues } from '@/components/shared/animals/profile-form';
 import { createOptionalChoiceSchema } from '@/lib/form-schemas';
 import type { KennelReference } from '@/services/api';
+import type { IntakeRoutes } from './routes';
 
 export const MIN_LITTER_SIZE = 2;
 export const MAX_LITTER_SIZE = 20;
@@ -34,9 +35,13 @@ export function isBlankMember(member: z.input<typeof litterMemberSchema>): boole
   return JSON.stringify(member) === JSON.stringify(createLitterMember());
 }
 
-export function createIntakeFormValues(today: string, microchip = '', caseId?: string): IntakeFormValues {
+export function createIntakeFormValues(
+  today: string,
+  { animalId, species, microchip = '', caseId }: IntakeRoutes['Intake'] = {},
+): IntakeFormValues {
   return {
     ...toProfileFormValues(),
+    ...(animalId && species && { species }),
     microchip,
     intakeType: caseId ? 'seized' : 'stray',
     ...(caseId && { seizure: { caseId, hasCourtHold: true } }),

@@ -1,9 +1,13 @@
 import type { ScreenDefinitions } from '@/navigation/screen-definition';
+import type { Species } from '@/services/api';
 import { IntakeScreen } from './containers/IntakeScreen';
 
 export type IntakeRoutes = {
-  /** `animalId` opens a new stay on that record; `microchip` fills that field; `caseId` records a seizure. */
-  Intake: { animalId?: string; microchip?: string; caseId?: string } | undefined;
+  /**
+   * `animalId` opens a new stay on that record, and its `species` lets a kennel be proposed before the record loads.
+   * `microchip` fills that field; `caseId` records a seizure.
+   */
+  Intake: { animalId?: string; species?: Species; microchip?: string; caseId?: string } | undefined;
 };
 
 export const intakeScreens: ScreenDefinitions<IntakeRoutes> = {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { t } from '@/i18n';
@@ -8,10 +9,21 @@ import { SuggestionField } from '../fields/SuggestionField';
 import { AgeFields } from './AgeFields';
 import { useProfileForm } from './profile-form';
 
-export function AppearanceFields() {
+interface AppearanceFieldsProps {
+  /** Loads the suggestions only once the breed or colour field has had focus. */
+  areSuggestionsDeferred?: boolean;
+}
+
+export function AppearanceFields({ areSuggestionsDeferred = false }: AppearanceFieldsProps) {
+  const [hasSuggestions, setHasSuggestions] = useState(!areSuggestionsDeferred);
   const { control } = useProfileForm();
   const species = useWatch({ control, name: 'species' }) ?? 'other';
-  const { data: suggestions } = useApiQuery(getAnimalSuggestionsOptions({ query: { species } }));
+  const { data } = useApiQuery({
+    ...getAnimalSuggestionsOptions({ query: { species } }),
+    enabled: hasSuggestions,
+  });
+  const suggestions = hasSuggestions ? data : undefined;
+  const showSuggestions = () => setHasSuggestions(true);
   return (
     <>
       <AgeFields />
@@ -20,6 +32,7 @@ export function AppearanceFields() {
         name="breed"
         label={t('animals.fields.breed')}
         suggestions={suggestions?.breeds ?? []}
+        onFocus={showSuggestions}
         maxLength={100}
       />
       <SuggestionField
@@ -27,6 +40,7 @@ export function AppearanceFields() {
         name="colour"
         label={t('animals.fields.colour')}
         suggestions={suggestions?.colours ?? []}
+        onFocus={showSuggestions}
         maxLength={100}
       />
       <ChipsField

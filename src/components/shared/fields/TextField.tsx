@@ -20,7 +20,7 @@ const KEYBOARD_PRESETS = {
 } satisfies Record<string, TextInputProps>;
 
 export interface TextFieldProps<Values extends FieldValues>
-  extends FieldProps<Values>, Omit<TextInputProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur'> {
+  extends FieldProps<Values>, Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'> {
   /** Selects the keyboard and its capitalisation. */
   kind?: keyof typeof KEYBOARD_PRESETS;
   /** A unit shown at the end of the box. */
@@ -37,6 +37,7 @@ export function TextField<Values extends FieldValues>({
   kind = 'text',
   unit,
   accessory,
+  onFocus,
   ...inputProps
 }: TextFieldProps<Values>) {
   const colors = useColors();
@@ -65,7 +66,10 @@ export function TextField<Values extends FieldValues>({
           ref={inputRef}
           value={value}
           onChangeText={setValue}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => {
             setIsFocused(false);
             onBlur();

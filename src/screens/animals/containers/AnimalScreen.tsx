@@ -46,7 +46,7 @@ function AnimalDetail({ animalId, animal }: { animalId: string; animal: Animal |
       case 'adoption_return':
         return navigation.navigate('AdoptionReturn', { animalId });
       case 'reintake':
-        return navigation.navigate('Intake', { animalId });
+        return navigation.navigate('Intake', { animalId, species: animal?.species });
       case 'euthanasia':
         return navigation.navigate('NewEuthanasia', { animalId });
       case 'cremation':

@@ -36,9 +36,10 @@ async function sendProfileUpdate({ id, changes: { photos, ...fields }, headers }
   return data;
 }
 
-function DuplicateMicrochipWarning({ animalId }: { animalId: string }) {
+function DuplicateMicrochipWarning({ animal }: { animal: Animal }) {
   const microchip = useWatch({ control: useProfileForm().control, name: 'microchip' });
-  const duplicate = useMicrochipMatches(microchip).find((match) => match.id !== animalId);
+  const editedMicrochip = microchip === animal.microchip ? '' : microchip;
+  const duplicate = useMicrochipMatches(editedMicrochip).find((match) => match.id !== animal.id);
   if (!duplicate) return null;
   return (
     <Banner
@@ -66,9 +67,9 @@ function EditAnimalForm({ animal }: { animal: Animal }) {
         <NameField control={form.control} name="name" />
         <SpeciesField control={form.control} name="species" label={t('animals.fields.species')} />
         <SexField control={form.control} name="sex" />
-        <AppearanceFields />
+        <AppearanceFields areSuggestionsDeferred />
         <MicrochipField control={form.control} name="microchip" label={t('animals.fields.microchip')} />
-        <DuplicateMicrochipWarning animalId={animal.id} />
+        <DuplicateMicrochipWarning animal={animal} />
         <CareAndAdoptionFields />
       </FormProvider>
     </FormScreen>

@@ -41,10 +41,7 @@ export function IntakeScreen() {
   });
   const returningAnimal = returningQuery.data;
 
-  const form = useAppForm(
-    intakeFormSchema,
-    createIntakeFormValues(useFormat().getToday(), params?.microchip, params?.caseId),
-  );
+  const form = useAppForm(intakeFormSchema, createIntakeFormValues(useFormat().getToday(), params));
   const { control, setValue } = form;
   const members = useFieldArray({ control, name: 'members' });
   const isLitter = mode === 'litter';
