@@ -2,22 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   keepPreviousData,
+  replaceEqualDeep,
   useInfiniteQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryKey,
   type QueryFunction,
   type SkipToken,
 } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { dropExcessPages, hasExcessPages } from '@/services/api/retained-pages';
+import { dropExcessPages, hasExcessPages, mergeLeadingPages, type Page } from '@/services/api/retained-pages';
 
 /** How long the previous items stay on screen after a search or filter changes, before a skeleton replaces them. */
 const PLACEHOLDER_TIMEOUT_MS = 600;
-
-interface Page {
-  items: unknown[];
-  nextCursor: string | null;
-}
 
 interface PagedQueryOptions<Data, Key extends QueryKey, PageParam> {
   queryKey: Key;
@@ -72,6 +69,8 @@ export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam
     // The generated query function takes a cursor string, or an object of extra request parameters.
     initialPageParam: {} as PageParam,
     getNextPageParam: (lastPage: Data) => lastPage.nextCursor as PageParam | null,
+    structuralSharing: (oldData, data) =>
+      replaceEqualDeep(oldData, mergeLeadingPages(data as InfiniteData<Page>)),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });
