@@ -42,3 +42,23 @@ test('a save that completes after its form was left does not navigate', async ({
   await expect(getVisibleText(page, 'Sam Rivera added')).toBeVisible();
   await expect(getControl(page, 'Save intake')).toBeVisible();
 });
+
+test('the browser warns before a reload only once a form has changes', async ({ page }) => {
+  const dialogTypes: string[] = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    void dialog.accept();
+  });
+  await openApp(page, await createOrganisation(), '/people/new');
+  // Chromium shows the warning only on a page that the user has interacted with.
+  const nameField = getControl(page, 'Full name', 'textbox');
+  await nameField.click();
+  await page.reload();
+  expect(dialogTypes).toEqual([]);
+
+  await nameField.click();
+  await nameField.fill('Sam Rivera');
+  await page.reload();
+
+  expect(dialogTypes).toEqual(['beforeunload']);
+});
