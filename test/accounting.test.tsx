@@ -5,8 +5,8 @@ import { fillField, pressControl, renderApp } from './support/render-app';
 
 const EXPENSE = { category: 'food', amountCents: 1200 };
 
-async function createDraft(admin: TestAccount) {
-  const person = await admin.post('/people', { name: 'Sam Rivera' });
+async function createDraft(admin: TestAccount, email?: string) {
+  const person = await admin.post('/people', { name: 'Sam Rivera', email });
   return admin.post('/invoices', {
     personId: person.id,
     lines: [{ description: 'Boarding', quantity: 2, unitPriceCents: 2500 }],
@@ -38,6 +38,18 @@ it('shows an overpayment error under the amount', async () => {
   expect(await screen.findByText('The balance is only $50.00')).toBeOnTheScreen();
 });
 
+it('marks a draft as sent when it is emailed', async () => {
+  const admin = await createOrganisation();
+  await renderApp(admin, `invoices/${(await createDraft(admin, 'sam@test.example')).id}`);
+  await pressControl('Send');
+
+  await pressControl(/Email invoice/);
+
+  await screen.findByText('On its way to sam@test.example');
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  expect((await admin.get('/messages')).items).toMatchObject([{ recipient: 'sam@test.example' }]);
+});
+
 it('offers the share sheet when the person has no email address', async () => {
   const admin = await createOrganisation();
   await renderApp(admin, `invoices/${(await createDraft(admin)).id}`);
@@ -61,6 +73,35 @@ it('shows a voided payment as owed again', async () => {
   await pressControl('Void payment');
 
   expect(await screen.findByText('$0.00 of $50.00 paid')).toBeOnTheScreen();
+});
+
+it("shares a donor's statement for the chosen year", async () => {
+  const admin = await createOrganisation();
+  const donor = await admin.post('/people', { name: 'Sam Rivera' });
+  const year = new Date().getFullYear() - 3;
+  const gift = { personId: donor.id, amountCents: 2500, method: 'cash' };
+  await admin.post('/donations', { ...gift, date: `${year}-03-01` });
+  await admin.post('/donations', { ...gift, date: `${year}-09-01` });
+  await renderApp(admin, 'donor-statements');
+  await pressControl(String(year), 'radio');
+  await screen.findByText('$50.00 · 2 gifts');
+
+  await pressControl('Share the statement for Sam Rivera');
+
+  await expectSharedPdf(`Donor statement ${year} Sam Rivera.pdf`);
+});
+
+it('keeps a voided expense in the list with its reason', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/expenses', { ...EXPENSE, description: 'Kibble' });
+  await renderApp(admin, 'accounting?tab=expenses');
+  await pressControl(/Kibble/);
+  await pressControl('Void expense');
+  await fillField('Reason', 'Entered twice');
+
+  await pressControl('Void expense');
+
+  expect(await screen.findByText('Voided: Entered twice')).toBeOnTheScreen();
 });
 
 it('shows one add button on each empty tab', async () => {

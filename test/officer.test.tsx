@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { format, subDays } from 'date-fns';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { createAccount } from '../dev/test-api';
-import { expectSharedPdf } from './support/device-files';
+import { expectSharedPdf, mockPickedDocument, readSharedFile } from './support/device-files';
 import { fillField, pressControl, renderApp, setNetworkAvailable } from './support/render-app';
 
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
@@ -16,6 +17,13 @@ jest.mock('expo-location', () => ({
 
 const POSITION = { latitude: 40.94, longitude: -123.63 };
 const TRIP = { date: '2026-01-05', startOdometer: 1000, purpose: 'Patrol' };
+
+async function openMileageTabWithTrip() {
+  const officer = await createAccount('officer');
+  const date = format(subDays(new Date(), 7), 'yyyy-MM-dd');
+  await officer.post('/mileage-entries', { ...TRIP, date, endOdometer: 1025 });
+  await renderApp(officer, 'officer?tab=mileage');
+}
 
 it("logs a call with the device's position and no typing", async () => {
   const officer = await createAccount('officer');
@@ -69,6 +77,24 @@ it('shows the map on iOS, and only the link on Android without a Google Maps key
   expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringContaining('q=40.94,-123.63'));
 });
 
+it('finds a resolved call by its caller', async () => {
+  const officer = await createAccount('officer');
+  await officer.post('/calls', { type: 'stray', location: 'Park' });
+  const call = await officer.post('/calls', {
+    type: 'stray',
+    location: 'Mill Road',
+    callerName: 'Dana Cole',
+  });
+  await officer.patch(`/calls/${call.id}`, { status: 'resolved', updatedAt: call.updatedAt });
+  await renderApp(officer, 'officer');
+  await screen.findByText('Park');
+
+  await fillField('Location, caller or phone', 'dana');
+
+  expect(await screen.findByText('Mill Road')).toBeOnTheScreen();
+  expect(screen.queryByText('Park')).not.toBeOnTheScreen();
+});
+
 it("proposes the chosen vehicle's last reading until one is typed", async () => {
   const officer = await createAccount('officer');
   await officer.post('/mileage-entries', { ...TRIP, vehicle: 'Truck', endOdometer: 7000 });
@@ -93,6 +119,39 @@ it('shows only the format error for an odometer reading that is not an integer',
 
   expect(await screen.findByText('“12,50” is not a whole number')).toBeOnTheScreen();
   expect(screen.queryByText(/^The end reading must/)).toBeNull();
+});
+
+it('opens the share sheet with the trips as CSV', async () => {
+  await openMileageTabWithTrip();
+
+  await pressControl('Export CSV');
+
+  const { mimeType, text } = await readSharedFile();
+  expect(mimeType).toBe('text/csv');
+  expect(text).toMatch(/1000,1025,25,/);
+});
+
+it('takes a removed trip off the list', async () => {
+  await openMileageTabWithTrip();
+  await pressControl(/Patrol/);
+  await pressControl('Remove trip');
+
+  await pressControl('Remove');
+
+  expect(await screen.findByText('No trips in this period')).toBeOnTheScreen();
+});
+
+it('attaches an uploaded document to the case', async () => {
+  const officer = await createAccount('officer');
+  const { id } = await officer.post('/cases', { type: 'cruelty', title: 'Chained dog' });
+  mockPickedDocument('Warrant.pdf', 'application/pdf', '%PDF-1.7\n');
+  await renderApp(officer, `officer/cases/${id}?tab=files`);
+  await pressControl('Add file');
+
+  await pressControl('Choose documents');
+
+  await screen.findByRole('button', { name: 'Actions for Warrant.pdf' });
+  expect((await officer.get('/files', { caseId: id })).items).toMatchObject([{ name: 'Warrant.pdf' }]);
 });
 
 it('keeps a note that could not be saved without a connection', async () => {
