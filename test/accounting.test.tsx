@@ -145,6 +145,20 @@ it("lists only the period's expenses after a tap on the overview's figure", asyn
   expect(screen.queryByText('Hay')).not.toBeOnTheScreen();
 });
 
+it('filters the donations by the chosen dates', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/donations', { amountCents: 1000, method: 'cash', date: '2020-01-15' });
+  await admin.post('/donations', { amountCents: 2000, method: 'cash' });
+  await renderApp(admin, 'accounting?tab=donations');
+  await screen.findByText('$10.00');
+  await pressControl('All dates');
+
+  await pressControl('This year', 'radio');
+
+  await waitFor(() => expect(screen.queryByText('$10.00')).not.toBeOnTheScreen());
+  expect(await screen.findByText('$20.00')).toBeOnTheScreen();
+});
+
 it('shows "Not allowed" to staff who open a link to Accounting', async () => {
   const staff = await createAccount('staff');
 

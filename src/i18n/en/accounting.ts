@@ -13,6 +13,7 @@ export const accounting = {
     other: 'Other',
   },
   details: 'Details',
+  allDates: 'All dates',
   voided: 'Void',
   voidedBecause: 'Voided: {{reason}}',
   sharePdf: 'Share PDF',

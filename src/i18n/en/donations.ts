@@ -11,6 +11,7 @@ export const donations = {
   emptyMessage: 'Record a gift of money or goods, and its receipt is ready to send.',
   kind: 'What was given?',
   kinds: { money: 'Money', in_kind: 'In kind' },
+  allKinds: 'All gifts',
   donor: 'Donor',
   anonymous: 'Anonymous',
   anonymousNote: 'The receipt carries no name',

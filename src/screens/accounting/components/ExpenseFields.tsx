@@ -28,7 +28,20 @@ export function ExpenseFields({ form: { control } }: { form: FormOf<typeof expen
         hint={isVeterinary ? t('expenses.veterinaryHint') : undefined}
         options={categoryOptions}
       />
-      <TextField control={control} name="description" label={t('expenses.description')} />
+      <TextField
+        control={control}
+        name="description"
+        label={t('expenses.description')}
+        placeholder={t('expenses.descriptionPlaceholder')}
+      />
+      <TextField
+        control={control}
+        name="vendor"
+        label={t('expenses.vendor')}
+        placeholder={t('expenses.vendorPlaceholder')}
+        kind="name"
+      />
+      <DateField control={control} name="date" label={t('common.date')} maxDate={getToday()} />
       <AnimalField
         control={control}
         name="animal"
@@ -36,8 +49,6 @@ export function ExpenseFields({ form: { control } }: { form: FormOf<typeof expen
         placeholder={t('expenses.general')}
         isOptional
       />
-      <TextField control={control} name="vendor" label={t('expenses.vendor')} kind="name" />
-      <DateField control={control} name="date" label={t('common.date')} maxDate={getToday()} />
     </>
   );
 }

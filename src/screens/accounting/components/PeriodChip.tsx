@@ -1,16 +1,21 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 import { Chip } from '@/components/shared/Chip';
-import { formatDateRange } from '@/lib/date-ranges';
+import { DateRangeSheet } from '@/components/shared/DateRangeSheet';
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { formatDateRange, getPresetRange } from '@/lib/date-ranges';
 import type { AccountingTabProps } from '../accounting-view';
 
-/** Shows the period of the overview figure that opened the list. Pressing it removes that filter. */
+/** Sets the date filter of `view`. While one is set, pressing the chip removes it. */
 export function PeriodChip({
   view: { startDate, endDate, ...undatedView },
   onChangeView,
 }: Pick<AccountingTabProps, 'view' | 'onChangeView'>) {
-  if (!startDate || !endDate) return null;
-  return (
-    <View className="max-w-full flex-row">
+  const { getToday } = useFormat();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (startDate && endDate) {
+    return (
       <Chip
         role="checkbox"
         icon="close"
@@ -18,6 +23,24 @@ export function PeriodChip({
         isSelected
         onPress={() => onChangeView(undatedView)}
       />
-    </View>
+    );
+  }
+
+  return (
+    <>
+      <Chip
+        role="button"
+        label={t('accounting.allDates')}
+        isSelected={false}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <DateRangeSheet
+          value={getPresetRange('thisMonth', getToday())}
+          onSelect={(range) => onChangeView({ ...undatedView, ...range })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
-import { FilterChips } from '@/components/shared/FilterChips';
 import { IconTile } from '@/components/shared/IconTile';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { SearchBar } from '@/components/shared/SearchBar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,7 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
-import { ALL_OPTION, toOptions } from '@/lib/options';
+import { toOptions } from '@/lib/options';
 import { listDonationsInfiniteOptions } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { DonationRow } from '../components/DonationRow';
@@ -34,12 +35,16 @@ export function DonationsTab(tabProps: AccountingTabProps) {
         !isEmpty && (
           <>
             <SearchBar placeholder={t('donations.searchPlaceholder')} value={search} onSearch={setSearch} />
-            <FilterChips
-              options={[ALL_OPTION, ...toOptions(t('donations.kinds', { returnObjects: true }))]}
-              value={kind}
-              onChange={(value) => onChangeView({ ...view, kind: value })}
-            />
-            <PeriodChip {...tabProps} />
+            <View className="flex-row flex-wrap gap-2">
+              <OptionChip
+                label={t('donations.kind')}
+                allLabel={t('donations.allKinds')}
+                options={toOptions(t('donations.kinds', { returnObjects: true }))}
+                value={kind}
+                onChange={(value) => onChangeView({ ...view, kind: value })}
+              />
+              <PeriodChip {...tabProps} />
+            </View>
             {!isFiltered && (
               <ListGroup>
                 <ListRow
