@@ -2,6 +2,7 @@ import { Fragment, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { IconAction } from '@/components/shared/IconButton';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { ScreenScrollView } from '@/components/shared/ScreenScrollView';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -47,6 +48,7 @@ export function CalendarScreen() {
   return (
     <ScreenScaffold
       title={t('calendar.title')}
+      isScrollable={false}
       actions={canWrite('veterinary:write') ? [bookVisitAction] : []}
       primaryAction={canWrite('calendar:write') ? addEventAction : undefined}
       headerContent={
@@ -57,27 +59,30 @@ export function CalendarScreen() {
         />
       }
     >
-      <SplitColumns
-        isFirstWider={hasEntryLabels}
-        first={
-          isMonthView || isWide ? (
-            <MonthGrid selection={selection} hasEntryLabels={hasEntryLabels} />
-          ) : (
-            <WeekStrip selection={selection} />
-          )
-        }
-        second={
-          // The key discards the previous date's entries, which a paged query would keep while it loads.
-          <Fragment key={selectedDate}>
-            {isMonthView ? (
-              <DayListSection date={selectedDate} />
+      {/* The key resets the scroll offset when the view changes. */}
+      <ScreenScrollView key={view} isRefreshable>
+        <SplitColumns
+          isFirstWider={hasEntryLabels}
+          first={
+            isMonthView || isWide ? (
+              <MonthGrid selection={selection} hasEntryLabels={hasEntryLabels} />
             ) : (
-              <DayTimelineSection date={selectedDate} />
-            )}
-            {isMonthView && <FollowingWeekSection date={selectedDate} />}
-          </Fragment>
-        }
-      />
+              <WeekStrip selection={selection} />
+            )
+          }
+          second={
+            // The key discards the previous date's entries, which a paged query would keep while it loads.
+            <Fragment key={selectedDate}>
+              {isMonthView ? (
+                <DayListSection date={selectedDate} />
+              ) : (
+                <DayTimelineSection date={selectedDate} />
+              )}
+              {isMonthView && <FollowingWeekSection date={selectedDate} />}
+            </Fragment>
+          }
+        />
+      </ScreenScrollView>
     </ScreenScaffold>
   );
 }
