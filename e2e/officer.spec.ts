@@ -46,7 +46,6 @@ test('a trip added from a case counts in its total', async ({ page }) => {
   await getControl(page, 'Add trip').click();
   await fillField(page, 'Start reading', '1,000');
   await fillField(page, 'End reading', '1,025');
-  await fillField(page, 'Purpose', 'Welfare check');
 
   await getControl(page, 'Save trip').click();
 

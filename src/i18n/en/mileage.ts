@@ -20,6 +20,7 @@ export const mileage = {
   readings: '{{start, number}} to {{end, number}}',
   purpose: 'Purpose',
   purposePlaceholder: 'Welfare check, patrol, court',
+  caseVisit: 'Case visit',
   destination: 'Destination',
   vehicle: 'Vehicle',
   vehiclePlaceholder: 'Name or plate',

@@ -27,6 +27,7 @@ function NewMileageEntryForm({ officerCase }: { officerCase: Case | null }) {
     toMileageFormValues({
       date: useFormat().getToday(),
       case: officerCase,
+      purpose: officerCase ? t('mileage.caseVisit') : undefined,
       destination: officerCase?.location,
     }),
   );
