@@ -12,7 +12,7 @@ import { t } from '@/i18n';
 import { joinDetails } from '@/lib/format';
 import type { LostReport } from '@/services/api';
 import { formatAppearance, getReportTitle } from '../report-text';
-import { getKindBadge } from './SubjectSummary';
+import { getKindBadge, getStatusBadge } from './SubjectSummary';
 
 function ReportPhoto({ report }: { report: LostReport }) {
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -48,7 +48,7 @@ function ReportPhoto({ report }: { report: LostReport }) {
 export function ReportProfile({ report }: { report: LostReport }) {
   const { formatRelativeDate } = useFormat();
   const { hasLargeText } = useLayout();
-  const { kind, status, date, area, microchip, description } = report;
+  const { kind, date, area, microchip, description } = report;
   const appearance = formatAppearance(report);
   return (
     <ListGroup>
@@ -62,10 +62,7 @@ export function ReportProfile({ report }: { report: LostReport }) {
             {appearance ? <AppText color="textMuted">{appearance}</AppText> : null}
             <View className="mt-1 flex-row flex-wrap gap-1.5">
               <Badge {...getKindBadge(report)} />
-              <Badge
-                label={t(`lostReports.statuses.${status}`)}
-                tone={status === 'matched' ? 'success' : 'neutral'}
-              />
+              <Badge {...getStatusBadge(report)} />
             </View>
           </View>
         </View>

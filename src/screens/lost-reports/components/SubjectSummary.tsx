@@ -10,6 +10,8 @@ import { joinDetails } from '@/lib/format';
 import type { LostReportSummary } from '@/services/api';
 import { formatAppearance, getReportTitle } from '../report-text';
 
+const STATUS_TONES = { open: 'info', matched: 'success', closed: 'neutral' } as const;
+
 interface SubjectSummaryProps {
   subject: Pick<LostReportSummary, 'species' | 'breed' | 'colour' | 'sex'> & { photoKey: string | null };
   title: string;
@@ -43,6 +45,10 @@ export function SubjectSummary({ subject, title, badge, caption }: SubjectSummar
 
 export function getKindBadge({ kind }: LostReportSummary): BadgeProps {
   return { label: t(`lostReports.kinds.${kind}`), tone: kind === 'lost' ? 'warning' : 'info' };
+}
+
+export function getStatusBadge({ status }: LostReportSummary): BadgeProps {
+  return { label: t(`lostReports.statuses.${status}`), tone: STATUS_TONES[status] };
 }
 
 /** `badge` replaces the Lost or Found badge; the kind then moves to the caption. */

@@ -6,7 +6,6 @@ import { Button } from '@/components/shared/Button';
 import type { IconName } from '@/components/shared/Icon';
 import type { IconAction } from '@/components/shared/IconButton';
 import { ListGroup } from '@/components/shared/ListGroup';
-import { ContactCard } from '@/components/shared/people/ContactCard';
 import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
@@ -26,6 +25,7 @@ import {
   reopenLostReportMutation,
   type LostReport,
 } from '@/services/api';
+import { ReportContactSection } from '../components/ReportContactSection';
 import { ReportProfile } from '../components/ReportProfile';
 import { LikelyMatchesSection } from './LikelyMatchesSection';
 
@@ -84,13 +84,8 @@ export function LostReportScreen() {
     );
   }
 
-  function renderContact({ contact, kind }: LostReport) {
-    if (!contact) return null;
-    return (
-      <Section title={t(`lostReports.contacts.${kind}`)}>
-        <ContactCard person={contact} />
-      </Section>
-    );
+  function renderContact(report: LostReport) {
+    return <ReportContactSection report={report} onAdd={canEdit ? editAction.onPress : undefined} />;
   }
 
   function renderMatches({ status, matchedAnimal }: LostReport) {

@@ -13,6 +13,7 @@ import { t } from '@/i18n';
 import { ALL_OPTION, toOptions } from '@/lib/options';
 import { listLostReportsInfiniteOptions, type LostReportKind, type LostReportStatus } from '@/services/api';
 import { ReportCard } from '../components/ReportCard';
+import { getStatusBadge } from '../components/SubjectSummary';
 
 export function LostReportsScreen() {
   const navigation = useAppNavigation();
@@ -20,7 +21,9 @@ export function LostReportsScreen() {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<LostReportStatus>('open');
   const [kind, setKind] = useState<LostReportKind>();
-  const query = usePagedQuery(listLostReportsInfiniteOptions({ query: { search, status, kind } }));
+  const query = usePagedQuery(
+    listLostReportsInfiniteOptions({ query: search ? { search, kind } : { status, kind } }),
+  );
 
   const isFiltered = search !== '' || kind !== undefined;
   const hasNoReports = !isFiltered && query.data?.length === 0;
@@ -41,11 +44,13 @@ export function LostReportsScreen() {
       headerContent={
         <>
           <SearchBar placeholder={t('lostReports.searchPlaceholder')} value={search} onSearch={setSearch} />
-          <SegmentedControl
-            options={toOptions(t('lostReports.statuses', { returnObjects: true }))}
-            value={status}
-            onChange={setStatus}
-          />
+          {search === '' && (
+            <SegmentedControl
+              options={toOptions(t('lostReports.statuses', { returnObjects: true }))}
+              value={status}
+              onChange={setStatus}
+            />
+          )}
         </>
       }
     >
@@ -63,6 +68,7 @@ export function LostReportsScreen() {
         renderItem={(report) => (
           <ReportCard
             report={report}
+            badge={search ? getStatusBadge(report) : undefined}
             onPress={() => navigation.navigate('LostReport', { lostReportId: report.id })}
           />
         )}
