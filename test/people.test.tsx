@@ -55,3 +55,14 @@ it('restores an archived person with Undo', async () => {
 
   expect(await screen.findByText('Person restored')).toBeOnTheScreen();
 });
+
+it('adds a phone number to a person who has no contact details', async () => {
+  const admin = await createOrganisation();
+  await renderApp(admin, `people/${(await admin.post('/people', { name: 'Sam Rivera' })).id}`);
+  await pressControl('Add phone or email');
+  await fillField('Phone', '(707) 555-0142');
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: 'Call Sam Rivera' })).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ export const people = {
   tags: 'Tags',
   moreTags: '+{{count, number}}',
   noContactDetails: 'No contact details',
+  addContactDetails: 'Add phone or email',
   channels: { call: 'Call', text: 'Text', email: 'Email' },
   channelLabels: { call: 'Call {{name}}', text: 'Text {{name}}', email: 'Email {{name}}' },
   channelUnavailable: 'This device has no app for that',

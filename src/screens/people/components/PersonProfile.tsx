@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Avatar } from '@/components/shared/Avatar';
+import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { ContactButtons } from '@/components/shared/people/ContactButtons';
@@ -21,7 +22,13 @@ function ProfileLine({ icon, text }: { icon: IconName; text: string | null }) {
   );
 }
 
-export function PersonProfile({ person }: { person: Person }) {
+interface PersonProfileProps {
+  person: Person;
+  /** Undefined for a user who cannot edit the person. */
+  onEdit: (() => void) | undefined;
+}
+
+export function PersonProfile({ person, onEdit }: PersonProfileProps) {
   const { hasLargeText } = useLayout();
   const { phone, email, address, notes } = person;
   return (
@@ -43,6 +50,15 @@ export function PersonProfile({ person }: { person: Person }) {
         <ProfileLine icon="location-outline" text={address} />
         <ProfileLine icon="reader-outline" text={notes} />
       </View>
+      {!phone && !email && onEdit && (
+        <Button
+          icon="add"
+          label={t('people.addContactDetails')}
+          variant="secondary"
+          size="small"
+          onPress={onEdit}
+        />
+      )}
     </Card>
   );
 }

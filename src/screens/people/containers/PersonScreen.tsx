@@ -32,12 +32,10 @@ export function PersonScreen() {
   const { archivePerson, restorePerson, removeFlag } = usePersonActions();
 
   const loadedPerson = getVisibleData(query);
+  const canEdit = canWrite('people:write');
+  const openEditor = () => navigation.navigate('EditPerson', { personId });
   const headerActions: IconAction[] = [
-    {
-      icon: 'create-outline',
-      label: t('people.editPerson'),
-      onPress: () => navigation.navigate('EditPerson', { personId }),
-    },
+    { icon: 'create-outline', label: t('people.editPerson'), onPress: openEditor },
     createMenuAction(() => setActiveSheet('menu')),
   ];
 
@@ -93,6 +91,9 @@ export function PersonScreen() {
               icon="archive-outline"
               title={t('people.archived')}
               message={t('people.archivedMessage')}
+              action={
+                canEdit ? { label: t('people.restore'), onPress: () => restorePerson(person) } : undefined
+              }
             />
           )}
           {person.isDoNotAdopt && (
@@ -103,17 +104,14 @@ export function PersonScreen() {
               message={person.doNotAdoptReason}
             />
           )}
-          <PersonProfile person={person} />
+          <PersonProfile person={person} onEdit={canEdit ? openEditor : undefined} />
         </>
       )}
     </QueryBoundary>
   );
 
   return (
-    <ScreenScaffold
-      title={t('people.person')}
-      actions={loadedPerson && canWrite('people:write') ? headerActions : []}
-    >
+    <ScreenScaffold title={t('people.person')} actions={loadedPerson && canEdit ? headerActions : []}>
       {query.error && !loadedPerson ? (
         profile
       ) : (
