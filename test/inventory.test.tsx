@@ -50,3 +50,13 @@ it('leaves the kit count unchanged after a tap without a connection', async () =
   expect(await screen.findByText('No connection, not saved')).toBeOnTheScreen();
   expect(screen.getByText('3 boxes')).toBeOnTheScreen();
 });
+
+it('restores an archived item from its banner', async () => {
+  const { account, item } = await createKitItem('bookkeeper');
+  await account.patch(`/inventory-items/${item.id}`, { isArchived: true, updatedAt: item.updatedAt });
+  await renderApp(account, `inventory/${item.id}`);
+
+  await pressControl('Restore item');
+
+  expect(await screen.findByRole('button', { name: 'Receive' })).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { skipToken } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ActionSheet } from '@/components/shared/ActionSheet';
+import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { createMenuAction } from '@/components/shared/icon-actions';
 import { QueryScreen } from '@/components/shared/QueryScreen';
@@ -81,6 +82,14 @@ function ItemDetail({ item, movementsQuery, medicationsQuery }: ItemDetailProps)
         )
       }
     >
+      {item.isArchived && (
+        <Banner
+          tone="neutral"
+          icon="archive-outline"
+          title={t('inventory.archivedTitle')}
+          action={canEdit ? { label: t('inventory.restore'), onPress: toggleArchived } : undefined}
+        />
+      )}
       <SplitColumns
         first={
           <>
