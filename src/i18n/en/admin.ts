@@ -54,6 +54,9 @@ export const admin = {
     statement: 'Charitable status',
     statementPlaceholder: '{{name}} is a 501(c)(3) charitable organisation.',
     statementHint: 'Printed on donation receipts. Leave it empty if none applies.',
+    previewTitle: 'What donors see',
+    receipt: 'Donation receipt',
+    receiptTaxId: 'Our tax ID',
   },
   activity: {
     searchPlaceholder: 'Record name or type',

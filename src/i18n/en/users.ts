@@ -3,6 +3,8 @@ export const users = {
   user: 'User',
   addUser: 'Add user',
   newUser: 'New user',
+  onlyUserTitle: 'Just you so far',
+  onlyUserMessage: 'Staff and volunteers each get their own account, with a role that fits their work.',
   name: 'Full name',
   email: 'Email',
   emailHint: 'They sign in with it. Changing it signs them out on every device.',

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { TextField } from '@/components/shared/fields/TextField';
@@ -12,6 +13,7 @@ import { createNumberSchema, textSchema } from '@/lib/form-schemas';
 import { formatNumber } from '@/lib/format';
 import { toNumberInput } from '@/lib/numbers';
 import { updateOrganisationMutation, type Organisation } from '@/services/api';
+import { ReceiptPreview } from '../components/ReceiptPreview';
 
 const taxFormSchema = z.object({
   taxId: textSchema,
@@ -42,6 +44,10 @@ function TaxDetails({ organisation }: { organisation: Organisation }) {
 function TaxForm({ organisation }: { organisation: Organisation }) {
   const form = useRecordForm(taxFormSchema, organisation, toTaxFormValues);
   const { save, isSaving } = useSaveAndGoBack(updateOrganisationMutation(), { form });
+  const [taxId, taxStatusStatement] = useWatch({
+    control: form.control,
+    name: ['taxId', 'taxStatusStatement'],
+  });
 
   return (
     <FormScreen
@@ -73,6 +79,7 @@ function TaxForm({ organisation }: { organisation: Organisation }) {
         placeholder={t('admin.tax.statementPlaceholder', { name: organisation.name })}
         multiline
       />
+      <ReceiptPreview organisation={{ ...organisation, taxId, taxStatusStatement }} />
     </FormScreen>
   );
 }

@@ -30,10 +30,14 @@ export function MessageCard({ message, isRetrying, onRetry }: MessageCardProps) 
     <Card isPadded={false} className="px-3.5">
       <ListRow
         title={message.subject}
-        subtitle={joinDetails(formatTime(message.createdAt), recipient)}
+        subtitle={recipient}
         leading={<IconTile icon={CHANNEL_ICONS[channel]} tone={channel === 'email' ? 'info' : 'tertiary'} />}
         badge={<Badge label={t(`messages.status.${status}`)} tone={tone} />}
-      />
+      >
+        <AppText variant="badge" weight="regular" color="textMuted" className="mt-0.5">
+          {formatTime(message.createdAt)}
+        </AppText>
+      </ListRow>
       {lastError ? (
         <View className="gap-2 pb-3.5">
           <Banner

@@ -8,7 +8,7 @@ import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { DetailRow } from '@/components/shared/DetailRow';
 import type { IconName } from '@/components/shared/Icon';
-import { IconButton } from '@/components/shared/IconButton';
+import type { IconAction } from '@/components/shared/IconButton';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { Section } from '@/components/shared/Section';
@@ -32,9 +32,14 @@ export function ProfileScreen() {
   const { preference, setPreference } = useTheme();
   const { hasLargeText } = useLayout();
   const [isEditing, setIsEditing] = useState(false);
+  const editAction: IconAction = {
+    icon: 'create-outline',
+    label: t('profile.edit'),
+    onPress: () => setIsEditing(true),
+  };
 
   return (
-    <ScreenScaffold title={t('profile.title')} isNarrow>
+    <ScreenScaffold title={t('profile.title')} isNarrow actions={subscription.isReadOnly ? [] : [editAction]}>
       <Card className="flex-row items-center gap-3.5">
         {!hasLargeText && <Avatar name={user.name} size={64} />}
         <View className="flex-1 gap-0.5">
@@ -46,14 +51,6 @@ export function ProfileScreen() {
             <Badge label={t(`labels.role.${user.role}`)} tone="success" />
           </View>
         </View>
-        {!subscription.isReadOnly && (
-          <IconButton
-            icon="create-outline"
-            variant="tinted"
-            label={t('profile.edit')}
-            onPress={() => setIsEditing(true)}
-          />
-        )}
       </Card>
       <Section title={t('profile.appearance')}>
         <View role="radiogroup" aria-label={t('profile.appearance')} className="flex-row flex-wrap gap-2">
@@ -77,7 +74,7 @@ export function ProfileScreen() {
           </ListGroup>
         </Section>
       ) : (
-        <ReminderChannelsSection onAddPhone={() => setIsEditing(true)} />
+        <ReminderChannelsSection onAddPhone={editAction.onPress} />
       )}
       <SecuritySection />
       <AppText variant="caption" color="textMuted" className="text-center">

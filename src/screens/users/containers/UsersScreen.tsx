@@ -1,3 +1,4 @@
+import { EmptyState } from '@/components/shared/EmptyState';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -11,11 +12,13 @@ export function UsersScreen() {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
   const query = usePagedQuery(listUsersInfiniteOptions());
+  const isOnlyUser = query.data?.length === 1;
 
   return (
     <ScreenScaffold
       title={t('users.title')}
       isScrollable={false}
+      isNarrow={isOnlyUser}
       primaryAction={
         canWrite('users:manage')
           ? { icon: 'add', label: t('users.addUser'), onPress: () => navigation.navigate('NewUser') }
@@ -24,6 +27,17 @@ export function UsersScreen() {
     >
       <PaginatedList
         query={query}
+        columnCount={isOnlyUser ? 1 : undefined}
+        header={
+          isOnlyUser && (
+            <EmptyState
+              icon="people"
+              animals={['beagle', 'gingerCat']}
+              title={t('users.onlyUserTitle')}
+              message={t('users.onlyUserMessage')}
+            />
+          )
+        }
         renderItem={(user) => (
           <UserRow user={user} onPress={() => navigation.navigate('User', { userId: user.id })} />
         )}
