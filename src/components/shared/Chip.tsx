@@ -3,9 +3,6 @@ import { Pressable } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-/** Extends a chip's touch target to 44 points. A scroll view clips it unless its content has this much padding. */
-export const CHIP_HIT_SLOP = 2;
-
 interface ChipProps {
   label: string;
   isSelected: boolean;
@@ -25,9 +22,8 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', isFlexi
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      hitSlop={CHIP_HIT_SLOP}
       className={clsx(
-        'min-h-10 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70',
+        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70',
         isSelected ? 'border-primary bg-success-tint' : 'border-border bg-surface',
         isFlexible && 'grow',
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
-import { CHIP_HIT_SLOP } from './Chip';
 
 interface ChipRowProps {
   /** The parent's horizontal padding, into which the scrolling line extends. */
@@ -18,8 +17,8 @@ export function ChipRow({ parentPadding = 0, children }: ChipRowProps) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -parentPadding, marginVertical: -CHIP_HIT_SLOP, flexGrow: 0 }}
-      contentContainerStyle={{ paddingHorizontal: parentPadding, paddingVertical: CHIP_HIT_SLOP, gap: 8 }}
+      style={{ marginHorizontal: -parentPadding, flexGrow: 0 }}
+      contentContainerStyle={{ paddingHorizontal: parentPadding, gap: 8 }}
     >
       {children}
     </ScrollView>

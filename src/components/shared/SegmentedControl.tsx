@@ -16,7 +16,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
   return (
     <View
       role="tablist"
-      className={clsx('flex-row rounded-field bg-header-inset p-1', hasLargeText && 'flex-wrap')}
+      className={clsx('flex-row rounded-field bg-header-inset p-[3px]', hasLargeText && 'flex-wrap')}
     >
       {options.map((option) => (
         <Pressable
@@ -24,9 +24,8 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          hitSlop={{ top: 4, bottom: 4 }}
           className={clsx(
-            'min-h-10 shrink grow items-center justify-center rounded-[11px] px-2 active:opacity-70',
+            'min-h-11 shrink grow items-center justify-center rounded-[11px] px-2 active:opacity-70',
             option.value === value ? 'bg-header-selection' : 'bg-header-inset',
           )}
         >

@@ -1,5 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { TextField, type TextFieldProps } from './TextField';
@@ -22,13 +23,14 @@ export function SuggestionField<Values extends FieldValues>({
   ...fieldProps
 }: TextFieldProps<Values> & { suggestions: string[] }) {
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  const { gutter } = useLayout();
   const matches = listMatches(suggestions, field.value);
 
   return (
     <View className="gap-2">
       <TextField autoCorrect={false} {...fieldProps} />
       {matches.length > 0 && (
-        <ChipRow>
+        <ChipRow parentPadding={gutter}>
           {matches.map((suggestion) => (
             <Chip
               key={suggestion}
