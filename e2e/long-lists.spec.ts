@@ -27,6 +27,21 @@ test('a search scrolls a long list back to its first row', async ({ page }) => {
   await expect(getVisibleText(page, 'Walker 1')).toBeInViewport();
 });
 
+test('Tab visits the recycled rows of a long list in order', async ({ page }) => {
+  const kennelCount = 60;
+  const admin = await createOrganisation();
+  await admin.post('/kennel-batches', { codePrefix: 'D', kennelCount });
+  await openApp(page, admin, '/kennels');
+  await getControl(page, /^Kennel D1,/).focus();
+
+  for (let number = 2; number <= kennelCount; number++) {
+    const nextKennel = page.getByLabel(`Kennel D${number},`);
+    await nextKennel.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(nextKennel).toBeFocused();
+  }
+});
+
 test("the snackbar appears above a list's floating button", async ({ page }) => {
   const admin = await createOrganisation();
   await admin.post('/kennel-batches', { ward: 'Dog ward', codePrefix: 'D', kennelCount: 3 });
