@@ -137,6 +137,16 @@ it('offers a free kennel when a colleague fills the proposed one first', async (
   });
 });
 
+it('says why no kennel is proposed for a litter that fits in none', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/kennels', { code: 'D1' });
+  await openDogIntake(admin);
+
+  await pressControl('Litter', 'tab');
+
+  expect(await screen.findByText(/^No kennel for this species has enough space/)).toBeOnTheScreen();
+});
+
 it('opens a new stay on the record of a scanned microchip', async () => {
   const admin = await createOrganisation();
   const { id, microchip } = await admin.post('/animals', {

@@ -14,3 +14,18 @@ it('refuses fewer kennels than are in use', async () => {
 
   expect(await screen.findByText('1 kennel is in use, so you need at least 1')).toBeOnTheScreen();
 });
+
+it('takes a new animal into the free kennel that was tapped', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/kennel-batches', { kennelCount: 2 });
+  await renderApp(admin, 'kennels');
+  await pressControl(/K2/);
+  await pressControl('Add intake');
+  await pressControl('Dog', 'radio');
+  await screen.findByLabelText('Kennel: K2');
+
+  await pressControl('Save intake');
+
+  await screen.findByText('Intake saved');
+  expect((await admin.get('/animals')).items).toMatchObject([{ kennel: { code: 'K2' } }]);
+});

@@ -18,7 +18,7 @@ export const animals = {
   fosterHome: 'Foster home',
   noKennel: 'No kennel',
   picker: {
-    emptyMessage: 'No animal fits here at the moment.',
+    emptyMessage: 'There are no animals to list here at the moment.',
     newPet: 'New owned pet',
     newPetSubtitle: 'A pet in the community. It is not counted as an intake.',
     savePet: 'Save pet',

@@ -6,6 +6,7 @@ export const intake = {
   saved: 'Intake saved',
   litterSaved: 'Intake saved for a litter of {{count}}',
   firstFree: 'First free',
+  noSuitableKennel: 'No kennel for this species has enough space. Choose one now or later.',
   duplicateHint: 'Check the number. You can still save this intake.',
   useKennel: 'Save here',
   deadOnArrival: 'Dead on arrival',

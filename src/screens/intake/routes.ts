@@ -5,9 +5,11 @@ import { IntakeScreen } from './containers/IntakeScreen';
 export type IntakeRoutes = {
   /**
    * `animalId` opens a new stay on that record, and its `species` lets a kennel be proposed before the record loads.
-   * `microchip` fills that field; `caseId` records a seizure.
+   * `microchip` and `kennelId` fill those fields; `caseId` records a seizure.
    */
-  Intake: { animalId?: string; species?: Species; microchip?: string; caseId?: string } | undefined;
+  Intake:
+    | { animalId?: string; species?: Species; microchip?: string; kennelId?: string; caseId?: string }
+    | undefined;
 };
 
 export const intakeScreens: ScreenDefinitions<IntakeRoutes> = {

@@ -3,6 +3,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { listAnimalsInfiniteOptions, type AnimalSummary, type ListAnimalsData } from '@/services/api';
+import type { ButtonAction } from '../Button';
 import type { RecordPickerProps } from '../fields/RecordField';
 import { PICKER_PAGE_SIZE, PickerSheet } from '../PickerSheet';
 import { AnimalRow } from './AnimalRow';
@@ -13,12 +14,15 @@ export interface AnimalPickerOptions {
   filter?: ListAnimalsData['query'];
   /** Offers to create the record of an owned pet. */
   canCreate?: boolean;
+  /** An alternative to choosing an animal. */
+  footerAction?: ButtonAction;
 }
 
 export function AnimalPickerSheet({
   title,
   filter,
   canCreate = false,
+  footerAction,
   onSelect,
   onClose,
 }: RecordPickerProps<AnimalSummary> & AnimalPickerOptions) {
@@ -44,6 +48,7 @@ export function AnimalPickerSheet({
           ? { label: t('animals.picker.newPet'), onPress: () => setIsCreating(true) }
           : undefined
       }
+      footerAction={footerAction}
       onClose={onClose}
     />
   );

@@ -11,7 +11,7 @@ import type { KennelReference } from '@/services/api';
 import { useIntakeForm } from '../intake-form';
 import type { IntakeKennel } from '../useIntakeKennel';
 
-export function IntakeKennelField({ kennel, isProposed }: IntakeKennel) {
+export function IntakeKennelField({ kennel, isProposed, hasNoSuitableKennel }: IntakeKennel) {
   const { control, setValue } = useIntakeForm();
   const { hasKennels } = useSession();
   const isDeadOnArrival = useWatch({ control, name: 'isDeadOnArrival' });
@@ -25,7 +25,7 @@ export function IntakeKennelField({ kennel, isProposed }: IntakeKennel) {
 
   if (isDeadOnArrival || !hasKennels) return null;
   return (
-    <FieldFrame label={label}>
+    <FieldFrame label={label} hint={hasNoSuitableKennel ? t('intake.noSuitableKennel') : undefined}>
       <PickerButton
         label={label}
         text={kennel ? formatKennel(kennel) : undefined}

@@ -46,7 +46,7 @@ export function IntakeScreen() {
   const members = useFieldArray({ control, name: 'members' });
   const isLitter = mode === 'litter';
   const animalCount = isLitter ? members.fields.length : 1;
-  const intakeKennel = useIntakeKennel(form, animalCount);
+  const intakeKennel = useIntakeKennel(form, animalCount, params?.kennelId);
   const { save, isSaving, fullKennelId, dismissRefusal } = useSaveIntake(form);
 
   useEffect(() => {

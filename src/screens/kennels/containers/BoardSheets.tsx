@@ -45,6 +45,14 @@ export function BoardSheets({ sheet, onChange }: BoardSheetsProps) {
         <AnimalPickerSheet
           title={t('kennels.moveInto', { code: sheet.kennel.code })}
           filter={{ scope: 'on_site' }}
+          footerAction={{
+            icon: 'add',
+            label: t('animals.addIntake'),
+            onPress: () => {
+              closeSheet();
+              navigation.navigate('Intake', { kennelId: sheet.kennel.id });
+            },
+          }}
           onSelect={(animal) => {
             closeSheet();
             moveToKennel(animal, sheet.kennel.id);
