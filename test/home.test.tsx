@@ -56,3 +56,12 @@ it('shows a live figure under a tile in More', async () => {
 
   expect(await screen.findByText('1 contact')).toBeOnTheScreen();
 });
+
+it("requires a hold period in the checklist's stray hold step", async () => {
+  await renderApp(await createOrganisation());
+  await pressControl(/Choose your stray hold/);
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Required')).toBeOnTheScreen();
+});

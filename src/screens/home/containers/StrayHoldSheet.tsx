@@ -5,10 +5,14 @@ import { useSession } from '@/context/SessionContext';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
+import { createNumberSchema } from '@/lib/form-schemas';
 import { updateOrganisationMutation } from '@/services/api';
 
+// An empty `strayHoldDays` would save without completing the checklist's step.
+const requiredHoldSchema = strayHoldFormSchema.extend({ strayHoldDays: createNumberSchema(0) });
+
 export function StrayHoldSheet({ onClose }: { onClose: () => void }) {
-  const form = useRecordForm(strayHoldFormSchema, useSession().organisation, toStrayHoldFormValues);
+  const form = useRecordForm(requiredHoldSchema, useSession().organisation, toStrayHoldFormValues);
   const { save, isSaving } = useSave(updateOrganisationMutation(), {
     form,
     successMessage: t('common.saved'),
