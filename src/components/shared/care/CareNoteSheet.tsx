@@ -49,6 +49,7 @@ export function CareNoteSheet({ animal, onClose }: { animal: AnimalReference; on
         label={t('care.notesLabel')}
         placeholder={t('care.notesPlaceholder')}
         multiline
+        autoFocus
       />
     </FormSheet>
   );

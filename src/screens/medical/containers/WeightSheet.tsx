@@ -67,6 +67,7 @@ export function WeightSheet({ animalId, record, onClose }: EditorSheetProps<Weig
           name="grams"
           kind="decimal"
           unit={weightUnit}
+          autoFocus={!record}
           label={t('medical.weights.title')}
         />
         <DateField control={form.control} name="date" label={t('common.date')} maxDate={today} />
