@@ -4,7 +4,7 @@ export const imports = {
   title: 'Import',
   introTitle: 'Bring your records with you',
   introMessage: 'Choose a spreadsheet of animals or people, and check it before it is saved.',
-  emptyReadOnlyTitle: 'Nothing was imported',
+  emptyReadOnlyTitle: 'No imports',
   chooseFile: 'Choose a file',
   readingFile: 'Reading your file',
   fileTooLarge: 'The file is larger than the 20 MB limit.',

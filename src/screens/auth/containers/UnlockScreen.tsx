@@ -32,7 +32,7 @@ export function UnlockScreen({ onUnlock }: { onUnlock: () => void }) {
   return (
     <AppFrame hasNavigation={false} activeRoute={undefined}>
       <WelcomeLayout>
-        <View className="gap-1.5 pb-2">
+        <View className="gap-1.5 px-8 pb-2">
           <AppText role="heading" variant="figure" className="text-center">
             {t('signing.handBack')}
           </AppText>
