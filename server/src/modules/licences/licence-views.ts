@@ -113,10 +113,7 @@ export function listCurrentLicences(context: OrgContext, query: ListLicencesQuer
     query.status && hasStatus(query.status, getToday(context)),
     search.condition,
   );
-  return {
-    ...selectLicencePage(context, query, query.status === 'expiring' ? 'asc' : 'desc', condition),
-    expiringCount: countExpiringLicences(context),
-  };
+  return selectLicencePage(context, query, query.status === 'expiring' ? 'asc' : 'desc', condition);
 }
 
 export function listAnimalLicences(context: OrgContext, animalId: string, query: PageQuery) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   dateSchema,
   freeText,
@@ -33,7 +33,7 @@ export const licenceSchema = z
   })
   .meta({ id: 'Licence' });
 
-export const licencePageSchema = createPageSchema(licenceSchema).extend({ expiringCount: z.int() });
+export const licenceCountsSchema = z.object({ expiringCount: z.int() }).meta({ id: 'LicenceCounts' });
 
 const licenceFieldsSchema = z.object({
   number: requiredText(40).toUpperCase(),

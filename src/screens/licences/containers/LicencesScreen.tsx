@@ -5,12 +5,18 @@ import type { IconAction } from '@/components/shared/IconButton';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
 import { SearchBar } from '@/components/shared/SearchBar';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
 import { t } from '@/i18n';
 import { ALL_OPTION, type Option } from '@/lib/options';
-import { listLicencesInfiniteOptions, type CurrentLicenceStatus, type Licence } from '@/services/api';
+import {
+  countLicencesOptions,
+  listLicencesInfiniteOptions,
+  type CurrentLicenceStatus,
+  type Licence,
+} from '@/services/api';
 import { LicenceListItem } from '../components/LicenceListItem';
 import { RenewLicenceSheet } from './LicenceSheets';
 
@@ -21,8 +27,8 @@ export function LicencesScreen() {
   const [status, setStatus] = useState<CurrentLicenceStatus>();
   const [licenceToRenew, setLicenceToRenew] = useState<Licence>();
   const query = usePagedQuery(listLicencesInfiniteOptions({ query: { search, status } }));
+  const expiringCount = useApiQuery(countLicencesOptions()).data?.expiringCount;
 
-  const expiringCount = query.firstPage?.expiringCount;
   const hasNoLicences = !search && !status && query.data?.length === 0;
   const statusOptions: Option<CurrentLicenceStatus | undefined>[] = [
     ALL_OPTION,
