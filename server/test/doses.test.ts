@@ -63,6 +63,17 @@ describe('GET /doses', () => {
     ]);
   });
 
+  it('lists a dose that was recorded before an earlier one only as recorded', async () => {
+    const { client, medication } = await setUpCourse({ startDate: '2026-06-09', firstDoseTime: '20:00' });
+
+    await sendDose(client, medication.id);
+
+    expect(await listDoses(client, '2026-06-10')).toMatchObject([
+      { dueAt: MORNING_DUE_AT, status: 'given' },
+      { dueAt: EVENING_DUE_AT, status: 'due' },
+    ]);
+  });
+
   it('filters by animal', async () => {
     const { client, animal } = await setUpCourse({ everyHours: 24 });
     const otherMedication = await createMedication(client, (await createAnimal(client)).id);
@@ -181,6 +192,18 @@ describe('POST /doses/:id/void', () => {
 
     expect(await listDoses(client)).toMatchObject([{ status: 'due' }, { status: 'due' }]);
     expect(await getStockQuantity()).toBe(2);
+  });
+
+  it('makes a dose that was recorded before an earlier one due again', async () => {
+    const { client, medication } = await setUpCourse({ startDate: '2026-06-09', firstDoseTime: '20:00' });
+    const { record } = await getSuccessBody(sendDose(client, medication.id));
+
+    await client.post(`/doses/${record.id}/void`, { reason: 'Wrong animal' });
+
+    expect(await listDoses(client, '2026-06-10')).toMatchObject([
+      { dueAt: MORNING_DUE_AT, status: 'due' },
+      { dueAt: EVENING_DUE_AT, status: 'due' },
+    ]);
   });
 
   it('keeps the voided record in the history beside its replacement', async () => {

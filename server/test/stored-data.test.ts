@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import packageJson from '../package.json' with { type: 'json' };
@@ -13,6 +13,7 @@ import { hashSha256 } from '../src/lib/tokens.ts';
 import { animals } from '../src/modules/animals/animals.tables.ts';
 import { expenses } from '../src/modules/expenses/expenses.tables.ts';
 import { files } from '../src/modules/files/files.tables.ts';
+import { medications } from '../src/modules/medications/medications.tables.ts';
 import { createSession } from '../src/modules/sessions/sessions.service.ts';
 import { users } from '../src/modules/users/users.tables.ts';
 import { createHttpClient, getSuccessBody } from './support/test-client.ts';
@@ -20,6 +21,17 @@ import { createTestServer } from './support/test-server.ts';
 
 const DUMPS_DIRECTORY = path.join(import.meta.dirname, 'fixtures/dumps');
 const versions = readdirSync(DUMPS_DIRECTORY).filter((name) => !name.startsWith('.'));
+
+function readDump(version: string): string {
+  return readFileSync(path.join(DUMPS_DIRECTORY, version, 'database.sql'), 'utf8');
+}
+
+function loadDump(version: string): Database {
+  const db = openDatabase(':memory:');
+  onTestFinished(() => void db.$client.close());
+  db.$client.exec(readDump(version));
+  return db;
+}
 
 /** Returns a query per table that selects its current columns, in a stable order. Derived search data is left out. */
 function listRowQueries(db: Database): string[] {
@@ -38,19 +50,24 @@ it('has a dump of the current version', () => {
   expect(versions).toContain(packageJson.version);
 });
 
+it('fills recordedAheadInstants of a stored course whose doses were recorded out of order', () => {
+  const db = loadDump('1.0.0-rc.1');
+  db.$client.exec(`
+    update doses set voided_at = updated_at where due_at = '2026-06-08T14:30:00.000Z';
+    update medications set next_due_at = '2026-06-08T14:30:00.000Z' where next_due_at is not null`);
+
+  migrateDatabase(db);
+
+  expect(db.select().from(medications).where(isNotNull(medications.nextDueAt)).all()).toMatchObject([
+    { recordedAheadInstants: ['2026-06-09T02:30:00.000Z'] },
+  ]);
+});
+
 describe.each(versions)('the dump of version %s', (version) => {
-  const dumpText = readFileSync(path.join(DUMPS_DIRECTORY, version, 'database.sql'), 'utf8');
   const filesDirectory = path.join(DUMPS_DIRECTORY, version, 'files');
 
-  function loadDump(): Database {
-    const db = openDatabase(':memory:');
-    onTestFinished(() => void db.$client.close());
-    db.$client.exec(dumpText);
-    return db;
-  }
-
   async function serveMigratedDump() {
-    const db = loadDump();
+    const db = loadDump(version);
     migrateDatabase(db);
     const server = await createTestServer({ db, fileStore: createDiskFileStore(filesDirectory) });
     const [admin] = db.select().from(users).where(eq(users.role, 'admin')).all();
@@ -58,7 +75,7 @@ describe.each(versions)('the dump of version %s', (version) => {
   }
 
   it('was created by migrations that have not changed since', () => {
-    const applied = loadDump()
+    const applied = loadDump(version)
       .$client.prepare('select created_at, hash from __drizzle_migrations')
       .raw()
       .all();
@@ -72,7 +89,7 @@ describe.each(versions)('the dump of version %s', (version) => {
   });
 
   it('migrates to the schema of a new database', async () => {
-    const db = loadDump();
+    const db = loadDump(version);
 
     migrateDatabase(db);
 
@@ -81,7 +98,7 @@ describe.each(versions)('the dump of version %s', (version) => {
   });
 
   it('keeps every value of every row', () => {
-    const db = loadDump();
+    const db = loadDump(version);
     const rowsByQuery = new Map(listRowQueries(db).map((query) => [query, db.$client.prepare(query).all()]));
 
     migrateDatabase(db);
@@ -132,6 +149,6 @@ describe.each(versions)('the dump of version %s', (version) => {
   });
 
   it('contains no password hash and no link with a token', () => {
-    expect(dumpText).not.toMatch(/\$argon2|https:\/\/\S*[\w-]{43}/);
+    expect(readDump(version)).not.toMatch(/\$argon2|https:\/\/\S*[\w-]{43}/);
   });
 });

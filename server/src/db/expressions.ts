@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 export function countWhere(condition: SQL | undefined): SQL<number> {
   return sql`count(*) filter (where ${condition})`;
@@ -10,6 +10,7 @@ export function selectMonth(date: SQLWrapper): SQL<string> {
 }
 
 /** Like `inArray`, but binds `values` as one parameter, so SQLite's parameter limit does not apply. */
-export function isInLargeList(column: SQLWrapper, values: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function isInLargeList(column: SQLWrapper, values: string[] | Placeholder): SQL {
+  const jsonArray = sql.param(values, { mapToDriverValue: JSON.stringify });
+  return sql`${column} in (select value from json_each(${jsonArray}))`;
 }

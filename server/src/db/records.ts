@@ -4,7 +4,7 @@ import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../context.ts';
 import { NotFoundError, StaleUpdateError } from '../http/errors.ts';
 import { getRecordLabel, writeAuditEntry } from '../modules/audit/audit.service.ts';
-import { defineTableQuery } from './connection.ts';
+import { definePreparedQuery, defineTableQuery } from './connection.ts';
 import { createTenantValues, insertRow } from './insert-row.ts';
 
 // Single-row access that applies the rules for every record: tenant scope, timestamps and the audit trail.
@@ -61,13 +61,16 @@ export function getUnarchivedRecord<
   return row;
 }
 
-export function countRecords(context: OrgContext, table: TenantTable, condition?: SQL): number {
-  const row = context.db
-    .select({ rowCount: count() })
-    .from(table)
-    .where(and(eq(table.orgId, context.orgId), condition))
-    .get();
-  return row?.rowCount ?? 0;
+/** Returns a function that counts the organisation's rows of `table` that satisfy `condition`. */
+export function defineRecordCount(table: TenantTable, condition: SQL | undefined) {
+  const getQuery = definePreparedQuery((db) =>
+    db
+      .select({ rowCount: count() })
+      .from(table)
+      .where(and(eq(table.orgId, sql.placeholder('orgId')), condition))
+      .prepare(),
+  );
+  return ({ db, orgId }: OrgContext): number => getQuery(db).get({ orgId })?.rowCount ?? 0;
 }
 
 export function insertRecord<Table extends TenantTable>(

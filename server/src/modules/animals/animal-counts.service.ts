@@ -1,5 +1,6 @@
-import { and, count, countDistinct, eq, inArray, isNull } from 'drizzle-orm';
+import { and, count, countDistinct, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { getToday } from '../../lib/dates.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { isActiveHold } from '../holds/hold-conditions.ts';
@@ -8,22 +9,30 @@ import { CURRENT_STATUSES, type AnimalStatus } from './animal-enums.ts';
 import type { AnimalCounts } from './animal-views.schemas.ts';
 import { animals, hasCurrentStatus } from './animals.tables.ts';
 
-function countHeldAnimals(context: OrgContext): number {
-  const row = context.db
+const getHeldCountQuery = definePreparedQuery((db) =>
+  db
     .select({ animalCount: countDistinct(holds.animalId) })
     .from(holds)
     .crossJoin(animals)
     .where(
       and(
-        eq(holds.orgId, context.orgId),
-        isActiveHold(getToday(context)),
+        eq(holds.orgId, sql.placeholder('orgId')),
+        isActiveHold(sql.placeholder('today')),
         eq(animals.id, holds.animalId),
         hasCurrentStatus,
       ),
     )
-    .get();
-  return row?.animalCount ?? 0;
-}
+    .prepare(),
+);
+
+const getStatusCountsQuery = definePreparedQuery((db) =>
+  db
+    .select({ status: animals.status, animalCount: count() })
+    .from(animals)
+    .where(and(eq(animals.orgId, sql.placeholder('orgId')), inArray(animals.status, CURRENT_STATUSES)))
+    .groupBy(animals.status)
+    .prepare(),
+);
 
 function hasAnimals(context: OrgContext): boolean {
   const condition = and(eq(animals.orgId, context.orgId), isNull(animals.archivedAt));
@@ -31,18 +40,14 @@ function hasAnimals(context: OrgContext): boolean {
 }
 
 export function getAnimalCounts(context: OrgContext): AnimalCounts {
-  const rows = context.db
-    .select({ status: animals.status, animalCount: count() })
-    .from(animals)
-    .where(and(eq(animals.orgId, context.orgId), inArray(animals.status, CURRENT_STATUSES)))
-    .groupBy(animals.status)
-    .all();
+  const { db, orgId } = context;
+  const rows = getStatusCountsQuery(db).all({ orgId });
   const getCount = (status: AnimalStatus) => rows.find((row) => row.status === status)?.animalCount ?? 0;
   return {
     hasAnimals: rows.length > 0 || hasAnimals(context),
     currentCount: sumBy(rows, (row) => row.animalCount),
     adoptableCount: getCount('adoptable'),
     fosteredCount: getCount('fostered'),
-    heldCount: countHeldAnimals(context),
+    heldCount: getHeldCountQuery(db).get({ orgId, today: getToday(context) })?.animalCount ?? 0,
   };
 }

@@ -1,10 +1,10 @@
-import { and, countDistinct, eq, isNotNull } from 'drizzle-orm';
+import { and, countDistinct, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
-import { countRecords } from '../../db/records.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
+import { defineRecordCount } from '../../db/records.ts';
 import { getAnimalCounts } from '../animals/animal-counts.service.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { listAgendaEntries } from '../calendar/calendar.service.ts';
-import { isActiveKennel } from '../kennels/kennels.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
 import { countUnreadNotifications, listNotifications } from '../notifications/notifications.service.ts';
 import { NOTIFICATION_KINDS, type Notification } from '../notifications/notifications.tables.ts';
@@ -28,16 +28,19 @@ const SECTION_KINDS: Notification['kind'][] = [
 ];
 const ALERT_KINDS = NOTIFICATION_KINDS.filter((kind) => !SECTION_KINDS.includes(kind));
 
-function countKennels(context: OrgContext): NonNullable<Dashboard['kennels']> {
-  const row = context.db
+const countActiveKennels = defineRecordCount(kennels, isNull(kennels.archivedAt));
+
+const getOccupiedCountQuery = definePreparedQuery((db) =>
+  db
     .select({ occupiedCount: countDistinct(animals.kennelId) })
     .from(animals)
-    .where(and(eq(animals.orgId, context.orgId), isNotNull(animals.kennelId)))
-    .get();
-  return {
-    kennelCount: countRecords(context, kennels, isActiveKennel(context)),
-    occupiedCount: row?.occupiedCount ?? 0,
-  };
+    .where(and(eq(animals.orgId, sql.placeholder('orgId')), isNotNull(animals.kennelId)))
+    .prepare(),
+);
+
+function countKennels(context: OrgContext): NonNullable<Dashboard['kennels']> {
+  const row = getOccupiedCountQuery(context.db).get({ orgId: context.orgId });
+  return { kennelCount: countActiveKennels(context), occupiedCount: row?.occupiedCount ?? 0 };
 }
 
 /** An admin oversees every task; other roles see their own. */

@@ -1,7 +1,7 @@
 import { eq, isNotNull } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { getRecordCount } from '../../db/record-counts.ts';
-import { countRecords } from '../../db/records.ts';
+import { defineRecordCount } from '../../db/records.ts';
 import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
 import { listCalendarDays } from '../calendar/calendar.service.ts';
@@ -18,7 +18,7 @@ import { isPending } from '../outcomes/outcome-conditions.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { getLiveReleaseRate } from '../reports/summary.service.ts';
-import { countRoundAnimals } from '../rounds/round-summary.service.ts';
+import { countRoundAnimals } from '../rounds/round-care.ts';
 import { getRound } from '../rounds/round.ts';
 import { hasPermission, type Permission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
@@ -31,8 +31,10 @@ interface FigureSource {
   getValue(context: RequestContext): number | undefined;
 }
 
+const countArchivedPeople = defineRecordCount(people, isNotNull(people.archivedAt));
+
 function countPeople(context: OrgContext): number {
-  return getRecordCount(context, 'people') - countRecords(context, people, isNotNull(people.archivedAt));
+  return getRecordCount(context, 'people') - countArchivedPeople(context);
 }
 
 /** Returns the largest count among the sites' last successful uploads. */
@@ -67,12 +69,12 @@ function getLiveReleasePercent(context: OrgContext): number | undefined {
 const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   pendingOutcomeCount: {
     permission: 'outcomes:read',
-    getValue: (context) => countRecords(context, outcomes, isPending),
+    getValue: defineRecordCount(outcomes, isPending),
   },
   personCount: { permission: 'people:read', getValue: countPeople },
   openLostReportCount: {
     permission: 'lostReports:read',
-    getValue: (context) => countRecords(context, lostReports, eq(lostReports.status, 'open')),
+    getValue: defineRecordCount(lostReports, eq(lostReports.status, 'open')),
   },
   listedAnimalCount: { permission: 'feeds:run', getValue: countListedAnimals },
   remainingRoundsCount: { permission: 'care:read', getValue: countRemainingRounds },
@@ -90,25 +92,25 @@ const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   },
   openCallCount: {
     permission: 'cases:read',
-    getValue: (context) => countRecords(context, calls, eq(calls.status, 'open')),
+    getValue: defineRecordCount(calls, eq(calls.status, 'open')),
   },
   openCaseCount: {
     permission: 'cases:read',
-    getValue: (context) => countRecords(context, cases, eq(cases.status, 'open')),
+    getValue: defineRecordCount(cases, eq(cases.status, 'open')),
   },
   unpaidInvoiceCount: {
     permission: 'accounting:read',
-    getValue: (context) => countRecords(context, invoices, eq(invoices.status, 'sent')),
+    getValue: defineRecordCount(invoices, eq(invoices.status, 'sent')),
   },
   lowStockCount: {
     permission: 'inventory:read',
-    getValue: (context) => countRecords(context, inventoryItems, lowStockCondition),
+    getValue: defineRecordCount(inventoryItems, lowStockCondition),
   },
   liveReleasePercent: { permission: 'reports:animals', getValue: getLiveReleasePercent },
   sharedFileCount: { permission: 'files:read', getValue: countSharedFiles },
   activeUserCount: {
     permission: 'users:manage',
-    getValue: (context) => countRecords(context, users, eq(users.isActive, true)),
+    getValue: defineRecordCount(users, eq(users.isActive, true)),
   },
 };
 

@@ -76,7 +76,14 @@ export const WITHHELD_TABLES = [
 ];
 
 const WITHHELD_COLUMNS = ['outbox_messages.content'];
-const DERIVED_COLUMN_NAMES = ['org_id', 'sort_key', 'ward_sort_key', 'search_terms', 'normalised_phone'];
+const DERIVED_COLUMN_NAMES = [
+  'org_id',
+  'sort_key',
+  'ward_sort_key',
+  'search_terms',
+  'normalised_phone',
+  'recorded_ahead_instants',
+];
 
 /** Also withholds a secret column that is later added to an exported table. */
 const SECRET_COLUMN_PATTERN = /password|secret|token|credential|encrypted|api_key|_hash$/;

@@ -1,7 +1,7 @@
 import { and, count, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
-import { countWhere } from '../../db/expressions.ts';
+import { countWhere, isInLargeList } from '../../db/expressions.ts';
 import { getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
@@ -100,12 +100,7 @@ const getCandidatesQuery = definePreparedQuery((db) =>
   db
     .select(candidateColumns)
     .from(animals)
-    .where(
-      and(
-        isInOrganisation,
-        sql`${animals.sequenceNumber} in (select value from json_each(${sql.placeholder('sequenceNumbers')}))`,
-      ),
-    )
+    .where(and(isInOrganisation, isInLargeList(animals.sequenceNumber, sql.placeholder('sequenceNumbers'))))
     .orderBy(animals.sequenceNumber)
     .prepare(),
 );
@@ -131,10 +126,7 @@ export function listExcludedSequenceNumbers(
 }
 
 export function listCandidates(context: OrgContext, sequenceNumbers: number[]) {
-  return getCandidatesQuery(context.db).all({
-    ...getParameters(context),
-    sequenceNumbers: JSON.stringify(sequenceNumbers),
-  });
+  return getCandidatesQuery(context.db).all({ ...getParameters(context), sequenceNumbers });
 }
 
 /** Returns the offered animals with every field of a listing. */

@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, gt, gte, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { getUnarchivedRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { toSortKey } from '../../lib/text.ts';
@@ -37,13 +38,13 @@ const getOccupantsQuery = definePreparedQuery((db) =>
   db
     .select({ ...animalReferenceColumns, kennelId: animals.kennelId })
     .from(animals)
-    .where(sql`${animals.kennelId} in (select value from json_each(${sql.placeholder('kennelIds')}))`)
+    .where(isInLargeList(animals.kennelId, sql.placeholder('kennelIds')))
     .prepare(),
 );
 
 /** Loads the occupants of `kennelRows` in one query, and returns a function that adds them to one of the rows. */
 function createOccupantMapper(context: OrgContext, kennelRows: Kennel[]) {
-  const kennelIds = JSON.stringify(kennelRows.map((kennel) => kennel.id));
+  const kennelIds = kennelRows.map((kennel) => kennel.id);
   const rows = getOccupantsQuery(context.db).all({ kennelIds });
   return (kennel: Kennel): KennelWithOccupants => {
     const occupants = rows.filter((row) => row.kennelId === kennel.id);

@@ -19,7 +19,7 @@ import {
 } from './dose-views.ts';
 import type { Dose, ListDosesQuery } from './medications.schemas.ts';
 import { doses, medications, type Medication } from './medications.tables.ts';
-import { listPendingCourses, listPendingTimes } from './pending-doses.ts';
+import { listGroupDoses, listPendingCourseGroups, listPendingTimes } from './pending-doses.ts';
 
 /** The doses that sort after the position (`startsAt`, `afterMedicationId`) and are due before `endsAt`. */
 interface DoseRange {
@@ -53,18 +53,15 @@ function listRecordedOccurrences(context: OrgContext, range: DoseRange): DoseOcc
 }
 
 function listPendingOccurrences(context: OrgContext, range: DoseRange): DoseOccurrence[] {
-  const courses = listPendingCourses(context, range.endsAt, range.animalId ? [range.animalId] : undefined);
+  const groups = listPendingCourseGroups(
+    context,
+    range.endsAt,
+    range.animalId ? [range.animalId] : undefined,
+  );
   const start = Date.parse(range.startsAt);
   const listFirstDoses = (end: number, limitPerCourse: number) =>
-    courses
-      .flatMap((course) => {
-        const { medicationId } = course;
-        const courseStart = medicationId > range.afterMedicationId ? start : start + 1;
-        return listPendingTimes(course, courseStart, end, limitPerCourse).map((dueTime) => ({
-          medicationId,
-          dueTime,
-        }));
-      })
+    listGroupDoses(groups, (pending) => listPendingTimes(pending, start, end, limitPerCourse))
+      .filter((dose) => dose.dueTime > start || dose.medicationId > range.afterMedicationId)
       .sort(
         (first, second) =>
           first.dueTime - second.dueTime || (first.medicationId < second.medicationId ? -1 : 1),
@@ -74,7 +71,8 @@ function listPendingOccurrences(context: OrgContext, range: DoseRange): DoseOccu
   // When one dose per course already fills the page, nothing later needs to be computed.
   const rangeEnd = Date.parse(range.endsAt);
   const boundaryDose = listFirstDoses(rangeEnd, 1)[range.limit - 1];
-  return listFirstDoses(boundaryDose ? boundaryDose.dueTime + 1 : rangeEnd, range.limit).map(
+  // A course's first dose can precede the cursor, so one more is listed.
+  return listFirstDoses(boundaryDose ? boundaryDose.dueTime + 1 : rangeEnd, range.limit + 1).map(
     ({ medicationId, dueTime }) => ({ medicationId, dueAt: formatInstant(dueTime), record: null }),
   );
 }

@@ -26,8 +26,8 @@ export function isTooEarly({ everyHours }: Medication, dueAt: string, recordedAt
 }
 
 /** Starts a query that yields DoseOccurrence rows. `medications` is joined for conditions. */
-export function selectRecordedDoses(context: OrgContext) {
-  return context.db
+export function selectRecordedDoses({ db }: Pick<OrgContext, 'db'>) {
+  return db
     .select({
       medicationId: doses.medicationId,
       animalId: medications.animalId,

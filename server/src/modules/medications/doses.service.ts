@@ -9,7 +9,7 @@ import { animals } from '../animals/animals.tables.ts';
 import { recordDoseStockUse, voidStockMovement } from '../inventory/stock-ledger.ts';
 import { DoseSchedule } from './dose-schedule.ts';
 import { isTooEarly, selectRecordedDoses, toDose } from './dose-views.ts';
-import { refreshNextDueAt } from './medication-state.ts';
+import { refreshPendingDoses } from './medication-state.ts';
 import type { Dose, RecordDoseInput } from './medications.schemas.ts';
 import { doses, medications, type Medication } from './medications.tables.ts';
 
@@ -94,7 +94,7 @@ export function recordDose(context: RequestContext, medicationId: string, input:
     recordedById: context.userId,
     stockMovementId: movement?.id,
   });
-  if (dueAt === medication.nextDueAt) refreshNextDueAt(context, medication, dueAt);
+  if (medication.nextDueAt) refreshPendingDoses(context, medication, medication.nextDueAt);
   return getDose(context, medication, dueAt);
 }
 
@@ -105,6 +105,6 @@ export function voidDose(context: OrgContext, id: string, reason: string): Dose 
     throw new BusinessRuleError('already_voided', 'This dose record has already been voided.');
   updateRecord(context, doses, id, { voidedAt: getNow(context), voidReason: reason });
   if (record.stockMovementId) voidStockMovement(context, record.stockMovementId, reason);
-  const medication = refreshNextDueAt(context, getRecord(context, medications, record.medicationId));
+  const medication = refreshPendingDoses(context, getRecord(context, medications, record.medicationId));
   return getDose(context, medication, record.dueAt);
 }

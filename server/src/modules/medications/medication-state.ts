@@ -6,38 +6,47 @@ import type { Stay } from '../animals/animals.tables.ts';
 import { DoseSchedule, formatInstant } from './dose-schedule.ts';
 import { doses, medications, type Medication } from './medications.tables.ts';
 
+const NO_PENDING_DOSES = { nextDueAt: null, recordedAheadInstants: [] };
+
 /** True for a row of `animals` that has a dose still to record. Usable as a condition and in a select list. */
 export const isOnMedication = sql`exists (
   select 1 from medications
   where medications.animal_id = animals.id and medications.next_due_at is not null
 )`.mapWith(Boolean);
 
-function findNextDueAt(context: OrgContext, medication: Medication, earliestDueAt?: string): string | null {
-  if (medication.stoppedAt) return null;
+function calculatePendingDoses(
+  context: OrgContext,
+  medication: Medication,
+  earliestDueAt?: string,
+): Pick<Medication, 'nextDueAt' | 'recordedAheadInstants'> {
+  if (medication.stoppedAt) return NO_PENDING_DOSES;
   const schedule = new DoseSchedule(medication);
   const rangeStart = earliestDueAt ?? formatInstant(schedule.start);
   const recordedDoses = context.db
     .select({ dueAt: doses.dueAt })
     .from(doses)
     .where(and(eq(doses.medicationId, medication.id), gte(doses.dueAt, rangeStart), isNull(doses.voidedAt)))
+    .orderBy(doses.dueAt)
     .all();
   const recordedInstants = new Set(recordedDoses.map((dose) => dose.dueAt));
   const candidates = schedule.listBetween(Date.parse(rangeStart), Infinity, recordedInstants.size + 1);
-  return candidates.map(formatInstant).find((dueAt) => !recordedInstants.has(dueAt)) ?? null;
+  const nextDueAt = candidates.map(formatInstant).find((dueAt) => !recordedInstants.has(dueAt));
+  if (!nextDueAt) return NO_PENDING_DOSES;
+  return { nextDueAt, recordedAheadInstants: [...recordedInstants].filter((dueAt) => dueAt > nextDueAt) };
 }
 
 /**
- * Recomputes `nextDueAt`. Pass `earliestDueAt` when every dose before it is known to be recorded.
- * The value is derived, so `updatedAt` is unchanged and a recorded dose does not make an open form stale.
+ * Recomputes `nextDueAt` and `recordedAheadInstants`. Pass `earliestDueAt` when every dose before it is known to be
+ * recorded. The values are derived, so `updatedAt` is unchanged and a recorded dose does not make an open form stale.
  */
-export function refreshNextDueAt(
+export function refreshPendingDoses(
   context: OrgContext,
   medication: Medication,
   earliestDueAt?: string,
 ): Medication {
-  const nextDueAt = findNextDueAt(context, medication, earliestDueAt);
-  context.db.update(medications).set({ nextDueAt }).where(eq(medications.id, medication.id)).run();
-  return { ...medication, nextDueAt };
+  const pendingDoses = calculatePendingDoses(context, medication, earliestDueAt);
+  context.db.update(medications).set(pendingDoses).where(eq(medications.id, medication.id)).run();
+  return { ...medication, ...pendingDoses };
 }
 
 export function stopStayMedications(context: OrgContext, stay: Pick<Stay, 'id' | 'animalId'>): void {
@@ -62,7 +71,7 @@ export function resumeStayMedications(context: OrgContext, stay: Pick<Stay, 'id'
     .where(and(eq(medications.animalId, stay.animalId), eq(medications.stoppedByStayId, stay.id)))
     .all();
   for (const { id } of stoppedMedications) {
-    refreshNextDueAt(
+    refreshPendingDoses(
       context,
       updateRecord(context, medications, id, { stoppedAt: null, stoppedByStayId: null }),
     );

@@ -13,7 +13,7 @@ import { inventoryItems, type InventoryItem } from '../inventory/inventory.table
 import { hasPermission } from '../users/permissions.ts';
 import { DoseSchedule, formatInstant } from './dose-schedule.ts';
 import { isDoseOverdue } from './dose-views.ts';
-import { refreshNextDueAt } from './medication-state.ts';
+import { refreshPendingDoses } from './medication-state.ts';
 import type { CreateMedicationInput, MedicationResponse } from './medications.schemas.ts';
 import { doses, medications, type Medication } from './medications.tables.ts';
 
@@ -148,7 +148,7 @@ export function replaceMedication(context: RequestContext, id: string, input: Cr
   const replacement = insertMedication(context, previous.animalId, input);
   assertNoRecordFrom(context, id, replacement.firstDueAt);
   assertNoOverlapWithPredecessor(context, previous, replacement.firstDueAt);
-  refreshNextDueAt(
+  refreshPendingDoses(
     context,
     updateRecord(context, medications, id, {
       replacementId: replacement.id,

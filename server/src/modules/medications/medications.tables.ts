@@ -33,6 +33,8 @@ export const medications = sqliteTable(
     stoppedByStayId: text(),
     /** The earliest dose without a record. Null when the course is stopped or fully recorded. */
     nextDueAt: text(),
+    /** The due times after `nextDueAt` that already have a record, earliest first. */
+    recordedAheadInstants: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -41,7 +43,7 @@ export const medications = sqliteTable(
     tenantForeignKey(table, table.replacementId, table),
     tenantForeignKey(table, table.stoppedByStayId, stays),
     index('medications_animal').on(table.animalId, table.orgId, table.nextDueAt),
-    // The trailing columns let pending doses be computed without reading the table.
+    // Pending doses are computed from this index alone, grouped in its order.
     index('medications_next_due')
       .on(
         table.orgId,
@@ -51,6 +53,7 @@ export const medications = sqliteTable(
         table.endDate,
         table.timezone,
         table.replacedAt,
+        table.recordedAheadInstants,
         table.startDate,
         table.id,
         table.animalId,

@@ -1,6 +1,7 @@
 import { and, count, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { DoseSchedule, formatInstant, type ScheduleFields } from './dose-schedule.ts';
@@ -23,22 +24,17 @@ const pendingScheduleColumns = {
   endDate: medications.endDate,
   timezone: medications.timezone,
   replacedAt: medications.replacedAt,
-  recordedInstants: sql<string | null>`(
-    select group_concat(doses.due_at) from doses
-    where doses.medication_id = medications.id
-      and doses.due_at > medications.next_due_at
-      and doses.voided_at is null
-  )`,
+  recordedAheadInstants: medications.recordedAheadInstants,
 };
 
 function toPendingSchedule(
-  row: ScheduleFields & { nextDueAt: string; recordedInstants: string | null },
+  row: ScheduleFields & { nextDueAt: string; recordedAheadInstants: string[] },
   toTimestamp: WallTimeConverter,
 ): PendingSchedule {
   return {
     schedule: new DoseSchedule(row, toTimestamp),
     nextDueTime: Date.parse(row.nextDueAt),
-    recordedTimes: row.recordedInstants?.split(',').map(Date.parse) ?? [],
+    recordedTimes: row.recordedAheadInstants.map(Date.parse),
   };
 }
 
@@ -64,22 +60,31 @@ const getCourseCountsQuery = defineScheduleGroupQuery(count(), isInOrganisation)
 const getCoursesQuery = defineScheduleGroupQuery(idPairs, isInOrganisation);
 const getAnimalCoursesQuery = defineScheduleGroupQuery(
   idPairs,
-  sql`${medications.animalId} in (select value from json_each(${sql.placeholder('animalIds')}))`,
+  isInLargeList(medications.animalId, sql.placeholder('animalIds')),
 );
 
-/** Returns the courses that have an unrecorded dose before the instant `endsAt`. */
-export function listPendingCourses(context: OrgContext, endsAt: string, animalIds?: string[]) {
+/** Returns the courses that have an unrecorded dose before the instant `endsAt`, grouped by their remaining doses. */
+export function listPendingCourseGroups(context: OrgContext, endsAt: string, animalIds?: string[]) {
   const toTimestamp = createWallTimeConverter();
   const rows = animalIds
-    ? getAnimalCoursesQuery(context.db).all({ endsAt, animalIds: JSON.stringify(animalIds) })
+    ? getAnimalCoursesQuery(context.db).all({ endsAt, animalIds })
     : getCoursesQuery(context.db).all({ endsAt, orgId: context.orgId });
-  return rows.flatMap((row) => {
-    const pending = toPendingSchedule(row, toTimestamp);
-    return row.aggregate.map(([medicationId, animalId]) => ({ medicationId, animalId, ...pending }));
-  });
+  return rows.map((row) => ({ courses: row.aggregate, ...toPendingSchedule(row, toTimestamp) }));
 }
 
-/** Returns the same courses as `listPendingCourses`, with those that have identical remaining doses merged. */
+/** Returns one dose for each course of `groups` and each time that `listDueTimes` returns for its group. */
+export function listGroupDoses(
+  groups: ReturnType<typeof listPendingCourseGroups>,
+  listDueTimes: (pending: PendingSchedule) => number[],
+) {
+  return groups.flatMap((group) =>
+    listDueTimes(group).flatMap((dueTime) =>
+      group.courses.map(([medicationId, animalId]) => ({ medicationId, animalId, dueTime })),
+    ),
+  );
+}
+
+/** Like `listPendingCourseGroups`, but only counts the courses of each group. */
 export function listDistinctPendingSchedules(context: OrgContext, endsAt: string) {
   const toTimestamp = createWallTimeConverter();
   return getCourseCountsQuery(context.db)
@@ -106,34 +111,21 @@ const getMedicationsQuery = definePreparedQuery((db) =>
     .select({ medication: medications, animal: animalReferenceColumns })
     .from(medications)
     .innerJoin(animals, eq(animals.id, medications.animalId))
-    .where(
-      and(
-        sql`${medications.id} in (select value from json_each(${sql.placeholder('ids')}))`,
-        isInOrganisation,
-      ),
-    )
+    .where(and(isInLargeList(medications.id, sql.placeholder('medicationIds')), isInOrganisation))
     .prepare(),
 );
 
 /** Returns the medications with `medicationIds` and their animals, keyed by medication id. */
 export function loadMedicationsById(context: OrgContext, medicationIds: string[]) {
-  const rows = getMedicationsQuery(context.db).all({
-    ids: JSON.stringify(medicationIds),
-    orgId: context.orgId,
-  });
+  const rows = getMedicationsQuery(context.db).all({ medicationIds, orgId: context.orgId });
   return new Map(rows.map((row) => [row.medication.id, row]));
 }
 
 /** Returns the unrecorded doses whose `dueAt` is in the instant range [startsAt, endsAt), earliest first. */
 export function listDosesDueBetween(context: OrgContext, startsAt: string, endsAt: string) {
-  const pendingDoses = listPendingCourses(context, endsAt)
-    .flatMap((course) =>
-      listPendingTimes(course, Date.parse(startsAt), Date.parse(endsAt)).map((dueTime) => ({
-        medicationId: course.medicationId,
-        dueTime,
-      })),
-    )
-    .sort((first, second) => first.dueTime - second.dueTime);
+  const pendingDoses = listGroupDoses(listPendingCourseGroups(context, endsAt), (pending) =>
+    listPendingTimes(pending, Date.parse(startsAt), Date.parse(endsAt)),
+  ).sort((first, second) => first.dueTime - second.dueTime);
   const rowsById = loadMedicationsById(
     context,
     pendingDoses.map((dose) => dose.medicationId),

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset, type Page } from '../../http/pagination.ts';
@@ -92,22 +93,27 @@ function listRows(context: OrgContext, round: Round, keyset: Keyset, query: List
   return [...rows, ...listRowsByIds(context, keyset, listUnkennelledAnimalIds(context, round))];
 }
 
-/** Returns each animal's latest entry with notes, keyed by animal id. */
-function loadRecentNotes(context: OrgContext, round: Round, animalIds: string[]) {
-  const rows = context.db
+const getNotesQuery = definePreparedQuery((db) =>
+  db
     .select({ entry: careEntries, userName: users.name })
     .from(careEntries)
     .innerJoin(users, eq(users.id, careEntries.userId))
     .where(
       and(
-        isInLargeList(careEntries.animalId, animalIds),
-        gte(careEntries.createdAt, formatInstant(round.start - millisecondsInDay)),
+        isInLargeList(careEntries.animalId, sql.placeholder('animalIds')),
+        gte(careEntries.createdAt, sql.placeholder('earliestCreatedAt')),
         ne(careEntries.notes, ''),
         isNull(careEntries.archivedAt),
       ),
     )
     .orderBy(careEntries.createdAt)
-    .all();
+    .prepare(),
+);
+
+/** Returns each animal's latest entry with notes, keyed by animal id. */
+function loadRecentNotes(context: OrgContext, round: Round, animalIds: string[]) {
+  const earliestCreatedAt = formatInstant(round.start - millisecondsInDay);
+  const rows = getNotesQuery(context.db).all({ animalIds, earliestCreatedAt });
   return new Map(rows.map(({ entry, userName }) => [entry.animalId, { ...entry, userName }]));
 }
 

@@ -1,9 +1,13 @@
-import { and, eq, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
+import { defineRecordCount } from '../../db/records.ts';
 import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { careEntries, type RoutineCareKind } from '../care/care.tables.ts';
 import type { Round } from './round.ts';
+
+export const isOnSiteAnimal = and(inArray(animals.status, ON_SITE_STATUSES), isNull(animals.archivedAt));
 
 /** Selects a group's ids as one value, which the driver reads several times faster than one row per id. */
 export function aggregateIds(idColumn: SQLWrapper): SQL<string[]> {
@@ -19,23 +23,22 @@ export function listAnimalIds(context: OrgContext, condition: SQL | undefined): 
   return row?.animalIds ?? [];
 }
 
-export function listOnSiteAnimalIds(context: OrgContext, condition?: SQL): string[] {
-  return listAnimalIds(context, and(inArray(animals.status, ON_SITE_STATUSES), condition));
-}
+/** A condition on `careEntries`, with the placeholders `orgId` and `roundKey`. */
+export const isRoundEntry = and(
+  eq(careEntries.orgId, sql.placeholder('orgId')),
+  eq(careEntries.roundKey, sql.placeholder('roundKey')),
+);
 
-function loadCheckedAnimalIds(context: OrgContext, round: Round, kind: RoutineCareKind): Set<string> {
-  const row = context.db
+const getCheckedAnimalIdsQuery = definePreparedQuery((db) =>
+  db
     .select({ animalIds: aggregateIds(careEntries.animalId) })
     .from(careEntries)
-    .where(
-      and(
-        eq(careEntries.orgId, context.orgId),
-        eq(careEntries.roundKey, round.key),
-        eq(careEntries.kind, kind),
-      ),
-    )
-    .get();
-  return new Set(row?.animalIds);
+    .where(and(isRoundEntry, eq(careEntries.kind, sql.placeholder('kind'))))
+    .prepare(),
+);
+
+function loadCheckedAnimalIds({ db, orgId }: OrgContext, round: Round, kind: RoutineCareKind): Set<string> {
+  return new Set(getCheckedAnimalIdsQuery(db).get({ orgId, roundKey: round.key, kind })?.animalIds);
 }
 
 /** Returns predicates for the checks of `round`. An animal is done once it is fed and cleaned. */
@@ -46,4 +49,27 @@ export function loadRoundCare(context: OrgContext, round: Round) {
     isFed: (animalId: string) => fedAnimalIds.has(animalId),
     isDone: (animalId: string) => fedAnimalIds.has(animalId) && cleanedAnimalIds.has(animalId),
   };
+}
+
+const countOnSiteAnimals = defineRecordCount(animals, isOnSiteAnimal);
+
+const getDoneCountQuery = definePreparedQuery((db) => {
+  const selectCheckedAnimals = (kind: RoutineCareKind) =>
+    db
+      .select({ animalId: careEntries.animalId })
+      .from(careEntries)
+      .where(and(isRoundEntry, eq(careEntries.kind, kind)));
+  const doneAnimals = selectCheckedAnimals('fed').intersect(selectCheckedAnimals('cleaned')).as('done');
+  return db
+    .select({ doneCount: count() })
+    .from(doneAnimals)
+    .crossJoin(animals)
+    .where(and(eq(animals.id, doneAnimals.animalId), isOnSiteAnimal))
+    .prepare();
+});
+
+/** Counts the animals on site, and those of them that satisfy `isDone`, without loading their ids. */
+export function countRoundAnimals(context: OrgContext, round: Round) {
+  const row = getDoneCountQuery(context.db).get({ orgId: context.orgId, roundKey: round.key });
+  return { animalCount: countOnSiteAnimals(context), doneCount: row?.doneCount ?? 0 };
 }

@@ -1,5 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord, insertRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
@@ -8,23 +9,27 @@ import { getDisplayName } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { archiveCareEntry } from '../care/care.service.ts';
 import { careEntries, ROUTINE_CARE_KINDS } from '../care/care.tables.ts';
+import { isRoundEntry } from './round-care.ts';
 import { listWardAnimalIds } from './round-wards.ts';
 import { getRound, type Round } from './round.ts';
 import type { CompleteWardCareInput, SetRoundChecksInput } from './rounds.schemas.ts';
 
-export function listRoundEntries(context: OrgContext, round: Round, animalIds: string[]) {
-  return context.db
+const getEntriesQuery = definePreparedQuery((db) =>
+  db
     .select({ id: careEntries.id, animalId: careEntries.animalId, kind: careEntries.kind })
     .from(careEntries)
     .where(
       and(
-        eq(careEntries.orgId, context.orgId),
-        eq(careEntries.roundKey, round.key),
+        isRoundEntry,
         inArray(careEntries.kind, ROUTINE_CARE_KINDS),
-        isInLargeList(careEntries.animalId, animalIds),
+        isInLargeList(careEntries.animalId, sql.placeholder('animalIds')),
       ),
     )
-    .all();
+    .prepare(),
+);
+
+export function listRoundEntries({ db, orgId }: OrgContext, round: Round, animalIds: string[]) {
+  return getEntriesQuery(db).all({ orgId, roundKey: round.key, animalIds });
 }
 
 function assertAnimalOnSite(context: OrgContext, animalId: string): void {

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, eq, gte, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { sumBy } from '../../lib/sum.ts';
 import { formatInstant } from '../medications/dose-schedule.ts';
@@ -14,7 +15,8 @@ import type { Dose } from '../medications/medications.schemas.ts';
 import { doses, medications } from '../medications/medications.tables.ts';
 import {
   listDistinctPendingSchedules,
-  listPendingCourses,
+  listGroupDoses,
+  listPendingCourseGroups,
   listPendingTimes,
   type PendingSchedule,
 } from '../medications/pending-doses.ts';
@@ -28,10 +30,8 @@ function listPendingRoundTimes(round: Round, pending: PendingSchedule): number[]
 }
 
 function listPendingRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
-  return listPendingCourses(context, formatInstant(round.end), animalIds).flatMap((course) => {
-    const { medicationId, animalId } = course;
-    return listPendingRoundTimes(round, course).map((dueTime) => ({ medicationId, animalId, dueTime }));
-  });
+  const groups = listPendingCourseGroups(context, formatInstant(round.end), animalIds);
+  return listGroupDoses(groups, (pending) => listPendingRoundTimes(round, pending));
 }
 
 /** Counts the unrecorded doses of `round`, including those of fostered animals. */
@@ -42,22 +42,41 @@ export function countPendingRoundDoses(context: OrgContext, round: Round): numbe
   );
 }
 
-/** Returns the recorded doses that were due in `round`, and per course the last earlier dose recorded since it began. */
-function listRecordedRoundDoses(context: OrgContext, round: Round, animalIds?: string[]) {
-  const startsAt = formatInstant(round.start);
-  const rows = selectRecordedDoses(context)
-    .where(
-      and(
-        animalIds ? isInLargeList(medications.animalId, animalIds) : eq(doses.orgId, context.orgId),
-        gte(doses.recordedAt, formatInstant(round.start - MAX_EARLY_HOURS * millisecondsInHour)),
-        or(
-          and(gte(doses.dueAt, startsAt), lt(doses.dueAt, formatInstant(round.end))),
-          and(lt(doses.dueAt, startsAt), gte(doses.recordedAt, startsAt)),
+function defineRecordedDosesQuery(condition: SQL) {
+  const startsAt = sql.placeholder('startsAt');
+  return definePreparedQuery((db) =>
+    selectRecordedDoses({ db })
+      .where(
+        and(
+          condition,
+          gte(doses.recordedAt, sql.placeholder('earliestRecordedAt')),
+          or(
+            and(gte(doses.dueAt, startsAt), lt(doses.dueAt, sql.placeholder('endsAt'))),
+            and(lt(doses.dueAt, startsAt), gte(doses.recordedAt, startsAt)),
+          ),
+          isNull(doses.voidedAt),
         ),
-        isNull(doses.voidedAt),
-      ),
-    )
-    .all();
+      )
+      .prepare(),
+  );
+}
+
+const getRecordedDosesQuery = defineRecordedDosesQuery(eq(doses.orgId, sql.placeholder('orgId')));
+const getAnimalRecordedDosesQuery = defineRecordedDosesQuery(
+  isInLargeList(medications.animalId, sql.placeholder('animalIds')),
+);
+
+/** Returns the recorded doses that were due in `round`, and per course the last earlier dose recorded since it began. */
+function listRecordedRoundDoses({ db, orgId }: OrgContext, round: Round, animalIds?: string[]) {
+  const startsAt = formatInstant(round.start);
+  const range = {
+    startsAt,
+    endsAt: formatInstant(round.end),
+    earliestRecordedAt: formatInstant(round.start - MAX_EARLY_HOURS * millisecondsInHour),
+  };
+  const rows = animalIds
+    ? getAnimalRecordedDosesQuery(db).all({ ...range, animalIds })
+    : getRecordedDosesQuery(db).all({ ...range, orgId });
   const earlierRows = sortOccurrences(rows.filter((row) => row.dueAt < startsAt));
   const carriedOverRows = new Map(earlierRows.map((row) => [row.medicationId, row])).values();
   return [...carriedOverRows, ...rows.filter((row) => row.dueAt >= startsAt)];

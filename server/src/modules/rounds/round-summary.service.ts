@@ -1,16 +1,10 @@
 import type { OrgContext } from '../../context.ts';
 import { sumBy } from '../../lib/sum.ts';
-import { listOnSiteAnimalIds, loadRoundCare } from './round-care.ts';
+import { countRoundAnimals, loadRoundCare } from './round-care.ts';
 import { countPendingRoundDoses } from './round-doses.ts';
 import { listRoundWards, toWardKey } from './round-wards.ts';
 import { getRound, type Round, type RoundPeriod } from './round.ts';
 import type { RoundsProgress, RoundSummary } from './rounds.schemas.ts';
-
-export function countRoundAnimals(context: OrgContext, round: Round) {
-  const animalIds = listOnSiteAnimalIds(context);
-  const { isDone } = loadRoundCare(context, round);
-  return { animalCount: animalIds.length, doneCount: animalIds.filter(isDone).length };
-}
 
 export function getRoundsProgress(context: OrgContext): RoundsProgress {
   const round = getRound(context);

@@ -3,7 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { isInWard } from '../kennels/kennels.service.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
-import { aggregateIds, listOnSiteAnimalIds } from './round-care.ts';
+import { aggregateIds, isOnSiteAnimal, listAnimalIds } from './round-care.ts';
 
 /** The key of the animals on site that have no kennel. */
 export const NO_KENNEL_WARD_KEY = 'none';
@@ -36,7 +36,7 @@ function listOccupiedWards(context: OrgContext, wardKey?: string) {
 
 export function listWardAnimalIds(context: OrgContext, wardKey: string): string[] {
   return wardKey === NO_KENNEL_WARD_KEY
-    ? listOnSiteAnimalIds(context, isNull(animals.kennelId))
+    ? listAnimalIds(context, and(isOnSiteAnimal, isNull(animals.kennelId)))
     : listOccupiedWards(context, wardKey).flatMap((ward) => ward.animalIds);
 }
 
