@@ -1,8 +1,9 @@
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { eq, isNull } from 'drizzle-orm';
 import type { RequestContext } from '../../context.ts';
 import type { Download } from '../../http/route.ts';
-import { createCsvDownload, type CsvCell } from '../../lib/csv.ts';
+import { BYTE_ORDER_MARK, CSV_CONTENT_TYPE, formatCsvRows, type CsvCell } from '../../lib/csv.ts';
 import { getMonthPeriod, listMonths, type Period } from '../../lib/periods.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { donations } from '../donations/donations.tables.ts';
@@ -101,11 +102,10 @@ function listRows(context: RequestContext, period: Period): CsvCell[][] {
     ]);
 }
 
-/** Lists everything that the overview counts for `period`. Refunds and expenses are negative, so the column sums to `netCents`. */
-export async function createTransactionsCsv(context: RequestContext, period: Period): Promise<Download> {
-  const monthRows: CsvCell[][][] = [];
+async function* generateCsvChunks(context: RequestContext, period: Period): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK + formatCsvRows([HEADER]);
   for (const { startDate, endDate } of listMonths(period).map(getMonthPeriod)) {
-    monthRows.push(
+    yield formatCsvRows(
       listRows(context, {
         startDate: startDate < period.startDate ? period.startDate : startDate,
         endDate: endDate > period.endDate ? period.endDate : endDate,
@@ -114,8 +114,13 @@ export async function createTransactionsCsv(context: RequestContext, period: Per
     // Other requests are served between months.
     await setImmediate();
   }
-  return createCsvDownload(`Transactions ${period.startDate} to ${period.endDate}.csv`, [
-    HEADER,
-    ...monthRows.flat(),
-  ]);
+}
+
+/** Lists everything that the overview counts for `period`. Refunds and expenses are negative, so the column sums to `netCents`. */
+export function createTransactionsCsv(context: RequestContext, period: Period): Download {
+  return {
+    fileName: `Transactions ${period.startDate} to ${period.endDate}.csv`,
+    contentType: CSV_CONTENT_TYPE,
+    content: Readable.from(generateCsvChunks(context, period), { objectMode: false }),
+  };
 }
