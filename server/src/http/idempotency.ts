@@ -1,5 +1,7 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { RequestContext } from '../context.ts';
+import { definePreparedQuery } from '../db/connection.ts';
+import { insertRow } from '../db/insert-row.ts';
 import { addMinutes, getNow } from '../lib/dates.ts';
 import { createKeyedLock } from '../lib/keyed-lock.ts';
 import { hashSha256 } from '../lib/tokens.ts';
@@ -22,6 +24,19 @@ export type SaveResponse = (responseBody: unknown) => void;
 
 const runExclusively = createKeyedLock();
 
+const getQueries = definePreparedQuery((db) => {
+  const { scopedKey, expiresAt } = idempotencyKeys;
+  const now = sql.placeholder('now');
+  return {
+    lookupQuery: db
+      .select()
+      .from(idempotencyKeys)
+      .where(and(eq(scopedKey, sql.placeholder('scopedKey')), gt(expiresAt, now)))
+      .prepare(),
+    deleteExpiredQuery: db.delete(idempotencyKeys).where(lte(expiresAt, now)).prepare(),
+  };
+});
+
 /** Runs `operation` unless a request with the same key has succeeded, in which case it returns that response. */
 export function runIdempotently(
   context: RequestContext,
@@ -37,11 +52,8 @@ export function runIdempotently(
   const scopedKey = hashSha256(JSON.stringify([context.userId, request.path, key]));
   return runExclusively(scopedKey, async () => {
     const now = getNow(context);
-    const stored = context.db
-      .select()
-      .from(idempotencyKeys)
-      .where(and(eq(idempotencyKeys.scopedKey, scopedKey), gt(idempotencyKeys.expiresAt, now)))
-      .get();
+    const { lookupQuery, deleteExpiredQuery } = getQueries(context.db);
+    const stored = lookupQuery.get({ scopedKey, now });
     if (stored?.requestHash === requestHash) return stored.responseBody;
     if (stored) {
       throw new BusinessRuleError(
@@ -55,11 +67,14 @@ export function runIdempotently(
 
     return operation((responseBody) => {
       const expiresAt = addMinutes(now, KEY_LIFETIME_MINUTES);
-      context.db.delete(idempotencyKeys).where(lte(idempotencyKeys.expiresAt, now)).run();
-      context.db
-        .insert(idempotencyKeys)
-        .values({ scopedKey, orgId: context.orgId, requestHash, responseBody, expiresAt })
-        .run();
+      deleteExpiredQuery.run({ now });
+      insertRow(context.db, idempotencyKeys, {
+        scopedKey,
+        orgId: context.orgId,
+        requestHash,
+        responseBody,
+        expiresAt,
+      });
     });
   });
 }

@@ -1,6 +1,7 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Dependencies, OrgContext } from '../context.ts';
+import { createWallTimeConverter } from './wall-clock.ts';
 
 // An "instant" is an ISO 8601 string in UTC. A "date" is YYYY-MM-DD in the organisation's timezone.
 
@@ -31,16 +32,8 @@ export function toLocalTime(instant: string, timezone: string): string {
 
 /** Returns the instant at which clocks in `timezone` show `date` and `time` (HH:mm). */
 export function toInstant(date: string, time: string, timezone: string): string {
-  const fields = new Date(`${date}T${time}:00Z`);
-  const zonedDate = new TZDate(
-    fields.getUTCFullYear(),
-    fields.getUTCMonth(),
-    fields.getUTCDate(),
-    fields.getUTCHours(),
-    fields.getUTCMinutes(),
-    timezone,
-  );
-  return new Date(zonedDate.getTime()).toISOString();
+  const toTimestamp = createWallTimeConverter();
+  return new Date(toTimestamp(Date.parse(`${date}T${time}Z`), timezone)).toISOString();
 }
 
 /** Converts an inclusive date range to the half-open instant range [startsAt, endsAt). */

@@ -4,8 +4,8 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { addDays, addMinutes, getNow, getStartOfTomorrow, toInstantRange } from '../../lib/dates.ts';
+import { createWallTimeConverter } from '../../lib/wall-clock.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
-import { createWallTimeConverter } from '../medications/wall-clock.ts';
 import {
   hasRecipient,
   selectDueAt,

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Medication } from './medications.tables.ts';
-import { createWallTimeConverter } from './wall-clock.ts';
+import { createWallTimeConverter } from '../../lib/wall-clock.ts';
 
 export type ScheduleFields = Pick<
   Medication,

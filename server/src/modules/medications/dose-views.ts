@@ -1,11 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import type { AnimalReference } from '../animals/animal-reference.ts';
 import { users } from '../users/users.tables.ts';
 import type { Dose } from './medications.schemas.ts';
 import { doses, medications, type Medication } from './medications.tables.ts';
-import { loadMedicationsById } from './pending-doses.ts';
+import { loadMedicationsById, type DoseSubject } from './pending-doses.ts';
 
 const OVERDUE_AFTER_HOURS = 1;
 export const MAX_EARLY_HOURS = 12;
@@ -21,7 +20,11 @@ export function isDoseOverdue(context: OrgContext, dueAt: string): boolean {
   return countHoursLate(dueAt, context.clock.now()) > OVERDUE_AFTER_HOURS;
 }
 
-export function isTooEarly({ everyHours }: Medication, dueAt: string, recordedAt: Date): boolean {
+export function isTooEarly(
+  { everyHours }: Pick<Medication, 'everyHours'>,
+  dueAt: string,
+  recordedAt: Date,
+): boolean {
   return -countHoursLate(dueAt, recordedAt) > Math.min(everyHours / 2, MAX_EARLY_HOURS);
 }
 
@@ -48,7 +51,7 @@ export function selectRecordedDoses({ db }: Pick<OrgContext, 'db'>) {
 
 export function toDose(
   context: OrgContext,
-  { medication, animal }: { medication: Medication; animal: AnimalReference },
+  { medication, animal }: DoseSubject,
   { dueAt, record }: Pick<Dose, 'dueAt' | 'record'>,
 ): Dose {
   return {

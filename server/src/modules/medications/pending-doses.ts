@@ -2,11 +2,11 @@ import { and, count, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
+import { createWallTimeConverter, type WallTimeConverter } from '../../lib/wall-clock.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { DoseSchedule, formatInstant, type ScheduleFields } from './dose-schedule.ts';
 import { medications } from './medications.tables.ts';
-import { createWallTimeConverter, type WallTimeConverter } from './wall-clock.ts';
 
 /** A schedule that has at least one dose without a record. Times are timestamps in milliseconds. */
 export interface PendingSchedule {
@@ -106,14 +106,21 @@ export function listPendingTimes(
     .slice(0, limit);
 }
 
-const getMedicationsQuery = definePreparedQuery((db) =>
-  db
-    .select({ medication: medications, animal: animalReferenceColumns })
+const getMedicationsQuery = definePreparedQuery((db) => {
+  const { id, drug, dose, instructions, everyHours, stoppedAt } = medications;
+  return db
+    .select({
+      medication: { id, drug, dose, instructions, everyHours, stoppedAt },
+      animal: animalReferenceColumns,
+    })
     .from(medications)
     .innerJoin(animals, eq(animals.id, medications.animalId))
-    .where(and(isInLargeList(medications.id, sql.placeholder('medicationIds')), isInOrganisation))
-    .prepare(),
-);
+    .where(and(isInLargeList(id, sql.placeholder('medicationIds')), isInOrganisation))
+    .prepare();
+});
+
+/** The fields of a medication and of its animal that a dose shows. */
+export type DoseSubject = ReturnType<ReturnType<typeof getMedicationsQuery>['all']>[number];
 
 /** Returns the medications with `medicationIds` and their animals, keyed by medication id. */
 export function loadMedicationsById(context: OrgContext, medicationIds: string[]) {

@@ -3,7 +3,7 @@ import type { RequestContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import type { RecordLink } from '../../http/record-link.ts';
-import { toAnimalReference } from '../animals/animal-reference.ts';
+import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
 import {
@@ -49,7 +49,7 @@ export function listPersonRecords(context: RequestContext, personId: string, que
   const records = sql`(${sql.join(selects, sql` union all `)}) as record`;
   const keyset = createKeyset(query, 'desc', [recordColumns.date, recordColumns.id]);
   const rows = context.db
-    .select({ record: recordColumns, animal: animals, cursor: keyset.cursor })
+    .select({ record: recordColumns, animal: animalReferenceColumns, cursor: keyset.cursor })
     .from(records)
     .leftJoin(animals, sql`${animals.id} = record.animal_id`)
     .where(and(query.kind && eq(recordColumns.kind, query.kind), keyset.condition))
@@ -58,7 +58,7 @@ export function listPersonRecords(context: RequestContext, personId: string, que
     .all();
   const page = keyset.toPage(rows, ({ record, animal }) => ({
     ...record,
-    animal: animal && toAnimalReference(animal),
+    animal,
     link: { type: record.linkType, id: animal && record.linkType === 'animal' ? animal.id : record.id },
   }));
   return { ...page, kindCounts: countRecordsByKind(context, records) };

@@ -1,6 +1,5 @@
 import type { OrgContext } from '../../context.ts';
-import { addDays, getToday } from '../../lib/dates.ts';
-import { createWallTimeConverter } from '../medications/wall-clock.ts';
+import { addDays, getToday, toInstant } from '../../lib/dates.ts';
 
 export const ROUND_PERIODS = ['morning', 'evening'] as const;
 export type RoundPeriod = (typeof ROUND_PERIODS)[number];
@@ -19,9 +18,8 @@ export interface Round {
 
 /** Returns today's round for `requestedPeriod`, by default the one in progress. */
 export function getRound(context: OrgContext, requestedPeriod?: RoundPeriod): Round {
-  const toTimestamp = createWallTimeConverter();
   const getBoundary = (date: string, time: string) =>
-    toTimestamp(Date.parse(`${date}T${time}Z`), context.organisation.timezone);
+    Date.parse(toInstant(date, time, context.organisation.timezone));
   const now = context.clock.now().getTime();
   const date = getToday(context);
   const eveningStart = getBoundary(date, EVENING_START_TIME);
