@@ -23,8 +23,9 @@ it('shows the kennel set-up without its controls', async () => {
 it('lists earlier imports without offering another', async () => {
   const admin = await createOrganisation();
   await uploadImport(admin, INTAKES_CSV);
+  await renderReadOnlyApp(admin, 'admin');
 
-  await renderReadOnlyApp(admin, 'imports');
+  await pressControl(/^Import/);
 
   expect(await screen.findByText('animals.csv')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Choose a file' })).toBeNull();

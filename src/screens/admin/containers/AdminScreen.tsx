@@ -23,8 +23,6 @@ interface AdminLink {
   route: keyof typeof en.admin.links;
   icon: IconName;
   tone: Tone;
-  /** Hides the link while the subscription is read-only. */
-  isEditor?: boolean;
 }
 
 const LINKS: Record<GroupName, AdminLink[]> = {
@@ -35,14 +33,14 @@ const LINKS: Record<GroupName, AdminLink[]> = {
     { route: 'Subscription', icon: 'card-outline', tone: 'tertiary' },
   ],
   work: [
-    { route: 'KennelSetup', icon: 'grid-outline', tone: 'warning', isEditor: true },
+    { route: 'KennelSetup', icon: 'grid-outline', tone: 'warning' },
     { route: 'WorkflowSetup', icon: 'git-commit-outline', tone: 'success' },
     { route: 'ContractTemplates', icon: 'document-text-outline', tone: 'info' },
     { route: 'MedicalProtocols', icon: 'medkit-outline', tone: 'danger' },
     { route: 'ListingFeeds', icon: 'globe-outline', tone: 'tertiary' },
   ],
   data: [
-    { route: 'Import', icon: 'cloud-upload-outline', tone: 'info', isEditor: true },
+    { route: 'Import', icon: 'cloud-upload-outline', tone: 'info' },
     { route: 'Export', icon: 'download-outline', tone: 'success' },
     { route: 'Backups', icon: 'shield-checkmark-outline', tone: 'tertiary' },
     { route: 'MessageLog', icon: 'mail-outline', tone: 'warning' },
@@ -58,22 +56,18 @@ export function AdminScreen() {
   const renderGroup = (groupName: GroupName) => (
     <Section title={t(`admin.groups.${groupName}`)}>
       <ListGroup>
-        {LINKS[groupName]
-          .filter(({ isEditor }) => !(isEditor && subscription.isReadOnly))
-          .map(({ route, icon, tone }) => (
-            <ListRow
-              key={route}
-              title={t(`admin.links.${route}.title`)}
-              subtitle={t(`admin.links.${route}.subtitle`)}
-              leading={<IconTile icon={icon} tone={tone} />}
-              trailing={
-                route === 'Subscription' ? (
-                  <PlanStatusBadge planStatus={subscription.planStatus} />
-                ) : undefined
-              }
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
+        {LINKS[groupName].map(({ route, icon, tone }) => (
+          <ListRow
+            key={route}
+            title={t(`admin.links.${route}.title`)}
+            subtitle={t(`admin.links.${route}.subtitle`)}
+            leading={<IconTile icon={icon} tone={tone} />}
+            trailing={
+              route === 'Subscription' ? <PlanStatusBadge planStatus={subscription.planStatus} /> : undefined
+            }
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
       </ListGroup>
     </Section>
   );
