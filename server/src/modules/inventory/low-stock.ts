@@ -29,7 +29,7 @@ export function alertLowStock(context: OrgContext, item: InventoryItem): void {
   notifyUsers(context, recipients, {
     kind: 'low_stock',
     title: item.quantity > 0 ? `Running low: ${item.name}` : `Out of stock: ${item.name}`,
-    body: `${item.name} (${item.unit}): ${Math.max(item.quantity, 0)} left, reorder at ${item.reorderAt}`,
+    body: `${Math.max(item.quantity, 0)} left, reorder at ${item.reorderAt} ${item.unit}`,
     link: { type: 'inventory_item', id: item.id },
     readPermission: 'inventory:read',
     replacementKey: `low_stock:${item.id}`,
