@@ -75,6 +75,24 @@ it('shows a voided payment as owed again', async () => {
   expect(await screen.findByText('$0.00 of $50.00 paid')).toBeOnTheScreen();
 });
 
+it('marks a donor whose statement was emailed earlier', async () => {
+  const admin = await createOrganisation();
+  const donor = await admin.post('/people', { name: 'Sam Rivera', email: 'sam@mail.example' });
+  const year = new Date().getFullYear() - 3;
+  await admin.post('/donations', {
+    personId: donor.id,
+    amountCents: 2500,
+    method: 'cash',
+    date: `${year}-03-01`,
+  });
+  await admin.post(`/donors/${donor.id}/statement/email`, { year });
+  await renderApp(admin, 'donor-statements');
+
+  await pressControl(String(year), 'radio');
+
+  expect(await screen.findByText(/1 gift · Emailed /)).toBeOnTheScreen();
+});
+
 it("shares a donor's statement for the chosen year", async () => {
   const admin = await createOrganisation();
   const donor = await admin.post('/people', { name: 'Sam Rivera' });

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOrganisation } from '../dev/test-api';
-import { pressControl, renderApp } from './support/render-app';
+import { fillField, pressControl, renderApp } from './support/render-app';
 
 it.each([
   { link: /^Organisation details/, expectedText: '(707) 555-0100' },
@@ -20,6 +20,18 @@ it.each([
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   },
 );
+
+it('narrows the team to the users who match a search', async () => {
+  const admin = await createOrganisation();
+  await admin.post('/users', { name: 'José Núñez', email: `jn.${admin.session.user.email}`, role: 'staff' });
+  await renderApp(admin, 'admin/users');
+  await screen.findByText('You');
+
+  await fillField('Name or email', 'nunez');
+
+  await waitFor(() => expect(screen.queryByText('You')).toBeNull());
+  expect(await screen.findByText('José Núñez')).toBeOnTheScreen();
+});
 
 it('shows the mobile number in the profile as people write it', async () => {
   const admin = await createOrganisation();

@@ -190,6 +190,16 @@ describe('donor statement', () => {
     expect(text).not.toMatch(/\$180\.00|DON-000[4-6]/);
   });
 
+  it('is marked as emailed for its year only', async () => {
+    const { client, personId } = await createDonorHistory();
+
+    await client.post(`/donors/${personId}/statement/email`, { year: 2025 });
+
+    const emailedAt = client.server.clock.now().toISOString();
+    expect((await client.get('/donors', { year: 2025 })).body.items).toMatchObject([{ emailedAt }]);
+    expect((await client.get('/donors', { year: 2026 })).body.items).toMatchObject([{ emailedAt: null }]);
+  });
+
   it('is emailed to the donor', async () => {
     const { client, personId } = await createDonorHistory();
 

@@ -5,6 +5,19 @@ function updateUser(admin, { user }, changes) {
   return admin.patch(`/users/${user.id}`, { ...changes, updatedAt: user.updatedAt });
 }
 
+describe('GET /users', () => {
+  it.each(['nunez jo', 'JN@team.example'])('finds only the user who matches %j', async (search) => {
+    const admin = await createTestClient();
+    const { id } = await getSuccessBody(
+      admin.post('/users', { name: 'José Núñez', email: 'jn@team.example', role: 'staff' }),
+    );
+
+    const response = await admin.get('/users', { search });
+
+    expect(response.body.items).toMatchObject([{ id }]);
+  });
+});
+
 describe('PATCH /users/:id', () => {
   it('applies a role change to the next request', async () => {
     const admin = await createTestClient();

@@ -17,6 +17,7 @@ import { files } from '../../src/modules/files/files.tables.ts';
 /** These operations write the tables and the kinds of stored file that the generated organisation lacks. */
 const OPERATION_IDS = [
   'createEvent',
+  'emailDonorStatement',
   'createDrugBottle',
   'createCremation',
   'saveFeedAccount',

@@ -39,6 +39,7 @@ export const donations = {
     share: 'Share the statement for {{name}}',
     email: 'Email the statement to {{name}}',
     emailAgain: 'Email the statement to {{name}} again',
+    emailedOn: 'Emailed {{date}}',
     fileName: 'Donor statement {{year}} {{name}}.pdf',
     emptyTitle: 'No named donors in {{year}}',
     emptyMessage: 'A donor appears here once a gift from that year carries their name.',

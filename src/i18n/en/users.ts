@@ -3,6 +3,7 @@ export const users = {
   user: 'User',
   addUser: 'Add user',
   newUser: 'New user',
+  searchPlaceholder: 'Name or email',
   onlyUserTitle: 'Just you so far',
   onlyUserMessage: 'Staff and volunteers each get their own account, with a role that fits their work.',
   name: 'Full name',

@@ -51,6 +51,8 @@ export const donorTotalSchema = z
     email: z.string().nullable(),
     giftCount: z.int(),
     amountCents: z.int(),
+    /** When the year's statement was last emailed. */
+    emailedAt: z.string().nullable(),
   })
   .meta({ id: 'DonorTotal' });
 

@@ -1,6 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantForeignKey, tenantPrimaryKey, voidColumns } from '../../db/columns.ts';
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  orgIdColumn,
+  tenantColumns,
+  tenantForeignKey,
+  tenantPrimaryKey,
+  voidColumns,
+} from '../../db/columns.ts';
 import { PAYMENT_METHODS } from '../invoices/invoices.tables.ts';
 import { people } from '../people/people.tables.ts';
 
@@ -50,6 +56,21 @@ export const donations = sqliteTable(
     index('donations_year').on(table.orgId, donationYear, table.voidedAt, table.personId, table.amountCents),
     index('donations_kind').on(table.orgId, table.kind, table.date, table.sequenceNumber),
     index('donations_person').on(table.personId, table.orgId, table.date, table.sequenceNumber),
+  ],
+);
+
+/** When each donor's statement for a year was last emailed. */
+export const donorStatementEmails = sqliteTable(
+  'donor_statement_emails',
+  {
+    orgId: orgIdColumn(),
+    personId: text().notNull(),
+    year: integer().notNull(),
+    emailedAt: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.personId, table.year] }),
+    tenantForeignKey(table, table.personId, people),
   ],
 );
 

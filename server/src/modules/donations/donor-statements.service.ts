@@ -3,6 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { getRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
+import { getNow } from '../../lib/dates.ts';
 import { formatCount } from '../../lib/format.ts';
 import { writeAuditEntry } from '../audit/audit.service.ts';
 import { emailAddressee } from '../invoices/addressee.ts';
@@ -10,7 +11,7 @@ import { hasMatchingPerson } from '../invoices/document-search.ts';
 import { people } from '../people/people.tables.ts';
 import { matchesSearch } from '../search-index/search-index.service.ts';
 import type { ListDonorsQuery } from './donations.schemas.ts';
-import { donations, donationYear } from './donations.tables.ts';
+import { donations, donationYear, donorStatementEmails } from './donations.tables.ts';
 
 /** Lists the named donors of a year, largest total first. */
 export function listDonors(context: OrgContext, query: ListDonorsQuery) {
@@ -44,10 +45,15 @@ export function listDonors(context: OrgContext, query: ListDonorsQuery) {
       amountCents: totals.amountCents,
       name: people.name,
       email: people.email,
+      emailedAt: donorStatementEmails.emailedAt,
       cursor: keyset.cursor,
     })
     .from(totals)
     .innerJoin(people, eq(people.id, totals.id))
+    .leftJoin(
+      donorStatementEmails,
+      and(eq(donorStatementEmails.personId, people.id), eq(donorStatementEmails.year, query.year)),
+    )
     .orderBy(...keyset.orderBy)
     .all();
   return keyset.toPage(rows, (row) => row);
@@ -77,6 +83,15 @@ export function emailDonorStatement(context: OrgContext, personId: string, year:
     ],
     attachments: [{ type: 'donor_statement', personId, year }],
   });
+  const emailedAt = getNow(context);
+  context.db
+    .insert(donorStatementEmails)
+    .values({ orgId: context.orgId, personId, year, emailedAt })
+    .onConflictDoUpdate({
+      target: [donorStatementEmails.personId, donorStatementEmails.year],
+      set: { emailedAt },
+    })
+    .run();
   writeAuditEntry(context, {
     action: 'create',
     entity: 'donor_statements',

@@ -13,6 +13,7 @@ export const EXPORTED_TABLES = [
   'contracts',
   'cremations',
   'donations',
+  'donor_statement_emails',
   'doses',
   'drug_bottles',
   'drug_log_entries',

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { getRecord } from '../../db/records.ts';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import type { Api } from '../../http/route.ts';
 import { hashPassword, passwordSchema } from '../users/passwords.ts';
 import {
   createUserSchema,
+  listUsersQuerySchema,
   managedUserSchema,
   teamMemberSchema,
   updateUserSchema,
@@ -38,7 +39,7 @@ export function registerTeamRoutes(api: Api): void {
     method: 'get',
     path: '/users',
     permission: 'users:manage',
-    query: pageQuerySchema,
+    query: listUsersQuerySchema,
     response: createPageSchema(managedUserSchema),
     handler: ({ context, query }) => listUsers(context, query),
   });

@@ -2,13 +2,14 @@ import { and, eq, getTableName } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, getRecord, pickChangedFields, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError } from '../../http/errors.ts';
-import { createKeyset, type PageQuery } from '../../http/pagination.ts';
+import { createKeyset } from '../../http/pagination.ts';
+import { normaliseText } from '../../lib/text.ts';
 import { replacePassword, revokeAccess, sendInvitation } from '../account-links/account-links.service.ts';
 import { writeAuditEntry } from '../audit/audit.service.ts';
 import { isAssignableOfficer, unassignOpenIncidents } from '../cases/officers.ts';
 import { assertSubscriptionIsWritable } from '../subscription/subscription-status.ts';
 import { unassignOpenTasks } from '../tasks/task-assignment.ts';
-import type { CreateUserInput, UpdateUserInput } from '../users/users.schemas.ts';
+import type { CreateUserInput, ListUsersQuery, UpdateUserInput } from '../users/users.schemas.ts';
 import {
   assertEmailIsUnused,
   createUser,
@@ -22,15 +23,17 @@ export function toManagedUser(context: OrgContext, user: User) {
   return { ...toUserDetail(context, user), isInvited: user.passwordHash === null };
 }
 
-export function listUsers(context: OrgContext, query: PageQuery) {
+/** A team is small and has no search entries, so `query.search` is applied to the loaded rows. */
+export function listUsers(context: OrgContext, query: ListUsersQuery) {
   const keyset = createKeyset(query, 'asc', [users.name, users.id]);
+  const words = normaliseText(query.search ?? '').split(' ');
   const rows = context.db
     .select({ user: users, cursor: keyset.cursor })
     .from(users)
     .where(and(eq(users.orgId, context.orgId), keyset.condition))
     .orderBy(...keyset.orderBy)
-    .limit(keyset.limit)
-    .all();
+    .all()
+    .filter(({ user }) => words.every((word) => normaliseText(`${user.name} ${user.email}`).includes(word)));
   return keyset.toPage(rows, (row) => toManagedUser(context, row.user));
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import { emailSchema, freeText, recordFields, requiredText, versionFields } from '../../http/schemas.ts';
 import { passwordSchema } from './passwords.ts';
 import { PERMISSIONS } from './permissions.ts';
@@ -49,5 +50,8 @@ export const updateUserSchema = z
   .partial()
   .extend(versionFields);
 
+export const listUsersQuerySchema = pageQuerySchema.extend({ search: freeText().optional() });
+
+export type ListUsersQuery = z.output<typeof listUsersQuerySchema>;
 export type CreateUserInput = z.output<typeof createUserSchema>;
 export type UpdateUserInput = z.output<typeof updateUserSchema>;

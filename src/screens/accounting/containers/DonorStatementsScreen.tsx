@@ -15,7 +15,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useSave } from '@/hooks/useSave';
 import { t } from '@/i18n';
 import { getMonthStart } from '@/lib/date-ranges';
-import { joinDetails } from '@/lib/format';
+import { formatDate, joinDetails } from '@/lib/format';
 import {
   downloadDonorStatement,
   emailDonorStatementMutation,
@@ -27,17 +27,10 @@ const YEAR_OPTION_COUNT = 7;
 /** From January to April, donors need the previous year's statement for their tax return. */
 const TAX_SEASON_MONTH_COUNT = 4;
 
-interface DonorRowProps {
-  donor: DonorTotal;
-  year: number;
-  isEmailed: boolean;
-  onEmailed: () => void;
-}
-
-function DonorRow({ donor, year, isEmailed, onEmailed }: DonorRowProps) {
-  const { id, name } = donor;
+function DonorRow({ donor, year }: { donor: DonorTotal; year: number }) {
+  const { id, name, emailedAt } = donor;
   const { canWrite } = usePermissions();
-  const { formatMoney } = useFormat();
+  const { formatMoney, toLocalDateTime } = useFormat();
   const { startDownload, isDownloading } = useDownload();
   const shareStatement = () =>
     startDownload({
@@ -46,7 +39,6 @@ function DonorRow({ donor, year, isEmailed, onEmailed }: DonorRowProps) {
     });
   const { save, isSaving } = useSave(emailDonorStatementMutation(), {
     successMessage: t('accounting.emailQueued', { email: donor.email }),
-    onSuccess: onEmailed,
     onRefusal: useEmailRefusalHandlers(shareStatement),
   });
 
@@ -57,6 +49,10 @@ function DonorRow({ donor, year, isEmailed, onEmailed }: DonorRowProps) {
         subtitle={joinDetails(
           donor.amountCents > 0 && formatMoney(donor.amountCents),
           t('donations.giftCount', { count: donor.giftCount }),
+          emailedAt &&
+            t('donations.statements.emailedOn', {
+              date: formatDate(toLocalDateTime(emailedAt).date, 'short'),
+            }),
         )}
         control={
           <>
@@ -69,9 +65,9 @@ function DonorRow({ donor, year, isEmailed, onEmailed }: DonorRowProps) {
             />
             {canWrite('accounting:write') && (
               <IconButton
-                icon={isEmailed ? 'checkmark-done' : 'mail-outline'}
+                icon={emailedAt ? 'checkmark-done' : 'mail-outline'}
                 variant="tinted"
-                label={t(isEmailed ? 'donations.statements.emailAgain' : 'donations.statements.email', {
+                label={t(emailedAt ? 'donations.statements.emailAgain' : 'donations.statements.email', {
                   name,
                 })}
                 isBusy={isSaving}
@@ -89,8 +85,6 @@ export function DonorStatementsScreen() {
   const today = useFormat().getToday();
   const [year, setYear] = useState(Number(getMonthStart(today, -TAX_SEASON_MONTH_COUNT).slice(0, 4)));
   const [search, setSearch] = useState('');
-  const [emailedKeys, setEmailedKeys] = useState<string[]>([]);
-  const getStatementKey = (donor: DonorTotal) => `${year}:${donor.id}`;
   const query = usePagedQuery(listDonorsInfiniteOptions({ query: { year, search } }));
   const years = Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => Number(today.slice(0, 4)) - index);
 
@@ -115,15 +109,7 @@ export function DonorStatementsScreen() {
             onChange={setYear}
           />
         }
-        renderItem={(donor) => (
-          <DonorRow
-            key={donor.id}
-            donor={donor}
-            year={year}
-            isEmailed={emailedKeys.includes(getStatementKey(donor))}
-            onEmailed={() => setEmailedKeys((keys) => [...keys, getStatementKey(donor)])}
-          />
-        )}
+        renderItem={(donor) => <DonorRow key={donor.id} donor={donor} year={year} />}
         emptyState={
           search ? (
             <NoResults onClear={() => setSearch('')} />

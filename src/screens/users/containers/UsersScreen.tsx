@@ -1,6 +1,8 @@
-import { EmptyState } from '@/components/shared/EmptyState';
+import { useState } from 'react';
+import { EmptyState, NoResults } from '@/components/shared/EmptyState';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { ScreenScaffold } from '@/components/shared/ScreenScaffold';
+import { SearchBar } from '@/components/shared/SearchBar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -11,14 +13,21 @@ import { UserRow } from '../components/UserRow';
 export function UsersScreen() {
   const navigation = useAppNavigation();
   const { canWrite } = usePermissions();
-  const query = usePagedQuery(listUsersInfiniteOptions());
-  const isOnlyUser = query.data?.length === 1;
+  // Undefined until the first search, which a team of one is not offered.
+  const [search, setSearch] = useState<string>();
+  const query = usePagedQuery(listUsersInfiniteOptions({ query: { search } }));
+  const isOnlyUser = search === undefined && query.data?.length === 1;
 
   return (
     <ScreenScaffold
       title={t('users.title')}
       isScrollable={false}
       isNarrow={isOnlyUser}
+      headerContent={
+        !isOnlyUser && (
+          <SearchBar placeholder={t('users.searchPlaceholder')} value={search ?? ''} onSearch={setSearch} />
+        )
+      }
       primaryAction={
         canWrite('users:manage')
           ? { icon: 'add', label: t('users.addUser'), onPress: () => navigation.navigate('NewUser') }
@@ -41,8 +50,7 @@ export function UsersScreen() {
         renderItem={(user) => (
           <UserRow user={user} onPress={() => navigation.navigate('User', { userId: user.id })} />
         )}
-        // The list always holds the admin who is looking at it.
-        emptyState={null}
+        emptyState={<NoResults onClear={() => setSearch('')} />}
       />
     </ScreenScaffold>
   );
