@@ -50,7 +50,6 @@ defineVideo(
       await recorder.tapControl(getControl(page, 'Add trip'));
       const startReading = await getControl(page, 'Start reading', 'textbox').inputValue();
       await recorder.fillField('End reading', String(Number(startReading) + TRIP_DISTANCE));
-      await recorder.fillField('Purpose', 'Welfare check');
       await recorder.tapControl(getControl(page, 'Save trip'));
     });
     await recorder.recordStep('The case report puts everything into one PDF.', async () => {
