@@ -3,7 +3,7 @@ import { sumBy } from '../../lib/sum.ts';
 import { countRoundAnimals, loadRoundCare } from './round-care.ts';
 import { countPendingRoundDoses } from './round-doses.ts';
 import { listRoundWards, toWardKey } from './round-wards.ts';
-import { getRound, type Round, type RoundPeriod } from './round.ts';
+import { getRound, type RoundPeriod } from './round.ts';
 import type { RoundsProgress, RoundSummary } from './rounds.schemas.ts';
 
 export function getRoundsProgress(context: OrgContext): RoundsProgress {

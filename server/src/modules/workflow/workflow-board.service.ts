@@ -1,5 +1,6 @@
-import { and, count, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -58,10 +59,10 @@ function listStaysInStep(context: OrgContext, stepId: string, query: PageQuery) 
   return keyset.toPage(rows, (row) => row);
 }
 
-/** Returns the tasks of each stay's current step. */
-function listStepTasks(context: OrgContext, stayIds: string[]) {
+/** Selects the tasks of each stay's current step. */
+const getStepTasksQuery = definePreparedQuery((db) => {
   const { stayId, title, status, dueAt, assigneeId, role } = tasks;
-  return context.db
+  return db
     .select({ stayId, title, status, dueAt, assigneeId, role, assigneeName: users.name })
     .from(stepPeriods)
     .crossJoin(stays)
@@ -69,7 +70,7 @@ function listStepTasks(context: OrgContext, stayIds: string[]) {
     .leftJoin(users, eq(users.id, assigneeId))
     .where(
       and(
-        isInLargeList(stepPeriods.stayId, stayIds),
+        isInLargeList(stepPeriods.stayId, sql.placeholder('stayIds')),
         isNull(stepPeriods.leftAt),
         eq(stays.id, stepPeriods.stayId),
         eq(tasks.animalId, stays.animalId),
@@ -77,23 +78,28 @@ function listStepTasks(context: OrgContext, stayIds: string[]) {
       ),
     )
     .orderBy(dueAt, tasks.sequenceNumber)
-    .all();
-}
+    .prepare();
+});
 
-function listAnimalHolds(context: OrgContext, animalIds: string[]) {
-  return context.db
+const getActiveHoldsQuery = definePreparedQuery((db) =>
+  db
     .select({ animalId: holds.animalId, kind: holds.kind, endDate: holds.endDate })
     .from(holds)
-    .where(and(isInLargeList(holds.animalId, animalIds), isActiveHold(getToday(context))))
+    .where(
+      and(
+        isInLargeList(holds.animalId, sql.placeholder('animalIds')),
+        isActiveHold(sql.placeholder('today')),
+      ),
+    )
     .orderBy(latestEndFirst)
-    .all();
-}
+    .prepare(),
+);
 
 function loadBoardEntries(context: OrgContext, rows: ReturnType<typeof listStaysInStep>['items']) {
   const stayIds = rows.map(({ id }) => id);
   const animalIds = rows.map(({ animal }) => animal.id);
-  const stepTasks = listStepTasks(context, stayIds);
-  const activeHolds = listAnimalHolds(context, animalIds);
+  const stepTasks = getStepTasksQuery(context.db).all({ stayIds });
+  const activeHolds = getActiveHoldsQuery(context.db).all({ animalIds, today: getToday(context) });
   const now = getNow(context);
 
   return rows.map((row) => {
