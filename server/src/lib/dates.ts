@@ -1,7 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Dependencies, OrgContext } from '../context.ts';
-import { createWallTimeConverter } from './wall-clock.ts';
+import { toTimestamp, toWallTime } from './wall-clock.ts';
 
 // An "instant" is an ISO 8601 string in UTC. A "date" is YYYY-MM-DD in the organisation's timezone.
 
@@ -18,7 +17,7 @@ export function getStartOfTomorrow(context: OrgContext): string {
 }
 
 function toLocalDateTime(instant: string, timezone: string): string {
-  return addMinutes(instant, tzOffset(timezone, new Date(instant)));
+  return new Date(toWallTime(Date.parse(instant), timezone)).toISOString();
 }
 
 export function toLocalDate(instant: string, timezone: string): string {
@@ -32,7 +31,6 @@ export function toLocalTime(instant: string, timezone: string): string {
 
 /** Returns the instant at which clocks in `timezone` show `date` and `time` (HH:mm). */
 export function toInstant(date: string, time: string, timezone: string): string {
-  const toTimestamp = createWallTimeConverter();
   return new Date(toTimestamp(Date.parse(`${date}T${time}Z`), timezone)).toISOString();
 }
 

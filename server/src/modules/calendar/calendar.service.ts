@@ -4,7 +4,7 @@ import type { OrgContext, RequestContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { addDays, addMinutes, getNow, getStartOfTomorrow, toInstantRange } from '../../lib/dates.ts';
-import { createWallTimeConverter } from '../../lib/wall-clock.ts';
+import { toTimestamp } from '../../lib/wall-clock.ts';
 import { vetVisits } from '../medical/medical.tables.ts';
 import {
   hasRecipient,
@@ -97,7 +97,6 @@ export function listCalendarDays(context: OrgContext, { startDate, endDate }: Ca
   const { eventQuery, vetVisitCountQuery } = getDayQueries(context.db);
   const range = toEntryRange(context, { startDate, endDate });
   const rangeEvents = eventQuery.all(range);
-  const toTimestamp = createWallTimeConverter();
 
   const days: CalendarDay[] = [];
   let { startsAt } = range;

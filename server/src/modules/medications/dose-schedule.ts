@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Medication } from './medications.tables.ts';
-import { createWallTimeConverter } from '../../lib/wall-clock.ts';
+import { toTimestamp } from '../../lib/wall-clock.ts';
 
 export type ScheduleFields = Pick<
   Medication,
@@ -15,11 +15,7 @@ export class DoseSchedule {
   private readonly interval: number;
   private readonly startWallTime: number;
 
-  /** Pass one `toTimestamp` to all the schedules of a request, so that they share its offset look-ups. */
-  constructor(
-    private readonly fields: ScheduleFields,
-    private readonly toTimestamp = createWallTimeConverter(),
-  ) {
+  constructor(private readonly fields: ScheduleFields) {
     const { everyHours, startDate, firstDoseTime, endDate, timezone, replacedAt } = fields;
     this.interval = everyHours * millisecondsInHour;
     this.startWallTime = Date.parse(`${startDate}T${firstDoseTime}Z`);
@@ -67,7 +63,7 @@ export class DoseSchedule {
     const { everyHours, timezone } = this.fields;
     const keepsLocalTimes = 24 % everyHours === 0 || everyHours % 24 === 0;
     return keepsLocalTimes
-      ? this.toTimestamp(this.startWallTime + index * this.interval, timezone)
+      ? toTimestamp(this.startWallTime + index * this.interval, timezone)
       : this.start + index * this.interval;
   }
 }

@@ -2,7 +2,6 @@ import { and, count, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
-import { createWallTimeConverter, type WallTimeConverter } from '../../lib/wall-clock.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { DoseSchedule, formatInstant, type ScheduleFields } from './dose-schedule.ts';
@@ -29,10 +28,9 @@ const pendingScheduleColumns = {
 
 function toPendingSchedule(
   row: ScheduleFields & { nextDueAt: string; recordedAheadInstants: string[] },
-  toTimestamp: WallTimeConverter,
 ): PendingSchedule {
   return {
-    schedule: new DoseSchedule(row, toTimestamp),
+    schedule: new DoseSchedule(row),
     nextDueTime: Date.parse(row.nextDueAt),
     recordedTimes: row.recordedAheadInstants.map(Date.parse),
   };
@@ -65,11 +63,10 @@ const getAnimalCoursesQuery = defineScheduleGroupQuery(
 
 /** Returns the courses that have an unrecorded dose before the instant `endsAt`, grouped by their remaining doses. */
 export function listPendingCourseGroups(context: OrgContext, endsAt: string, animalIds?: string[]) {
-  const toTimestamp = createWallTimeConverter();
   const rows = animalIds
     ? getAnimalCoursesQuery(context.db).all({ endsAt, animalIds })
     : getCoursesQuery(context.db).all({ endsAt, orgId: context.orgId });
-  return rows.map((row) => ({ courses: row.aggregate, ...toPendingSchedule(row, toTimestamp) }));
+  return rows.map((row) => ({ courses: row.aggregate, ...toPendingSchedule(row) }));
 }
 
 /** Returns one dose for each course of `groups` and each time that `listDueTimes` returns for its group. */
@@ -86,10 +83,9 @@ export function listGroupDoses(
 
 /** Like `listPendingCourseGroups`, but only counts the courses of each group. */
 export function listDistinctPendingSchedules(context: OrgContext, endsAt: string) {
-  const toTimestamp = createWallTimeConverter();
   return getCourseCountsQuery(context.db)
     .all({ endsAt, orgId: context.orgId })
-    .map((row) => ({ courseCount: row.aggregate, ...toPendingSchedule(row, toTimestamp) }));
+    .map((row) => ({ courseCount: row.aggregate, ...toPendingSchedule(row) }));
 }
 
 /** Returns the first `limit` unrecorded dose times of `course` in [rangeStart, rangeEnd). */
