@@ -8,7 +8,7 @@ import { runIdempotently, type SaveResponse } from './idempotency.ts';
 import { sendJson } from './json-response.ts';
 import { readJsonBody, readMultipartBody } from './request-body.ts';
 import { getSuccessStatus, type JsonRoute, type Route, type UntypedRouteInput } from './route.ts';
-import { parseInput } from './validation.ts';
+import { parseInput, parseResponse } from './validation.ts';
 
 /** A repeated GET or PUT succeeds by itself. A repeated PATCH would be stale, and a repeated DELETE not found. */
 const REPLAYED_METHODS: Route['method'][] = ['post', 'patch', 'delete'];
@@ -41,7 +41,7 @@ async function runJsonRoute(
   const preparedInput = { ...input, prepared: route.prepare && (await route.prepare(input)) };
   const runHandler = () => {
     const result = route.handler(preparedInput);
-    const responseBody = route.response?.parse(result);
+    const responseBody = route.response && parseResponse(route.response, result);
     saveResponse?.(responseBody);
     return responseBody;
   };

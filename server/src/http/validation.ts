@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ValidationError } from './errors.ts';
 
 const FORMAT_MESSAGES: Record<string, string> = {
@@ -29,4 +29,13 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   if (result.success) return result.data;
   const entries = result.error.issues.map((issue) => [issue.path.join('.') || 'body', issue.message]);
   throw new ValidationError(Object.fromEntries(entries.toReversed()));
+}
+
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** Parses a handler's `result` with `schema`, which is compiled on its first use. */
+export function parseResponse(schema: z.ZodType, result: unknown): unknown {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, compiledSchema);
+  return compiledSchema.parse(result);
 }
