@@ -68,6 +68,8 @@ it.each([
   ['Mary-Jo', 'maryjo'],
   ['Mary-Jo', 'j'],
   ['MaryJo', 'mary j'],
+  ['MaryJo', 'mary jo'],
+  ['𠮷野家', '𠮷野家'],
   ['Mary Jane', 'mary-j'],
   ["O'Malley", 'o m'],
   ['Éclair', 'e'],
@@ -86,6 +88,13 @@ it('matches one letter at the start of a word only', async () => {
   const { id } = await createAnimal(client, { name: 'Sir Toby' });
 
   expect((await client.get('/animals', { search: 't' })).body.items).toMatchObject([{ id }]);
+});
+
+it('does not match a record that only has the trigrams of the search in another order', async () => {
+  const client = await createTestClient();
+  await createAnimal(client, { name: 'Ley Bai' });
+
+  expect((await client.get('/animals', { search: 'bailey' })).body.items).toEqual([]);
 });
 
 it.each(['qq', '"*', 'near AND -'])('returns no record for %j', async (search) => {

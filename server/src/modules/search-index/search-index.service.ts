@@ -6,8 +6,8 @@ import type { TenantTable } from '../../db/records.ts';
 import { normaliseText } from '../../lib/text.ts';
 import { isInScopeRange, saveSearchEntry } from './search-entries.ts';
 import { searchEntries, searchScopes } from './search-index.tables.ts';
+import { hasTrigram, toTrigramQuery } from './trigram-query.ts';
 
-const TRIGRAM_LENGTH = 3;
 const HYPHEN_BETWEEN_WORDS = /(?<=[\p{L}\p{M}]{2})\p{Pd}(?=\p{L})/gu;
 /** At 50,000 records, listing this many matches costs about as much as scanning for one page of them. */
 export const MAX_LISTED_MATCH_COUNT = 200;
@@ -57,33 +57,39 @@ export function indexRecord(
   saveSearchEntry(context.db, entry);
 }
 
-/** A word that must start a word may instead directly follow the previous one, so "mary jo" finds "MaryJo". */
-function containsEveryWord(terms: AnySQLiteColumn, words: string[]): SQL | undefined {
-  const containsText = (text: string) => sql`instr(${terms}, ${text}) > 0`;
-  return and(
-    ...words.map((word, index) => {
-      const previousWord = words[index - 1];
-      return previousWord && word.startsWith(' ')
-        ? or(containsText(word), containsText(previousWord + word.trim()))
-        : containsText(word);
-    }),
+/** Returns the texts that match each word. One that must start a word may instead directly follow the previous word. */
+function listWordAlternatives(search: string): string[][] {
+  return splitSearchWords(search).map((word, index, words) =>
+    index > 0 && word.startsWith(' ') ? [word, words[index - 1] + word.trim()] : [word],
   );
 }
 
-/** Returns the ids of the matching records, or null when `table` should be scanned for them. */
-function listMatchingIds(context: OrgContext, table: SearchableTable, words: string[]): string[] | null {
+function containsEveryWord(terms: AnySQLiteColumn, words: string[][]): SQL {
+  const containsText = (text: string) => sql`instr(${terms}, ${text}) > 0`;
+  return and(...words.map((alternatives) => or(...alternatives.map(containsText)))) ?? sql`false`;
+}
+
+/** Returns the ids of the search entries that may match, or null when `table` should be scanned. */
+function listCandidateIds(context: OrgContext, table: SearchableTable, words: string[][]): number[] | null {
   if (words.length === 0) return [];
-  const phrases = words.filter((word) => [...word].length >= TRIGRAM_LENGTH).map((word) => `"${word}"`);
-  if (phrases.length === 0) return null;
-  const rows = context.db.values<[string]>(sql`
-    select ${searchEntries.recordId}
-    from ${searchScopes}
-    cross join search_trigrams(${phrases.join(' ')}) on ${isInScopeRange(sql`search_trigrams.rowid`)}
-    cross join ${searchEntries} on ${searchEntries.id} = search_trigrams.rowid
-    where ${searchScopes.orgId} = ${context.orgId} and ${searchScopes.entity} = ${getTableName(table)}
-      and ${containsEveryWord(searchEntries.terms, words)}
-    limit ${MAX_LISTED_MATCH_COUNT + 1}`);
-  return rows.length > MAX_LISTED_MATCH_COUNT ? null : rows.flat();
+  const indexedWords = words.filter((alternatives) => alternatives.every(hasTrigram));
+  if (indexedWords.length === 0) return null;
+  // Reading an entry costs more than finding it, so that is done only to apply a word that the index cannot.
+  const entryCondition =
+    indexedWords.length < words.length
+      ? sql`exists (select 1 from ${searchEntries}
+          where ${searchEntries.id} = search_trigrams.rowid and ${containsEveryWord(searchEntries.terms, words)})`
+      : sql`true`;
+  const { idsJson } = context.db.get<{ idsJson: string }>(sql`
+    select json_group_array(id) as idsJson from (
+      select search_trigrams.rowid as id
+      from ${searchScopes}
+      cross join search_trigrams(${toTrigramQuery(indexedWords)}) on ${isInScopeRange(sql`search_trigrams.rowid`)}
+      where ${searchScopes.orgId} = ${context.orgId} and ${searchScopes.entity} = ${getTableName(table)}
+        and ${entryCondition}
+      limit ${MAX_LISTED_MATCH_COUNT + 1})`);
+  const ids: number[] = JSON.parse(idsJson);
+  return ids.length > MAX_LISTED_MATCH_COUNT ? null : ids;
 }
 
 /** Returns the condition of `matchesSearch`, and whether it lists a few rows by rowid. */
@@ -93,16 +99,17 @@ export function planSearch(
   search: string | undefined,
 ): { condition: SQL | undefined; isSelective: boolean } {
   if (!search?.trim()) return { condition: undefined, isSelective: false };
-  const words = splitSearchWords(search);
-  const ids = listMatchingIds(context, table, words);
+  const words = listWordAlternatives(search);
+  const isMatch = containsEveryWord(table.searchTerms, words);
+  const ids = listCandidateIds(context, table, words);
   // With many matches, a scan of the list's sort index soon fills a page. In a large table that index holds `searchTerms`.
-  if (!ids) return { condition: containsEveryWord(table.searchTerms, words), isSelective: false };
+  if (!ids) return { condition: isMatch, isSelective: false };
   if (ids.length === 0) return { condition: sql`false`, isSelective: true };
-  return {
-    condition: sql`${table}.rowid in (
-      select matched.rowid from json_each(${JSON.stringify(ids)}) cross join ${table} matched on matched.id = json_each.value)`,
-    isSelective: true,
-  };
+  const isCandidate = sql`${table}.rowid in (
+    select candidate.rowid from json_each(${JSON.stringify(ids)})
+    cross join ${searchEntries} entry on entry.id = json_each.value
+    cross join ${table} candidate on candidate.id = entry.record_id)`;
+  return { condition: and(isCandidate, isMatch), isSelective: true };
 }
 
 /** The tenant condition of a list. With `isSelective`, SQLite looks up the few matching rows and sorts those. */
@@ -122,5 +129,5 @@ export function matchesSearch(
 
 /** Like `matchesSearch` without the trigram index, for a query that reads a bounded number of rows. */
 export function matchesSearchByScan(table: SearchableTable, search: string): SQL {
-  return containsEveryWord(table.searchTerms, splitSearchWords(search)) ?? sql`false`;
+  return containsEveryWord(table.searchTerms, listWordAlternatives(search));
 }
