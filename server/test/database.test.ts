@@ -1,5 +1,8 @@
 import { expect, it } from 'vitest';
+import { runInBulkTransaction } from '../src/db/connection.ts';
 import { insertRecord } from '../src/db/records.ts';
+import { countPendingPages, MIN_CHECKPOINT_PAGE_COUNT } from '../src/jobs/checkpoint.ts';
+import { createScheduler } from '../src/jobs/scheduler.ts';
 import { stays } from '../src/modules/animals/animals.tables.ts';
 import { createAnimal } from './support/animals.ts';
 import { createTestClient } from './support/test-client.ts';
@@ -44,4 +47,22 @@ it.each([
   ['foreign_keys', 1],
 ])('sets PRAGMA %s to %s', async (pragma, expected) => {
   expect(await selectValues(`PRAGMA ${pragma}`)).toEqual([expected]);
+});
+
+it('makes commits durable again after a bulk transaction fails', async () => {
+  const { db } = await createTestServer();
+
+  expect(() => runInBulkTransaction(db, () => db.$client.exec('not a statement'))).toThrow(/syntax error/);
+
+  expect(db.$client.pragma('synchronous', { simple: true })).toBe(2);
+});
+
+it('checkpoints a long write-ahead log in a scheduled job', async () => {
+  const server = await createTestServer();
+  server.db.$client.exec(`create table filler as select zeroblob(${MIN_CHECKPOINT_PAGE_COUNT} * 4096)`);
+  expect(countPendingPages(server.db)).toBeGreaterThan(MIN_CHECKPOINT_PAGE_COUNT);
+
+  await createScheduler(server).runDueJobs();
+
+  expect(countPendingPages(server.db)).toBe(0);
 });

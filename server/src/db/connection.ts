@@ -1,12 +1,19 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { getTableName } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { memoise } from '../lib/memoise.ts';
 
 const MAX_CACHED_STATEMENT_COUNT = 300;
-/** With the default of 1,000, nearly every slice of an import is followed by a checkpoint. */
-const CHECKPOINT_PAGE_COUNT = 8000;
+/** The commit that passes this length runs a checkpoint. `checkpointIfDue` normally keeps the log shorter. */
+const MAX_LOG_PAGE_COUNT = 25_000;
+
+/** SQLite recompiles a statement each time a bare `limit ?` is bound, but not when the limit is an expression. */
+function hideLimitFromPlanner(source: string): string {
+  return source.replaceAll(' limit ?', ' limit +?');
+}
 
 /**
  * Drizzle prepares a statement for each query that it runs, and a statement's native memory is released only by
@@ -16,7 +23,7 @@ class StatementCachingClient extends Sqlite {
   readonly #statements = new Map<string, Sqlite.Statement>();
 
   override prepare<Parameters extends unknown[] | object, Result>(source: string) {
-    const statement = this.#statements.get(source) ?? super.prepare(source);
+    const statement = this.#statements.get(source) ?? super.prepare(hideLimitFromPlanner(source));
     this.#statements.delete(source);
     this.#statements.set(source, statement);
     if (this.#statements.size > MAX_CACHED_STATEMENT_COUNT) {
@@ -33,7 +40,7 @@ export function openDatabase(filePath: string) {
   mkdirSync(path.dirname(filePath), { recursive: true });
   const client = new StatementCachingClient(filePath);
   client.pragma('journal_mode = WAL');
-  client.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
+  client.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGE_COUNT}`);
   client.pragma('synchronous = FULL');
   client.pragma('foreign_keys = ON');
   return drizzle({ client, casing: 'snake_case' });
@@ -49,6 +56,19 @@ export function runInTransaction<Result>(db: Database, operation: () => Result):
   return db.transaction(operation, { behavior: 'immediate' });
 }
 
+/**
+ * Like `runInTransaction`, for one slice of repeatable bulk work. A power failure can undo it until the next ordinary
+ * commit, which flushes the whole log. Statement journals stay in memory, or triggers would write one to disk per row.
+ */
+export function runInBulkTransaction(db: Database, operation: () => void): void {
+  db.$client.exec('pragma temp_store = memory; pragma synchronous = normal');
+  try {
+    runInTransaction(db, operation);
+  } finally {
+    db.$client.exec('pragma synchronous = full; pragma temp_store = default');
+  }
+}
+
 /** Returns a getter that calls `prepareQuery` once per database. For queries on hot paths. */
 export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query): (db: Database) => Query {
   const queries = new WeakMap<Database, Query>();
@@ -59,15 +79,20 @@ export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query
   };
 }
 
+/** Like `definePreparedQuery`, for SQL that depends on `variant`. The number of distinct variants must be small. */
+export function defineQueryVariants<Variant, Query>(
+  prepareQuery: (db: Database, variant: Variant) => Query,
+  getKey: (variant: Variant) => string = JSON.stringify,
+): (db: Database, variant: Variant) => Query {
+  const getVariantCache = definePreparedQuery((db) =>
+    memoise((variant: Variant) => prepareQuery(db, variant), getKey),
+  );
+  return (db, variant) => getVariantCache(db)(variant);
+}
+
 /** Like `definePreparedQuery`, for a query that applies to several tables. */
 export function defineTableQuery<Table extends SQLiteTable, Query>(
   prepareQuery: (db: Database, table: Table) => Query,
 ): (db: Database, table: Table) => Query {
-  const getQueries = definePreparedQuery(() => new Map<Table, Query>());
-  return (db, table) => {
-    const queries = getQueries(db);
-    const query = queries.get(table) ?? prepareQuery(db, table);
-    queries.set(table, query);
-    return query;
-  };
+  return defineQueryVariants(prepareQuery, getTableName);
 }

@@ -85,7 +85,7 @@ export function insertRecord<Table extends TenantTable>(
     entity: getTableName(table),
     entityId: tenantValues.id,
     label: getRecordLabel(row),
-    changedFields: Object.keys(pickChangedFields({}, values)),
+    changedFields: Object.keys(values).filter((field) => Reflect.get(values, field) !== undefined),
   });
   return row;
 }

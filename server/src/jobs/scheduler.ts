@@ -11,6 +11,7 @@ import {
 } from '../modules/reminders/entry-reminders.ts';
 import { getSubscription } from '../modules/subscription/subscription-status.ts';
 import { createBackup, type BackupOptions } from './backup/create-backup.ts';
+import { checkpointIfDue } from './checkpoint.ts';
 import { runDailyJobIfDue } from './daily-schedule.ts';
 import { ORGANISATION_JOBS, type OrganisationJob } from './organisation-jobs.ts';
 import { deliverDueMessages, listDueQueues } from './outbox-delivery.ts';
@@ -107,6 +108,7 @@ export function createScheduler(
   function startDueJobs(): void {
     startTask('entry-reminders', sendEntryReminders);
     startTask('organisation-poll', pollOrganisations);
+    startTask('checkpoint', () => checkpointIfDue(dependencies.db));
   }
 
   return {

@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { definePreparedQuery } from '../../db/connection.ts';
+import { insertRow } from '../../db/insert-row.ts';
 import { getNow } from '../../lib/dates.ts';
 import { auditEntries, type AuditEntry } from './audit.tables.ts';
 
@@ -21,28 +20,12 @@ const LABEL_FIELDS = [
   'area',
 ];
 
-const getInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(auditEntries)
-    .values({
-      orgId: sql.placeholder('orgId'),
-      userId: sql.placeholder('userId'),
-      createdAt: sql.placeholder('createdAt'),
-      action: sql.placeholder('action'),
-      entity: sql.placeholder('entity'),
-      entityId: sql.placeholder('entityId'),
-      label: sql.placeholder('label'),
-      changedFields: sql.placeholder('changedFields'),
-    })
-    .prepare(),
-);
-
 /** Records a write. `changedFields` holds field names only, so no secret reaches the audit trail. */
 export function writeAuditEntry(
   context: OrgContext,
   entry: Pick<AuditEntry, 'action' | 'entity' | 'entityId' | 'label' | 'changedFields'>,
 ): void {
-  getInsertQuery(context.db).run({
+  insertRow(context.db, auditEntries, {
     ...entry,
     orgId: context.orgId,
     userId: context.userId,

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { runInTransaction, type Database } from '../../db/connection.ts';
+import { runInBulkTransaction, runInTransaction } from '../../db/connection.ts';
 import { updateRecord } from '../../db/records.ts';
 import { getNow } from '../../lib/dates.ts';
 import { batchSearchEntries } from '../search-index/search-entries.ts';
@@ -27,24 +27,14 @@ export function hasRunningImport(context: OrgContext): boolean {
   return runningImportIdsByOrgId.has(context.orgId);
 }
 
-/** Keeps statement journals in memory. The tables' triggers would otherwise make SQLite write one to disk for each row. */
-function runBulkTransaction(db: Database, operation: () => void): void {
-  db.$client.exec('pragma temp_store = memory');
-  try {
-    runInTransaction(db, () => batchSearchEntries(db, operation));
-  } finally {
-    db.$client.exec('pragma temp_store = default');
-  }
-}
-
 async function writeRecords(context: OrgContext, record: Import, scratch: ScratchDatabase): Promise<void> {
   const sheet = await readSheet(context.fileStore.getPath(record.sourceKey));
   const rejectedRowsFile = createRejectedRowsFile(scratch, sheet.headers);
   const tally = createImportTally(rejectedRowsFile.addRow);
 
   function runSlice(processSlice: () => void): void {
-    runBulkTransaction(context.db, () => {
-      processSlice();
+    runInBulkTransaction(context.db, () => {
+      batchSearchEntries(context.db, processSlice);
       context.db
         .update(imports)
         .set(tally.rowCounts)
