@@ -1,5 +1,6 @@
-import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { asc, desc, sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import { defineQueryVariants, type Database } from '../db/connection.ts';
 import { InvalidCursorError } from './errors.ts';
 
 export const pageQuerySchema = z.object({
@@ -30,29 +31,79 @@ function decodeCursor(cursor: string, valueCount: number): (string | number)[] {
   }
 }
 
+type Direction = 'asc' | 'desc';
+
+function createClauses(direction: Direction, sortColumns: SQLWrapper[], cursor?: string | Placeholder) {
+  const columnList = sql.join(sortColumns, sql`, `);
+  const comparison = direction === 'asc' ? sql`>` : sql`<`;
+  const cursorValues = sortColumns.map((_column, index) =>
+    sql.param(cursor, {
+      mapToDriverValue: (value) => decodeCursor(String(value), sortColumns.length)[index],
+    }),
+  );
+  return {
+    cursor: sql<string>`json_array(${columnList})`,
+    condition: cursor ? sql`(${columnList}) ${comparison} ${cursorValues}` : undefined,
+    orderBy: sortColumns.map((column) => (direction === 'asc' ? asc(column) : desc(column))),
+  };
+}
+
+/** The extra row shows whether another page exists. */
+function getRowLimit(query: PageQuery): number {
+  return query.limit + 1;
+}
+
+function toPage<Row extends { cursor: string }>(query: PageQuery, rows: Row[]): Page<Row> {
+  const lastRow = rows.length > query.limit ? rows[query.limit - 1] : undefined;
+  return {
+    items: rows.slice(0, query.limit),
+    nextCursor: lastRow ? Buffer.from(lastRow.cursor).toString('base64url') : null,
+  };
+}
+
+export function mapPage<Row, Item>({ items, nextCursor }: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { items: items.map(toItem), nextCursor };
+}
+
 /**
  * Returns the clauses of a keyset-paginated query. `sortColumns` must be non-null and unique together.
  * Select `cursor`, apply `condition`, `orderBy` and `limit`, then pass the rows to `toPage`.
  */
-export function createKeyset(query: PageQuery, direction: 'asc' | 'desc', sortColumns: SQLWrapper[]) {
-  const columnList = sql.join(sortColumns, sql`, `);
-  const comparison = direction === 'asc' ? sql`>` : sql`<`;
-  const condition: SQL | undefined = query.cursor
-    ? sql`(${columnList}) ${comparison} ${decodeCursor(query.cursor, sortColumns.length)}`
-    : undefined;
-
+export function createKeyset(query: PageQuery, direction: Direction, sortColumns: SQLWrapper[]) {
   return {
-    cursor: sql<string>`json_array(${columnList})`,
-    condition,
-    orderBy: sortColumns.map((column) => (direction === 'asc' ? asc(column) : desc(column))),
-    // The extra row shows whether another page exists.
-    limit: query.limit + 1,
-    toPage<Row extends { cursor: string }, Item>(rows: Row[], toItem: (row: Row) => Item): Page<Item> {
-      const lastRow = rows.length > query.limit ? rows[query.limit - 1] : undefined;
-      return {
-        items: rows.slice(0, query.limit).map(toItem),
-        nextCursor: lastRow ? Buffer.from(lastRow.cursor).toString('base64url') : null,
-      };
-    },
+    ...createClauses(direction, sortColumns, query.cursor),
+    limit: getRowLimit(query),
+    toPage: <Row extends { cursor: string }, Item>(rows: Row[], toItem: (row: Row) => Item) =>
+      mapPage(toPage(query, rows), toItem),
+  };
+}
+
+/** Like `createKeyset`, with placeholders for the cursor and the limit. */
+export type KeysetFactory = (
+  direction: Direction,
+  sortColumns: SQLWrapper[],
+) => ReturnType<typeof createClauses> & { limit: Placeholder };
+
+type PlaceholderValues = Record<string, unknown>;
+
+/** Like `defineQueryVariants`, for a keyset-paginated query. The returned function reads one page. */
+export function definePageQuery<Row extends { cursor: string }, Variant = void>(
+  prepareQuery: (
+    db: Database,
+    getKeyset: KeysetFactory,
+    variant: Variant,
+  ) => { all(values: PlaceholderValues): Row[] },
+) {
+  const getQuery = defineQueryVariants((db, [hasCursor, variant]: [boolean, Variant]) => {
+    const getKeyset: KeysetFactory = (direction, sortColumns) => ({
+      ...createClauses(direction, sortColumns, hasCursor ? sql.placeholder('cursor') : undefined),
+      limit: sql.placeholder('limit'),
+    });
+    return prepareQuery(db, getKeyset, variant);
+  });
+
+  return (db: Database, query: PageQuery, values: PlaceholderValues, variant: Variant): Page<Row> => {
+    const preparedQuery = getQuery(db, [Boolean(query.cursor), variant]);
+    return toPage(query, preparedQuery.all({ ...values, cursor: query.cursor, limit: getRowLimit(query) }));
   };
 }

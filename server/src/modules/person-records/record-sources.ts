@@ -1,8 +1,6 @@
 import { and, eq, inArray, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { RequestContext } from '../../context.ts';
 import type { TenantTable } from '../../db/records.ts';
 import type { RecordLink } from '../../http/record-link.ts';
-import { getToday } from '../../lib/dates.ts';
 import { stays } from '../animals/animals.tables.ts';
 import { caseOffenders, cases } from '../cases/cases.tables.ts';
 import { donations } from '../donations/donations.tables.ts';
@@ -10,7 +8,7 @@ import { invoices } from '../invoices/invoices.tables.ts';
 import { licences } from '../licences/licences.tables.ts';
 import { LOST_REPORT_KINDS, lostReports } from '../lost-reports/lost-reports.tables.ts';
 import { outcomes } from '../outcomes/outcomes.tables.ts';
-import { hasPermission, ROLE_PERMISSIONS, type Permission } from '../users/permissions.ts';
+import type { Permission } from '../users/permissions.ts';
 import type { PersonRecord } from './person-records.schemas.ts';
 
 /** Maps the rows of one table that are linked to a person onto the columns of a PersonRecord. */
@@ -30,12 +28,14 @@ export interface RecordSource {
   animalId?: SQLWrapper;
 }
 
+const personId = sql.placeholder('personId');
+
 const isReturnedAdoption = sql`${outcomes.type} = 'adoption' and exists (
   select 1 from ${stays} where ${stays.animalId} = ${outcomes.animalId} and ${stays.id} != ${outcomes.stayId}
     and ${stays.sourcePersonId} = ${outcomes.personId} and ${stays.intakeDate} >= ${outcomes.date}
     and ${stays.voidedAt} is null)`;
 
-function listStaySources(personId: string): RecordSource[] {
+function listStaySources(): RecordSource[] {
   const isLinkedOutcome = and(eq(outcomes.personId, personId), ne(outcomes.status, 'cancelled'));
   const outcomeSource = {
     permissions: ['outcomes:read'],
@@ -72,7 +72,7 @@ function listStaySources(personId: string): RecordSource[] {
   ];
 }
 
-function listOwnershipSources(context: RequestContext, personId: string): RecordSource[] {
+function listOwnershipSources(): RecordSource[] {
   return [
     {
       kind: 'licence',
@@ -82,7 +82,7 @@ function listOwnershipSources(context: RequestContext, personId: string): Record
       linkType: 'animal',
       date: licences.issueDate,
       status: sql`case when ${licences.isRenewed} then 'renewed'
-        when ${licences.expiryDate} < ${getToday(context)} then 'expired' else 'active' end`,
+        when ${licences.expiryDate} < ${sql.placeholder('today')} then 'expired' else 'active' end`,
       label: licences.number,
       animalId: licences.animalId,
     },
@@ -99,10 +99,10 @@ function listOwnershipSources(context: RequestContext, personId: string): Record
   ];
 }
 
-function listAccountingSources(context: RequestContext, personId: string): RecordSource[] {
-  const isReadableInvoice = hasPermission(context, 'accounting:read')
+function listAccountingSources(grantedPermissions: readonly Permission[]): RecordSource[] {
+  const isReadableInvoice = grantedPermissions.includes('accounting:read')
     ? undefined
-    : inArray(invoices.collectPermission, ROLE_PERMISSIONS[context.user.role]);
+    : inArray(invoices.collectPermission, grantedPermissions);
   return [
     {
       kind: 'invoice',
@@ -130,16 +130,12 @@ function listAccountingSources(context: RequestContext, personId: string): Recor
   ];
 }
 
-function getCaseSource(context: RequestContext, personId: string): RecordSource {
-  const caseIds = context.db
-    .select({ caseId: caseOffenders.caseId })
-    .from(caseOffenders)
-    .where(eq(caseOffenders.personId, personId));
+function getCaseSource(): RecordSource {
   return {
     kind: 'case',
     permissions: ['cases:read'],
     table: cases,
-    condition: inArray(cases.id, caseIds),
+    condition: sql`${cases.id} in (select ${caseOffenders.caseId} from ${caseOffenders} where ${caseOffenders.personId} = ${personId})`,
     linkType: 'case',
     date: cases.openedDate,
     status: cases.status,
@@ -147,11 +143,12 @@ function getCaseSource(context: RequestContext, personId: string): RecordSource 
   };
 }
 
-export function listReadableSources(context: RequestContext, personId: string): RecordSource[] {
+/** The sources have the placeholders `personId` and `today`. */
+export function listReadableSources(grantedPermissions: readonly Permission[]): RecordSource[] {
   return [
-    ...listStaySources(personId),
-    ...listOwnershipSources(context, personId),
-    ...listAccountingSources(context, personId),
-    getCaseSource(context, personId),
-  ].filter((source) => source.permissions.some((permission) => hasPermission(context, permission)));
+    ...listStaySources(),
+    ...listOwnershipSources(),
+    ...listAccountingSources(grantedPermissions),
+    getCaseSource(),
+  ].filter((source) => source.permissions.some((permission) => grantedPermissions.includes(permission)));
 }

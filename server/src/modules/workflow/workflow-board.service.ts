@@ -1,10 +1,10 @@
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { isInLargeList } from '../../db/expressions.ts';
 import { getRecord } from '../../db/records.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { createKeyset, type PageQuery } from '../../http/pagination.ts';
+import { definePageQuery, type PageQuery } from '../../http/pagination.ts';
 import { getNow, getToday } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
@@ -20,26 +20,28 @@ import { stepPeriods, workflowSteps } from './workflow.tables.ts';
 
 const COLUMN_ENTRY_LIMIT = 12;
 
-function isCurrentPeriod(context: OrgContext): SQL | undefined {
-  return and(eq(stepPeriods.orgId, context.orgId), isNull(stepPeriods.leftAt));
-}
+const isCurrentPeriod = and(eq(stepPeriods.orgId, sql.placeholder('orgId')), isNull(stepPeriods.leftAt));
 
-function listStepsWithCounts(context: OrgContext) {
-  const counts = context.db
+const getStepCountsQuery = definePreparedQuery((db) =>
+  db
     .select({ stepId: stepPeriods.stepId, animalCount: count() })
     .from(stepPeriods)
-    .where(isCurrentPeriod(context))
+    .where(isCurrentPeriod)
     .groupBy(stepPeriods.stepId)
-    .all();
+    .prepare(),
+);
+
+function listStepsWithCounts(context: OrgContext) {
+  const counts = getStepCountsQuery(context.db).all({ orgId: context.orgId });
   return listStaySteps(context).map((step) => ({
     ...step,
     animalCount: counts.find(({ stepId }) => stepId === step.id)?.animalCount ?? 0,
   }));
 }
 
-function listStaysInStep(context: OrgContext, stepId: string, query: PageQuery) {
-  const keyset = createKeyset(query, 'asc', [stepPeriods.enteredAt, stepPeriods.stayId]);
-  const rows = context.db
+const readStayPage = definePageQuery((db, getKeyset) => {
+  const keyset = getKeyset('asc', [stepPeriods.enteredAt, stepPeriods.stayId]);
+  return db
     .select({
       id: stepPeriods.stayId,
       stepId: stepPeriods.stepId,
@@ -52,11 +54,14 @@ function listStaysInStep(context: OrgContext, stepId: string, query: PageQuery) 
     .from(stepPeriods)
     .innerJoin(stays, eq(stays.id, stepPeriods.stayId))
     .innerJoin(animals, eq(animals.id, stays.animalId))
-    .where(and(isCurrentPeriod(context), eq(stepPeriods.stepId, stepId), keyset.condition))
+    .where(and(isCurrentPeriod, eq(stepPeriods.stepId, sql.placeholder('stepId')), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
-    .all();
-  return keyset.toPage(rows, (row) => row);
+    .prepare();
+});
+
+function listStaysInStep({ db, orgId }: OrgContext, stepId: string, query: PageQuery) {
+  return readStayPage(db, query, { orgId, stepId });
 }
 
 /** Selects the tasks of each stay's current step. */
