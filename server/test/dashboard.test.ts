@@ -5,7 +5,7 @@ import { createKennel } from './support/kennels.ts';
 import { updateOrganisation } from './support/organisations.ts';
 import { adoptAnimal, fosterAnimal, startOutcome } from './support/outcomes.ts';
 import { createPerson } from './support/people.ts';
-import { createTask } from './support/tasks.ts';
+import { completeTask, createTask } from './support/tasks.ts';
 import { createColleague, createTestClient, getSuccessBody, type TestClient } from './support/test-client.ts';
 
 function getDashboard(client: TestClient) {
@@ -34,6 +34,16 @@ describe('GET /dashboard', () => {
       await fosterAnimal(client, (await createAnimal(client, { name })).id, { personId });
 
     expect(await getDashboard(client)).toMatchObject({ animals: { fosteredCount: 2 }, fosterHomeCount: 1 });
+  });
+
+  it("counts everyone's open tasks that are overdue or due today for an admin", async () => {
+    const admin = await createTestClient();
+    await createTask(admin, { role: 'vet' });
+    await createTask(admin, { role: 'staff', dueAt: '2026-06-09T12:00:00Z' });
+    await createTask(admin, { dueAt: '2026-06-11T12:00:00Z' });
+    await completeTask(admin, await createTask(admin));
+
+    expect((await getDashboard(admin)).tasks.dueCount).toBe(2);
   });
 
   it("lists the user's own tasks that are overdue or due today", async () => {

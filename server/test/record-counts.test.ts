@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { getRecordCount } from '../src/db/record-counts.ts';
+import { getRecordCount, getStatusCount } from '../src/db/record-counts.ts';
 import { COUNTED_TABLE_NAMES } from '../src/db/record-counts.tables.ts';
 import { people } from '../src/modules/people/people.tables.ts';
-import { createAnimal } from './support/animals.ts';
+import { tasks } from '../src/modules/tasks/tasks.tables.ts';
+import { createAdoptableAnimal, createAnimal } from './support/animals.ts';
 import { ADOPTED_ROW, createStayCsv, importFile, RETURNED_ROW } from './support/imports.ts';
 import { createPerson } from './support/people.ts';
+import { completeTask, createTask } from './support/tasks.ts';
 import { createTestClient } from './support/test-client.ts';
 
 describe('getRecordCount', () => {
@@ -33,5 +35,28 @@ describe('getRecordCount', () => {
     client.server.db.delete(people).where(eq(people.id, id)).run();
 
     expect(getRecordCount(client.getContext(), 'people')).toBe(1);
+  });
+});
+
+describe('getStatusCount', () => {
+  it("counts the organisation's animals under their current status", async () => {
+    const client = await createTestClient();
+    await createAnimal(client);
+    await createAdoptableAnimal(client);
+    await createAnimal(await createTestClient({ server: client.server }));
+
+    expect(getStatusCount(client.getContext(), 'animals', ['in_care'])).toBe(1);
+    expect(getStatusCount(client.getContext(), 'animals', ['in_care', 'adoptable', 'fostered'])).toBe(2);
+  });
+
+  it('leaves out completed and deleted tasks', async () => {
+    const client = await createTestClient();
+    await createTask(client);
+    await completeTask(client, await createTask(client));
+    const { id } = await createTask(client);
+
+    client.server.db.delete(tasks).where(eq(tasks.id, id)).run();
+
+    expect(getStatusCount(client.getContext(), 'tasks', ['open'])).toBe(1);
   });
 });

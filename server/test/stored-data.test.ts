@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq, isNotNull, sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import packageJson from '../package.json' with { type: 'json' };
@@ -13,9 +13,11 @@ import { hashSha256 } from '../src/lib/tokens.ts';
 import { animals } from '../src/modules/animals/animals.tables.ts';
 import { expenses } from '../src/modules/expenses/expenses.tables.ts';
 import { files } from '../src/modules/files/files.tables.ts';
+import { vaccinations } from '../src/modules/medical/medical.tables.ts';
 import { medications } from '../src/modules/medications/medications.tables.ts';
 import { createSession } from '../src/modules/sessions/sessions.service.ts';
 import { users } from '../src/modules/users/users.tables.ts';
+import { stepPeriods } from '../src/modules/workflow/workflow.tables.ts';
 import { createHttpClient, getSuccessBody } from './support/test-client.ts';
 import { createTestServer } from './support/test-server.ts';
 
@@ -61,6 +63,21 @@ it('fills recordedAheadInstants of a stored course whose doses were recorded out
   expect(db.select().from(medications).where(isNotNull(medications.nextDueAt)).all()).toMatchObject([
     { recordedAheadInstants: ['2026-06-09T02:30:00.000Z'] },
   ]);
+});
+
+it('fills previousLeftAt of a stored stay that returned to a step', () => {
+  const db = loadDump('1.0.0-rc.1');
+  const { leftAt } = db.get(sql`
+    insert into step_periods (id, org_id, created_at, updated_at, stay_id, step_id, entered_at, left_at)
+    select 'repeat', org_id, created_at, updated_at, stay_id, step_id, left_at, left_at
+    from step_periods where left_at is not null limit 1
+    returning left_at as leftAt`);
+
+  migrateDatabase(db);
+
+  expect(db.select().from(stepPeriods).where(eq(stepPeriods.id, 'repeat')).get()).toMatchObject({
+    previousLeftAt: leftAt,
+  });
 });
 
 describe.each(versions)('the dump of version %s', (version) => {
@@ -137,6 +154,36 @@ describe.each(versions)('the dump of version %s', (version) => {
     const { animalCount } = await getSuccessBody(client.get('/export/summary'));
 
     expect(animalCount).toBe(db.select().from(animals).all().length);
+  });
+
+  it('counts its animals in care', async () => {
+    const { client } = await serveMigratedDump();
+    const { items } = await getSuccessBody(client.get('/animals', { scope: 'current' }));
+
+    expect((await client.get('/animals/counts')).body.currentCount).toBe(items.length);
+  });
+
+  it.each(['/invoices', '/donations'])("finds its %s by the person's initial", async (listPath) => {
+    const { client } = await serveMigratedDump();
+    const { id, person } = (await getSuccessBody(client.get(listPath))).items.find((item) => item.person);
+
+    const { items } = await getSuccessBody(client.get(listPath, { search: person.name[0] }));
+
+    expect(items).toContainEqual(expect.objectContaining({ id }));
+  });
+
+  it("fills each animal's earliest vaccination due date", async () => {
+    const { db } = await serveMigratedDump();
+    const [{ animalId, nextDueDate }] = db
+      .select()
+      .from(vaccinations)
+      .where(isNotNull(vaccinations.nextDueDate))
+      .orderBy(vaccinations.nextDueDate)
+      .all();
+
+    expect(db.select().from(animals).where(eq(animals.id, animalId)).get()).toMatchObject({
+      earliestVaccinationDueDate: nextDueDate,
+    });
   });
 
   it('finds its expenses', async () => {

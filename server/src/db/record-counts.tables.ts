@@ -14,4 +14,19 @@ export const recordCounts = sqliteTable(
   (table) => [primaryKey({ columns: [table.orgId, table.entity] })],
 );
 
+/** Each of these tables has triggers that keep its count per status current. */
+export const STATUS_COUNTED_TABLE_NAMES = ['animals', 'tasks'] as const;
+
+export const statusCounts = sqliteTable(
+  'status_counts',
+  {
+    orgId: orgIdColumn(),
+    entity: text({ enum: STATUS_COUNTED_TABLE_NAMES }).notNull(),
+    status: text().notNull(),
+    rowCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.entity, table.status] })],
+);
+
+export type StatusCount = typeof statusCounts.$inferSelect;
 export type RecordCount = typeof recordCounts.$inferSelect;

@@ -1,11 +1,11 @@
-import { and, count, countDistinct, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, isNull, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
+import { getStatusCount } from '../../db/record-counts.ts';
 import { getToday } from '../../lib/dates.ts';
-import { sumBy } from '../../lib/sum.ts';
 import { isActiveHold } from '../holds/hold-conditions.ts';
 import { holds } from '../holds/holds.tables.ts';
-import { CURRENT_STATUSES, type AnimalStatus } from './animal-enums.ts';
+import { CURRENT_STATUSES } from './animal-enums.ts';
 import type { AnimalCounts } from './animal-views.schemas.ts';
 import { animals, hasCurrentStatus } from './animals.tables.ts';
 
@@ -25,15 +25,6 @@ const getHeldCountQuery = definePreparedQuery((db) =>
     .prepare(),
 );
 
-const getStatusCountsQuery = definePreparedQuery((db) =>
-  db
-    .select({ status: animals.status, animalCount: count() })
-    .from(animals)
-    .where(and(eq(animals.orgId, sql.placeholder('orgId')), inArray(animals.status, CURRENT_STATUSES)))
-    .groupBy(animals.status)
-    .prepare(),
-);
-
 function hasAnimals(context: OrgContext): boolean {
   const condition = and(eq(animals.orgId, context.orgId), isNull(animals.archivedAt));
   return context.db.select({ id: animals.id }).from(animals).where(condition).limit(1).get() !== undefined;
@@ -41,13 +32,12 @@ function hasAnimals(context: OrgContext): boolean {
 
 export function getAnimalCounts(context: OrgContext): AnimalCounts {
   const { db, orgId } = context;
-  const rows = getStatusCountsQuery(db).all({ orgId });
-  const getCount = (status: AnimalStatus) => rows.find((row) => row.status === status)?.animalCount ?? 0;
+  const currentCount = getStatusCount(context, 'animals', CURRENT_STATUSES);
   return {
-    hasAnimals: rows.length > 0 || hasAnimals(context),
-    currentCount: sumBy(rows, (row) => row.animalCount),
-    adoptableCount: getCount('adoptable'),
-    fosteredCount: getCount('fostered'),
+    hasAnimals: currentCount > 0 || hasAnimals(context),
+    currentCount,
+    adoptableCount: getStatusCount(context, 'animals', ['adoptable']),
+    fosteredCount: getStatusCount(context, 'animals', ['fostered']),
     heldCount: getHeldCountQuery(db).get({ orgId, today: getToday(context) })?.animalCount ?? 0,
   };
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import {
   booleanColumn,
@@ -15,15 +15,24 @@ import {
   CLOSING_OUTCOME_TYPES,
   CURRENT_STATUSES,
   INTAKE_TYPES,
+  ON_SITE_STATUSES,
   SEXES,
   SIZES,
   SPECIES,
   TRI_STATES,
+  type AnimalStatus,
 } from './animal-enums.ts';
 import { hasListableStatus, LISTING_FLAGS } from './listing-index.ts';
 
-// SQLite uses a partial index only when the query repeats its condition with literals.
-const currentStatusList = sql.raw(`('${CURRENT_STATUSES.join("', '")}')`);
+/** SQLite uses a partial index only when the query repeats its condition with literals. */
+function toLiteralList(statuses: readonly AnimalStatus[]): SQL {
+  return sql.raw(`('${statuses.join("', '")}')`);
+}
+
+const currentStatusList = toLiteralList(CURRENT_STATUSES);
+
+/** For a query on `animals` alone. The unary plus makes SQLite use `animals_on_site`, not `animals_status`. */
+export const isOnSiteAnimal = sql`+status in ${toLiteralList(ON_SITE_STATUSES)} and archived_at is null`;
 
 function triStateColumn() {
   return text({ enum: TRI_STATES }).notNull().default('unknown');
@@ -69,6 +78,8 @@ export const animals = sqliteTable(
     staffNotes: text().notNull().default(''),
     archivedAt: text(),
     searchTerms: searchTermsColumn(),
+    /** The earliest `nextDueDate` of the animal's vaccinations, superseded ones included. Triggers keep it current. */
+    earliestVaccinationDueDate: text(),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -105,6 +116,37 @@ export const animals = sqliteTable(
     index('animals_current_name')
       .on(table.orgId, table.sortKey, table.sequenceNumber)
       .where(sql`status in ${currentStatusList}`),
+    index('animals_current_traits')
+      .on(
+        table.orgId,
+        table.species,
+        table.latestIntakeDate,
+        table.sequenceNumber,
+        table.id,
+        table.microchip,
+        table.name,
+        table.breed,
+        table.colour,
+        table.sex,
+        table.status,
+      )
+      .where(sql`status in ${currentStatusList}`),
+    index('animals_on_site')
+      .on(
+        table.orgId,
+        table.id,
+        table.kennelId,
+        table.status,
+        table.archivedAt,
+        table.shortId,
+        table.name,
+        table.species,
+        sql`photo_keys ->> 0`,
+      )
+      .where(isOnSiteAnimal),
+    index('animals_vaccination_due')
+      .on(table.orgId, table.earliestVaccinationDueDate, table.id, table.status, table.archivedAt)
+      .where(sql`status in ${currentStatusList} and earliest_vaccination_due_date is not null`),
     index('animals_species_birth').on(
       table.id,
       table.species,
@@ -145,6 +187,9 @@ export const animals = sqliteTable(
 /** Matches the animals that have an open stay. */
 export const hasCurrentStatus = sql`${animals.status} in ${currentStatusList}`;
 
+/** The length of a closed stay. A query must use this exact expression to read it from its index. */
+export const closedStayDays = sql<number>`cast(julianday(outcome_date) - julianday(intake_date) as integer)`;
+
 export const stays = sqliteTable(
   'stays',
   {
@@ -176,7 +221,6 @@ export const stays = sqliteTable(
     index('stays_intake_date').on(
       table.orgId,
       table.intakeDate,
-      table.id,
       table.intakeType,
       table.outcomeType,
       table.voidedAt,
@@ -185,9 +229,9 @@ export const stays = sqliteTable(
     index('stays_outcome_date').on(
       table.orgId,
       table.outcomeDate,
-      table.id,
       table.outcomeType,
       table.intakeDate,
+      closedStayDays,
       table.voidedAt,
       table.animalId,
     ),

@@ -26,6 +26,9 @@ export const careEntries = sqliteTable(
     tenantForeignKey(table, table.animalId, animals),
     tenantForeignKey(table, table.userId, users),
     index('care_entries_animal').on(table.animalId, table.createdAt),
+    index('care_entries_notes')
+      .on(table.animalId, table.orgId, table.createdAt)
+      .where(sql`notes <> ''`),
     uniqueIndex('care_entries_round')
       .on(table.orgId, table.roundKey, table.kind, table.animalId)
       .where(sql`round_key is not null`),

@@ -51,7 +51,7 @@ function getDueTasks(context: RequestContext): Dashboard['tasks'] {
   return {
     scope,
     items: items.filter((task) => task.dueGroup !== 'later'),
-    dueCount: countDueTasks(context, { scope }),
+    dueCount: countDueTasks(context, scope),
   };
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import {
   orgIdColumn,
+  searchTermsColumn,
   tenantColumns,
   tenantForeignKey,
   tenantPrimaryKey,
@@ -40,6 +41,8 @@ export const donations = sqliteTable(
     benefitValueCents: integer(),
     notes: text().notNull().default(''),
     emailedAt: text(),
+    /** A copy of the person's `searchTerms`, which triggers keep current. */
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -51,10 +54,10 @@ export const donations = sqliteTable(
       table.sequenceNumber,
       table.voidedAt,
       table.amountCents,
-      table.personId,
+      table.searchTerms,
     ),
     index('donations_year').on(table.orgId, donationYear, table.voidedAt, table.personId, table.amountCents),
-    index('donations_kind').on(table.orgId, table.kind, table.date, table.sequenceNumber),
+    index('donations_kind').on(table.orgId, table.kind, table.date, table.sequenceNumber, table.searchTerms),
     index('donations_person').on(table.personId, table.orgId, table.date, table.sequenceNumber),
   ],
 );

@@ -7,7 +7,6 @@ import { getNow } from '../../lib/dates.ts';
 import { formatCount } from '../../lib/format.ts';
 import { writeAuditEntry } from '../audit/audit.service.ts';
 import { emailAddressee } from '../invoices/addressee.ts';
-import { hasMatchingPerson } from '../invoices/document-search.ts';
 import { people } from '../people/people.tables.ts';
 import { matchesSearch } from '../search-index/search-index.service.ts';
 import type { ListDonorsQuery } from './donations.schemas.ts';
@@ -22,6 +21,9 @@ export function listDonors(context: OrgContext, query: ListDonorsQuery) {
   };
   const keyset = createKeyset(query, 'desc', [totalColumns.amountCents, totalColumns.id]);
   const personCondition = matchesSearch(context, people, query.search);
+  const isMatchingDonor =
+    personCondition &&
+    sql`exists (select 1 from ${people} where ${people.id} = ${donations.personId} and ${personCondition})`;
   const totals = context.db
     .select(totalColumns)
     .from(donations)
@@ -34,7 +36,7 @@ export function listDonors(context: OrgContext, query: ListDonorsQuery) {
       ),
     )
     .groupBy(donations.personId)
-    .having(and(keyset.condition, personCondition && hasMatchingPerson(donations, personCondition)))
+    .having(and(keyset.condition, isMatchingDonor))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .as('totals');

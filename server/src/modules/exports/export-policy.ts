@@ -74,6 +74,7 @@ export const WITHHELD_TABLES = [
   'search_entries',
   'search_scopes',
   'sequences',
+  'status_counts',
 ];
 
 const WITHHELD_COLUMNS = ['outbox_messages.content'];
@@ -84,6 +85,8 @@ const DERIVED_COLUMN_NAMES = [
   'search_terms',
   'normalised_phone',
   'recorded_ahead_instants',
+  'previous_left_at',
+  'earliest_vaccination_due_date',
 ];
 
 /** Also withholds a secret column that is later added to an exported table. */

@@ -3,7 +3,7 @@ import type { OrgContext } from '../../context.ts';
 import { deleteRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { toBreedKey } from '../../integrations/listing-feeds/breed-matching.ts';
 import type { FeedTarget } from '../../integrations/listing-feeds/listing-feed.ts';
-import { countCandidatesByTraits } from './feed-candidates.ts';
+import { countCandidatesByBreed } from './feed-candidates.ts';
 import { createSiteRules, toMappingKey } from './feed-eligibility.ts';
 import type { FeedBreed, SaveBreedMappingInput } from './feeds.schemas.ts';
 import { feedBreedMappings } from './feeds.tables.ts';
@@ -12,8 +12,7 @@ import { feedBreedMappings } from './feeds.tables.ts';
 export function listFeedBreeds(context: OrgContext, target: FeedTarget): FeedBreed[] {
   const breeds = new Map<string, FeedBreed>();
   const { getMappedBreed } = createSiteRules(context, target);
-  for (const { traits, aggregates } of countCandidatesByTraits(context)) {
-    const { species, breed, size } = traits;
+  for (const { species, breed, size, animalCount } of countCandidatesByBreed(context)) {
     const mappingKey = toMappingKey({ species, breed });
     const mappedBreed = getMappedBreed({ species, breed });
     const match = context.listingFeeds[target].matchBreed({ species, breed, size, mappedBreed });
@@ -21,7 +20,7 @@ export function listFeedBreeds(context: OrgContext, target: FeedTarget): FeedBre
     breeds.set(mappingKey, {
       species,
       breed,
-      animalCount: (previous?.animalCount ?? 0) + aggregates.animalCount,
+      animalCount: (previous?.animalCount ?? 0) + animalCount,
       // A match can depend on the size, and a breed needs attention while any of its animals has none.
       siteBreed: match && previous?.siteBreed !== null ? match.primary : null,
       isMapped: mappedBreed !== null,

@@ -1,4 +1,4 @@
-import { and, count, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
 import { countWhere, isInLargeList } from '../../db/expressions.ts';
@@ -51,7 +51,7 @@ const candidateColumns = {
 function defineGroupsQuery<Aggregates extends Record<string, SQL>>(aggregates: Aggregates) {
   return definePreparedQuery((db) =>
     db
-      .select({ traits: traitColumns, aggregates })
+      .select({ ...traitColumns, aggregates })
       .from(animals)
       .where(and(isInOrganisation, isOffered))
       .groupBy(...Object.values(traitColumns))
@@ -59,7 +59,7 @@ function defineGroupsQuery<Aggregates extends Record<string, SQL>>(aggregates: A
   );
 }
 
-function defineProfilesQuery(condition?: SQL) {
+function defineProfilesQuery(condition: SQL) {
   return definePreparedQuery((db) =>
     db
       .select({
@@ -90,11 +90,21 @@ const getGroupCountsQuery = defineGroupsQuery({
   animalCount: count(),
   completeCount: countWhere(isComplete),
 });
+const getBreedCountsQuery = definePreparedQuery((db) => {
+  const { species, breed, size } = animals;
+  return db
+    .select({ species, breed, size, animalCount: count() })
+    .from(animals)
+    .where(and(isInOrganisation, isOffered))
+    .groupBy(species, breed, size)
+    .prepare();
+});
 const getGroupMembersQuery = defineGroupsQuery({
   sequenceNumbersJson: sql<string>`json_group_array(${animals.sequenceNumber})`,
   incompleteNumbersJson: sql<string>`json_group_array(${animals.sequenceNumber}) filter (where not ${isComplete})`,
 });
-const getProfilesQuery = defineProfilesQuery();
+// The repeated status condition gives SQLite a range of `animals_status`.
+const getProfilesQuery = defineProfilesQuery(inArray(animals.status, ['adoptable', 'fostered']));
 const getProfileQuery = defineProfilesQuery(eq(animals.id, sql.placeholder('animalId')));
 const getCandidatesQuery = definePreparedQuery((db) =>
   db
@@ -113,6 +123,10 @@ export function countCandidatesByTraits(context: OrgContext) {
   return getGroupCountsQuery(context.db).all(getParameters(context));
 }
 
+export function countCandidatesByBreed({ db, orgId }: OrgContext) {
+  return getBreedCountsQuery(db).all({ orgId });
+}
+
 /** Returns the sequence numbers of the offered animals that have a common reason, or whose traits satisfy `isRefused`. */
 export function listExcludedSequenceNumbers(
   context: OrgContext,
@@ -120,8 +134,10 @@ export function listExcludedSequenceNumbers(
 ): number[] {
   return getGroupMembersQuery(context.db)
     .all(getParameters(context))
-    .flatMap(({ traits, aggregates }) =>
-      JSON.parse(isRefused(traits) ? aggregates.sequenceNumbersJson : aggregates.incompleteNumbersJson),
+    .flatMap((group) =>
+      JSON.parse(
+        isRefused(group) ? group.aggregates.sequenceNumbersJson : group.aggregates.incompleteNumbersJson,
+      ),
     );
 }
 
@@ -139,6 +155,6 @@ export function findCandidateProfile(context: OrgContext, animalId: string) {
   return getProfileQuery(context.db).get({ ...getParameters(context), animalId });
 }
 
-export type CandidateTraits = ReturnType<typeof countCandidatesByTraits>[number]['traits'];
+export type CandidateTraits = Pick<Candidate, keyof typeof traitColumns>;
 export type Candidate = ReturnType<typeof listCandidates>[number];
 export type CandidateProfile = ReturnType<typeof listCandidateProfiles>[number];

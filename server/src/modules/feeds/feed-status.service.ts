@@ -32,8 +32,8 @@ export function listFeedStatuses(context: OrgContext): FeedStatus[] {
   const offeredCount = sumBy(groups, ({ aggregates }) => aggregates.animalCount);
   return FEED_TARGETS.map((target) => {
     const { acceptsTraits } = createSiteRules(context, target);
-    const eligibleCount = sumBy(groups, ({ traits, aggregates }) =>
-      acceptsTraits(traits) ? aggregates.completeCount : 0,
+    const eligibleCount = sumBy(groups, (group) =>
+      acceptsTraits(group) ? group.aggregates.completeCount : 0,
     );
     return {
       ...getAccountFields(context, target),

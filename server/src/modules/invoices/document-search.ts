@@ -3,15 +3,19 @@ import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
 import type { TenantTable } from '../../db/records.ts';
 import { people } from '../people/people.tables.ts';
-import { matchesOrganisation, planSearch } from '../search-index/search-index.service.ts';
+import {
+  matchesOrganisation,
+  matchesSearchByScan,
+  planSearch,
+} from '../search-index/search-index.service.ts';
 
-type DocumentTable = TenantTable & { sequenceNumber: AnySQLiteColumn; personId: AnySQLiteColumn };
+type DocumentTable = TenantTable & {
+  sequenceNumber: AnySQLiteColumn;
+  personId: AnySQLiteColumn;
+  searchTerms: AnySQLiteColumn;
+};
 
 const DOCUMENT_NUMBER_PATTERN = /^(?:inv|don|#)?[-\s]*(\d{1,9})$/i;
-
-export function hasMatchingPerson(table: DocumentTable, personCondition: SQL): SQL {
-  return sql`exists (select 1 from ${people} where ${people.id} = ${table.personId} and ${personCondition})`;
-}
 
 /** Returns a condition for the organisation's invoices or donations whose number or person matches `search`. */
 export function matchesDocumentSearch(
@@ -25,7 +29,7 @@ export function matchesDocumentSearch(
   const tenantCondition = matchesOrganisation(context, table, isSelective);
 
   // With many matching people, a scan in sort order ends early. With few, the query starts from them.
-  if (!isSelective) return and(tenantCondition, personCondition && hasMatchingPerson(table, personCondition));
+  if (!isSelective) return and(tenantCondition, personCondition && matchesSearchByScan(table, search));
   return and(
     tenantCondition,
     sql`${table.personId} in (select ${people.id} from ${people} where ${personCondition})`,

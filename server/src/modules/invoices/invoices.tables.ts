@@ -1,5 +1,11 @@
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import { tenantColumns, tenantForeignKey, tenantPrimaryKey, voidColumns } from '../../db/columns.ts';
+import {
+  searchTermsColumn,
+  tenantColumns,
+  tenantForeignKey,
+  tenantPrimaryKey,
+  voidColumns,
+} from '../../db/columns.ts';
 import { animals } from '../animals/animals.tables.ts';
 import { people } from '../people/people.tables.ts';
 import { PERMISSIONS } from '../users/permissions.ts';
@@ -42,14 +48,22 @@ export const invoices = sqliteTable(
     /** For an outcome's invoice: the permission that records the outcome, which may also read and collect it. */
     collectPermission: text({ enum: PERMISSIONS }),
     emailedAt: text(),
+    /** A copy of the person's `searchTerms`, which triggers keep current. */
+    searchTerms: searchTermsColumn(),
   },
   (table) => [
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.personId, people),
     tenantForeignKey(table, table.animalId, animals),
     uniqueIndex('invoices_sequence').on(table.orgId, table.sequenceNumber),
-    index('invoices_date').on(table.orgId, table.date, table.sequenceNumber, table.personId),
-    index('invoices_status').on(table.orgId, table.status, table.date, table.sequenceNumber, table.personId),
+    index('invoices_date').on(table.orgId, table.date, table.sequenceNumber, table.searchTerms),
+    index('invoices_status').on(
+      table.orgId,
+      table.status,
+      table.date,
+      table.sequenceNumber,
+      table.searchTerms,
+    ),
     index('invoices_person').on(table.personId, table.orgId, table.sequenceNumber),
   ],
 );

@@ -33,5 +33,4 @@ export const kennelBoardSchema = z
   .meta({ id: 'KennelBoard' });
 
 export type BoardOccupant = z.output<typeof boardOccupantSchema>;
-export type BoardWard = z.output<typeof boardWardSchema>;
 export type KennelBoard = z.output<typeof kennelBoardSchema>;

@@ -16,7 +16,7 @@ const NEARBY_KENNEL_COUNT = 3;
 const occupantCount = sql<number>`(select count(*) from animals where animals.kennel_id = kennels.id)`;
 const hasSpace = sql`${occupantCount} < ${kennels.capacity}`;
 
-export const boardOrder = [asc(kennels.wardSortKey), asc(kennels.ward), asc(kennels.sortKey)];
+const boardOrder = [asc(kennels.wardSortKey), asc(kennels.ward), asc(kennels.sortKey)];
 
 export const isEmptyKennel = sql`${occupantCount} = 0`;
 

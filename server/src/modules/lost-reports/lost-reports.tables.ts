@@ -38,7 +38,16 @@ export const lostReports = sqliteTable(
     tenantForeignKey(table, table.contactPersonId, people),
     tenantForeignKey(table, table.matchedAnimalId, animals),
     index('lost_reports_date').on(table.orgId, table.date, table.id),
-    index('lost_reports_status').on(table.orgId, table.status, table.date, table.id),
+    // The trailing columns let the matching reject most open reports without the table.
+    index('lost_reports_status').on(
+      table.orgId,
+      table.status,
+      table.date,
+      table.id,
+      table.kind,
+      table.species,
+      table.microchip,
+    ),
     index('lost_reports_contact')
       .on(table.orgId, table.contactPersonId, table.date, table.id)
       .where(sql`contact_person_id is not null`),

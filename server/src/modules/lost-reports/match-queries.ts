@@ -1,7 +1,6 @@
-import { and, eq, gte, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { addDays } from '../../lib/dates.ts';
-import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals, hasCurrentStatus, stays, type Animal } from '../animals/animals.tables.ts';
 import { findOpenStay } from '../animals/stays.service.ts';
@@ -77,7 +76,7 @@ function rankCurrentAnimals(context: OrgContext, report: LostReport) {
     .where(
       and(
         eq(animals.orgId, context.orgId),
-        inArray(animals.status, CURRENT_STATUSES),
+        hasCurrentStatus,
         gte(latestIntakeDate, addDays(report.date, -DATE_TOLERANCE_DAYS)),
         eq(species, report.species),
         ne(stays.intakeType, 'born'),

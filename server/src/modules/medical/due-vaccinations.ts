@@ -1,6 +1,5 @@
-import { and, eq, inArray, isNull, lte, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { CURRENT_STATUSES } from '../animals/animal-enums.ts';
-import { animals } from '../animals/animals.tables.ts';
+import { and, eq, isNull, lte, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { animals, hasCurrentStatus } from '../animals/animals.tables.ts';
 import { vaccinations } from './medical.tables.ts';
 
 export const DUE_SOON_DAYS = 7;
@@ -21,7 +20,8 @@ export const isSuperseded = sql`exists (
 export function isVaccinationDueBy(orgId: string | Placeholder, date: string | Placeholder): SQL | undefined {
   return and(
     eq(animals.orgId, orgId),
-    inArray(animals.status, CURRENT_STATUSES),
+    hasCurrentStatus,
+    lte(animals.earliestVaccinationDueDate, date),
     isNull(animals.archivedAt),
     eq(vaccinations.animalId, animals.id),
     lte(vaccinations.nextDueDate, date),

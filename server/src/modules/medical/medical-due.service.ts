@@ -1,8 +1,9 @@
-import { and, eq, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, lt, sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
+import { definePreparedQuery, type Database } from '../../db/connection.ts';
 import { countWhere } from '../../db/expressions.ts';
-import { createKeyset, type Page } from '../../http/pagination.ts';
+import { definePageQuery, mapPage, type Page } from '../../http/pagination.ts';
 import { addDays, getToday, toInstant, toInstantRange, toLocalDate } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
@@ -18,7 +19,7 @@ const GROUPS = ['overdue', 'today', 'upcoming'] as const;
 function createDueColumns(
   kind: MedicalDueItem['kind'],
   source: Record<'id' | 'animalId' | 'title' | 'detail' | 'due', SQLWrapper>,
-  todayRange: { startsAt: string; endsAt: string },
+  todayRange: { startsAt: Placeholder; endsAt: Placeholder },
 ) {
   return {
     kind: sql<MedicalDueItem['kind']>`${kind}`.as('item_kind'),
@@ -35,13 +36,27 @@ function createDueColumns(
   };
 }
 
-/** A subquery of the vaccinations and visits due within DUE_SOON_DAYS, and of each course's next dose up to today. */
-function selectDueItems(context: OrgContext) {
-  const { db, orgId, organisation } = context;
+const orgId = sql.placeholder('orgId');
+const todayDates = { startsAt: sql.placeholder('today'), endsAt: sql.placeholder('tomorrow') };
+const todayInstants = { startsAt: sql.placeholder('startsAt'), endsAt: sql.placeholder('endsAt') };
+
+/** Returns the values of the placeholders in `selectDueItems`. */
+function getDueItemValues(context: OrgContext) {
+  const { timezone } = context.organisation;
   const today = getToday(context);
   const lastDate = addDays(today, DUE_SOON_DAYS);
-  const todayInstants = toInstantRange(today, today, organisation.timezone);
+  return {
+    orgId: context.orgId,
+    today,
+    tomorrow: addDays(today, 1),
+    ...toInstantRange(today, today, timezone),
+    lastDate,
+    lastDateEndsAt: toInstant(addDays(lastDate, 1), '00:00', timezone),
+  };
+}
 
+/** A subquery of the vaccinations and visits due within DUE_SOON_DAYS, and of each course's next dose up to today. */
+function selectDueItems(db: Database) {
   const vaccinationColumns = createDueColumns(
     'vaccination',
     {
@@ -51,7 +66,7 @@ function selectDueItems(context: OrgContext) {
       detail: sql`null`,
       due: vaccinations.nextDueDate,
     },
-    { startsAt: today, endsAt: addDays(today, 1) },
+    todayDates,
   );
   const doseColumns = createDueColumns(
     'dose',
@@ -80,7 +95,7 @@ function selectDueItems(context: OrgContext) {
       .select(vaccinationColumns)
       .from(animals)
       .crossJoin(vaccinations)
-      .where(isVaccinationDueBy(orgId, lastDate)),
+      .where(isVaccinationDueBy(orgId, sql.placeholder('lastDate'))),
     db
       .select(doseColumns)
       .from(medications)
@@ -93,30 +108,42 @@ function selectDueItems(context: OrgContext) {
         and(
           eq(vetVisits.orgId, orgId),
           eq(vetVisits.status, 'planned'),
-          lt(vetVisits.startsAt, toInstant(addDays(lastDate, 1), '00:00', organisation.timezone)),
+          lt(vetVisits.startsAt, sql.placeholder('lastDateEndsAt')),
         ),
       ),
   ).as('due_items');
 }
 
-export function listMedicalDue(context: OrgContext, query: ListMedicalDueQuery): Page<MedicalDueItem> {
-  const items = selectDueItems(context);
+const readDuePage = definePageQuery((db, getKeyset, requestedKind: ListMedicalDueQuery['kind']) => {
+  const items = selectDueItems(db);
   const { id, kind, title, detail, due, groupIndex, animalId } = items;
-  const keyset = createKeyset(query, 'asc', [groupIndex, due, animalId, id]);
-  const page = context.db
-    .select({ id, kind, title, detail, due, groupIndex, animalId, cursor: keyset.cursor.as('item_cursor') })
+  const keyset = getKeyset('asc', [groupIndex, due, animalId, id]);
+  const page = db
+    .select({ id, kind, title, detail, due, groupIndex, animalId })
     .from(items)
-    .where(and(query.kind && eq(kind, query.kind), keyset.condition))
+    .where(and(requestedKind && eq(kind, requestedKind), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .as('page');
-  const rows = context.db
-    .select({ id, kind, title, detail, due, groupIndex, cursor: page.cursor, animal: animalReferenceColumns })
+  return db
+    .select({
+      id,
+      kind,
+      title,
+      detail,
+      due,
+      groupIndex,
+      cursor: keyset.cursor,
+      animal: animalReferenceColumns,
+    })
     .from(page)
     .innerJoin(animals, eq(animals.id, page.animalId))
     .orderBy(...keyset.orderBy)
-    .all();
-  return keyset.toPage(rows, (row) => {
+    .prepare();
+});
+
+export function listMedicalDue(context: OrgContext, query: ListMedicalDueQuery): Page<MedicalDueItem> {
+  return mapPage(readDuePage(context.db, query, getDueItemValues(context), query.kind), (row) => {
     const dueAt = row.kind === 'vaccination' ? null : row.due;
     const group = GROUPS[row.groupIndex];
     return {
@@ -129,13 +156,17 @@ export function listMedicalDue(context: OrgContext, query: ListMedicalDueQuery):
   });
 }
 
-export function countMedicalDue(context: OrgContext): Record<MedicalDueItem['group'], number> {
-  const items = selectDueItems(context);
+const getDueCountsQuery = definePreparedQuery((db) => {
+  const items = selectDueItems(db);
   const countGroup = (group: MedicalDueItem['group']) =>
     countWhere(eq(items.groupIndex, GROUPS.indexOf(group)));
-  const counts = context.db
+  return db
     .select({ overdue: countGroup('overdue'), today: countGroup('today'), upcoming: countGroup('upcoming') })
     .from(items)
-    .get();
+    .prepare();
+});
+
+export function countMedicalDue(context: OrgContext): Record<MedicalDueItem['group'], number> {
+  const counts = getDueCountsQuery(context.db).get(getDueItemValues(context));
   return counts ?? { overdue: 0, today: 0, upcoming: 0 };
 }

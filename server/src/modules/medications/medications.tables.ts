@@ -85,7 +85,7 @@ export const doses = sqliteTable(
       .on(table.orgId, table.dueAt, table.medicationId)
       .where(sql`voided_at is null`),
     index('doses_recorded_at').on(table.orgId, table.recordedAt, table.dueAt),
-    index('doses_medication').on(table.medicationId, table.dueAt),
+    index('doses_medication').on(table.medicationId, table.dueAt, table.recordedAt),
   ],
 );
 

@@ -25,7 +25,16 @@ export const mileageEntries = sqliteTable(
     tenantPrimaryKey(table),
     tenantForeignKey(table, table.driverId, users),
     tenantForeignKey(table, table.caseId, cases),
-    index('mileage_entries_date').on(table.orgId, table.date, table.endOdometer, table.id),
+    // The trailing columns let the totals read this index without the table.
+    index('mileage_entries_date').on(
+      table.orgId,
+      table.date,
+      table.endOdometer,
+      table.id,
+      table.startOdometer,
+      table.distanceUnit,
+      table.archivedAt,
+    ),
     index('mileage_entries_case')
       .on(table.orgId, table.caseId, table.date, table.endOdometer, table.id)
       .where(sql`case_id is not null`),

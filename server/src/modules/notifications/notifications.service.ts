@@ -1,5 +1,6 @@
 import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
+import { isInLargeList } from '../../db/expressions.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { createKeyset } from '../../http/pagination.ts';
 import { getNow } from '../../lib/dates.ts';
@@ -13,7 +14,7 @@ const isUnread = eq(notifications.isRead, false);
 function isInInbox({ user }: RequestContext): SQL | undefined {
   return and(
     eq(notifications.userId, user.id),
-    inArray(notifications.readPermission, ROLE_PERMISSIONS[user.role]),
+    isInLargeList(notifications.readPermission, ROLE_PERMISSIONS[user.role]),
   );
 }
 

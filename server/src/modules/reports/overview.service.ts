@@ -1,4 +1,4 @@
-import { count } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { selectMonth } from '../../db/expressions.ts';
 import { getPreviousPeriod, listMonths } from '../../lib/periods.ts';
@@ -26,12 +26,18 @@ function countByMonthAndType(
   query: ReportQuery,
 ): MonthlyCount[] {
   const { date, type } = EVENT_COLUMNS[measure];
-  const month = selectMonth(date);
-  return context.db
-    .select({ month, type, count: count() })
+  // Grouping by date follows the index, so only the daily counts are sorted.
+  const dailyCounts = context.db
+    .select({ date, type, stayCount: count().as('stay_count') })
     .from(stays)
     .where(matchesMeasure(context, measure, query))
-    .groupBy(month, type)
+    .groupBy(date, type)
+    .as('daily_counts');
+  const month = selectMonth(dailyCounts.date);
+  return context.db
+    .select({ month, type: dailyCounts.type, count: sql<number>`sum(${dailyCounts.stayCount})` })
+    .from(dailyCounts)
+    .groupBy(month, dailyCounts.type)
     .all();
 }
 
@@ -58,11 +64,11 @@ function calculateChange(current: number | null, previous: number | null): numbe
 }
 
 export function getOverviewReport(context: OrgContext, query: ReportQuery): OverviewReport {
-  const summary = getReportSummary(context, query);
   const previousPeriod = getPreviousPeriod(query);
   const previousSummary = getReportSummary(context, { ...query, ...previousPeriod });
   const intakes = countByMonthAndType(context, 'intakes', query);
   const outcomes = countByMonthAndType(context, 'outcomes', query);
+  const summary = getReportSummary(context, query, sumCounts(intakes));
 
   return {
     summary,

@@ -1,13 +1,10 @@
 import { count, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { countWhere } from '../../db/expressions.ts';
-import { sumBy } from '../../lib/sum.ts';
-import { stays } from '../animals/animals.tables.ts';
+import { closedStayDays, stays } from '../animals/animals.tables.ts';
 import type { ReportQuery, ReportSummary, StayMeasure } from './reports.schemas.ts';
-import { calculateMean, calculateMedian, calculateRatio, sumCounts } from './statistics.ts';
+import { calculateRatio, sumCounts } from './statistics.ts';
 import { hasLiveOutcome, listMeasureConditions, matchesMeasure } from './stay-conditions.ts';
-
-const stayDays = sql<number>`julianday(${stays.outcomeDate}) - julianday(${stays.intakeDate})`;
 
 function countStays(context: OrgContext, measure: StayMeasure, query: ReportQuery): number {
   return sumCounts(
@@ -26,16 +23,27 @@ export function getLiveReleaseRate(context: OrgContext, query: ReportQuery): num
   return counts ? calculateRatio(counts.liveCount, counts.outcomeCount) : null;
 }
 
-export function getReportSummary(context: OrgContext, query: ReportQuery): ReportSummary {
-  const stayLengths = context.db
-    .select({ value: stayDays, count: count(), liveCount: countWhere(hasLiveOutcome) })
+export function getReportSummary(
+  context: OrgContext,
+  query: ReportQuery,
+  intakeCount = countStays(context, 'intakes', query),
+): ReportSummary {
+  const outcomeFigures = context.db
+    .select({
+      outcomeCount: count(),
+      liveOutcomeCount: countWhere(hasLiveOutcome),
+      averageStayDays: sql<number | null>`avg(${closedStayDays})`,
+      medianStayDays: sql<number | null>`median(${closedStayDays})`,
+    })
     .from(stays)
     .where(matchesMeasure(context, 'outcomes', query))
-    .groupBy(stayDays)
-    .all();
-  const intakeCount = countStays(context, 'intakes', query);
-  const outcomeCount = sumCounts(stayLengths);
-  const liveOutcomeCount = sumBy(stayLengths, (row) => row.liveCount);
+    .get();
+  const {
+    outcomeCount = 0,
+    liveOutcomeCount = 0,
+    averageStayDays = null,
+    medianStayDays = null,
+  } = outcomeFigures ?? {};
   const savedCount = Math.max(0, intakeCount - (outcomeCount - liveOutcomeCount));
 
   return {
@@ -47,7 +55,7 @@ export function getReportSummary(context: OrgContext, query: ReportQuery): Repor
     liveReleaseRate: calculateRatio(liveOutcomeCount, outcomeCount),
     savedCount,
     saveRate: calculateRatio(savedCount, intakeCount),
-    averageStayDays: calculateMean(stayLengths),
-    medianStayDays: calculateMedian(stayLengths),
+    averageStayDays,
+    medianStayDays,
   };
 }

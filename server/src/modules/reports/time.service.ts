@@ -1,7 +1,6 @@
 import {
   and,
   count,
-  countDistinct,
   eq,
   gte,
   inArray,
@@ -11,6 +10,7 @@ import {
   lte,
   not,
   notInArray,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -43,10 +43,14 @@ function listStepDurations(context: OrgContext, query: ReportQuery): TimeReport[
     .select({ id: workflowSteps.id })
     .from(workflowSteps)
     .where(eq(workflowSteps.orgId, context.orgId));
+  const isFirstPeriodInRange = or(
+    isNull(stepPeriods.previousLeftAt),
+    lt(stepPeriods.previousLeftAt, startsAt),
+  );
   const durations = context.db
     .select({
       stepId: stepPeriods.stepId,
-      stayCount: countDistinct(stepPeriods.stayId).as('stay_count'),
+      stayCount: countWhere(isFirstPeriodInRange).as('stay_count'),
       totalDays: sql<number>`sum(${stepPeriodDays})`.as('total_days'),
     })
     .from(stepPeriods)

@@ -1,13 +1,12 @@
-import { and, count, eq, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { intersect } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/connection.ts';
-import { defineRecordCount } from '../../db/records.ts';
+import { getStatusCount } from '../../db/record-counts.ts';
 import { ON_SITE_STATUSES } from '../animals/animal-enums.ts';
-import { animals } from '../animals/animals.tables.ts';
+import { animals, isOnSiteAnimal } from '../animals/animals.tables.ts';
 import { careEntries, type RoutineCareKind } from '../care/care.tables.ts';
 import type { Round } from './round.ts';
-
-export const isOnSiteAnimal = and(inArray(animals.status, ON_SITE_STATUSES), isNull(animals.archivedAt));
 
 /** Selects a group's ids as one value, which the driver reads several times faster than one row per id. */
 export function aggregateIds(idColumn: SQLWrapper): SQL<string[]> {
@@ -51,25 +50,25 @@ export function loadRoundCare(context: OrgContext, round: Round) {
   };
 }
 
-const countOnSiteAnimals = defineRecordCount(animals, isOnSiteAnimal);
-
 const getDoneCountQuery = definePreparedQuery((db) => {
   const selectCheckedAnimals = (kind: RoutineCareKind) =>
     db
       .select({ animalId: careEntries.animalId })
       .from(careEntries)
       .where(and(isRoundEntry, eq(careEntries.kind, kind)));
-  const doneAnimals = selectCheckedAnimals('fed').intersect(selectCheckedAnimals('cleaned')).as('done');
-  return db
-    .select({ doneCount: count() })
-    .from(doneAnimals)
-    .crossJoin(animals)
-    .where(and(eq(animals.id, doneAnimals.animalId), isOnSiteAnimal))
-    .prepare();
+  const onSiteAnimals = db
+    .select({ animalId: animals.id })
+    .from(animals)
+    .where(and(eq(animals.orgId, sql.placeholder('orgId')), isOnSiteAnimal));
+  const doneAnimals = intersect(selectCheckedAnimals('fed'), selectCheckedAnimals('cleaned'), onSiteAnimals);
+  return db.select({ doneCount: count() }).from(doneAnimals.as('done')).prepare();
 });
 
 /** Counts the animals on site, and those of them that satisfy `isDone`, without loading their ids. */
 export function countRoundAnimals(context: OrgContext, round: Round) {
   const row = getDoneCountQuery(context.db).get({ orgId: context.orgId, roundKey: round.key });
-  return { animalCount: countOnSiteAnimals(context), doneCount: row?.doneCount ?? 0 };
+  return {
+    animalCount: getStatusCount(context, 'animals', ON_SITE_STATUSES),
+    doneCount: row?.doneCount ?? 0,
+  };
 }

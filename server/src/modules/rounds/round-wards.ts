@@ -1,9 +1,10 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
-import { animals } from '../animals/animals.tables.ts';
-import { isInWard } from '../kennels/kennels.service.ts';
+import { defineQueryVariants } from '../../db/connection.ts';
+import { toSortKey } from '../../lib/text.ts';
+import { animals, isOnSiteAnimal } from '../animals/animals.tables.ts';
 import { kennels } from '../kennels/kennels.tables.ts';
-import { aggregateIds, isOnSiteAnimal, listAnimalIds } from './round-care.ts';
+import { aggregateIds, listAnimalIds } from './round-care.ts';
 
 /** The key of the animals on site that have no kennel. */
 export const NO_KENNEL_WARD_KEY = 'none';
@@ -15,23 +16,37 @@ export function toWardKey(wardName: string | null): string {
 }
 
 /** The condition for `from(kennels).crossJoin(animals)`, in which SQLite reads the kennels in the board's order. */
-export function isWardOccupant(context: OrgContext, wardKey?: string): SQL | undefined {
+export function isWardOccupant(isOneWard: boolean): SQL | undefined {
+  const isRequestedWard = and(
+    eq(kennels.wardSortKey, sql.placeholder('wardSortKey')),
+    eq(kennels.ward, sql.placeholder('ward')),
+  );
   return and(
-    eq(kennels.orgId, context.orgId),
-    wardKey ? isInWard(wardKey.slice(WARD_KEY_PREFIX.length)) : undefined,
+    eq(kennels.orgId, sql.placeholder('orgId')),
+    isOneWard ? isRequestedWard : undefined,
     eq(animals.kennelId, kennels.id),
   );
 }
 
-function listOccupiedWards(context: OrgContext, wardKey?: string) {
-  return context.db
+/** Returns the values of the placeholders in `isWardOccupant`. */
+export function getWardValues({ orgId }: OrgContext, wardKey = '') {
+  const ward = wardKey.slice(WARD_KEY_PREFIX.length);
+  return { orgId, ward, wardSortKey: toSortKey(ward) };
+}
+
+const getOccupiedWardsQuery = defineQueryVariants((db, isOneWard: boolean) =>
+  db
     .select({ name: kennels.ward, animalIds: aggregateIds(animals.id) })
     .from(kennels)
     .crossJoin(animals)
-    .where(isWardOccupant(context, wardKey))
+    .where(isWardOccupant(isOneWard))
     .groupBy(kennels.wardSortKey, kennels.ward)
     .orderBy(kennels.wardSortKey, kennels.ward)
-    .all();
+    .prepare(),
+);
+
+function listOccupiedWards(context: OrgContext, wardKey?: string) {
+  return getOccupiedWardsQuery(context.db, Boolean(wardKey)).all(getWardValues(context, wardKey));
 }
 
 export function listWardAnimalIds(context: OrgContext, wardKey: string): string[] {

@@ -1,18 +1,18 @@
-import { and, count, eq, gte, isNotNull, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { RequestContext } from '../../context.ts';
 import { definePreparedQuery, type Database } from '../../db/connection.ts';
-import { getRecord } from '../../db/records.ts';
+import { getStatusCount } from '../../db/record-counts.ts';
 import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
-import { createKeyset, type Page } from '../../http/pagination.ts';
+import { definePageQuery, mapPage, type KeysetFactory, type Page } from '../../http/pagination.ts';
 import { getNow, getStartOfTomorrow, getToday, toLocalDate, toLocalTime } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals } from '../animals/animals.tables.ts';
-import { hasPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { workflowSteps } from '../workflow/workflow.tables.ts';
-import { canClaimTask, canReadTask, canUpdateTask, isOwnTask } from './task-access.ts';
-import { hasOpenStatus, isOpenTask } from './task-conditions.ts';
+import { canClaimTask, canReadTask, canUpdateTask } from './task-access.ts';
+import { hasOpenStatus, OPEN_TASK_STATUSES } from './task-conditions.ts';
+import { isOwnScope, matchesTaskFilter, resolveTaskFilter, type TaskFilterVariant } from './task-filter.ts';
 import { END_OF_DAY_TIME } from './task-schedule.ts';
 import type { ListTasksQuery, TaskFilter, TaskView } from './tasks.schemas.ts';
 import { tasks } from './tasks.tables.ts';
@@ -73,47 +73,24 @@ function createTaskViewMapper(context: RequestContext): (row: TaskRow) => TaskVi
   };
 }
 
-function matchesFilter(
-  context: RequestContext,
-  { scope, animalId, assigneeId, isUnassigned, status }: TaskFilter & Pick<ListTasksQuery, 'status'>,
-): SQL | undefined {
-  const isOwnScope = scope === 'mine' || !hasPermission(context, 'tasks:read');
-  // With a condition on `orgId` too, SQLite would scan an index of the organisation's tasks to avoid a sort.
-  const isInScope = and(
-    animalId ? eq(tasks.animalId, getRecord(context, animals, animalId).id) : eq(tasks.orgId, context.orgId),
-    isUnassigned ? isNull(tasks.assigneeId) : undefined,
-  );
-
-  if (status === 'done') {
-    return and(
-      isInScope,
-      isNotNull(tasks.completedAt),
-      isOwnScope ? eq(tasks.completedById, context.userId) : undefined,
-      assigneeId ? eq(tasks.completedById, assigneeId) : undefined,
-    );
-  }
-  return and(
-    isInScope,
-    status === 'open' ? isOpenTask : ne(tasks.status, 'cancelled'),
-    isOwnScope ? isOwnTask(context) : undefined,
-    assigneeId ? eq(tasks.assigneeId, assigneeId) : undefined,
-  );
+function createTaskKeyset(getKeyset: KeysetFactory, status: ListTasksQuery['status']) {
+  if (status === 'open') return getKeyset('asc', [tasks.dueAt, tasks.sequenceNumber]);
+  if (status === 'done') return getKeyset('desc', [tasks.completedAt, tasks.sequenceNumber]);
+  return getKeyset('desc', [tasks.sequenceNumber]);
 }
 
-function createTaskKeyset(query: ListTasksQuery) {
-  if (query.status === 'open') return createKeyset(query, 'asc', [tasks.dueAt, tasks.sequenceNumber]);
-  if (query.status === 'done') return createKeyset(query, 'desc', [tasks.completedAt, tasks.sequenceNumber]);
-  return createKeyset(query, 'desc', [tasks.sequenceNumber]);
-}
-
-export function listTasks(context: RequestContext, query: ListTasksQuery): Page<TaskView> {
-  const keyset = createTaskKeyset(query);
-  const rows = selectTaskRows(context.db, keyset.cursor)
-    .where(and(matchesFilter(context, query), keyset.condition))
+const readTaskPage = definePageQuery((db, getKeyset, variant: TaskFilterVariant) => {
+  const keyset = createTaskKeyset(getKeyset, variant.status);
+  return selectTaskRows(db, keyset.cursor)
+    .where(and(matchesTaskFilter(variant), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
-    .all();
-  return keyset.toPage(rows, createTaskViewMapper(context));
+    .prepare();
+});
+
+export function listTasks(context: RequestContext, query: ListTasksQuery): Page<TaskView> {
+  const { variant, values } = resolveTaskFilter(context, query);
+  return mapPage(readTaskPage(context.db, query, values, variant), createTaskViewMapper(context));
 }
 
 export function getTask(context: RequestContext, id: string): TaskView {
@@ -123,19 +100,25 @@ export function getTask(context: RequestContext, id: string): TaskView {
   return createTaskViewMapper(context)(row);
 }
 
-/** `dueConditions` is required: without a range on `dueAt`, SQLite does not choose the `tasks_open` index. */
+/** `dueConditions` is required: without a range on `dueAt`, SQLite does not choose an index of open tasks. */
 function countOpenTasksDue(context: RequestContext, filter: TaskFilter, ...dueConditions: SQL[]): number {
+  const { variant, values } = resolveTaskFilter(context, { ...filter, status: 'open' });
   const row = context.db
     .select({ taskCount: count() })
     .from(tasks)
-    .where(and(matchesFilter(context, { ...filter, status: 'open' }), ...dueConditions))
-    .get();
+    .where(and(matchesTaskFilter(variant), ...dueConditions))
+    .get(values);
   return row?.taskCount ?? 0;
 }
 
 /** Counts the open tasks that are overdue or due today. */
-export function countDueTasks(context: RequestContext, filter: TaskFilter): number {
-  return countOpenTasksDue(context, filter, lt(tasks.dueAt, getStartOfTomorrow(context)));
+export function countDueTasks(context: RequestContext, scope: TaskFilter['scope']): number {
+  const startOfTomorrow = getStartOfTomorrow(context);
+  if (isOwnScope(context, scope))
+    return countOpenTasksDue(context, { scope }, lt(tasks.dueAt, startOfTomorrow));
+  // Subtracting avoids reading the overdue tasks, whose number has no bound.
+  const laterCount = countOpenTasksDue(context, { scope }, gte(tasks.dueAt, startOfTomorrow));
+  return getStatusCount(context, 'tasks', OPEN_TASK_STATUSES) - laterCount;
 }
 
 export function countOpenTasks(context: RequestContext, filter: TaskFilter) {

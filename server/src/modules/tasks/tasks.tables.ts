@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { booleanColumn, tenantColumns, tenantForeignKey, tenantPrimaryKey } from '../../db/columns.ts';
 import { animals, stays } from '../animals/animals.tables.ts';
@@ -8,6 +8,11 @@ import { workflowSteps } from '../workflow/workflow.tables.ts';
 
 export const TASK_STATUSES = ['open', 'in_progress', 'done', 'cancelled'] as const;
 export const TASK_RECURRENCES = ['daily', 'weekly'] as const;
+
+/** Selects the assignee's id or, without one, the role. A query must use this exact expression to use its index. */
+export function selectTaskOwner({ assigneeId, role }: Record<'assigneeId' | 'role', SQLWrapper>): SQL {
+  return sql`case when ${assigneeId} is null then ${role} else ${assigneeId} end`;
+}
 
 export const tasks = sqliteTable(
   'tasks',
@@ -58,6 +63,9 @@ export const tasks = sqliteTable(
         table.isOverdueNotified,
         table.status,
       )
+      .where(sql`status in ('open', 'in_progress')`),
+    index('tasks_open_owner')
+      .on(table.orgId, selectTaskOwner(table), table.dueAt, table.assigneeId, table.role, table.status)
       .where(sql`status in ('open', 'in_progress')`),
     index('tasks_completed')
       .on(table.orgId, table.completedAt, table.sequenceNumber, table.dueAt, table.animalId)

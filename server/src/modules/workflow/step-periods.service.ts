@@ -58,12 +58,10 @@ export function refreshStayStep(context: OrgContext, stay: Stay, movedAt = getNo
 
   const enteredAt = clampToPeriod(movedAt, currentPeriod);
   const isRecentMove = currentPeriod && addMinutes(currentPeriod.enteredAt, UNDO_WINDOW_MINUTES) > enteredAt;
-  const interruptedPeriod =
-    isRecentMove &&
-    periods.find((period) => period.stepId === step.id && period.leftAt === currentPeriod.enteredAt);
-  if (interruptedPeriod) {
+  const previousPeriod = periods.findLast((period) => period.stepId === step.id);
+  if (isRecentMove && previousPeriod?.leftAt === currentPeriod.enteredAt) {
     context.db.delete(stepPeriods).where(eq(stepPeriods.id, currentPeriod.id)).run();
-    setLeftAt(context, interruptedPeriod, null);
+    setLeftAt(context, previousPeriod, null);
     return;
   }
 
@@ -73,6 +71,7 @@ export function refreshStayStep(context: OrgContext, stay: Stay, movedAt = getNo
     stayId: stay.id,
     stepId: step.id,
     enteredAt,
+    previousLeftAt: previousPeriod?.leftAt,
   });
 }
 

@@ -54,6 +54,8 @@ export const stepPeriods = sqliteTable(
     stepId: text().notNull(),
     enteredAt: text().notNull(),
     leftAt: text(),
+    /** When the stay last left this step. Null in its first period there. */
+    previousLeftAt: text(),
   },
   (table) => [
     tenantPrimaryKey(table),
@@ -62,7 +64,7 @@ export const stepPeriods = sqliteTable(
     index('step_periods_stay').on(table.stayId, table.orgId),
     index('step_periods_step').on(table.orgId, table.leftAt, table.stepId, table.enteredAt, table.stayId),
     index('step_periods_duration')
-      .on(table.stepId, table.leftAt, stepPeriodDays, table.stayId)
+      .on(table.stepId, table.leftAt, stepPeriodDays, table.previousLeftAt, table.stayId)
       .where(sql`left_at is not null`),
   ],
 );
