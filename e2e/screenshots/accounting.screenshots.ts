@@ -24,6 +24,12 @@ test('invoices', async ({ page }) => {
   await saveScreenshot(page, 'accounting/record-payment');
 });
 
+test('paid invoices of a period', async ({ page }) => {
+  await openApp(page, await signInToDemoShelter('bookkeeper'), '/accounting');
+  await getControl(page, /^Received/).click();
+  await saveScreenshot(page, 'accounting/period-invoices');
+});
+
 test('draft invoice', async ({ page }) => {
   await openApp(page, await signInToDemoShelter('bookkeeper'), '/accounting?tab=invoices&status=draft');
   await getControl(page, /Community room hire/).click();

@@ -166,6 +166,16 @@ describe('GET /invoices', () => {
     expect(response.body.items).toMatchObject([{ number: 'INV-0001' }, { number: 'INV-0002' }]);
   });
 
+  it('includes both ends of a period', async () => {
+    const client = await createTestClient();
+    for (const date of ['2026-04-30', '2026-05-01', '2026-05-31', '2026-06-01'])
+      await createInvoice(client, { date });
+
+    const response = await client.get('/invoices', { startDate: '2026-05-01', endDate: '2026-05-31' });
+
+    expect(response.body.items).toMatchObject([{ date: '2026-05-31' }, { date: '2026-05-01' }]);
+  });
+
   it.each([{ search: 'INV-0001' }, { search: '1' }, { search: 'nunez' }, { status: 'overdue' }])(
     'filters by %j',
     async (query) => {

@@ -8,6 +8,8 @@ export const invoices = {
   searchPlaceholder: 'Name or invoice number',
   emptyTitle: 'No invoices yet',
   emptyMessage: 'A signed contract with a fee makes its own invoice. Add one here for anything else.',
+  status: 'Status',
+  allStatuses: 'All invoices',
   filters: { sent: 'Unpaid', overdue: 'Overdue', draft: 'Drafts', paid: 'Paid', void: 'Void' },
   statuses: {
     draft: 'Draft',

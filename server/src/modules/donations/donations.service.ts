@@ -1,4 +1,4 @@
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
@@ -7,7 +7,7 @@ import { getNow, getToday } from '../../lib/dates.ts';
 import { formatDate } from '../../lib/format.ts';
 import { assertNotInFuture } from '../../http/date-validation.ts';
 import { emailAddressee, getAddressee } from '../invoices/addressee.ts';
-import { matchesDocumentSearch } from '../invoices/document-search.ts';
+import { matchesDocumentFilter } from '../invoices/document-filter.ts';
 import { formatSequenceNumber, reserveSequenceNumbers } from '../organisations/sequences.service.ts';
 import { addPersonRole } from '../people/people.service.ts';
 import { people } from '../people/people.tables.ts';
@@ -69,11 +69,8 @@ export function listDonations(context: OrgContext, query: ListDonationsQuery) {
     .leftJoin(people, eq(people.id, donations.personId))
     .where(
       and(
-        matchesDocumentSearch(context, donations, query.search),
+        matchesDocumentFilter(context, donations, query),
         query.kind && eq(donations.kind, query.kind),
-        query.personId ? eq(donations.personId, query.personId) : undefined,
-        query.startDate ? gte(donations.date, query.startDate) : undefined,
-        query.endDate ? lte(donations.date, query.endDate) : undefined,
         keyset.condition,
       ),
     )

@@ -9,7 +9,7 @@ import { people } from '../people/people.tables.ts';
 import { hasPermission } from '../users/permissions.ts';
 import { users } from '../users/users.tables.ts';
 import { getAddressee } from './addressee.ts';
-import { matchesDocumentSearch } from './document-search.ts';
+import { matchesDocumentFilter } from './document-filter.ts';
 import { canCorrectPayment, getPermittedInvoice, hasInvoiceAccess } from './invoice-access.ts';
 import { applyDraftTaxRate } from './invoice-lifecycle.ts';
 import { calculateLineCents, getBalanceCents, getRefundableCents } from './invoice-totals.ts';
@@ -50,9 +50,8 @@ export function listInvoices(context: RequestContext, query: ListInvoicesQuery) 
     .innerJoin(people, eq(people.id, invoices.personId))
     .where(
       and(
-        matchesDocumentSearch(context, invoices, query.search),
+        matchesDocumentFilter(context, invoices, query),
         query.status === 'overdue' ? isOverdueOn(today) : query.status && eq(invoices.status, query.status),
-        query.personId ? eq(invoices.personId, query.personId) : undefined,
         keyset.condition,
       ),
     )

@@ -128,6 +128,9 @@ export const listInvoicesQuerySchema = pageQuerySchema.extend({
     .meta({ id: 'InvoiceFilter' })
     .optional(),
   personId: idSchema.optional(),
+  /** Both limits are inclusive, and apply to the invoice date. */
+  startDate: dateSchema.optional(),
+  endDate: dateSchema.optional(),
 });
 
 export const recordPaymentSchema = z.object({

@@ -69,7 +69,7 @@ export function OverviewFigures({ overview, range, onChangeView }: OverviewFigur
             ? t('accounting.overview.afterRefunds', { amount: formatMoney(refundedCents) })
             : t('accounting.overview.receivedNote')
         }
-        onPress={() => onChangeView({ tab: 'invoices', status: 'paid' })}
+        onPress={() => onChangeView({ tab: 'invoices', status: 'paid', ...range })}
       />
       <FigureCard
         icon="time-outline"

@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { InvoiceStatusBadge } from '@/components/shared/accounting/InvoiceStatusBadge';
 import { Avatar } from '@/components/shared/Avatar';
 import { EmptyState, NoResults } from '@/components/shared/EmptyState';
-import { FilterChips } from '@/components/shared/FilterChips';
 import { ListGroup } from '@/components/shared/ListGroup';
+import { OptionChip } from '@/components/shared/OptionChip';
 import { PaginatedList } from '@/components/shared/PaginatedList';
 import { SearchBar } from '@/components/shared/SearchBar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,10 +11,11 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/format';
-import { ALL_OPTION, toOptions } from '@/lib/options';
+import { toOptions } from '@/lib/options';
 import { listInvoicesInfiniteOptions } from '@/services/api';
 import type { AccountingTabProps } from '../accounting-view';
 import { LedgerRow } from '../components/LedgerRow';
+import { PeriodChip } from '../components/PeriodChip';
 import { useLedgerSearch } from '../useLedgerSearch';
 
 export function InvoicesTab(tabProps: AccountingTabProps) {
@@ -21,7 +23,8 @@ export function InvoicesTab(tabProps: AccountingTabProps) {
   const navigation = useAppNavigation();
   const { isDesktop } = useLayout();
   const { search, setSearch, isFiltered, clearFilters } = useLedgerSearch(tabProps);
-  const query = usePagedQuery(listInvoicesInfiniteOptions({ query: { search, status: view.status } }));
+  const { status, startDate, endDate } = view;
+  const query = usePagedQuery(listInvoicesInfiniteOptions({ query: { search, status, startDate, endDate } }));
   const isEmpty = !isFiltered && query.data?.length === 0;
 
   return (
@@ -32,11 +35,16 @@ export function InvoicesTab(tabProps: AccountingTabProps) {
         !isEmpty && (
           <>
             <SearchBar placeholder={t('invoices.searchPlaceholder')} value={search} onSearch={setSearch} />
-            <FilterChips
-              options={[ALL_OPTION, ...toOptions(t('invoices.filters', { returnObjects: true }))]}
-              value={view.status}
-              onChange={(status) => onChangeView({ tab: 'invoices', status })}
-            />
+            <View className="flex-row flex-wrap gap-2">
+              <OptionChip
+                label={t('invoices.status')}
+                allLabel={t('invoices.allStatuses')}
+                options={toOptions(t('invoices.filters', { returnObjects: true }))}
+                value={status}
+                onChange={(value) => onChangeView({ ...view, status: value })}
+              />
+              <PeriodChip {...tabProps} />
+            </View>
           </>
         )
       }
