@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
 import { runInBulkTransaction } from '../src/db/connection.ts';
-import { insertRecord } from '../src/db/records.ts';
+import { insertRecord, updateRecord } from '../src/db/records.ts';
 import { countPendingPages, MIN_CHECKPOINT_PAGE_COUNT } from '../src/jobs/checkpoint.ts';
 import { createScheduler } from '../src/jobs/scheduler.ts';
 import { stays } from '../src/modules/animals/animals.tables.ts';
+import { cases } from '../src/modules/cases/cases.tables.ts';
 import { createAnimal } from './support/animals.ts';
+import { createCase } from './support/cases.ts';
 import { createTestClient } from './support/test-client.ts';
 import { createTestServer } from './support/test-server.ts';
 
@@ -23,6 +25,16 @@ it("refuses a link to another organisation's row", async () => {
   };
 
   expect(() => insertRecord(client.getContext(), stays, stay)).toThrow(/FOREIGN KEY/);
+});
+
+it('stores SQL NULL when a JSON column is cleared', async () => {
+  const client = await createTestClient();
+  const { id } = await createCase(client);
+  updateRecord(client.getContext(), cases, id, { position: { latitude: 1, longitude: 2 } });
+
+  updateRecord(client.getContext(), cases, id, { position: null });
+
+  expect(client.server.db.$client.prepare('select position from cases').pluck().get()).toBeNull();
 });
 
 it('includes org_id in every foreign key', async () => {

@@ -7,6 +7,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { memoise } from '../lib/memoise.ts';
 
 const MAX_CACHED_STATEMENT_COUNT = 300;
+const MAX_CACHED_VARIANT_COUNT = 200;
 /** The commit that passes this length runs a checkpoint. `checkpointIfDue` normally keeps the log shorter. */
 const MAX_LOG_PAGE_COUNT = 25_000;
 
@@ -79,13 +80,13 @@ export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query
   };
 }
 
-/** Like `definePreparedQuery`, for SQL that depends on `variant`. The number of distinct variants must be small. */
+/** Like `definePreparedQuery`, for SQL that depends on `variant`. */
 export function defineQueryVariants<Variant, Query>(
   prepareQuery: (db: Database, variant: Variant) => Query,
   getKey: (variant: Variant) => string = JSON.stringify,
 ): (db: Database, variant: Variant) => Query {
   const getVariantCache = definePreparedQuery((db) =>
-    memoise((variant: Variant) => prepareQuery(db, variant), getKey),
+    memoise((variant: Variant) => prepareQuery(db, variant), getKey, MAX_CACHED_VARIANT_COUNT),
   );
   return (db, variant) => getVariantCache(db)(variant);
 }

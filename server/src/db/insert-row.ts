@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../context.ts';
 import { getNow } from '../lib/dates.ts';
@@ -15,6 +15,10 @@ export function generateId(): string {
 export function createTenantValues(context: OrgContext) {
   const now = getNow(context);
   return { id: generateId(), orgId: context.orgId, createdAt: now, updatedAt: now };
+}
+
+export function toDriverValue(column: Column, value: unknown): unknown {
+  return value === null ? null : column.mapToDriverValue(value);
 }
 
 /** Drizzle writes the SQL and the driver binds it by position, which is much faster than Drizzle's placeholders. */
@@ -36,7 +40,7 @@ export function insertRow<Table extends SQLiteTable>(
   for (const [name, column] of columns) {
     const { [name]: value = column.default ?? null }: Record<string, unknown> = values;
     row[name] = value;
-    parameters.push(value === null ? null : column.mapToDriverValue(value));
+    parameters.push(toDriverValue(column, value));
   }
   statement.run(parameters);
   return row;

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, count, eq, getTableName, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { OrgContext } from '../context.ts';
 import { NotFoundError, StaleUpdateError } from '../http/errors.ts';
 import { getRecordLabel, writeAuditEntry } from '../modules/audit/audit.service.ts';
-import { definePreparedQuery, defineTableQuery } from './connection.ts';
-import { createTenantValues, insertRow } from './insert-row.ts';
+import { definePreparedQuery, defineQueryVariants, defineTableQuery } from './connection.ts';
+import { createTenantValues, insertRow, toDriverValue } from './insert-row.ts';
 
 // Single-row access that applies the rules for every record: tenant scope, timestamps and the audit trail.
 
@@ -24,12 +24,12 @@ export type TenantTable = SQLiteTable & {
 
 export type RecordValues<Table extends TenantTable> = Omit<Table['$inferInsert'], keyof TenantRow>;
 
+function isRequestedRow(table: TenantTable): SQL | undefined {
+  return and(eq(table.id, sql.placeholder('id')), eq(table.orgId, sql.placeholder('orgId')));
+}
+
 const getLookupQuery = defineTableQuery((db, table: TenantTable) =>
-  db
-    .select()
-    .from(table)
-    .where(and(eq(table.id, sql.placeholder('id')), eq(table.orgId, sql.placeholder('orgId'))))
-    .prepare(),
+  db.select().from(table).where(isRequestedRow(table)).prepare(),
 );
 
 export function findRecord<Table extends TenantTable>(
@@ -90,6 +90,24 @@ export function insertRecord<Table extends TenantTable>(
   return row;
 }
 
+const getUpdateQuery = defineQueryVariants(
+  (db, { table, fields }: { table: TenantTable; fields: string[] }) => {
+    // A column's own encoder would turn a null placeholder value into 0 or 'null'.
+    const assignments = Object.entries(getTableColumns<SQLiteTable>(table))
+      .filter(([field]) => fields.includes(field))
+      .map(([field, column]) => {
+        const mapToDriverValue = (value: unknown) => toDriverValue(column, value);
+        return [field, sql.param(sql.placeholder(field), { mapToDriverValue }).getSQL()];
+      });
+    return db
+      .update<SQLiteTable>(table)
+      .set(Object.fromEntries(assignments))
+      .where(isRequestedRow(table))
+      .prepare();
+  },
+  ({ table, fields }) => [getTableName(table), ...fields].join(),
+);
+
 /** Writes the entries of `changes` that are defined and differ from the stored row, and returns the new row. */
 export function updateRecord<Table extends TenantTable>(
   context: OrgContext,
@@ -102,11 +120,11 @@ export function updateRecord<Table extends TenantTable>(
   if (Object.keys(changedFields).length === 0) return row;
 
   const values = { ...changedFields, updatedAt: getNextUpdatedAt(context, row) };
-  context.db
-    .update<SQLiteTable>(table)
-    .set(values)
-    .where(and(eq(table.id, id), eq(table.orgId, context.orgId)))
-    .run();
+  getUpdateQuery(context.db, { table, fields: Object.keys(values) }).run({
+    ...values,
+    id,
+    orgId: context.orgId,
+  });
   const updatedRow = { ...row, ...values };
   writeAuditEntry(context, {
     action: 'update',

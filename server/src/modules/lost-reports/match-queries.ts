@@ -1,5 +1,6 @@
 import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
 import type { OrgContext } from '../../context.ts';
+import { defineQueryVariants, type Database } from '../../db/connection.ts';
 import { addDays } from '../../lib/dates.ts';
 import { animalReferenceColumns } from '../animals/animal-reference.ts';
 import { animals, hasCurrentStatus, stays, type Animal } from '../animals/animals.tables.ts';
@@ -8,8 +9,10 @@ import { lostReports, type LostReport } from './lost-reports.tables.ts';
 import {
   createMatchRanking,
   DATE_TOLERANCE_DAYS,
+  describeSubject,
   MAX_MATCH_COUNT,
   toMatch,
+  type KeywordCounts,
   type Match,
 } from './match-ranking.ts';
 
@@ -25,47 +28,64 @@ const candidateAnimalColumns = {
 
 const isOpenStay = and(isNull(stays.outcomeDate), isNull(stays.voidedAt));
 
-function rankOpenReports(
-  context: OrgContext,
+function selectOpenReports(
+  db: Database,
   ranking: ReturnType<typeof createMatchRanking>,
   kind?: LostReport['kind'],
 ) {
-  return context.db
+  return db
     .select({ report: lostReports, ranking: ranking.selection })
     .from(lostReports)
     .where(
       and(
-        eq(lostReports.orgId, context.orgId),
+        eq(lostReports.orgId, sql.placeholder('orgId')),
         eq(lostReports.status, 'open'),
         kind && eq(lostReports.kind, kind),
         ranking.condition,
       ),
     )
     .orderBy(...ranking.orderBy)
-    .limit(ranking.limit)
-    .all()
-    .map((row) => ({ report: row.report, ...toMatch(row.ranking) }));
+    .limit(ranking.limit);
 }
+
+function toReportMatch({ report, ranking }: Awaited<ReturnType<typeof selectOpenReports>>[number]) {
+  return { report, ...toMatch(ranking) };
+}
+
+/** Every intake runs this query. */
+const getAnimalReportsQuery = defineQueryVariants((db, keywordCounts: KeywordCounts) =>
+  selectOpenReports(db, createMatchRanking(keywordCounts, lostReports, 'earlier')).prepare(),
+);
 
 /** Returns the open reports that fit `animal`, best first. Empty unless the animal has an open stay. */
 export function rankReportsForAnimal(context: OrgContext, animal: Animal) {
   const stay = findOpenStay(context, animal.id);
   if (!stay || stay.intakeType === 'born') return [];
-  const subject = { ...animal, area: stay.foundLocation, date: stay.intakeDate };
-  return rankOpenReports(context, createMatchRanking(subject, lostReports, 'earlier'));
+  const { keywordCounts, values } = describeSubject({
+    ...animal,
+    area: stay.foundLocation,
+    date: stay.intakeDate,
+  });
+  return getAnimalReportsQuery(context.db, keywordCounts)
+    .all({ ...values, orgId: context.orgId })
+    .map(toReportMatch);
 }
 
 /** Returns the open found reports that fit a lost `report`, or the open lost reports that fit a found one. */
-export function rankCounterpartReports(context: OrgContext, report: LostReport) {
-  return report.kind === 'lost'
-    ? rankOpenReports(context, createMatchRanking(report, lostReports, 'later'), 'found')
-    : rankOpenReports(context, createMatchRanking(report, lostReports, 'earlier'), 'lost');
+export function rankCounterpartReports({ db, orgId }: OrgContext, report: LostReport) {
+  const { keywordCounts, values } = describeSubject(report);
+  const query =
+    report.kind === 'lost'
+      ? selectOpenReports(db, createMatchRanking(keywordCounts, lostReports, 'later'), 'found')
+      : selectOpenReports(db, createMatchRanking(keywordCounts, lostReports, 'earlier'), 'lost');
+  return query.all({ ...values, orgId }).map(toReportMatch);
 }
 
 function rankCurrentAnimals(context: OrgContext, report: LostReport) {
   const { species, microchip, name, breed, colour, sex, latestIntakeDate } = animals;
+  const { keywordCounts, values } = describeSubject(report);
   const ranking = createMatchRanking(
-    report,
+    keywordCounts,
     { species, microchip, name, breed, colour, sex, area: stays.foundLocation, date: latestIntakeDate },
     'later',
   );
@@ -85,7 +105,7 @@ function rankCurrentAnimals(context: OrgContext, report: LostReport) {
     )
     .orderBy(...ranking.orderBy)
     .limit(ranking.limit)
-    .all()
+    .all(values)
     .map(({ animal, intakeDate, ranking }) => ({ animal, intakeDate, ...toMatch(ranking) }));
 }
 

@@ -63,47 +63,65 @@ function extractKeywords(text: string): string[] {
     .flatMap((word) => SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [word]);
 }
 
-/** True when `column` contains a keyword of `text` as a whole word. */
-function sharesKeyword(column: AnySQLiteColumn, text: string): SQL {
-  // The LIKE test is redundant, but rejects most rows before the slower GLOB runs.
-  const conditions = extractKeywords(text).map(
-    (word) =>
-      sql`(${column} like ${`%${word}%`} and ' ' || lower(${column}) || ' ' glob ${`*[^a-z]${word}[^a-z]*`})`,
-  );
+type TextField = 'breed' | 'colour' | 'area';
+
+/** The number of keywords in each of the subject's descriptions, which determines the SQL of a ranking. */
+export type KeywordCounts = Record<TextField, number>;
+
+/** Returns the argument of `createMatchRanking`, and the values of that ranking's placeholders. */
+export function describeSubject({ species, microchip, name, sex, date, ...texts }: MatchSubject) {
+  const keywordCounts: KeywordCounts = { breed: 0, colour: 0, area: 0 };
+  const values: Record<string, string | null> = { species, microchip, name: name || null, sex, date };
+  for (const field of ['breed', 'colour', 'area'] as const) {
+    const keywords = extractKeywords(texts[field]);
+    keywordCounts[field] = keywords.length;
+    for (const [index, keyword] of keywords.entries()) values[`${field}${index}`] = keyword;
+  }
+  return { keywordCounts, values };
+}
+
+/** True when `column` contains one of the subject's keywords of `field` as a whole word. */
+function sharesKeyword(column: AnySQLiteColumn, field: TextField, keywordCounts: KeywordCounts): SQL {
+  const conditions = Array.from({ length: keywordCounts[field] }, (_, index) => {
+    const keyword = sql.placeholder(`${field}${index}`);
+    // The LIKE test is redundant, but rejects most rows before the slower GLOB runs.
+    return sql`(${column} like '%' || ${keyword} || '%'
+      and ' ' || lower(${column}) || ' ' glob '*[^a-z]' || ${keyword} || '[^a-z]*')`;
+  });
   return or(...conditions) ?? sql`false`;
 }
 
-/** `penalty` applies only when both `column` and `text` hold a description. */
-function getTextPenalty(column: AnySQLiteColumn, text: string, penalty: number): SQL | undefined {
-  return extractKeywords(text).length > 0 ? sql`iif(${column} = '', 0, ${-penalty})` : undefined;
+/** `penalty` applies only when both `column` and the subject hold a description. */
+function getTextPenalty(column: AnySQLiteColumn, keywordCount: number, penalty: number): SQL | undefined {
+  return keywordCount > 0 ? sql`iif(${column} = '', 0, ${-penalty})` : undefined;
 }
 
 /**
- * Returns the clauses of a query that ranks the rows described by `candidate` against `subject`.
+ * Returns the clauses of a query that ranks the rows described by `candidate` against a subject.
  * `candidateDateOrder` says whether a candidate's date should be later or earlier than the subject's.
  * Select `selection`, apply `condition`, `orderBy` and `limit`, then pass each row's selection to `toMatch`.
  */
 export function createMatchRanking(
-  subject: MatchSubject,
+  keywordCounts: KeywordCounts,
   candidate: Record<keyof MatchSubject, AnySQLiteColumn>,
   candidateDateOrder: 'later' | 'earlier',
 ) {
-  const dateDifference = sql`(julianday(${candidate.date}) - julianday(${subject.date}))`;
+  const dateDifference = sql`(julianday(${candidate.date}) - julianday(${sql.placeholder('date')}))`;
   const elapsedDays = candidateDateOrder === 'later' ? dateDifference : sql`-${dateDifference}`;
-  const isSexKnown = subject.sex !== 'unknown';
+  const subjectSex = sql.placeholder('sex');
   const reasonConditions: Record<MatchReason, SQL> = {
-    microchip: sql`${candidate.microchip} = ${subject.microchip}`,
-    name: subject.name ? sql`${candidate.name} = ${subject.name} collate nocase` : sql`false`,
-    breed: sharesKeyword(candidate.breed, subject.breed),
-    colour: sharesKeyword(candidate.colour, subject.colour),
-    area: sharesKeyword(candidate.area, subject.area),
-    sex: isSexKnown ? eq(candidate.sex, subject.sex) : sql`false`,
+    microchip: eq(candidate.microchip, sql.placeholder('microchip')),
+    name: sql`${candidate.name} = ${sql.placeholder('name')} collate nocase`,
+    breed: sharesKeyword(candidate.breed, 'breed', keywordCounts),
+    colour: sharesKeyword(candidate.colour, 'colour', keywordCounts),
+    area: sharesKeyword(candidate.area, 'area', keywordCounts),
+    sex: sql`${candidate.sex} = nullif(${subjectSex}, 'unknown')`,
     date: sql`${elapsedDays} between ${-DATE_TOLERANCE_DAYS} and ${NEARBY_DATE_DAYS}`,
   };
   const penalties: Partial<Record<MatchReason, SQL>> = {
-    sex: isSexKnown ? sql`iif(${candidate.sex} = 'unknown', 0, ${-MISMATCH_PENALTIES.sex})` : undefined,
-    colour: getTextPenalty(candidate.colour, subject.colour, MISMATCH_PENALTIES.colour),
-    breed: getTextPenalty(candidate.breed, subject.breed, MISMATCH_PENALTIES.breed),
+    sex: sql`iif('unknown' in (${candidate.sex}, ${subjectSex}), 0, ${-MISMATCH_PENALTIES.sex})`,
+    colour: getTextPenalty(candidate.colour, keywordCounts.colour, MISMATCH_PENALTIES.colour),
+    breed: getTextPenalty(candidate.breed, keywordCounts.breed, MISMATCH_PENALTIES.breed),
   };
   const scoreTerms = MATCH_REASONS.map(
     (reason) => sql`iif(${reasonConditions[reason]}, ${REASON_WEIGHTS[reason]}, ${penalties[reason] ?? 0})`,
@@ -115,7 +133,7 @@ export function createMatchRanking(
     condition: or(
       reasonConditions.microchip,
       and(
-        eq(candidate.species, subject.species),
+        eq(candidate.species, sql.placeholder('species')),
         // The comparison is null when either microchip is unknown, and false when they differ.
         sql`(${reasonConditions.microchip}) is null`,
         sql`${elapsedDays} >= ${-DATE_TOLERANCE_DAYS}`,
