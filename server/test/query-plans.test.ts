@@ -46,7 +46,7 @@ it('builds a listing feed without reading past animals', async () => {
   expect(plans).toContain('INDEX animals_status (org_id=? AND status=?)');
 });
 
-it('ranks the animals for a lost report without reading their table', async () => {
+it('ranks the animals for a lost report from the index of current animals', async () => {
   const client = await createTestClient();
   const { id } = await getSuccessBody(
     client.post('/lost-reports', { kind: 'lost', species: 'dog', date: '2026-06-05' }),
