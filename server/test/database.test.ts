@@ -57,6 +57,7 @@ it.each([
   ['journal_mode', 'wal'],
   ['synchronous', 2],
   ['foreign_keys', 1],
+  ['temp_store', 2],
 ])('sets PRAGMA %s to %s', async (pragma, expected) => {
   expect(await selectValues(`PRAGMA ${pragma}`)).toEqual([expected]);
 });

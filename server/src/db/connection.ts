@@ -44,6 +44,8 @@ export function openDatabase(filePath: string) {
   client.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGE_COUNT}`);
   client.pragma('synchronous = FULL');
   client.pragma('foreign_keys = ON');
+  // Otherwise each statement that fires a trigger can copy the pages that it changes to a temporary file.
+  client.pragma('temp_store = MEMORY');
   return drizzle({ client, casing: 'snake_case' });
 }
 
@@ -59,14 +61,14 @@ export function runInTransaction<Result>(db: Database, operation: () => Result):
 
 /**
  * Like `runInTransaction`, for one slice of repeatable bulk work. A power failure can undo it until the next ordinary
- * commit, which flushes the whole log. Statement journals stay in memory, or triggers would write one to disk per row.
+ * commit, which flushes the whole log.
  */
 export function runInBulkTransaction(db: Database, operation: () => void): void {
-  db.$client.exec('pragma temp_store = memory; pragma synchronous = normal');
+  db.$client.exec('pragma synchronous = normal');
   try {
     runInTransaction(db, operation);
   } finally {
-    db.$client.exec('pragma synchronous = full; pragma temp_store = default');
+    db.$client.exec('pragma synchronous = full');
   }
 }
 
