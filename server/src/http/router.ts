@@ -89,15 +89,29 @@ function createRouteHandlers(dependencies: Dependencies, route: Route): RequestH
   return [readBody, ...(route.createMiddleware?.() ?? []), sendResponse];
 }
 
-export function createApiRouter(dependencies: Dependencies, routes: Route[]): Router {
-  const router = Router();
+const rejectUnknownPath: RequestHandler = () => {
+  throw new NotFoundError();
+};
+
+function getFirstSegment(path: string): string | undefined {
+  return path.toLowerCase().split('/')[1];
+}
+
+/** Express tests a router's paths one by one, so each first path segment has a router of its own. */
+export function createApiRouter(dependencies: Dependencies, routes: Route[]): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   // A literal path such as /animals/counts must be matched before /animals/:id.
   const countParams = (route: Route) => route.path.split(':').length;
   for (const route of routes.toSorted((first, second) => countParams(first) - countParams(second))) {
+    const segment = getFirstSegment(route.path);
+    const router = routers.get(segment) ?? Router();
     router[route.method](route.path, ...createRouteHandlers(dependencies, route));
+    routers.set(segment, router);
   }
-  router.use(() => {
-    throw new NotFoundError();
-  });
-  return router;
+  for (const router of routers.values()) router.use(rejectUnknownPath);
+
+  return (request, response, next) => {
+    const handleRequest = routers.get(getFirstSegment(request.path)) ?? rejectUnknownPath;
+    handleRequest(request, response, next);
+  };
 }
