@@ -44,15 +44,20 @@ function toIndexedTerms(value: string): string {
   return [...variants].map((variant) => ` ${normaliseTerms(variant)}`).join('');
 }
 
+type SearchValues = (string | null | undefined)[];
+
+export function toSearchTerms(values: SearchValues): string {
+  return values.map((value) => (value ? toIndexedTerms(value) : '')).join('');
+}
+
 /** Sets the `values` by which the record is found. Call it after every write that changes one of them. */
 export function indexRecord(
   context: OrgContext,
   table: SearchableTable,
   recordId: string,
-  values: (string | null | undefined)[],
+  values: SearchValues,
 ): void {
-  const terms = values.map((value) => (value ? toIndexedTerms(value) : '')).join('');
-  const entry = { orgId: context.orgId, entity: getTableName(table), recordId, terms };
+  const entry = { orgId: context.orgId, entity: getTableName(table), recordId, terms: toSearchTerms(values) };
   getUpdateQuery(context.db, table).run(entry);
   saveSearchEntry(context.db, entry);
 }

@@ -1,13 +1,11 @@
 import type { OrgContext } from '../../../context.ts';
 import { insertRow } from '../../../db/insert-row.ts';
-import { insertRecord, updateRecord } from '../../../db/records.ts';
-import { toSortKey } from '../../../lib/text.ts';
+import { updateRecord } from '../../../db/records.ts';
 import type { AnimalStatus } from '../../animals/animal-enums.ts';
 import { getOutcomeStatus } from '../../animals/animal-status.ts';
-import { ANIMAL_SEQUENCE, formatShortId, indexAnimal } from '../../animals/animals.service.ts';
+import { insertAnimalRecord } from '../../animals/animals.service.ts';
 import { animals, stays } from '../../animals/animals.tables.ts';
 import { listValidStays } from '../../animals/stays.service.ts';
-import { reserveSequenceNumbers } from '../../organisations/sequences.service.ts';
 import { importFingerprints } from '../fingerprints.tables.ts';
 import type { ParsedProfile } from '../rows/parse-profile.ts';
 import type { StayPeriod } from '../rows/parse-stay.ts';
@@ -23,19 +21,12 @@ export function insertImportedAnimal(
   profile: ParsedProfile,
   latestStay: StayPeriod,
 ): string {
-  const sequenceNumber = reserveSequenceNumbers(context, ANIMAL_SEQUENCE);
-  const shortId = formatShortId(sequenceNumber);
-  const values = {
+  const animal = insertAnimalRecord(context, {
     ...profile,
-    sequenceNumber,
-    shortId,
     externalId: 'externalId' in identity ? identity.externalId : null,
-    sortKey: toSortKey(profile.name || shortId),
     status: getStatusAfter(latestStay),
     latestIntakeDate: latestStay.intakeDate,
-  };
-  const animal = insertRecord(context, animals, values);
-  indexAnimal(context, animal);
+  });
   if ('fingerprint' in identity)
     insertRow(context.db, importFingerprints, { ...identity, orgId: context.orgId, animalId: animal.id });
   return animal.id;
