@@ -38,20 +38,17 @@ export function importSortedRows<Value>(
 
   // The sorter has a database of its own, because a connection refuses writes while it iterates.
   return withScratchDatabase(async (scratch) => {
-    const sorter = createRowSorter(scratch);
+    const sorter = createRowSorter<Value>(scratch);
     await sheet.forEachRow((row) => {
       try {
-        sorter.addRow(row, getKeys(toValidRow(row).value));
+        const validRow = toValidRow(row);
+        sorter.addRow(validRow, getKeys(validRow.value));
       } catch (error) {
         if (!(error instanceof RowRejection)) throw error;
         tally.countRejected(row, error);
       }
     });
-    await processInSlices(
-      sorter.iterateRows(),
-      ({ row, position }) => importRow(toValidRow(row), position),
-      runSlice,
-    );
+    await processInSlices(sorter.iterateRows(), ({ row, position }) => importRow(row, position), runSlice);
   });
 }
 
