@@ -109,6 +109,34 @@ it("shares a donor's statement for the chosen year", async () => {
   await expectSharedPdf(`Donor statement ${year} Sam Rivera.pdf`);
 });
 
+it('opens the invoice of a received payment', async () => {
+  const admin = await createOrganisation();
+  const { id } = await createDraft(admin);
+  await admin.post(`/invoices/${id}/payments`, { amountCents: 1500, method: 'cash' });
+  await renderApp(admin, 'accounting');
+  await pressControl(/^Received/);
+
+  await pressControl(/INV-0001/);
+
+  expect(await screen.findByText('Part paid')).toBeOnTheScreen();
+});
+
+it("lists as outstanding only the invoices dated up to the end of the overview's period", async () => {
+  const admin = await createOrganisation();
+  const { id, updatedAt } = await createDraft(admin);
+  await admin.patch(`/invoices/${id}`, { date: '2020-01-15', updatedAt });
+  for (const invoiceId of [id, (await createDraft(admin)).id])
+    await admin.post(`/invoices/${invoiceId}/issue`);
+  await renderApp(admin, 'accounting');
+  await pressControl('Custom', 'radio');
+  await pressControl('Last month', 'radio');
+
+  await pressControl(/^Outstanding/);
+
+  await screen.findByText(/INV-0001/);
+  expect(screen.queryByText(/INV-0002/)).toBeNull();
+});
+
 it('keeps a voided expense in the list with its reason', async () => {
   const admin = await createOrganisation();
   await admin.post('/expenses', { ...EXPENSE, description: 'Kibble' });

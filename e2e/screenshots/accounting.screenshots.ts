@@ -24,9 +24,12 @@ test('invoices', async ({ page }) => {
   await saveScreenshot(page, 'accounting/record-payment');
 });
 
-test('paid invoices of a period', async ({ page }) => {
+test('payments and unpaid invoices of a period', async ({ page }) => {
   await openApp(page, await signInToDemoShelter('bookkeeper'), '/accounting');
   await getControl(page, /^Received/).click();
+  await saveScreenshot(page, 'accounting/received');
+  await getControl(page, 'Back').click();
+  await getControl(page, /^Outstanding/).click();
   await saveScreenshot(page, 'accounting/period-invoices');
 });
 
@@ -79,6 +82,8 @@ test('empty books', async ({ page }) => {
     await getControl(page, tab, 'tab').click();
     await saveScreenshot(page, `accounting/empty-${tab.toLowerCase()}`);
   }
+  await page.goto('/accounting/payments/2026-01-01/2026-12-31');
+  await saveScreenshot(page, 'accounting/empty-received');
 });
 
 test('long names, large amounts and voided records', async ({ page }) => {
@@ -108,6 +113,8 @@ test('long names, large amounts and voided records', async ({ page }) => {
   await admin.post(`/expenses/${expense.id}/void`, { reason: 'Entered twice' });
   await openApp(page, admin, '/accounting');
   await saveScreenshot(page, 'accounting/long-overview');
+  await getControl(page, /^Received/).click();
+  await saveScreenshot(page, 'accounting/long-received');
   for (const [screenshotName, path] of [
     ['invoices', '/accounting?tab=invoices'],
     ['expenses', '/accounting?tab=expenses'],

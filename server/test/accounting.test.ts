@@ -99,6 +99,36 @@ describe('GET /accounting/overview', () => {
   });
 });
 
+describe('GET /payments', () => {
+  it("lists part payments and refunds by their own date, whatever the invoice's date", async () => {
+    const client = await createTransactions();
+
+    const response = await client.get('/payments', PERIOD);
+
+    expect(response.body.items).toMatchObject([
+      { kind: 'refund', amountCents: 500, date: '2026-06-10' },
+      { kind: 'payment', amountCents: 2500, invoiceNumber: 'INV-0001', person: { name: 'Sam Rivera' } },
+    ]);
+  });
+
+  it('omits a voided payment', async () => {
+    const client = await createTestClient();
+    const { body: invoice } = await postPayment(client, (await createInvoice(client)).id, 1000);
+    await client.post(`/payments/${invoice.payments[0].id}/void`, { reason: 'Mistake' });
+
+    expect((await client.get('/payments', PERIOD)).body.items).toEqual([]);
+  });
+
+  it('continues after the cursor', async () => {
+    const client = await createTransactions();
+    const { nextCursor: cursor } = (await client.get('/payments', { ...PERIOD, limit: 1 })).body;
+
+    const response = await client.get('/payments', { ...PERIOD, cursor });
+
+    expect(response.body).toMatchObject({ items: [{ amountCents: 2500 }], nextCursor: null });
+  });
+});
+
 it('exports the transactions of a period with signed amounts', async () => {
   const client = await createTransactions();
 
@@ -119,6 +149,7 @@ it.each(ROLES)('applies the role table to accounting for %s', async (role) => {
     '/accounting/overview',
     '/accounting/transactions',
     '/invoices',
+    '/payments',
     '/donations',
     '/donors',
     '/expenses',

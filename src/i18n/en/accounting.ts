@@ -14,6 +14,7 @@ export const accounting = {
   },
   details: 'Details',
   allDates: 'All dates',
+  untilDate: 'Up to {{date}}',
   voided: 'Void',
   voidedBecause: 'Voided: {{reason}}',
   sharePdf: 'Share PDF',
@@ -28,6 +29,11 @@ export const accounting = {
   export: 'Export',
   exportTransactions: 'Export transactions as CSV',
   transactionsFileName: 'Transactions {{startDate}} to {{endDate}}.csv',
+  payments: {
+    title: 'Received',
+    emptyTitle: 'No payments in this period',
+    emptyMessage: 'Open an invoice and record a payment, and it appears here.',
+  },
   overview: {
     surplus: 'Surplus',
     shortfall: 'Shortfall',

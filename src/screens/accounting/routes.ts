@@ -7,6 +7,7 @@ export type AccountingRoutes = {
   NewInvoice: { personId?: string } | undefined;
   Invoice: { invoiceId: string };
   EditInvoice: { invoiceId: string };
+  Payments: DateRange;
   NewDonation: { personId?: string } | undefined;
   Donation: { donationId: string };
   EditDonation: { donationId: string };
@@ -38,6 +39,11 @@ export const accountingScreens: ScreenDefinitions<AccountingRoutes> = {
     component: createLazyScreen(() => import('./containers/EditInvoiceScreen'), 'EditInvoiceScreen'),
     access: 'accounting:write',
     isEditor: true,
+  },
+  Payments: {
+    path: 'accounting/payments/:startDate/:endDate',
+    component: createLazyScreen(() => import('./containers/PaymentsScreen'), 'PaymentsScreen'),
+    access: 'accounting:read',
   },
   NewDonation: {
     path: 'donations/new',

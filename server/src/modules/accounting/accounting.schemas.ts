@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import { periodQuerySchema } from '../../http/schemas.ts';
 import { countDaysBetween } from '../../lib/dates.ts';
 import { categoryTotalSchema } from '../expenses/expenses.schemas.ts';
@@ -12,6 +13,8 @@ export const accountingPeriodSchema = periodQuerySchema.refine(
     error: `Choose at most ${MAX_PERIOD_YEARS} years`,
   },
 );
+
+export const listPaymentsQuerySchema = periodQuerySchema.safeExtend(pageQuerySchema.shape);
 
 const flowFields = {
   /** Invoice payments less refunds. */
@@ -38,4 +41,5 @@ export const accountingOverviewSchema = z
   })
   .meta({ id: 'AccountingOverview' });
 
+export type ListPaymentsQuery = z.output<typeof listPaymentsQuerySchema>;
 export type AccountingOverview = z.output<typeof accountingOverviewSchema>;

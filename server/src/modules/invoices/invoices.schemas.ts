@@ -46,6 +46,11 @@ const paymentSchema = z
   })
   .meta({ id: 'Payment' });
 
+export const paymentSummarySchema = paymentSchema
+  .pick({ id: true, kind: true, amountCents: true, method: true, date: true, reference: true })
+  .extend({ invoiceId: z.string(), invoiceNumber: z.string(), person: namedReferenceSchema })
+  .meta({ id: 'PaymentSummary' });
+
 export const invoiceTotalsSchema = z
   .object({ taxRatePercent: z.number(), subtotalCents: z.int(), taxCents: z.int(), totalCents: z.int() })
   .meta({ id: 'InvoiceTotals' });

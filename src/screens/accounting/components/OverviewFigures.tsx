@@ -51,9 +51,10 @@ interface OverviewFiguresProps {
   overview: AccountingOverview;
   range: DateRange;
   onChangeView: (view: AccountingView) => void;
+  onOpenPayments: () => void;
 }
 
-export function OverviewFigures({ overview, range, onChangeView }: OverviewFiguresProps) {
+export function OverviewFigures({ overview, range, onChangeView, onOpenPayments }: OverviewFiguresProps) {
   const { isDesktop } = useLayout();
   const { formatMoney } = useFormat();
   const { refundedCents } = overview;
@@ -69,7 +70,7 @@ export function OverviewFigures({ overview, range, onChangeView }: OverviewFigur
             ? t('accounting.overview.afterRefunds', { amount: formatMoney(refundedCents) })
             : t('accounting.overview.receivedNote')
         }
-        onPress={() => onChangeView({ tab: 'invoices', status: 'paid', ...range })}
+        onPress={onOpenPayments}
       />
       <FigureCard
         icon="time-outline"
@@ -77,7 +78,7 @@ export function OverviewFigures({ overview, range, onChangeView }: OverviewFigur
         label={t('accounting.overview.outstanding')}
         cents={overview.outstandingCents}
         note={t('accounting.overview.unpaidCount', { count: overview.unpaidInvoiceCount })}
-        onPress={() => onChangeView({ tab: 'invoices', status: 'sent' })}
+        onPress={() => onChangeView({ tab: 'invoices', status: 'sent', endDate: range.endDate })}
       />
       <FigureCard
         icon="gift-outline"

@@ -4,6 +4,7 @@ import { DateRangeSheet } from '@/components/shared/DateRangeSheet';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { formatDateRange, getPresetRange } from '@/lib/date-ranges';
+import { formatDate } from '@/lib/format';
 import type { AccountingTabProps } from '../accounting-view';
 
 /** Sets the date filter of `view`. While one is set, pressing the chip removes it. */
@@ -14,12 +15,16 @@ export function PeriodChip({
   const { getToday } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (startDate && endDate) {
+  if (endDate) {
     return (
       <Chip
         role="checkbox"
         icon="close"
-        label={formatDateRange({ startDate, endDate })}
+        label={
+          startDate
+            ? formatDateRange({ startDate, endDate })
+            : t('accounting.untilDate', { date: formatDate(endDate) })
+        }
         isSelected
         onPress={() => onChangeView(undatedView)}
       />

@@ -10,6 +10,7 @@ import { Section } from '@/components/shared/Section';
 import { Skeleton, SkeletonBlock } from '@/components/shared/Skeleton';
 import { SplitColumns } from '@/components/shared/SplitColumns';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDownload } from '@/hooks/useDownload';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
@@ -48,6 +49,7 @@ function OverviewContent({
   onChangeView,
   addAction,
 }: AccountingTabProps & { overview: AccountingOverview; range: DateRange }) {
+  const navigation = useAppNavigation();
   const { formatMoney } = useFormat();
   const { expenseCents, overdueInvoiceCount } = overview;
   if (!hasFigures(overview)) {
@@ -63,7 +65,12 @@ function OverviewContent({
 
   return (
     <>
-      <OverviewFigures overview={overview} range={range} onChangeView={onChangeView} />
+      <OverviewFigures
+        overview={overview}
+        range={range}
+        onChangeView={onChangeView}
+        onOpenPayments={() => navigation.navigate('Payments', range)}
+      />
       {overdueInvoiceCount > 0 && (
         <Banner
           tone="danger"
@@ -72,7 +79,7 @@ function OverviewContent({
           message={t('accounting.overview.overdueAmount', { amount: formatMoney(overview.overdueCents) })}
           action={{
             label: t('accounting.overview.review'),
-            onPress: () => onChangeView({ tab: 'invoices', status: 'overdue' }),
+            onPress: () => onChangeView({ tab: 'invoices', status: 'overdue', endDate: range.endDate }),
           }}
         />
       )}
