@@ -14,6 +14,30 @@ async function uploadAttachment(client: TestClient, owner: Record<string, string
   return getSuccessBody(uploadFile(client, 'scan.png', await createImage().png().toBuffer(), owner));
 }
 
+describe("a folder's fileCount", () => {
+  it('follows a file that is moved', async () => {
+    const client = await createTestClient();
+    const source = await createFolder(client, 'staff', 'Inbox');
+    const destination = await createFolder(client, 'staff', 'Policies');
+    const { key, updatedAt } = await uploadAttachment(client, { folderId: source.id });
+
+    await getSuccessBody(client.patch(`/files/${key}`, { folderId: destination.id, updatedAt }));
+
+    expect((await client.get('/folders')).body.items).toMatchObject([{ fileCount: 0 }, { fileCount: 1 }]);
+  });
+
+  it('decreases when a file is deleted', async () => {
+    const client = await createTestClient();
+    const { id: folderId } = await createFolder(client, 'staff');
+    await uploadAttachment(client, { folderId });
+    const { key } = await uploadAttachment(client, { folderId });
+
+    await client.delete(`/files/${key}`);
+
+    expect((await client.get(`/folders/${folderId}`)).body.fileCount).toBe(1);
+  });
+});
+
 describe('file access', () => {
   it("returns 404 for another organisation's key", async () => {
     const client = await createTestClient();

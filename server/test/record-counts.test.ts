@@ -4,6 +4,7 @@ import { getRecordCount, getStatusCount } from '../src/db/record-counts.ts';
 import { COUNTED_TABLE_NAMES } from '../src/db/record-counts.tables.ts';
 import { people } from '../src/modules/people/people.tables.ts';
 import { tasks } from '../src/modules/tasks/tasks.tables.ts';
+import { createInvoice, postPayment } from './support/accounting.ts';
 import { createAdoptableAnimal, createAnimal } from './support/animals.ts';
 import { ADOPTED_ROW, createStayCsv, importFile, RETURNED_ROW } from './support/imports.ts';
 import { createPerson } from './support/people.ts';
@@ -47,6 +48,17 @@ describe('getStatusCount', () => {
 
     expect(getStatusCount(client.getContext(), 'animals', ['in_care'])).toBe(1);
     expect(getStatusCount(client.getContext(), 'animals', ['in_care', 'adoptable', 'fostered'])).toBe(2);
+  });
+
+  it('moves an invoice from draft through sent to paid', async () => {
+    const client = await createTestClient();
+    const { id, totalCents } = await createInvoice(client);
+    await postPayment(client, id, 1);
+
+    await postPayment(client, id, totalCents - 1);
+
+    expect(getStatusCount(client.getContext(), 'invoices', ['draft', 'sent'])).toBe(0);
+    expect(getStatusCount(client.getContext(), 'invoices', ['paid'])).toBe(1);
   });
 
   it('leaves out completed and deleted tasks', async () => {

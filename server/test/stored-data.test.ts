@@ -163,6 +163,19 @@ describe.each(versions)('the dump of version %s', (version) => {
     expect((await client.get('/animals/counts')).body.currentCount).toBe(items.length);
   });
 
+  it.each([
+    ['unpaidInvoiceCount', "invoices where status = 'sent'"],
+    ['sharedFileCount', 'files where folder_id is not null'],
+  ])('reports %s', async (figureName, rowSource) => {
+    const { db, client } = await serveMigratedDump();
+    const expectedCount = db.$client.prepare(`select id from ${rowSource}`).all().length;
+
+    const figures = await getSuccessBody(client.get('/dashboard/module-figures'));
+
+    expect(expectedCount).toBeGreaterThan(0);
+    expect(figures[figureName]).toBe(expectedCount);
+  });
+
   it.each(['/invoices', '/donations'])("finds its %s by the person's initial", async (listPath) => {
     const { client } = await serveMigratedDump();
     const { id, person } = (await getSuccessBody(client.get(listPath))).items.find((item) => item.person);

@@ -15,7 +15,7 @@ export const recordCounts = sqliteTable(
 );
 
 /** Each of these tables has triggers that keep its count per status current. */
-const STATUS_COUNTED_TABLE_NAMES = ['animals', 'tasks'] as const;
+const STATUS_COUNTED_TABLE_NAMES = ['animals', 'tasks', 'invoices'] as const;
 
 export const statusCounts = sqliteTable(
   'status_counts',

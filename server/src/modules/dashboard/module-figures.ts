@@ -1,6 +1,6 @@
 import { eq, isNotNull } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
-import { getRecordCount } from '../../db/record-counts.ts';
+import { getRecordCount, getStatusCount } from '../../db/record-counts.ts';
 import { defineRecordCount } from '../../db/records.ts';
 import { FEED_TARGETS } from '../../integrations/listing-feeds/listing-feed.ts';
 import { addDays, getToday } from '../../lib/dates.ts';
@@ -11,7 +11,6 @@ import { listFeedRuns } from '../feeds/feed-runs.service.ts';
 import { countSharedFiles } from '../files/folders.service.ts';
 import { inventoryItems } from '../inventory/inventory.tables.ts';
 import { lowStockCondition } from '../inventory/low-stock.ts';
-import { invoices } from '../invoices/invoices.tables.ts';
 import { countExpiringLicences } from '../licences/licence-views.ts';
 import { lostReports } from '../lost-reports/lost-reports.tables.ts';
 import { isPending } from '../outcomes/outcome-conditions.ts';
@@ -100,7 +99,7 @@ const FIGURE_SOURCES: Record<keyof ModuleFigures, FigureSource> = {
   },
   unpaidInvoiceCount: {
     permission: 'accounting:read',
-    getValue: defineRecordCount(invoices, eq(invoices.status, 'sent')),
+    getValue: (context) => getStatusCount(context, 'invoices', ['sent']),
   },
   lowStockCount: {
     permission: 'inventory:read',

@@ -87,6 +87,7 @@ const DERIVED_COLUMN_NAMES = [
   'recorded_ahead_instants',
   'previous_left_at',
   'earliest_vaccination_due_date',
+  'file_count',
 ];
 
 /** Also withholds a secret column that is later added to an exported table. */

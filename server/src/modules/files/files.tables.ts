@@ -23,6 +23,8 @@ export const folders = sqliteTable(
     name: text().notNull(),
     sortKey: text().notNull(),
     audience: text({ enum: FOLDER_AUDIENCES }).notNull(),
+    /** Triggers on `files` keep it current. */
+    fileCount: integer().notNull().default(0),
   },
   (table) => [tenantPrimaryKey(table), index('folders_sort').on(table.orgId, table.sortKey, table.id)],
 );

@@ -1,8 +1,9 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { OrgContext, RequestContext } from '../../context.ts';
 import { assertNotStale, deleteRecord, getRecord, insertRecord, updateRecord } from '../../db/records.ts';
 import { BusinessRuleError, ValidationError } from '../../http/errors.ts';
 import { createKeyset, type PageQuery } from '../../http/pagination.ts';
+import { sumBy } from '../../lib/sum.ts';
 import { toSortKey } from '../../lib/text.ts';
 import { assertPermission, hasPermission, type Permission } from '../users/permissions.ts';
 import { files, FOLDER_AUDIENCES, folders, type Folder } from './files.tables.ts';
@@ -12,8 +13,6 @@ export const AUDIENCE_PERMISSIONS: Record<Folder['audience'], Permission> = {
   staff: 'files:readStaff',
   everyone: 'files:read',
 };
-
-const fileCount = sql<number>`(select count(*) from files where files.org_id = folders.org_id and files.folder_id = folders.id)`;
 
 function assertNameIsAvailable(context: OrgContext, sortKey: string): void {
   const existingFolder = context.db
@@ -33,33 +32,36 @@ function isReadableFolder(context: RequestContext): SQL | undefined {
 
 /** Counts the files in the folders that the user may read. */
 export function countSharedFiles(context: RequestContext): number {
-  const rows = context.db.select({ fileCount }).from(folders).where(isReadableFolder(context)).all();
-  return rows.reduce((total, row) => total + row.fileCount, 0);
+  const rows = context.db
+    .select({ fileCount: folders.fileCount })
+    .from(folders)
+    .where(isReadableFolder(context))
+    .all();
+  return sumBy(rows, (row) => row.fileCount);
 }
 
 export function listFolders(context: RequestContext, query: PageQuery) {
   const keyset = createKeyset(query, 'asc', [folders.sortKey, folders.id]);
   const rows = context.db
-    .select({ folder: folders, fileCount, cursor: keyset.cursor })
+    .select({ folder: folders, cursor: keyset.cursor })
     .from(folders)
     .where(and(isReadableFolder(context), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
     .all();
-  return keyset.toPage(rows, (row) => ({ ...row.folder, fileCount: row.fileCount }));
+  return keyset.toPage(rows, (row) => row.folder);
 }
 
 export function getFolder(context: RequestContext, id: string) {
   const folder = getRecord(context, folders, id);
   assertPermission(context, AUDIENCE_PERMISSIONS[folder.audience]);
-  const row = context.db.select({ fileCount }).from(folders).where(eq(folders.id, id)).get();
-  return { ...folder, fileCount: row?.fileCount ?? 0 };
+  return folder;
 }
 
 export function createFolder(context: OrgContext, input: CreateFolderInput) {
   const sortKey = toSortKey(input.name);
   assertNameIsAvailable(context, sortKey);
-  return { ...insertRecord(context, folders, { ...input, sortKey }), fileCount: 0 };
+  return insertRecord(context, folders, { ...input, sortKey });
 }
 
 export function updateFolder(
