@@ -27,7 +27,7 @@ it('names each invalid field', async () => {
   expect(response.body.fieldErrors).toEqual({ name: 'Required', email: 'Enter a valid email address' });
 });
 
-it.each(['/unknown', '/people/%E0%A4%A'])('returns a JSON 404 for %s', async (path) => {
+it.each(['/unknown', '/people/1/unknown', '/people/%E0%A4%A'])('returns a JSON 404 for %s', async (path) => {
   const response = await (await createTestClient()).get(path);
 
   expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
