@@ -1,5 +1,13 @@
 import { createOrganisation } from '../../dev/test-api';
-import { fillField, getControl, getVisibleText, openApp, signInToDemoShelter, test } from '../support/app';
+import {
+  expect,
+  fillField,
+  getControl,
+  getVisibleText,
+  openApp,
+  signInToDemoShelter,
+  test,
+} from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
 test('accounting overview', async ({ page }) => {
@@ -31,6 +39,13 @@ test('payments and unpaid invoices of a period', async ({ page }) => {
   await getControl(page, 'Back').click();
   await getControl(page, /^Outstanding/).click();
   await saveScreenshot(page, 'accounting/period-invoices');
+});
+
+test('payments that fail to load', async ({ page }) => {
+  await page.route(/api\/payments/, (route) => route.fulfill({ status: 500 }));
+  await openApp(page, await createOrganisation(), '/accounting/payments/2026-01-01/2026-12-31');
+  await expect(getControl(page, 'Try again')).toBeVisible();
+  await saveScreenshot(page, 'accounting/failed-received');
 });
 
 test('draft invoice', async ({ page }) => {
